@@ -4,7 +4,7 @@ packages:
   - e2e
   - bench
 
-savePrefix: ''
+savePrefix: ""
 
 overrides:
   # Newer releases break the iOS export through react-native-css.
