@@ -1,0 +1,41 @@
+/** Crockford's base 32: no I, L, O or U, so nothing in it looks like anything else in it. */
+export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode lays out every script's digits as runs of ten that start at zero. */
+function latinDigit(digit: string): string {
+  const point = digit.codePointAt(0) ?? 0;
+  let zero = point;
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero -= 1;
+  return String((point - zero) % 10);
+}
+
+/** Turns what a person typed into the characters meant: any width, any script's digits, no gaps. */
+export function cleanTyped(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}−]/gu, '')
+    .replace(/\p{Nd}/gu, latinDigit);
+}
+
+/** A join code, invite code or token, from what was typed, pasted or scanned (a link included). */
+export function cleanCode(typed: string): string {
+  const inLink = /\/(?:j|invite|poster)\/([^/?#\s]+)/i.exec(typed)?.[1];
+  return cleanTyped(inLink ?? typed)
+    .toUpperCase()
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+}
+
+/** What is wrong with a cleaned code, or null if it could exist. */
+export function codeProblem(code: string, length: number): string | null {
+  const stray = [...code].find((character) => !CODE_ALPHABET.includes(character));
+  if (stray) return `Codes use digits and Latin letters, and never “${stray}”`;
+  if (code.length !== length) return `The code has ${length} characters, not ${code.length}`;
+  return null;
+}
+
+export function cleanEmail(typed: string): string {
+  return typed.normalize('NFKC').trim().toLowerCase();
+}

@@ -1,0 +1,6 @@
+export * from './codes';
+export * from './count';
+export * from './curve';
+export * from './doors';
+export * from './line';
+export * from './plan';
