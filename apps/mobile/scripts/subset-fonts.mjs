@@ -1,0 +1,24 @@
+// Writes the browser's fonts: Latin letters only and no ligatures, a tenth of the full files.
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import subsetFont from 'subset-font';
+
+const range = (first, last) =>
+  String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
+const characters = `${range(0x20, 0x7e)}${range(0xc0, 0xff)}\u00a0·±−–—‘’“”…→`;
+
+const faces = {
+  copy: ['jetbrains-mono', '400Regular/JetBrainsMono_400Regular.ttf'],
+  strong: ['jetbrains-mono', '700Bold/JetBrainsMono_700Bold.ttf'],
+  display: ['pixelify-sans', '600SemiBold/PixelifySans_600SemiBold.ttf'],
+};
+
+for (const [name, [family, file]] of Object.entries(faces)) {
+  const source = `node_modules/@expo-google-fonts/${family}`;
+  const subset = await subsetFont(await readFile(`${source}/${file}`), characters, {
+    targetFormat: 'woff2',
+    noLayoutClosure: true,
+    noHinting: true,
+  });
+  await writeFile(`assets/fonts/${name}.woff2`, subset);
+  await copyFile(`${source}/LICENSE_FONT`, `assets/fonts/${family}-license.txt`);
+}

@@ -1,0 +1,49 @@
+import type { IconName } from '@vqc/ui/icons';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Copy } from './text';
+import { type Hue, tintTones } from './tone';
+
+const icons: Record<Hue, IconName> = {
+  quiet: 'info',
+  action: 'info',
+  live: 'info',
+  admit: 'check',
+  wait: 'warning',
+  stop: 'warning',
+};
+
+interface BannerProps {
+  message: string;
+  tone?: Hue;
+  icon?: IconName;
+  /** Buttons, which sit beside the message or wrap below it. */
+  children?: ReactNode;
+}
+
+/** A notice that stays until its cause is gone. A screen reader announces it. */
+export function Banner({
+  message,
+  tone = 'quiet',
+  icon = icons[tone],
+  children,
+}: BannerProps): ReactNode {
+  return (
+    <View
+      role={tone === 'stop' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={clsx(
+        'rounded-control min-h-11 flex-row flex-wrap content-center items-center justify-end gap-2 border px-3 py-2',
+        tintTones[tone],
+      )}
+    >
+      <View className="shrink grow basis-44 flex-row items-center gap-2.5">
+        <Icon name={icon} tone={tone} />
+        <Copy className="flex-1">{message}</Copy>
+      </View>
+      {children}
+    </View>
+  );
+}

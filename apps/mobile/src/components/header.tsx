@@ -1,0 +1,36 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './button';
+import { Heading, Label } from './text';
+
+export interface HeaderProps {
+  title: string;
+  label?: string;
+  /** Shows a Back button. This is where it leads when the screen was opened by a link. */
+  back?: Href;
+  /** Controls at the end of the title's row. */
+  actions?: ReactNode;
+}
+
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+export function Header({ title, label, back, actions }: HeaderProps): ReactNode {
+  return (
+    <View className="min-h-12 flex-row flex-wrap items-center gap-3">
+      {back && <IconButton icon="back" label="Back" onPress={() => goBack(back)} />}
+      <View className="web:min-w-[7rem] shrink grow basis-28">
+        {label && <Label numberOfLines={1}>{label}</Label>}
+        <Heading level={1} size="2xl" numberOfLines={2}>
+          {title}
+        </Heading>
+      </View>
+      {actions && (
+        <View className="max-w-full flex-row flex-wrap items-center gap-2">{actions}</View>
+      )}
+    </View>
+  );
+}

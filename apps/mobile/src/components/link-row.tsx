@@ -1,0 +1,34 @@
+import type { IconName } from '@vqc/ui/icons';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './icon';
+import { Copy } from './text';
+
+interface LinkRowProps {
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** A row in a card that leads to another screen or a sheet. */
+export function LinkRow({ label, hint, icon, onPress }: LinkRowProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-12 flex-row items-center gap-3 active:opacity-70"
+    >
+      {icon && <Icon name={icon} tone="quiet" size={22} />}
+      <View className="flex-1 gap-0.5">
+        <Copy strong>{label}</Copy>
+        {hint && (
+          <Copy tone="quiet" size="xs">
+            {hint}
+          </Copy>
+        )}
+      </View>
+      <Icon name="forward" tone="live" size={16} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,18 @@
+import { mark } from '@vqc/ui/mark';
+import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { useColors } from '@/hooks/use-colors';
+
+interface MarkProps {
+  size: number;
+}
+
+export function Mark({ size }: MarkProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox={mark.viewBox}>
+      <Path d={mark.doorway} fill={colors.action} />
+      <Path d={mark.line} fill={colors.live} />
+    </Svg>
+  );
+}

@@ -1,0 +1,55 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { pressOnSpace } from '@/platform/space-key';
+import { Copy, Label } from './text';
+
+interface SegmentedProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Switches between views: the segments are tabs, and the label is only spoken. */
+  tabs?: boolean;
+}
+
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  tabs = false,
+}: SegmentedProps<Value>): ReactNode {
+  return (
+    <View className="gap-1.5">
+      {!tabs && <Label aria-hidden>{label}</Label>}
+      <View
+        role={tabs ? 'tablist' : 'radiogroup'}
+        aria-label={label}
+        className="rounded-control border-edge bg-raised flex-row flex-wrap border"
+      >
+        {options.map((option) => {
+          const chosen = option.value === value;
+          const choose = (): void => onChange(option.value);
+          return (
+            <Pressable
+              key={option.value}
+              role={tabs ? 'tab' : 'radio'}
+              {...(tabs ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
+              onPress={choose}
+              {...pressOnSpace(choose)}
+              className={clsx(
+                'rounded-control min-h-12 max-w-full grow items-center justify-center border px-3 active:opacity-70',
+                chosen ? 'border-live bg-chosen' : 'border-transparent',
+              )}
+            >
+              <Copy strong={chosen} tone={chosen ? 'ink' : 'quiet'} className="text-center">
+                {option.label}
+              </Copy>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+@import "tailwindcss/theme.css" layer(theme);
+@import "tailwindcss/preflight.css" layer(base);
+@import "tailwindcss/utilities.css" source(".");
+@import "nativewind/theme";
+@import "@vqc/ui/theme.css";
+
+/* Phones would otherwise take 1rem as 14 points. Browsers keep the reader's own size. */
+@media native {
+  :root {
+    font-size: 16px;
+  }
+}

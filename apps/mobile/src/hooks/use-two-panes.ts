@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+const twoPaneWidth = 840;
+
+export function useTwoPanes(): boolean {
+  return useWindowDimensions().width >= twoPaneWidth;
+}

@@ -1,0 +1,2 @@
+// Browsers have `crypto.getRandomValues` on every origin.
+export {};
