@@ -1,3 +1,4 @@
+import { type ApiError, NO_CONNECTION } from '@vqc/api';
 import type { IconName } from '@vqc/ui/icons';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -62,14 +63,14 @@ export function EmptyState({
 }
 
 interface ErrorStateProps {
-  error: { code: string; message: string };
+  error: ApiError;
   onRetry: () => void;
 }
 
 /** A load that failed, with "No connection" told apart from a refusal. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const retry = <Button label="Try again" icon="reset" onPress={onRetry} />;
-  if (error.code === 'offline') {
+  if (error.code === NO_CONNECTION.code) {
     return (
       <EmptyState
         icon="offline"

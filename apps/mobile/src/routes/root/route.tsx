@@ -1,10 +1,10 @@
 import '@/global.css';
-import '@/platform/random';
 import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ToastHost } from '@/components/toast-host';
 import { useColors } from '@/hooks/use-colors';
+import { loadStores } from '@/lib/stores';
 import { loadFonts } from '@/platform/fonts';
 
 SplashScreen.preventAutoHideAsync();
@@ -14,7 +14,7 @@ export function RootLayout(): ReactNode {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    Promise.allSettled([loadFonts()]).then(() => {
+    Promise.allSettled([loadFonts(), loadStores()]).then(() => {
       setReady(true);
       SplashScreen.hideAsync();
     });

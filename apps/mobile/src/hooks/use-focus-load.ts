@@ -1,0 +1,48 @@
+import type { ApiError, Result } from '@vqc/api';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { onForeground } from '@/platform/foreground';
+
+type Load<Data> = () => Promise<Result<Data>>;
+
+interface Outcome<Data> {
+  /** Null until the first answer. A failed reload keeps it, beside the error. */
+  data: Data | null;
+  error: ApiError | null;
+}
+
+export interface Loaded<Data> extends Outcome<Data> {
+  reload: () => Promise<void>;
+}
+
+/**
+ * Loads whenever the screen or the app comes to the front. Wrap `load` in `useCallback`: a new
+ * function is a new question, and the answer to the old one is not shown for it.
+ */
+export function useFocusLoad<Data>(load: Load<Data>): Loaded<Data> {
+  const [held, setHeld] = useState<Outcome<Data> & { load: Load<Data> }>();
+  const latest = useRef(0);
+
+  const reload = useCallback(async () => {
+    latest.current += 1;
+    const turn = latest.current;
+    setHeld((before) => (before?.data ? before : undefined));
+    const [error, data] = await load();
+    if (turn !== latest.current) return;
+    setHeld((before) => ({
+      load,
+      error,
+      data: data ?? (before?.load === load ? before.data : null),
+    }));
+  }, [load]);
+
+  useFocusEffect(
+    useCallback(() => {
+      reload();
+      return onForeground(reload);
+    }, [reload]),
+  );
+
+  if (held?.load !== load) return { data: null, error: null, reload };
+  return { data: held.data, error: held.error, reload };
+}
