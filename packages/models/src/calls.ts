@@ -94,13 +94,37 @@ export const calls = {
     input: history.sessionQuerySchema,
     reply: history.sessionPageSchema,
   },
+  getSessionSummary: {
+    summary: "Read a range's totals and the bars of its graph",
+    input: history.summaryQuerySchema,
+    reply: history.sessionSummarySchema,
+  },
+  getSessionReport: {
+    summary: 'Read everything about one session',
+    input: history.reportQuerySchema,
+    reply: history.sessionReportSchema,
+  },
+  changeSession: {
+    summary: 'Give a session a name and a note',
+    input: history.sessionChangeSchema,
+    reply: object({ name: words.nullable(), note: words.nullable() }),
+  },
+  listEvents: {
+    summary: "List a day's events",
+    input: history.eventQuerySchema,
+    reply: history.eventPageSchema,
+  },
   getAnalytics: {
     summary: 'Read occupancy per quarter and entries per hour',
     input: history.rangeQuerySchema,
     reply: history.analyticsSchema,
   },
   exportEvents: { summary: 'Export events', input: history.rangeQuerySchema, reply: words },
-  exportSessions: { summary: 'Export sessions', input: history.rangeQuerySchema, reply: words },
+  exportSessions: {
+    summary: 'Export sessions',
+    input: history.sortedRangeQuerySchema,
+    reply: words,
+  },
 
   getLine: { summary: "Read a line's public figures", reply: queue.lineFiguresSchema },
   getBoard: { summary: 'Read the now-calling board', reply: queue.boardSchema },
