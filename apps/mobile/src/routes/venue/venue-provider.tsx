@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { EmptyState, ErrorState, LoadingState } from '@/components/states';
+import { VenueContext } from '@/hooks/use-venue';
+import { venueHub, venueList } from '@/lib/stores';
+
+interface VenueProviderProps {
+  venueId: string;
+  children: ReactNode;
+}
+
+/** Keeps a venue live, and shows its children from the moment that there is one to show. */
+export function VenueProvider(props: VenueProviderProps): ReactNode {
+  return <OpenedVenue key={props.venueId} {...props} />;
+}
+
+function OpenedVenue({ venueId, children }: VenueProviderProps): ReactNode {
+  const [open] = useState(() => {
+    const listed = venueList.getState().venues?.find(({ id }) => id === venueId);
+    return venueHub().open(venueId, listed);
+  });
+  const hasVenue = useStore(open.venue, ({ venue }) => venue !== null);
+  const removed = useStore(open.venue, (state) => state.removed);
+  const ready = useStore(open.presses, (state) => state.ready);
+  // A copy on the device outlasts any failure but the server's word that there is no such venue.
+  const error = useStore(open.venue, (state) =>
+    !state.venue || state.error?.status === 404 ? state.error : null,
+  );
+
+  useEffect(() => open.venue.watch(), [open]);
+  useEffect(() => {
+    if (removed) venueList.forget(venueId);
+  }, [removed, venueId]);
+
+  if (hasVenue && ready && !removed && !error) {
+    return <VenueContext value={open}>{children}</VenueContext>;
+  }
+  const leave = (): void => router.replace('/venues');
+  return (
+    <Screen title="Venue" actions={!removed && <Button label="Venues" onPress={leave} />}>
+      {removed && (
+        <EmptyState
+          icon="lock"
+          tone="stop"
+          title="Access removed"
+          message="An administrator has taken you off this venue. A new invite lets you back in."
+        >
+          <Button label="Back to venues" variant="primary" onPress={leave} />
+        </EmptyState>
+      )}
+      {!removed && error && <ErrorState error={error} onRetry={open.venue.refresh} />}
+      {!removed && !error && <LoadingState />}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Count, Door, Venue, VenueSettings } from '@vqc/models';
+
+/** A venue's three parts arrive separately, so each has a version of its own. */
+export interface HeldVenue {
+  venue: Venue;
+  settingsVersion: number;
+  doorsVersion: number;
+}
+
+export function hold(venue: Venue): HeldVenue {
+  return { venue, settingsVersion: venue.version, doorsVersion: venue.version };
+}
+
+function countOf(from: Count): Count {
+  return {
+    version: from.version,
+    present: from.present,
+    sessionEntries: from.sessionEntries,
+    sessionExits: from.sessionExits,
+    sessionId: from.sessionId,
+    sessionStartedAt: from.sessionStartedAt,
+    recountedAt: from.recountedAt,
+    waiting: from.waiting,
+    calledPeople: from.calledPeople,
+    offeredExits: from.offeredExits,
+    historyVersion: from.historyVersion,
+    marks: from.marks,
+  };
+}
+
+export function withCount(held: HeldVenue, count: Count): HeldVenue {
+  if (count.version < held.venue.version) return held;
+  return { ...held, venue: { ...held.venue, ...countOf(count) } };
+}
+
+/** Takes everything but the count, the doors and the role. */
+export function withSettings(
+  held: HeldVenue,
+  settings: VenueSettings & { version: number },
+): HeldVenue {
+  if (settings.version < held.settingsVersion) return held;
+  const { venue } = held;
+  return {
+    ...held,
+    venue: { ...venue, ...settings, ...countOf(venue), doors: venue.doors, role: venue.role },
+    settingsVersion: settings.version,
+  };
+}
+
+export function withDoors(held: HeldVenue, from: { doors: Door[]; version: number }): HeldVenue {
+  if (from.version < held.doorsVersion) return held;
+  return { ...held, venue: { ...held.venue, doors: from.doors }, doorsVersion: from.version };
+}
+
+export function withFields(held: HeldVenue, fields: Partial<Venue>): HeldVenue {
+  return { ...held, venue: { ...held.venue, ...fields } };
+}
