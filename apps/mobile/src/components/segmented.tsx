@@ -11,6 +11,8 @@ interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
   /** Switches between views: the segments are tabs, and the label is only spoken. */
   tabs?: boolean;
+  /** For five or so short options in one row. The label is only spoken. */
+  compact?: boolean;
 }
 
 export function Segmented<Value extends string | number>({
@@ -19,10 +21,11 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
   tabs = false,
+  compact = false,
 }: SegmentedProps<Value>): ReactNode {
   return (
     <View className="gap-1.5">
-      {!tabs && <Label aria-hidden>{label}</Label>}
+      {!tabs && !compact && <Label aria-hidden>{label}</Label>}
       <View
         role={tabs ? 'tablist' : 'radiogroup'}
         aria-label={label}
@@ -39,11 +42,12 @@ export function Segmented<Value extends string | number>({
               onPress={choose}
               {...pressOnSpace(choose)}
               className={clsx(
-                'rounded-control min-h-12 max-w-full grow items-center justify-center border px-3 active:opacity-70',
+                'rounded-control min-h-12 max-w-full grow items-center justify-center border active:opacity-70',
+compact ? 'px-1' : 'px-3',
                 chosen ? 'border-live bg-chosen' : 'border-transparent',
               )}
             >
-              <Copy strong={chosen} tone={chosen ? 'ink' : 'quiet'} className="text-center">
+              <Copy size={compact ? 'xs' : 'sm'} strong={chosen} tone={chosen ? 'ink' : 'quiet'} className="text-center">
                 {option.label}
               </Copy>
             </Pressable>

@@ -1,0 +1,1 @@
+export { NotFoundRoute as default } from '@/routes/not-found/route';

@@ -1,0 +1,1 @@
+export { VenueLayout as default } from '@/routes/venue/route';

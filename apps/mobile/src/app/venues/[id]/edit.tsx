@@ -1,0 +1,1 @@
+export { EditVenueRoute as default } from '@/routes/venue-form/route';

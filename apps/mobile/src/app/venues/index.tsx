@@ -1,0 +1,1 @@
+export { VenuesRoute as default } from '@/routes/venues/route';

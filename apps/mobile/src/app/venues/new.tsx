@@ -1,0 +1,1 @@
+export { NewVenueRoute as default } from '@/routes/venue-form/route';

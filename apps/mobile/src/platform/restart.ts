@@ -1,0 +1,3 @@
+export function restart(renderAgain: () => void): void {
+  renderAgain();
+}

@@ -1,0 +1,85 @@
+import { formatQuantity } from '@vqc/ui/format';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/banner';
+import { Card, Divider } from '@/components/card';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { LinkRow } from '@/components/link-row';
+import { Copy } from '@/components/text';
+import { useAction } from '@/hooks/use-action';
+import { account, venueHub } from '@/lib/stores';
+
+const questions = {
+  here: {
+    title: 'Sign out?',
+    message: undefined,
+    confirmLabel: 'Sign out anyway',
+    pendingFate: 'They stay on this device, and count only once you sign in here again.',
+  },
+  everywhere: {
+    title: 'Sign out everywhere?',
+    message:
+      'Every phone and browser with your account is signed out, this one too. Use it for a lost phone.',
+    confirmLabel: 'Sign out everywhere',
+    pendingFate: 'They stay on this device, and count only once you sign in here again.',
+  },
+  delete: {
+    title: 'Delete your account?',
+    message:
+      'You leave every venue. A venue with no other member is deleted, with its history. This cannot be undone.',
+    confirmLabel: 'Delete my account',
+    pendingFate: 'They will never count.',
+  },
+};
+
+type Question = keyof typeof questions;
+
+export function AccountCard(): ReactNode {
+  const email = useStore(account, ({ user }) => user?.email);
+  const [asked, setAsked] = useState<{ question: Question; pending: number } | null>(null);
+  const leave = useAction((question: Question) =>
+    question === 'delete' ? account.deleteAccount() : account.signOutEverywhere(),
+  );
+
+  function ask(question: Question): void {
+    const { pending } = venueHub().getState();
+    leave.clearError();
+    if (question === 'here' && pending === 0) account.signOut();
+    else setAsked({ question, pending });
+  }
+
+  function confirm(question: Question): void {
+    if (question === 'here') account.signOut();
+    else leave.run(question);
+  }
+
+  return (
+    <Card label="Account">
+      <Copy>{email}</Copy>
+      <Divider />
+      <LinkRow icon="leave" label="Sign out" onPress={() => ask('here')} />
+      <LinkRow icon="lock" label="Sign out everywhere" onPress={() => ask('everywhere')} />
+      <LinkRow icon="trash" label="Delete my account" onPress={() => ask('delete')} />
+      {asked && (
+        <ConfirmSheet
+          visible
+          danger
+          title={questions[asked.question].title}
+          message={questions[asked.question].message}
+          confirmLabel={questions[asked.question].confirmLabel}
+          busy={leave.busy}
+          error={leave.error?.message}
+          onConfirm={() => confirm(asked.question)}
+          onClose={() => setAsked(null)}
+        >
+          {asked.pending > 0 && (
+            <Banner
+              tone="wait"
+              message={`${formatQuantity(asked.pending, 'press', 'presses')} not sent yet. ${questions[asked.question].pendingFate}`}
+            />
+          )}
+        </ConfirmSheet>
+      )}
+    </Card>
+  );
+}

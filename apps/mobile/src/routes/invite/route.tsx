@@ -1,0 +1,76 @@
+import { isUnanswered } from '@vqc/api';
+import { cleanCode } from '@vqc/rules';
+import { roleAbilities, roleNames } from '@vqc/ui/roles';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { useStore } from 'zustand';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { InviteCodeForm } from '@/components/invite-code-form';
+import { Refusal } from '@/components/refusal';
+import { Screen } from '@/components/screen';
+import { SignedIn } from '@/components/signed-in';
+import { EmptyState, ErrorState, LoadingState } from '@/components/states';
+import { Copy } from '@/components/text';
+import { useAction } from '@/hooks/use-action';
+import { useFocusLoad } from '@/hooks/use-focus-load';
+import { venuePath } from '@/lib/paths';
+import { account, api, venueList } from '@/lib/stores';
+
+export function InviteRoute(): ReactNode {
+  const code = cleanCode(useLocalSearchParams<{ code: string }>().code);
+  return (
+    <SignedIn otherwise={{ pathname: '/sign-in', params: { invite: code } }}>
+      <Screen title="Join venue" back="/venues">
+        <Invitation code={code} />
+      </Screen>
+    </SignedIn>
+  );
+}
+
+interface InvitationProps {
+  code: string;
+}
+
+function Invitation({ code }: InvitationProps): ReactNode {
+  const email = useStore(account, ({ user }) => user?.email);
+  const { data, error, reload } = useFocusLoad(
+    useCallback(() => api.previewInvite({ code }), [code]),
+  );
+  const accept = useAction(api.acceptInvite);
+
+  async function join(): Promise<void> {
+    const venue = await accept.run({ code });
+    if (!venue) return;
+    venueList.remember(venue);
+    router.replace(venuePath(venue.id, 'counter'));
+  }
+
+  if (error && !isUnanswered(error)) {
+    return (
+      <EmptyState
+        icon="mail"
+        tone="stop"
+        title="This invite cannot be used"
+        message={error.message}
+      >
+        <InviteCodeForm />
+      </EmptyState>
+    );
+  }
+  if (error && !data) return <ErrorState error={error} onRetry={reload} />;
+  if (!data) return <LoadingState />;
+  return (
+    <Card label="You are invited to" title={data.venueName}>
+      <Badge label={roleNames[data.role]} tone="live" icon="staff" className="self-start" />
+      <Copy tone="quiet">{roleAbilities[data.role]}</Copy>
+      <Copy tone="quiet">You join as {email}.</Copy>
+      <Refusal error={accept.error} />
+      {accept.error?.code === 'plan_limit' && (
+        <Copy tone="quiet">Ask an administrator to upgrade. Your invite stays valid.</Copy>
+      )}
+      <Button label="Join venue" variant="primary" busy={accept.busy} onPress={join} />
+    </Card>
+  );
+}

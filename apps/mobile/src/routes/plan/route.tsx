@@ -1,0 +1,95 @@
+import type { Result } from '@vqc/api';
+import type { PlanStatus } from '@vqc/models';
+import { formatDate } from '@vqc/ui/format';
+import { type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
+import { AdminOnly } from '@/components/admin-only';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card, Divider } from '@/components/card';
+import { Refusal } from '@/components/refusal';
+import { Screen } from '@/components/screen';
+import { ErrorState, LoadingState } from '@/components/states';
+import { Copy } from '@/components/text';
+import { useFocusLoad } from '@/hooks/use-focus-load';
+import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { venuePath } from '@/lib/paths';
+import { api } from '@/lib/stores';
+import { billing, type Product } from '@/platform/billing';
+import { planLimits, planNames } from './plans';
+import { usePurchase } from './use-purchase';
+
+export function PlanRoute(): ReactNode {
+  const { id, name } = useVenue(({ id, name }) => ({ id, name }));
+  return (
+    <AdminOnly>
+      <Screen label={name} title="Plan" back={venuePath(id, 'settings')}>
+        <PlanDetails venueId={id} />
+      </Screen>
+    </AdminOnly>
+  );
+}
+
+async function loadPlan(id: string): Promise<Result<PlanStatus & { products: Product[] }>> {
+  const [[error, status], products] = await Promise.all([api.getPlan({ id }), billing.products().catch(() => [])]);
+  return error ? [error, null] : [null, { ...status, products }];
+}
+
+interface PlanDetailsProps {
+  venueId: string;
+}
+
+function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
+  const { venue } = useOpenVenue();
+  const { data, error, reload } = useFocusLoad(useCallback(() => loadPlan(venueId), [venueId]));
+  const { upgrade, restore } = usePurchase(venueId, () => Promise.all([reload(), venue.refresh()]));
+
+  if (!data) return error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />;
+  const { plan, proUntil, holderEmail, purchasesAvailable } = data;
+  const limits = planLimits[plan];
+  const uses = {
+    Venues: `${data.venuesHeld} of ${limits.venues}`,
+    Members: `${data.members} of ${limits.members}`,
+    Analytics: limits.history,
+    'CSV export': limits.export,
+  };
+  return (
+    <>
+      <Refusal error={error} />
+      {plan === 'free' && proUntil && (
+        <Banner tone="wait" message={`Pro ended on ${formatDate(proUntil)}. All data is kept, and every door still counts.`} />
+      )}
+      <Card label="Current plan" title={planNames[plan]}>
+        <Copy tone="quiet">
+          Held by {holderEmail}
+          {plan === 'pro' && proUntil && ` until ${formatDate(proUntil)}`}.
+        </Copy>
+        <Divider />
+        {Object.entries(uses).map(([name, use]) => (
+          <View key={name} className="flex-row flex-wrap justify-between gap-x-4">
+            <Copy tone="quiet">{name}</Copy>
+            <Copy strong>{use}</Copy>
+          </View>
+        ))}
+      </Card>
+      {plan === 'free' && (
+        <Card label="Upgrade" title="Pro">
+          <Copy>Unlimited venues and members, full history and CSV export.</Copy>
+          {!purchasesAvailable && (
+            <Banner message={`Purchases are not set up on this server. Whoever runs it can give you Pro with: virtual-queue-counter plan grant ${holderEmail}`} />
+          )}
+          {purchasesAvailable &&
+            data.products.map(({ id, description }) => (
+              <View key={id} className="gap-3">
+                <Copy tone="quiet">{description}</Copy>
+                <Button label="Upgrade to Pro" variant="primary" busy={upgrade.busy} onPress={() => { restore.clearError(); upgrade.run(id); }} />
+              </View>
+            ))}
+          <Refusal error={upgrade.error} />
+        </Card>
+      )}
+      <Refusal error={restore.error} />
+      {purchasesAvailable && <Button label="Restore purchases" busy={restore.busy} onPress={restore.run} />}
+    </>
+  );
+}

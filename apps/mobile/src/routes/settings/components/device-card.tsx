@@ -1,0 +1,47 @@
+import { BOUNDS } from '@vqc/models/limits';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Card, Divider } from '@/components/card';
+import { Segmented } from '@/components/segmented';
+import { Stepper } from '@/components/stepper';
+import { Copy } from '@/components/text';
+import { device } from '@/lib/stores';
+import { DoorNameField } from '@/routes/venue/door-name-field';
+
+const buttonChoices = [
+  { value: 'both', label: 'Both' },
+  { value: 'plus', label: '+ only' },
+  { value: 'minus', label: '− only' },
+] as const;
+
+const orientations = [
+  { value: 'vertical', label: 'Vertical' },
+  { value: 'horizontal', label: 'Horizontal' },
+] as const;
+
+export function DeviceCard(): ReactNode {
+  const { showPlus, showMinus, orientation, step } = useStore(device);
+  const onlyButton = showPlus ? 'plus' : 'minus';
+  return (
+    <Card label="This device" title="Counter buttons">
+      <Copy tone="quiet" size="xs">
+        These stay on this device. Other doors keep their own.
+      </Copy>
+      <Segmented
+        label="Buttons"
+        options={buttonChoices}
+        value={showPlus && showMinus ? 'both' : onlyButton}
+        onChange={(shown) => device.setState({ showPlus: shown !== 'minus', showMinus: shown !== 'plus' })}
+      />
+      <Segmented
+        label="Orientation"
+        options={orientations}
+        value={orientation}
+        onChange={(chosen) => device.setState({ orientation: chosen })}
+      />
+      <Stepper label="Step" hint="People per press" {...BOUNDS.step} value={step} onChange={(chosen) => device.setState({ step: chosen })} />
+      <Divider />
+      <DoorNameField />
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { isUnanswered } from '@vqc/api';
+import { CODE_LENGTH } from '@vqc/models/limits';
+import { cleanEmail, cleanTyped } from '@vqc/rules';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Field } from '@/components/field';
+import { Refusal } from '@/components/refusal';
+import { Copy } from '@/components/text';
+import { useAction } from '@/hooks/use-action';
+import { account, api } from '@/lib/stores';
+import { showToast } from '@/lib/toast';
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
+  const [code, setCode] = useState('');
+  const [incomplete, setIncomplete] = useState(false);
+  const verify = useAction(account.signIn);
+  const resend = useAction(api.requestCode);
+  const unanswered = verify.error !== null && isUnanswered(verify.error);
+  const refusal = unanswered ? undefined : verify.error?.message;
+
+  function submit(): void {
+    // A slip of the thumb should not use up one of the few guesses.
+    const complete = cleanTyped(code).length === CODE_LENGTH.signIn;
+    setIncomplete(!complete);
+    if (complete) verify.run(email, code);
+  }
+
+  async function sendAgain(): Promise<void> {
+    if (!(await resend.run({ email: cleanEmail(email) }))) return;
+    verify.clearError();
+    setCode('');
+    showToast('A new code is on its way', 'success');
+  }
+
+  return (
+    <>
+      <Card label="Step 2 of 2" title="Your code">
+        <Copy tone="quiet">
+          Sent to <Copy strong>{cleanEmail(email)}</Copy>. It works for 10 minutes.
+        </Copy>
+        <Field
+          code
+          autoFocus
+          label="One-time code"
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          returnKeyType="go"
+          error={incomplete ? `The code has ${CODE_LENGTH.signIn} digits` : refusal}
+          value={code}
+          onChangeText={setCode}
+          onSubmitEditing={submit}
+        />
+        <Refusal error={unanswered ? verify.error : resend.error} />
+        <Button
+          label={unanswered ? 'Try again' : 'Sign in'}
+          variant="primary"
+          busy={verify.busy}
+          onPress={submit}
+        />
+      </Card>
+      <Button label="Send a new code" variant="plain" busy={resend.busy} onPress={sendAgain} />
+      <Button label="Use another email" variant="plain" onPress={onChangeEmail} />
+    </>
+  );
+}

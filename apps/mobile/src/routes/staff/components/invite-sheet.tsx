@@ -1,0 +1,65 @@
+import type { Invite, Role } from '@vqc/models';
+import { formatDay } from '@vqc/ui/format';
+import { roleAbilities, roleNames } from '@vqc/ui/roles';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/button';
+import { Refusal } from '@/components/refusal';
+import { Segmented } from '@/components/segmented';
+import { Sheet } from '@/components/sheet';
+import { Copy, Figure } from '@/components/text';
+import { useAction } from '@/hooks/use-action';
+import { useVenue } from '@/hooks/use-venue';
+import { share } from '@/lib/share';
+import { api } from '@/lib/stores';
+import { inviteMessage } from '../invite-message';
+
+const roleOptions = (['staff', 'admin'] as const).map((value) => ({ value, label: roleNames[value] }));
+
+interface InviteSheetProps {
+  venueId: string;
+  onCreated: () => void;
+  onClose: () => void;
+}
+
+export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): ReactNode {
+  const venueName = useVenue(({ name }) => name);
+  const [role, setRole] = useState<Role>('staff');
+  const [invite, setInvite] = useState<Invite | null>(null);
+  const { run, busy, error } = useAction(() => api.createInvite({ id: venueId }, { role }));
+
+  async function create(): Promise<void> {
+    const created = await run();
+    if (!created) return;
+    setInvite(created);
+    onCreated();
+    share(inviteMessage(created, venueName));
+  }
+
+  return (
+    <Sheet visible title="Invite someone" onClose={onClose}>
+      {!invite && (
+        <>
+          <Segmented label="Role" options={roleOptions} value={role} onChange={setRole} />
+          <Copy tone="quiet">{roleAbilities[role]}</Copy>
+          <Refusal error={error} planVenueId={venueId} onLeave={onClose} />
+          <Button label="Create invite" variant="primary" busy={busy} onPress={create} />
+        </>
+      )}
+      {invite && (
+        <>
+          <Figure selectable size="3xl" tone="live" className="text-center tracking-widest">
+            {invite.code}
+          </Figure>
+          <Copy selectable size="xs" className="text-center">
+            {invite.link}
+          </Copy>
+          <Copy tone="quiet" className="text-center">
+            It works once, until {formatDay(invite.expiresAt)}.
+          </Copy>
+          <Button label="Share invite" icon="share" variant="primary" onPress={() => share(inviteMessage(invite, venueName))} />
+          <Button label="Done" onPress={onClose} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Member } from '@vqc/models';
+import { formatAgo } from '@vqc/ui/format';
+import { roleAbilities, roleNames } from '@vqc/ui/roles';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { Copy } from '@/components/text';
+import { useAction } from '@/hooks/use-action';
+import { account, api } from '@/lib/stores';
+
+interface MemberRowProps {
+  member: Member;
+  now: number;
+  onChanged: () => void;
+}
+
+export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode {
+  const { email, role } = member;
+  const isMe = useStore(account, ({ user }) => user?.userId === member.userId);
+  // The role is fixed when the question is asked, so a refresh cannot turn the answer around.
+  const [asked, setAsked] = useState<Member['role'] | 'remove' | null>(null);
+  const target = { id: member.venueId, memberId: member.id };
+  const change = useAction((to: Member['role'] | 'remove') =>
+    to === 'remove' ? api.removeMember(target) : api.changeRole(target, { role: to }),
+  );
+
+  function close(): void {
+    setAsked(null);
+    change.clearError();
+  }
+
+  async function confirm(): Promise<void> {
+    if (!asked || !(await change.run(asked))) return;
+    close();
+    onChanged();
+  }
+
+  const sheet = { visible: true, busy: change.busy, error: change.error?.message, onConfirm: confirm, onClose: close };
+  return (
+    <View className="gap-2 border-edge border-t pt-3">
+      <View className="gap-0.5">
+        <Copy strong>{isMe ? `${email} (you)` : email}</Copy>
+        <Copy tone="quiet" size="xs">
+          {roleNames[role]} · last seen {formatAgo(member.lastSeenAt, now)}
+        </Copy>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Change role"
+          accessibilityLabel={`Change role of ${email}`}
+          className="max-w-full grow"
+          onPress={() => setAsked(role === 'admin' ? 'staff' : 'admin')}
+        />
+        <Button label="Remove" accessibilityLabel={`Remove ${email}`} className="grow" onPress={() => setAsked('remove')} />
+      </View>
+      {asked === 'remove' && (
+        <ConfirmSheet
+          {...sheet}
+          danger
+          title="Remove from venue?"
+          message={`${email} loses this venue on every device at once. Presses not yet sent from there are dropped.`}
+          confirmLabel="Remove"
+        />
+      )}
+      {asked && asked !== 'remove' && (
+        <ConfirmSheet
+          {...sheet}
+          title="Change role?"
+          message={`${email} gets the role ${roleNames[asked]}. ${roleAbilities[asked]}`}
+          confirmLabel={`Make ${roleNames[asked].toLowerCase()}`}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,135 @@
+import type { Result } from '@vqc/api';
+import type { NewVenue, Venue } from '@vqc/models';
+import { BOUNDS, type Bounds } from '@vqc/models/limits';
+import { type Href, useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ComponentProps, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { Field } from '@/components/field';
+import { Refusal } from '@/components/refusal';
+import { Screen } from '@/components/screen';
+import { useAction } from '@/hooks/use-action';
+import { draftOf, type FieldName, fieldLabels, readDraft } from '../draft';
+
+interface VenueFormProps {
+  title: string;
+  back: Href;
+  saveLabel: string;
+  /** The settings to start from. Later changes to it leave the form alone. */
+  venue?: NewVenue;
+  planVenueId?: string;
+  /** `changed` holds only the fields that were edited here. */
+  save: (settings: NewVenue, changed: Partial<NewVenue>) => Promise<Result<Venue>>;
+  onSaved: (venue: Venue) => void;
+}
+
+const range = ({ min, max }: Bounds): string => `${min} to ${max}`;
+
+export function VenueForm({
+  title,
+  back,
+  saveLabel,
+  venue,
+  planVenueId,
+  save,
+  onSaved,
+}: VenueFormProps): ReactNode {
+  const navigation = useNavigation();
+  const [initial] = useState(() => draftOf(venue));
+  const [draft, setDraft] = useState(initial);
+  const [submitted, setSubmitted] = useState(false);
+  const [saved, setSaved] = useState<Venue | null>(null);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const saving = useAction(save);
+
+  const [problems, settings] = readDraft(draft);
+  const edited = (Object.keys(draft) as FieldName[]).filter(
+    (name) => draft[name] !== initial[name],
+  );
+  const faulty = submitted ? (Object.keys(problems ?? {}) as FieldName[]) : [];
+
+  usePreventRemove(edited.length > 0 && !saved, ({ data }) => setLeaving(data.action));
+  // Leaves in an effect, once the guard above has been lifted.
+  const leave = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (saved) leave(saved);
+  }, [saved]);
+
+  async function submit(): Promise<void> {
+    setSubmitted(true);
+    if (!settings) return;
+    const changed = Object.fromEntries(edited.map((name) => [name, settings[name]]));
+    setSaved(await saving.run(settings, changed));
+  }
+
+  function field(name: FieldName, hint: string): ComponentProps<typeof Field> {
+    return {
+      label: fieldLabels[name],
+      hint,
+      value: draft[name],
+      error: submitted ? problems?.[name] : undefined,
+      inputMode: name === 'name' || name === 'timeZone' ? 'text' : 'numeric',
+      onChangeText: (text) => setDraft((before) => ({ ...before, [name]: text })),
+      onSubmitEditing: submit,
+    };
+  }
+
+  const footer = (
+    <>
+      {faulty.length > 0 && (
+        <Banner
+          tone="stop"
+          message={`Check: ${faulty.map((name) => fieldLabels[name]).join(', ')}`}
+        />
+      )}
+      <Refusal error={saving.error} planVenueId={planVenueId} />
+      <Button label={saveLabel} variant="primary" busy={saving.busy} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen title={title} back={back} footer={footer}>
+      <Card label="The venue">
+        <Field {...field('name', 'Guests see this when they join the line.')} />
+        <Field {...field('maxCapacity', 'The counter turns red above this many people.')} />
+      </Card>
+      <Card label="The line">
+        <Field {...field('groupSize', `Tickets called at a time, ${range(BOUNDS.groupSize)}.`)} />
+        <Field
+          {...field(
+            'arrivalWindowMin',
+            `Minutes to reach the door once called, ${range(BOUNDS.arrivalWindowMin)}.`,
+          )}
+        />
+        <Field {...field('maxPartySize', `People on one ticket, ${range(BOUNDS.partySize)}.`)} />
+      </Card>
+      <Card label="The clock">
+        <Field
+          {...field('timeZone', 'Like Europe/Oslo or America/New_York.')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Field
+          {...field(
+            'dayStartHour',
+            `The hour, ${range(BOUNDS.dayStartHour)}. With 6, a night stays in one piece in Analytics.`,
+          )}
+        />
+      </Card>
+      {leaving && (
+        <ConfirmSheet
+          visible
+          danger
+          title="Discard your changes?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

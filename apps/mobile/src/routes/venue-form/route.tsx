@@ -1,0 +1,67 @@
+import type { Venue } from '@vqc/models';
+import { router } from 'expo-router';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { useStore } from 'zustand';
+import { AdminOnly } from '@/components/admin-only';
+import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { SignedIn } from '@/components/signed-in';
+import { LoadingState } from '@/components/states';
+import { venuePath } from '@/lib/paths';
+import { api, venueList } from '@/lib/stores';
+
+// Loaded on demand, to keep yup out of the code that a browser needs before it can count.
+const VenueForm = lazy(async () => ({
+  default: (await import('./components/venue-form')).VenueForm,
+}));
+
+export function NewVenueRoute(): ReactNode {
+  const administered = useStore(
+    venueList,
+    ({ venues }) => venues?.find(({ role }) => role === 'admin')?.id,
+  );
+
+  function open(venue: Venue): void {
+    venueList.remember(venue);
+    router.replace(venuePath(venue.id, 'counter'));
+  }
+
+  return (
+    <SignedIn>
+      <Suspense fallback={<LoadingState />}>
+        <VenueForm
+          title="New venue"
+          back="/venues"
+          saveLabel="Create venue"
+          planVenueId={administered}
+          save={(settings) => api.createVenue(settings)}
+          onSaved={open}
+        />
+      </Suspense>
+    </SignedIn>
+  );
+}
+
+export function EditVenueRoute(): ReactNode {
+  const open = useOpenVenue();
+  const venue = useVenue((current) => current);
+
+  function showCounter(saved: Venue): void {
+    open.venue.takeSettings(saved);
+    router.dismissTo(venuePath(venue.id, 'counter'));
+  }
+
+  return (
+    <AdminOnly>
+      <Suspense fallback={<LoadingState />}>
+        <VenueForm
+          title="Edit venue"
+          back={venuePath(venue.id, 'settings')}
+          saveLabel="Save"
+          venue={venue}
+          save={(_settings, changed) => api.changeVenue({ id: venue.id }, changed)}
+          onSaved={showCounter}
+        />
+      </Suspense>
+    </AdminOnly>
+  );
+}
