@@ -43,11 +43,16 @@ export function Segmented<Value extends string | number>({
               {...pressOnSpace(choose)}
               className={clsx(
                 'rounded-control min-h-12 max-w-full grow items-center justify-center border active:opacity-70',
-compact ? 'px-1' : 'px-3',
+                compact ? 'px-1' : 'px-3',
                 chosen ? 'border-live bg-chosen' : 'border-transparent',
               )}
             >
-              <Copy size={compact ? 'xs' : 'sm'} strong={chosen} tone={chosen ? 'ink' : 'quiet'} className="text-center">
+              <Copy
+                size={compact ? 'xs' : 'sm'}
+                strong={chosen}
+                tone={chosen ? 'ink' : 'quiet'}
+                className="text-center"
+              >
                 {option.label}
               </Copy>
             </Pressable>

@@ -19,7 +19,9 @@ const RECEIPT_KEY = 'vqc.stand-in-receipt.1';
 
 /** No store is wired in. This one charges nothing, and only the demo server takes its receipts. */
 export const billing: Billing = {
-  products: async () => [{ id: 'pro-30-days', description: '30 days of Pro. This demo charges nothing.' }],
+  products: async () => [
+    { id: 'pro-30-days', description: '30 days of Pro. This demo charges nothing.' },
+  ],
   async purchase(productId) {
     const receipt = `stand-in:${productId}:${crypto.getRandomValues(new Uint32Array(2)).join('-')}`;
     await AsyncStorage.setItem(RECEIPT_KEY, receipt);

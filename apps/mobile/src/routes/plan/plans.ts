@@ -3,7 +3,10 @@ import { FREE_PLAN } from '@vqc/models/limits';
 
 export const planNames: Record<Plan, string> = { free: 'Free', pro: 'Pro' };
 
-export const planLimits: Record<Plan, Record<'venues' | 'members' | 'history' | 'export', string>> = {
+export const planLimits: Record<
+  Plan,
+  Record<'venues' | 'members' | 'history' | 'export', string>
+> = {
   free: {
     venues: String(FREE_PLAN.venues),
     members: String(FREE_PLAN.members),

@@ -31,7 +31,10 @@ export function PlanRoute(): ReactNode {
 }
 
 async function loadPlan(id: string): Promise<Result<PlanStatus & { products: Product[] }>> {
-  const [[error, status], products] = await Promise.all([api.getPlan({ id }), billing.products().catch(() => [])]);
+  const [[error, status], products] = await Promise.all([
+    api.getPlan({ id }),
+    billing.products().catch(() => []),
+  ]);
   return error ? [error, null] : [null, { ...status, products }];
 }
 
@@ -57,7 +60,10 @@ function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
     <>
       <Refusal error={error} />
       {plan === 'free' && proUntil && (
-        <Banner tone="wait" message={`Pro ended on ${formatDate(proUntil)}. All data is kept, and every door still counts.`} />
+        <Banner
+          tone="wait"
+          message={`Pro ended on ${formatDate(proUntil)}. All data is kept, and every door still counts.`}
+        />
       )}
       <Card label="Current plan" title={planNames[plan]}>
         <Copy tone="quiet">
@@ -76,20 +82,32 @@ function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
         <Card label="Upgrade" title="Pro">
           <Copy>Unlimited venues and members, full history and CSV export.</Copy>
           {!purchasesAvailable && (
-            <Banner message={`Purchases are not set up on this server. Whoever runs it can give you Pro with: virtual-queue-counter plan grant ${holderEmail}`} />
+            <Banner
+              message={`Purchases are not set up on this server. Whoever runs it can give you Pro with: virtual-queue-counter plan grant ${holderEmail}`}
+            />
           )}
           {purchasesAvailable &&
             data.products.map(({ id, description }) => (
               <View key={id} className="gap-3">
                 <Copy tone="quiet">{description}</Copy>
-                <Button label="Upgrade to Pro" variant="primary" busy={upgrade.busy} onPress={() => { restore.clearError(); upgrade.run(id); }} />
+                <Button
+                  label="Upgrade to Pro"
+                  variant="primary"
+                  busy={upgrade.busy}
+                  onPress={() => {
+                    restore.clearError();
+                    upgrade.run(id);
+                  }}
+                />
               </View>
             ))}
           <Refusal error={upgrade.error} />
         </Card>
       )}
       <Refusal error={restore.error} />
-      {purchasesAvailable && <Button label="Restore purchases" busy={restore.busy} onPress={restore.run} />}
+      {purchasesAvailable && (
+        <Button label="Restore purchases" busy={restore.busy} onPress={restore.run} />
+      )}
     </>
   );
 }

@@ -15,7 +15,10 @@ function storeFailure(message: string): Result<boolean> {
 
 /** Takes a receipt from the store to the server, which alone changes the plan. */
 export function usePurchase(venueId: string, onVerified: () => Promise<unknown>): Purchase {
-  async function verify(fromStore: Promise<string | null>, noReceipt: string): Promise<Result<boolean>> {
+  async function verify(
+    fromStore: Promise<string | null>,
+    noReceipt: string,
+  ): Promise<Result<boolean>> {
     const receipt = await fromStore.catch((error: Error) => error);
     if (receipt instanceof Error) return storeFailure(receipt.message);
     if (!receipt) return storeFailure(noReceipt);
@@ -28,7 +31,9 @@ export function usePurchase(venueId: string, onVerified: () => Promise<unknown>)
   }
 
   return {
-    upgrade: useAction((productId: string) => verify(billing.purchase(productId), 'Nothing was bought.')),
+    upgrade: useAction((productId: string) =>
+      verify(billing.purchase(productId), 'Nothing was bought.'),
+    ),
     restore: useAction(() => verify(billing.restore(), 'No earlier purchase was found.')),
   };
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '@vqc/ui/format';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/card';
@@ -7,12 +8,13 @@ import { Screen } from '@/components/screen';
 import { useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { AccountCard } from '@/routes/account/account-card';
-import { formatCount } from '@vqc/ui/format';
 import { planNames } from '@/routes/plan/plans';
 import { DeviceCard } from './components/device-card';
 
 export function SettingsRoute(): ReactNode {
-  const { id, name, role, plan, maxCapacity } = useVenue(({ id, name, role, plan, maxCapacity }) => ({ id, name, role, plan, maxCapacity }));
+  const { id, name, role, plan, maxCapacity } = useVenue(
+    ({ id, name, role, plan, maxCapacity }) => ({ id, name, role, plan, maxCapacity }),
+  );
   const venueAndAccount = (
     <>
       <Card label="Venue">
@@ -24,7 +26,12 @@ export function SettingsRoute(): ReactNode {
               hint={`Capacity ${formatCount(maxCapacity)}, groups, time zone`}
               onPress={() => router.push(venuePath(id, 'edit'))}
             />
-            <LinkRow icon="plan" label="Plan" hint={planNames[plan]} onPress={() => router.push(venuePath(id, 'plan'))} />
+            <LinkRow
+              icon="plan"
+              label="Plan"
+              hint={planNames[plan]}
+              onPress={() => router.push(venuePath(id, 'plan'))}
+            />
           </>
         )}
         <LinkRow icon="venue" label="All venues" onPress={() => router.dismissTo('/venues')} />

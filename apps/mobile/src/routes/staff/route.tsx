@@ -1,5 +1,6 @@
 import type { Result } from '@vqc/api';
 import type { Invite, Member } from '@vqc/models';
+import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { AdminOnly } from '@/components/admin-only';
 import { Button } from '@/components/button';
@@ -15,7 +16,6 @@ import { api } from '@/lib/stores';
 import { InviteRow } from './components/invite-row';
 import { InviteSheet } from './components/invite-sheet';
 import { MemberRow } from './components/member-row';
-import { useFocusEffect } from 'expo-router';
 
 const REFRESH_MS = 10_000;
 
@@ -57,7 +57,9 @@ function StaffScreen(): ReactNode {
     }, [reload]),
   );
 
-  const invite = <Button label="Invite" icon="plus" variant="primary" onPress={() => setInviting(true)} />;
+  const invite = (
+    <Button label="Invite" icon="plus" variant="primary" onPress={() => setInviting(true)} />
+  );
   return (
     <Screen wide label={name} title="Staff" actions={invite}>
       {!data && error && <ErrorState error={error} onRetry={reload} />}
@@ -84,7 +86,9 @@ function StaffScreen(): ReactNode {
           }
         />
       )}
-      {inviting && <InviteSheet venueId={id} onCreated={reload} onClose={() => setInviting(false)} />}
+      {inviting && (
+        <InviteSheet venueId={id} onCreated={reload} onClose={() => setInviting(false)} />
+      )}
     </Screen>
   );
 }

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useStore } from 'zustand';
 import { AdminOnly } from '@/components/admin-only';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { SignedIn } from '@/components/signed-in';
 import { LoadingState } from '@/components/states';
+import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { api, venueList } from '@/lib/stores';
 

@@ -31,7 +31,9 @@ export function DeviceCard(): ReactNode {
         label="Buttons"
         options={buttonChoices}
         value={showPlus && showMinus ? 'both' : onlyButton}
-        onChange={(shown) => device.setState({ showPlus: shown !== 'minus', showMinus: shown !== 'plus' })}
+        onChange={(shown) =>
+          device.setState({ showPlus: shown !== 'minus', showMinus: shown !== 'plus' })
+        }
       />
       <Segmented
         label="Orientation"
@@ -39,7 +41,13 @@ export function DeviceCard(): ReactNode {
         value={orientation}
         onChange={(chosen) => device.setState({ orientation: chosen })}
       />
-      <Stepper label="Step" hint="People per press" {...BOUNDS.step} value={step} onChange={(chosen) => device.setState({ step: chosen })} />
+      <Stepper
+        label="Step"
+        hint="People per press"
+        {...BOUNDS.step}
+        value={step}
+        onChange={(chosen) => device.setState({ step: chosen })}
+      />
       <Divider />
       <DoorNameField />
     </Card>

@@ -22,7 +22,7 @@ export function InviteRow({ invite, onChanged }: InviteRowProps): ReactNode {
   const venueName = useVenue(({ name }) => name);
   const withdraw = useAction(() => api.withdrawInvite({ id: venueId, code }));
   return (
-    <View className="gap-2 border-edge border-t pt-3">
+    <View className="border-edge gap-2 border-t pt-3">
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="max-w-full grow">
           <Figure selectable size="lg">
@@ -33,8 +33,17 @@ export function InviteRow({ invite, onChanged }: InviteRowProps): ReactNode {
           </Copy>
         </View>
         <View className="max-w-full flex-row flex-wrap gap-2">
-          <IconButton icon="share" label={`Share ${code}`} onPress={() => share(inviteMessage(invite, venueName))} />
-          <Button label="Withdraw" accessibilityLabel={`Withdraw ${code}`} busy={withdraw.busy} onPress={() => withdraw.run().then(onChanged)} />
+          <IconButton
+            icon="share"
+            label={`Share ${code}`}
+            onPress={() => share(inviteMessage(invite, venueName))}
+          />
+          <Button
+            label="Withdraw"
+            accessibilityLabel={`Withdraw ${code}`}
+            busy={withdraw.busy}
+            onPress={() => withdraw.run().then(onChanged)}
+          />
         </View>
       </View>
       <Refusal error={withdraw.error} />

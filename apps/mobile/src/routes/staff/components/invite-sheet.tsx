@@ -13,7 +13,10 @@ import { share } from '@/lib/share';
 import { api } from '@/lib/stores';
 import { inviteMessage } from '../invite-message';
 
-const roleOptions = (['staff', 'admin'] as const).map((value) => ({ value, label: roleNames[value] }));
+const roleOptions = (['staff', 'admin'] as const).map((value) => ({
+  value,
+  label: roleNames[value],
+}));
 
 interface InviteSheetProps {
   venueId: string;
@@ -56,7 +59,12 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
           <Copy tone="quiet" className="text-center">
             It works once, until {formatDay(invite.expiresAt)}.
           </Copy>
-          <Button label="Share invite" icon="share" variant="primary" onPress={() => share(inviteMessage(invite, venueName))} />
+          <Button
+            label="Share invite"
+            icon="share"
+            variant="primary"
+            onPress={() => share(inviteMessage(invite, venueName))}
+          />
           <Button label="Done" onPress={onClose} />
         </>
       )}

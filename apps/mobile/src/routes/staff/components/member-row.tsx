@@ -37,9 +37,15 @@ export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode
     onChanged();
   }
 
-  const sheet = { visible: true, busy: change.busy, error: change.error?.message, onConfirm: confirm, onClose: close };
+  const sheet = {
+    visible: true,
+    busy: change.busy,
+    error: change.error?.message,
+    onConfirm: confirm,
+    onClose: close,
+  };
   return (
-    <View className="gap-2 border-edge border-t pt-3">
+    <View className="border-edge gap-2 border-t pt-3">
       <View className="gap-0.5">
         <Copy strong>{isMe ? `${email} (you)` : email}</Copy>
         <Copy tone="quiet" size="xs">
@@ -53,7 +59,12 @@ export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode
           className="max-w-full grow"
           onPress={() => setAsked(role === 'admin' ? 'staff' : 'admin')}
         />
-        <Button label="Remove" accessibilityLabel={`Remove ${email}`} className="grow" onPress={() => setAsked('remove')} />
+        <Button
+          label="Remove"
+          accessibilityLabel={`Remove ${email}`}
+          className="grow"
+          onPress={() => setAsked('remove')}
+        />
       </View>
       {asked === 'remove' && (
         <ConfirmSheet
