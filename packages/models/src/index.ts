@@ -1,9 +1,11 @@
 export * from './account';
+export type * from './alerts';
 export * from './calls';
 export * from './counter';
 export * from './fields';
 export * from './history';
 export * from './limits';
+export type * from './pages';
 export * from './queue';
 export * from './routes';
 export * from './staff';

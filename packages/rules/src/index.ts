@@ -5,3 +5,4 @@ export * from './curve';
 export * from './doors';
 export * from './line';
 export * from './plan';
+export * from './ticket';

@@ -1,0 +1,200 @@
+import type { AlertAccess, ExpiryCause, LineFigures, Ticket } from '@vqc/models';
+import { groupsAhead, type TicketStage, ticketStage } from '@vqc/rules';
+import { formatAgo, formatCount, formatMinutes, formatTicketNumber, formatTime } from './format';
+import type { IconName } from './icons';
+
+export interface Standing {
+  tone: 'live' | 'admit' | 'wait' | 'stop';
+  icon: IconName;
+  title: string;
+  advice: string;
+}
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+export const guestWords = {
+  join: 'Join line',
+  joining: 'Joining…',
+  stillTrying: 'Still trying. Keep this open.',
+  promise: 'No name, no number, no sign-in. Wait wherever you like until you are called.',
+  partySize: 'People in your party',
+  partyHint: 'One ticket lets you all in together.',
+  updatesItself: 'This updates by itself when the line opens.',
+  unknownTitle: 'No line has this code',
+  unknownAdvice: 'It may have been changed. Scan the poster at the entrance, or type its code.',
+  offlineAdvice: 'The line will appear as soon as you have a signal.',
+  oldFigures: 'No connection. These figures may be out of date.',
+  codeLabel: 'Venue code',
+  findLine: 'Find the line',
+  qrLabel: 'Ticket QR code',
+  lastFour: 'Check code',
+  turnOnAlerts: 'Turn on alerts',
+  notStored: 'This device will not save your ticket. Take a screenshot: it works at the entrance.',
+  leave: 'Leave line',
+  leaveTitle: 'Leave the line?',
+  leaveWarning: 'You give up your place. If you join again, you start at the back.',
+  leaveConfirm: 'Yes, leave',
+  stay: 'Keep my place',
+  backToLine: 'See the line',
+} as const;
+
+const ASK_OR_REJOIN = 'Ask at the entrance: staff can call you again. Or join the line again.';
+
+const LIVE: Record<Exclude<TicketStage, 'ended'>, Standing> = {
+  waiting: {
+    tone: 'live',
+    icon: 'queue',
+    title: 'You are in line',
+    advice: 'Wait wherever you like.',
+  },
+  next: {
+    tone: 'wait',
+    icon: 'bell',
+    title: 'Head back now',
+    advice: 'You are in the next group to be called.',
+  },
+  called: {
+    tone: 'admit',
+    icon: 'door',
+    title: 'It’s your turn',
+    advice: 'Go to the entrance and show this code.',
+  },
+  overdue: {
+    tone: 'wait',
+    icon: 'clock',
+    title: 'Time is up',
+    advice: 'Show this at the entrance: staff can call you again.',
+  },
+};
+
+const ENDED: Record<'admitted' | 'left' | 'noshow' | ExpiryCause, Standing> = {
+  admitted: {
+    tone: 'admit',
+    icon: 'check',
+    title: 'You’re in',
+    advice: 'Your ticket was scanned at the entrance. Enjoy! You can close this now.',
+  },
+  left: {
+    tone: 'live',
+    icon: 'leave',
+    title: 'You left the line',
+    advice: 'Changed your mind? You can join again at the back.',
+  },
+  noshow: {
+    tone: 'stop',
+    icon: 'warning',
+    title: 'Marked as a no-show',
+    advice: `Staff did not find you. ${ASK_OR_REJOIN}`,
+  },
+  window: {
+    tone: 'stop',
+    icon: 'clock',
+    title: 'Ticket expired',
+    advice: `The time to arrive ran out. ${ASK_OR_REJOIN}`,
+  },
+  day: {
+    tone: 'stop',
+    icon: 'clock',
+    title: 'Ticket expired',
+    advice: 'It waited 24 hours without being called. Join again if you still want to get in.',
+  },
+  line_ended: {
+    tone: 'wait',
+    icon: 'lock',
+    title: 'The line has ended',
+    advice: 'The venue is calling nobody else. There is no need to keep waiting.',
+  },
+  removed: {
+    tone: 'stop',
+    icon: 'warning',
+    title: 'Removed from the line',
+    advice: 'The venue cleared part of the line. Ask at the entrance, or scan its poster again.',
+  },
+};
+
+/** What has happened to a ticket, and what its guest should do now. */
+export function describeTicket(ticket: Ticket, now: number): Standing {
+  const { status } = ticket;
+  if (status === 'expired') return ENDED[ticket.expiryCause ?? 'window'];
+  if (status !== 'waiting' && status !== 'called') return ENDED[status];
+  return LIVE[ticketStage(ticket, now) as keyof typeof LIVE];
+}
+
+function waitFact(minutes: number | null): Fact {
+  return { label: 'Estimated wait', value: formatMinutes(Math.max(1, minutes ?? 0)) };
+}
+
+export function lineFacts(line: LineFigures): Fact[] {
+  const waiting = { label: 'Waiting', value: formatCount(line.waiting) };
+  return line.accepting ? [waiting, waitFact(line.estimatedWaitMin)] : [waiting];
+}
+
+export function waitingFacts(ticket: Ticket): Fact[] {
+  const ahead = groupsAhead(ticket);
+  const group =
+    ahead === 0
+      ? { label: 'Your group', value: 'Next' }
+      : { label: 'Groups ahead', value: formatCount(ahead) };
+  return [waitFact(ticket.estimatedWaitMin), group];
+}
+
+/** `Group 7 · Party of 3`, or as much of it as applies. */
+export function describeCompany({ groupNo, partySize, status }: Ticket): string {
+  const group = status === 'called' && `Group ${groupNo}`;
+  return [group, partySize > 1 && `Party of ${partySize}`].filter(Boolean).join(' · ');
+}
+
+/** A heartbeat and a little more. After that, silence means the phone slept or the socket died. */
+const LIVE_FOR_MS = 35_000;
+
+export function describeFreshness(
+  contact: 'streaming' | 'polling' | 'offline',
+  heardAt: number,
+  now: number,
+): { live: boolean; text: string } {
+  if (contact === 'streaming' && now - heardAt < LIVE_FOR_MS) return { live: true, text: 'Live' };
+  const lead = contact === 'offline' ? 'Offline — updated' : 'Updated';
+  return { live: false, text: `${lead} ${formatAgo(heardAt, now)}` };
+}
+
+const WHY_KEEP_OPEN: Record<AlertAccess['notifications'], string> = {
+  granted: 'Your call may not reach a locked phone.',
+  unasked: 'Your call may not reach a locked phone.',
+  denied: 'Notifications are off, so your call shows only here.',
+  unavailable: 'Your call shows only here, so leave the screen on.',
+};
+
+export function describeKeepOpen({
+  notifications,
+}: AlertAccess): Pick<Standing, 'title' | 'advice'> {
+  return { title: 'Keep this screen open', advice: WHY_KEEP_OPEN[notifications] };
+}
+
+export interface Notice {
+  title: string;
+  body: string;
+}
+
+function noticeBody(ticket: Ticket, advice: string): string {
+  return `${ticket.venueName}, ticket ${formatTicketNumber(ticket.number)}. ${advice}`;
+}
+
+export function alertNotice(ticket: Ticket, now: number): Notice {
+  const { title, advice } = describeTicket(ticket, now);
+  const deadline = ticketStage(ticket, now) === 'called' && ticket.expiresAt;
+  const action = deadline ? `Be at the entrance by ${formatTime(deadline)}.` : advice;
+  return { title, body: noticeBody(ticket, action) };
+}
+
+export function reminderNotice(ticket: Ticket): Notice {
+  const advice = 'Going by the estimate, it is time to head back. Open your ticket to check.';
+  return { title: 'Your turn is near', body: noticeBody(ticket, advice) };
+}
+
+/** Milliseconds on and off. A call is unmistakable; other news is a nudge. */
+export function vibrationFor({ status }: Ticket): number[] {
+  return status === 'called' ? [500, 200, 500, 200, 500, 200, 500] : [250, 150, 250];
+}
