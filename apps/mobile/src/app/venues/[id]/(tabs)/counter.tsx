@@ -1,0 +1,1 @@
+export { CounterRoute as default } from '@/routes/counter/route';

@@ -1,0 +1,52 @@
+import { joinRefusal } from '@vqc/rules';
+import type { Connection } from '@vqc/stores/venue-store';
+import { formatCount } from '@vqc/ui/format';
+import { clsx } from 'clsx';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/badge';
+import { IconButton } from '@/components/button';
+import { Copy, Heading } from '@/components/text';
+import { useVenue } from '@/hooks/use-venue';
+import { useSync } from '../hooks/use-sync';
+
+const syncWords: Record<Connection, string> = {
+  live: 'Live',
+  polling: 'Delayed',
+  connecting: 'Syncing',
+  offline: 'Not live',
+};
+
+export function CounterHeader(): ReactNode {
+  const name = useVenue((venue) => venue.name);
+  const waiting = useVenue((venue) => venue.waiting);
+  const accepting = useVenue((venue) => joinRefusal(venue) === null);
+  const sync = useSync();
+  const isLive = sync === 'live';
+
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconButton icon="venue" label="Your venues" onPress={() => router.dismissTo('/venues')} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Heading level={1} size="xl" numberOfLines={1} className="flex-1">
+            {name}
+          </Heading>
+          <View
+            className={clsx('h-2 w-2 rounded-full', isLive ? 'bg-live' : 'border-quiet border')}
+          />
+          <Copy strong size="xs" tone={isLive ? 'live' : 'quiet'}>
+            {syncWords[sync]}
+          </Copy>
+        </View>
+        <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-2">
+          <Copy size="xs" tone="quiet">
+            {formatCount(waiting)} waiting
+          </Copy>
+          {accepting && <Badge label="Queue open" tone="admit" />}
+        </View>
+      </View>
+    </View>
+  );
+}

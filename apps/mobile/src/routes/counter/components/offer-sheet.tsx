@@ -1,0 +1,57 @@
+import { formatCount, formatQuantity } from '@vqc/ui/format';
+import { type ReactNode, useEffect } from 'react';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Sheet } from '@/components/sheet';
+import { Copy } from '@/components/text';
+import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
+import { api, device } from '@/lib/stores';
+import { useCorrection } from '../hooks/use-correction';
+import { Figures } from './figures';
+
+interface OfferSheetProps {
+  onClose: () => void;
+}
+
+export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
+  const { venue } = useOpenVenue();
+  const venueId = useVenue(({ id }) => id);
+  const exits = useVenue(({ offeredExits }) => offeredExits);
+  const present = usePresses((state) => state.present);
+  const settle = useCorrection((id, apply: boolean) =>
+    api.settleExits({ id: venueId }, { id, apply, deviceId: device.getState().deviceId }),
+  );
+
+  // Another door may answer first.
+  useEffect(() => {
+    if (exits === 0) onClose();
+  }, [exits, onClose]);
+
+  async function answer(apply: boolean): Promise<void> {
+    const count = await settle.run(apply);
+    if (count) venue.takeCount(count);
+  }
+
+  return (
+    <Sheet visible title="Apply refused exits?" onClose={onClose}>
+      <Copy tone="quiet">
+        People were counted out while the counter said 0. A door that was offline has since reported
+        earlier entries, so those exits were probably real.
+      </Copy>
+      <Figures
+        of={{
+          'Inside now': formatCount(present),
+          After: formatCount(Math.max(0, present - exits)),
+        }}
+      />
+      {settle.error && <Banner tone="stop" message={settle.error.message} />}
+      <Button
+        label={`Apply ${formatQuantity(exits, 'exit')}`}
+        variant="primary"
+        busy={settle.busy}
+        onPress={() => answer(true)}
+      />
+      <Button label="Keep the count" onPress={() => answer(false)} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Result } from '@vqc/api';
+import { formatCount } from '@vqc/ui/format';
+import { type ReactNode, useState } from 'react';
+import { Banner } from '@/components/banner';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
+import { api } from '@/lib/stores';
+import { showToast } from '@/lib/toast';
+import { useCorrection } from '../hooks/use-correction';
+import { useSilentDoors } from '../hooks/use-silent-doors';
+import { Figures } from './figures';
+
+interface ResetSheetProps {
+  onClose: () => void;
+}
+
+export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
+  const { venue } = useOpenVenue();
+  const venueId = useVenue(({ id }) => id);
+  const waiting = useVenue((current) => current.waiting);
+  const [present, entries] = usePresses((state) => [state.present, state.entries] as const);
+  const silentDoors = useSilentDoors();
+  // The session that was on screen when asked, so that two doors resetting together end only it.
+  const [sessionId] = useState(useVenue((current) => current.sessionId));
+
+  const reset = useCorrection(async (id): Promise<Result<string>> => {
+    const [error] = await api.reset({ id: venueId }, { id, sessionId });
+    if (error && error.code !== 'session_ended') return [error, null];
+    await venue.refresh();
+    return [null, error ? 'Another door has just reset the counter' : 'Session saved to Analytics'];
+  });
+
+  async function confirm(): Promise<void> {
+    const outcome = await reset.run();
+    if (!outcome) return;
+    onClose();
+    showToast(outcome, 'success');
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      danger
+      title="Reset the counter?"
+      message="This saves the session and starts every door at 0. Guests keep their places in line."
+      confirmLabel="Reset to 0"
+      busy={reset.busy}
+      error={reset.error?.message}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <Figures
+        of={{
+          Inside: formatCount(present),
+          Waiting: formatCount(waiting),
+          Entries: formatCount(entries),
+        }}
+      />
+      {silentDoors.map(([deviceId, warning]) => (
+        <Banner key={deviceId} tone="wait" message={warning} />
+      ))}
+    </ConfirmSheet>
+  );
+}
