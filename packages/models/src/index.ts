@@ -1,8 +1,8 @@
 export * from './account';
-export type * from './alerts';
 export * from './calls';
 export * from './counter';
 export * from './fields';
+export type * from './guest-device';
 export * from './history';
 export * from './limits';
 export type * from './pages';

@@ -1,5 +1,5 @@
 import type { ApiError } from '@vqc/api';
-import type { AlertAccess, LineFigures } from '@vqc/models';
+import type { AlertAccess, Contact, LineFigures } from '@vqc/models';
 import type { HeldTicket } from './guest';
 
 export interface TicketState {
@@ -11,8 +11,7 @@ export interface TicketState {
   held: HeldTicket | null;
   /** False when the device refuses to store the ticket, so that a reload would lose it. */
   stored: boolean;
-  /** `offline` once a call has gone unanswered, until the server is heard again. */
-  contact: 'streaming' | 'polling' | 'offline';
+  contact: Contact;
   busy: 'joining' | 'leaving' | null;
   /** Why the last join or leave failed, or why the ticket is gone. */
   problem: Pick<ApiError, 'code' | 'message'> | null;
@@ -20,6 +19,7 @@ export interface TicketState {
 }
 
 export interface TicketActions {
+  readLine: () => Promise<void>;
   /** Keeps the line's figures fresh until the returned function is called. */
   watchLine: () => () => void;
   /** Tries for as long as the line is watched, so that one tap is enough on a bad network. */
@@ -48,4 +48,8 @@ export const initialTicketState: TicketState = {
 /** Only a push reaches a locked phone. Short of that, the ticket must stay open and awake. */
 export function isAlertPromised({ held, access }: TicketState): boolean {
   return held?.hasPushTarget === true && access.notifications === 'granted';
+}
+
+export function canTurnOnAlerts({ access }: TicketState): boolean {
+  return access.notifications === 'unasked' || !access.sound;
 }

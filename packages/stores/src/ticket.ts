@@ -198,6 +198,7 @@ export function createTicketStore(options: TicketStoreOptions): TicketStore {
   open();
   return {
     ...store,
+    readLine,
     watchLine,
     join: (partySize) => act('joining', () => join(partySize)),
     leave: () => act('leaving', leave),

@@ -1,4 +1,4 @@
-import type { AlertAccess, ExpiryCause, LineFigures, Ticket } from '@vqc/models';
+import type { AlertAccess, Contact, ExpiryCause, LineFigures, Ticket } from '@vqc/models';
 import { groupsAhead, type TicketStage, ticketStage } from '@vqc/rules';
 import { formatAgo, formatCount, formatMinutes, formatTicketNumber, formatTime } from './format';
 import type { IconName } from './icons';
@@ -18,21 +18,28 @@ export interface Fact {
 export const guestWords = {
   join: 'Join line',
   joining: 'Joining…',
-  stillTrying: 'Still trying. Keep this open.',
-  promise: 'No name, no number, no sign-in. Wait wherever you like until you are called.',
+  promise: 'No name, no phone number, no sign-in. Wait wherever you like until you are called.',
   partySize: 'People in your party',
-  partyHint: 'One ticket lets you all in together.',
-  updatesItself: 'This updates by itself when the line opens.',
+  partyHint: (max: number): string => `One ticket for up to ${max}. Arrive together.`,
+  checkAgain: 'Check again',
+  lineAt: 'The line at',
+  finding: 'Finding the line…',
+  findTitle: 'Join a line',
+  findAdvice: 'Type the six characters on the venue’s poster.',
   unknownTitle: 'No line has this code',
   unknownAdvice: 'It may have been changed. Scan the poster at the entrance, or type its code.',
   offlineAdvice: 'The line will appear as soon as you have a signal.',
-  oldFigures: 'No connection. These figures may be out of date.',
   codeLabel: 'Venue code',
   findLine: 'Find the line',
   qrLabel: 'Ticket QR code',
   lastFour: 'Check code',
   turnOnAlerts: 'Turn on alerts',
-  notStored: 'This device will not save your ticket. Take a screenshot: it works at the entrance.',
+  timeLeft: 'Time left to arrive',
+  screenshot: {
+    title: 'Take a screenshot',
+    advice: 'This ticket may not open again without a signal. A picture of it gets you in too.',
+  },
+  stillInLine: 'You have not left yet. Try again.',
   leave: 'Leave line',
   leaveTitle: 'Leave the line?',
   leaveWarning: 'You give up your place. If you join again, you start at the back.',
@@ -115,12 +122,49 @@ const ENDED: Record<'admitted' | 'left' | 'noshow' | ExpiryCause, Standing> = {
   },
 };
 
+export function describeEnding({ status, expiryCause }: Ticket): Standing {
+  const own = status === 'admitted' || status === 'left' || status === 'noshow';
+  return ENDED[own ? status : (expiryCause ?? 'window')];
+}
+
 /** What has happened to a ticket, and what its guest should do now. */
 export function describeTicket(ticket: Ticket, now: number): Standing {
-  const { status } = ticket;
-  if (status === 'expired') return ENDED[ticket.expiryCause ?? 'window'];
-  if (status !== 'waiting' && status !== 'called') return ENDED[status];
-  return LIVE[ticketStage(ticket, now) as keyof typeof LIVE];
+  const stage = ticketStage(ticket, now);
+  return stage === 'ended' ? describeEnding(ticket) : LIVE[stage];
+}
+
+interface JoinSituation {
+  line: LineFigures | null;
+  contact: Contact;
+  busy: string | null;
+  problem: { code: string; message: string } | null;
+}
+
+/** What stands between a guest and the line, each thing said once. */
+export function joinNotices({ line, contact, busy, problem }: JoinSituation): Standing[] {
+  const notices: Standing[] = [];
+  if (contact === 'offline') {
+    const advice = busy ? 'Still trying. Keep this open.' : 'These figures may be out of date.';
+    notices.push({ tone: 'stop', icon: 'offline', title: 'No connection', advice });
+  } else if (problem && problem.code !== line?.refusal?.code) {
+    notices.push({ tone: 'stop', icon: 'warning', title: problem.message, advice: '' });
+  }
+  if (line?.refusal) {
+    const advice = 'This screen updates by itself when you can join.';
+    notices.push({ tone: 'wait', icon: 'door', title: line.refusal.message, advice });
+  }
+  return notices;
+}
+
+/** `#012–#020, #022` */
+export function formatNumberRuns(numbers: number[]): string {
+  return numbers
+    .map((number, index) => {
+      const label = formatTicketNumber(number);
+      if (numbers[index - 1] !== number - 1) return index === 0 ? label : `, ${label}`;
+      return numbers[index + 1] === number + 1 ? '' : `–${label}`;
+    })
+    .join('');
 }
 
 function waitFact(minutes: number | null): Fact {
@@ -151,7 +195,7 @@ export function describeCompany({ groupNo, partySize, status }: Ticket): string 
 const LIVE_FOR_MS = 35_000;
 
 export function describeFreshness(
-  contact: 'streaming' | 'polling' | 'offline',
+  contact: Contact,
   heardAt: number,
   now: number,
 ): { live: boolean; text: string } {
@@ -167,10 +211,9 @@ const WHY_KEEP_OPEN: Record<AlertAccess['notifications'], string> = {
   unavailable: 'Your call shows only here, so leave the screen on.',
 };
 
-export function describeKeepOpen({
-  notifications,
-}: AlertAccess): Pick<Standing, 'title' | 'advice'> {
-  return { title: 'Keep this screen open', advice: WHY_KEEP_OPEN[notifications] };
+export function describeKeepOpen({ notifications }: AlertAccess): Standing {
+  const advice = WHY_KEEP_OPEN[notifications];
+  return { tone: 'live', icon: 'info', title: 'Keep this screen open', advice };
 }
 
 export interface Notice {

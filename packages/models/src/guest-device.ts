@@ -26,3 +26,6 @@ export interface TicketAlerts {
   /** Replaces the ticket's reminder, or cancels it given null. Browsers cannot schedule one. */
   remind?: (ticket: Ticket, delayMs: number | null) => Promise<void>;
 }
+
+/** How a screen hears from the server: `offline` from an unanswered call until it is heard again. */
+export type Contact = 'streaming' | 'polling' | 'offline';

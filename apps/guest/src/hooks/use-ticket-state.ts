@@ -1,0 +1,9 @@
+import type { TicketStore } from '@vqc/stores/ticket';
+import type { TicketState } from '@vqc/stores/ticket-state';
+import { useLayoutEffect, useState } from 'preact/hooks';
+
+export function useTicketState(store: TicketStore): TicketState {
+  const [state, setState] = useState(store.getState);
+  useLayoutEffect(() => store.subscribe((next) => setState(next)), [store]);
+  return state;
+}

@@ -1,0 +1,37 @@
+import type { LineFigures } from '@vqc/models';
+import { cleanCode } from '@vqc/rules';
+import { createGuest } from '@vqc/stores/guest';
+import { localPush } from '@vqc/stores/push';
+import { createTicketStore, type TicketStore } from '@vqc/stores/ticket';
+import { browserAlerts } from '@vqc/ui/browser-alerts';
+import { onReturn } from './on-return';
+
+/** Connects this page's line to the browser, for as long as the page lives. */
+export function openLine(typedCode: string, line?: LineFigures | null): TicketStore {
+  const guest = createGuest({
+    baseUrl: () => location.origin,
+    // Merely naming localStorage throws where site data is blocked, so it is named only on use.
+    storage: {
+      getItem: (key) => localStorage.getItem(key),
+      setItem: (key, value) => localStorage.setItem(key, value),
+    },
+  });
+  const joinCode = cleanCode(typedCode);
+  const store = createTicketStore({
+    guest,
+    joinCode,
+    line,
+    push: localPush,
+    alerts: browserAlerts,
+  });
+  onReturn(store.wake);
+
+  navigator.serviceWorker?.register('/j/service-worker.js').catch(console.warn);
+  addEventListener('beforeunload', (event) => {
+    const { held, contact } = store.getState();
+    // Plain HTTP has no service worker, so a reload now would leave an error page at the door.
+    const stranded = held && contact === 'offline' && !navigator.serviceWorker?.controller;
+    if (stranded) event.preventDefault();
+  });
+  return store;
+}

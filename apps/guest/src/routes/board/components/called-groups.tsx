@@ -1,0 +1,80 @@
+import type { Board } from '@vqc/models';
+import { formatCountdown, formatTicketNumber } from '@vqc/ui/format';
+import { formatNumberRuns } from '@vqc/ui/ticket-wording';
+import type { JSX } from 'preact';
+import { Icon } from '@/components/icon';
+
+/** The share of the panel's area that the digits may cover, leaving room for ragged rows. */
+const INK_SHARE = 0.45;
+/** Of a monospaced character and its line, in square ems. */
+const CHARACTER_AREA = 0.6 * 1.25;
+
+interface CalledGroupsProps {
+  groups: Board['called'];
+  now: number;
+}
+
+/** Sets from one number to fifty as large as will fit, whatever the shape of the screen. */
+function fittingSize(labels: string[]): string {
+  const characters = labels.join(' ').length + 1;
+  const widest = Math.max(...labels.map((label) => label.length));
+  const side = 100 * Math.sqrt(INK_SHARE / (characters * CHARACTER_AREA));
+  return `min(${side * 0.8}cqw, ${side * 1.25}cqh, ${150 / widest}cqw)`;
+}
+
+export function CalledGroups({ groups, now }: CalledGroupsProps): JSX.Element {
+  const [newest, ...earlier] = groups;
+  if (!newest) {
+    return (
+      <section class="panel flex grow flex-col items-center justify-center gap-[1em] p-[2em] text-center">
+        <Icon name="clock" size="size-[4em] text-live" />
+        <h2 class="font-display text-[2.5em]/tight">Nobody is called yet</h2>
+        <p class="text-quiet">The next numbers will appear here.</p>
+      </section>
+    );
+  }
+
+  const labels = newest.numbers.map(formatTicketNumber);
+  const timeLeft = (expiresAt: string): string => formatCountdown(Date.parse(expiresAt) - now);
+  return (
+    <>
+      <section class="rounded-sheet bg-admit text-on-fill flex min-h-[18em] grow flex-col p-[1.25em]">
+        <div class="flex flex-wrap items-center justify-between gap-x-[1em]">
+          <h2 class="font-display flex items-center gap-[.4em] text-[2.25em]/tight">
+            <Icon name="call" size="size-[1em]" />
+            Now calling
+          </h2>
+          <p class="text-[1.25em] font-bold">
+            Group {newest.groupNo} · {timeLeft(newest.expiresAt)} left
+          </p>
+        </div>
+        <div aria-live="polite" class="[container-type:size] grow basis-0">
+          <ul
+            aria-label="Called numbers"
+            class="flex h-[100cqh] flex-wrap content-center justify-center gap-x-[1ch] leading-tight font-bold"
+            style={{ fontSize: fittingSize(labels) }}
+          >
+            {labels.map((label) => (
+              <li key={label}>{label}</li>
+            ))}
+          </ul>
+        </div>
+      </section>
+      {earlier.length > 0 && (
+        <section class="panel p-[1em]">
+          <h2 class="text-quiet text-[.8em] tracking-widest uppercase">Also called</h2>
+          <ul
+            class={`flex flex-wrap gap-x-[2em] ${earlier.length > 6 ? 'text-[.8em]' : 'text-[1.25em]'}`}
+          >
+            {earlier.map(({ groupNo, numbers, expiresAt }) => (
+              <li key={groupNo}>
+                <b class="text-admit text-[1.3em]">{formatNumberRuns(numbers)}</b>{' '}
+                <span class="text-quiet">{timeLeft(expiresAt)}</span>
+              </li>
+            ))}
+          </ul>
+        </section>
+      )}
+    </>
+  );
+}

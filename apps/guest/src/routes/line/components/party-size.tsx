@@ -1,0 +1,37 @@
+import { guestWords } from '@vqc/ui/ticket-wording';
+import type { JSX } from 'preact';
+import { Icon } from '@/components/icon';
+
+interface PartySizeProps {
+  size: number;
+  max: number;
+  onChange: (size: number) => void;
+}
+
+export function PartySize({ size, max, onChange }: PartySizeProps): JSX.Element {
+  const step = (to: number, icon: 'minus' | 'plus', label: string): JSX.Element => (
+    <button
+      aria-label={label}
+      class="rounded-control border-outline bg-raised active:bg-chosen grid size-14 cursor-pointer touch-manipulation place-items-center border disabled:opacity-40"
+      disabled={to < 1 || to > max}
+      onClick={() => onChange(to)}
+      type="button"
+    >
+      <Icon name={icon} />
+    </button>
+  );
+
+  return (
+    <fieldset aria-labelledby="party" class="panel flex min-w-0 flex-col gap-3 p-4 text-center">
+      <p class="eyebrow text-quiet" id="party">
+        {guestWords.partySize}
+      </p>
+      <div class="flex items-center justify-between">
+        {step(size - 1, 'minus', 'Fewer people')}
+        <output class="text-4xl font-bold">{size}</output>
+        {step(size + 1, 'plus', 'More people')}
+      </div>
+      <p class="text-quiet text-xs">{guestWords.partyHint(max)}</p>
+    </fieldset>
+  );
+}

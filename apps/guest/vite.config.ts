@@ -1,0 +1,39 @@
+import tailwindcss from '@tailwindcss/vite';
+import { defineConfig, type Plugin } from 'vite';
+
+const BASE = '/guest/';
+const WORKER = 'service-worker';
+
+/** Tells the service worker which files to keep. Their hashes also make each release replace it. */
+function listPageFiles(): Plugin {
+  return {
+    name: 'list-page-files',
+    enforce: 'post',
+    generateBundle(_, bundle) {
+      const worker = bundle[`${WORKER}.js`];
+      const files = Object.keys(bundle).filter((name) => /^assets\/.*\.(js|css)$/.test(name));
+      if (worker?.type !== 'chunk') throw new Error('The service worker was not built');
+      const addresses = JSON.stringify(files.map((name) => BASE + name));
+      worker.code = worker.code.replaceAll('PAGE_FILES', addresses);
+    },
+  };
+}
+
+export default defineConfig({
+  base: BASE,
+  plugins: [tailwindcss(), listPageFiles()],
+  resolve: { tsconfigPaths: true },
+  build: {
+    outDir: '../../dist/guest',
+    emptyOutDir: true,
+    modulePreload: false,
+    // A guest's phone is whatever they happen to own.
+    target: ['chrome90', 'safari15', 'firefox90'],
+    rolldownOptions: {
+      input: { page: 'index.html', [WORKER]: `src/${WORKER}.ts` },
+      output: {
+        entryFileNames: ({ name }) => (name === WORKER ? '[name].js' : 'assets/[name]-[hash].js'),
+      },
+    },
+  },
+});
