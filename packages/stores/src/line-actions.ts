@@ -1,6 +1,6 @@
 import type { Api, Result } from '@vqc/api';
 import type { Group, LineTicket, ReplyOf, Ticket } from '@vqc/models';
-import { createActionIds } from './action-ids';
+import { createActionIds, type WithId } from './action-ids';
 
 type Tickets = Promise<Result<ReplyOf<'markNoShow'>>>;
 type Ended = Promise<Result<ReplyOf<'endLine'>>>;
@@ -16,9 +16,14 @@ export interface LineActions {
 }
 
 /** What staff do to a line. Each is safe to try again after a lost reply. */
-export function createLineActions(api: Api, venueId: string): LineActions {
+export function createLineActions(
+  api: Api,
+  venueId: string,
+  afterEach: () => void = () => {},
+): LineActions {
   const venue = { id: venueId };
-  const withId = createActionIds();
+  const ids = createActionIds();
+  const withId: WithId = (key, send) => ids(key, send).finally(afterEach);
 
   function onTickets<Data>(
     name: string,

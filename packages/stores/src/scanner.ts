@@ -24,13 +24,15 @@ export interface ScannerState {
   dismiss: () => void;
 }
 
+export type Scanner = StoreApi<ScannerState>;
+
 const NOBODY_ADMITTED: ApiError = {
   status: 409,
   code: 'not_admitted',
   message: 'Scan a ticket first',
 };
 
-export function createScanner(api: Api, venueId: string, deviceId: string): StoreApi<ScannerState> {
+export function createScanner(api: Api, venueId: string, deviceId: string): Scanner {
   const withId = createActionIds();
 
   function send(shown: Shown, early: boolean): Promise<Result<ScanResult>> {

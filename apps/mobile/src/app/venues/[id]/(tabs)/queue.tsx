@@ -1,0 +1,1 @@
+export { QueueRoute as default } from '@/routes/queue/route';

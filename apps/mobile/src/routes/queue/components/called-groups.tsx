@@ -1,0 +1,99 @@
+import { BOUNDS, MINUTE_MS } from '@vqc/models/limits';
+import { type CalledGroup, calledGroups } from '@vqc/stores/line-list';
+import { formatCountdown, formatQuantity } from '@vqc/ui/format';
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { Copy, Heading } from '@/components/text';
+import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-now';
+import { useOpenVenue } from '@/hooks/use-venue';
+import { useLine, useOpenLine } from '../use-line';
+import { toastFailure } from '../wording';
+import { TicketChips } from './ticket-chips';
+
+const GROUPS_AT_A_TIME = 5;
+
+interface GroupProps {
+  group: CalledGroup;
+}
+
+function TimeLeft({ group }: GroupProps): ReactNode {
+  const { serverNow } = useOpenVenue().venue;
+  const leftMs = group.expiresAt - useNow(serverNow);
+  const windowMs = group.expiresAt - Date.parse(group.tickets[0]?.calledAt ?? '');
+  const tone = leftMs <= MINUTE_MS ? 'wait' : 'live';
+  return (
+    <>
+      <View role="timer" className="flex-row items-center gap-1.5">
+        <Icon name={tone === 'wait' ? 'warning' : 'clock'} tone={tone} size={16} />
+        <Copy strong tone={tone}>{`${formatCountdown(leftMs)} left`}</Copy>
+      </View>
+      <View className="bg-edge h-1 w-full overflow-hidden rounded-full">
+        <View
+          className={clsx('h-1', tone === 'wait' ? 'bg-wait' : 'bg-live')}
+          style={{ width: `${Math.max(0, (100 * leftMs) / windowMs)}%` }}
+        />
+      </View>
+    </>
+  );
+}
+
+function GroupCard({ group }: GroupProps): ReactNode {
+  const { actions, offerUndo } = useOpenLine();
+  const name = `Group ${group.groupNo}`;
+  const noShow = useAction(() =>
+    toastFailure(actions.markNoShow(group.tickets.slice(0, BOUNDS.pageSize.max))),
+  );
+
+  async function markRest(): Promise<void> {
+    const marked = await noShow.run();
+    if (marked) offerUndo(marked.tickets);
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={name}
+      className="rounded-card border-edge bg-card gap-3 border p-3"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2 px-1">
+        <Heading size="lg">{name}</Heading>
+        <TimeLeft group={group} />
+      </View>
+      <TicketChips tickets={group.tickets}>
+        <View className="grow items-end">
+          <Button
+            label="No-show"
+            accessibilityLabel={`No-show for the rest of group ${group.groupNo}`}
+            variant="plain"
+            busy={noShow.busy}
+            onPress={markRest}
+          />
+        </View>
+      </TicketChips>
+    </View>
+  );
+}
+
+export function CalledGroups(): ReactNode {
+  const groups = calledGroups(useLine((line) => line.called));
+  const [shown, setShown] = useState(GROUPS_AT_A_TIME);
+  const hidden = groups.length - shown;
+  return (
+    <>
+      {groups.slice(0, shown).map((group) => (
+        <GroupCard key={`${group.groupNo} ${group.expiresAt}`} group={group} />
+      ))}
+      {hidden > 0 && (
+        <Button
+          label={formatQuantity(hidden, 'more called group')}
+          icon="down"
+          onPress={() => setShown(shown + 2 * GROUPS_AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+}

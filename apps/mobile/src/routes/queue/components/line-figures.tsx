@@ -1,0 +1,54 @@
+import { roomLeft } from '@vqc/rules';
+import { formatCount } from '@vqc/ui/format';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Copy, Figure, Label } from '@/components/text';
+import type { Tone } from '@/components/tone';
+import { useVenue } from '@/hooks/use-venue';
+
+interface LineFigureProps {
+  label: string;
+  value: number;
+  tone?: Tone;
+}
+
+function LineFigure({ label, value, tone }: LineFigureProps): ReactNode {
+  const shown = formatCount(value).replace('-', '−');
+  return (
+    <View accessible role="group" aria-label={`${label} ${shown}`} className="grow items-center">
+      <Label>{label}</Label>
+      <Figure tone={tone}>{shown}</Figure>
+    </View>
+  );
+}
+
+export function LineFigures(): ReactNode {
+  const { waiting, calledPeople, present, maxCapacity } = useVenue(
+    ({ waiting, calledPeople, present, maxCapacity }) => ({
+      waiting,
+      calledPeople,
+      present,
+      maxCapacity,
+    }),
+  );
+  const room = roomLeft(maxCapacity, present, calledPeople);
+  // No-break spaces keep each figure beside its word.
+  const sum = [
+    `${formatCount(maxCapacity)}\u00a0capacity`,
+    `${formatCount(present)}\u00a0inside`,
+    `${formatCount(calledPeople)}\u00a0called`,
+  ].join(' −\u00a0');
+
+  return (
+    <View className="rounded-card border-edge bg-card gap-1.5 border px-2 py-3">
+      <View className="flex-row flex-wrap gap-2">
+        <LineFigure label="Waiting" value={waiting} />
+        <LineFigure label="Called" value={calledPeople} />
+        <LineFigure label="Room" value={room} tone={room < 0 ? 'stop' : 'live'} />
+      </View>
+      <Copy tone="quiet" size="xs" className="text-center">
+        {sum}
+      </Copy>
+    </View>
+  );
+}

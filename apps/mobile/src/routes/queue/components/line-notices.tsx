@@ -1,0 +1,64 @@
+import { isSilent } from '@vqc/rules';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { useNow } from '@/hooks/use-now';
+import { useConnection, useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useOpenLine } from '../use-line';
+import { useSettings } from '../use-settings';
+
+function AutoCallNotice(): ReactNode {
+  const now = useNow(useOpenVenue().venue.serverNow, 5000);
+  const silentDoor = useVenue(({ doors }) => {
+    const door = doors.find((each) => isSilent(each.counting, Date.parse(each.lastContactAt), now));
+    return door && (door.name ?? 'a door');
+  });
+  if (!silentDoor) return <Banner tone="live" icon="call" message="Calling automatically" />;
+  return <Banner tone="wait" message={`Automatic calling waits while ${silentDoor} is silent`} />;
+}
+
+function GateNotice(): ReactNode {
+  const { openSheet } = useOpenLine();
+  const settings = useSettings();
+  const { isAdmin, open, bypassed } = useVenue((venue) => ({
+    isAdmin: venue.role === 'admin',
+    open: venue.queueOpen,
+    bypassed: venue.waiting > 0 && !venue.queueBelowCapacity && venue.present < venue.maxCapacity,
+  }));
+
+  if (!open && !isAdmin) {
+    return <Banner icon="lock" message="The queue is closed. An administrator can open it." />;
+  }
+  if (!open) {
+    return (
+      <Banner icon="lock" message="The queue is closed">
+        <Button
+          label="Open queue"
+          busy={settings.saving}
+          onPress={() => settings.change({ queueOpen: true })}
+        />
+      </Banner>
+    );
+  }
+  if (!bypassed || !isAdmin) return null;
+  return (
+    <Banner
+      tone="wait"
+      message="Newcomers are sent past the line. Allow joining below capacity to keep it fair."
+    >
+      <Button label="Change this" onPress={() => openSheet('settings')} />
+    </Banner>
+  );
+}
+
+export function LineNotices(): ReactNode {
+  const offline = useConnection() === 'offline';
+  const autoCall = useVenue((venue) => venue.autoCall);
+  if (offline) return <Banner icon="offline" message="No connection. The line may have moved." />;
+  return (
+    <>
+      <GateNotice />
+      {autoCall && <AutoCallNotice />}
+    </>
+  );
+}

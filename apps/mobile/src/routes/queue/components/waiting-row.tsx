@@ -1,0 +1,55 @@
+import type { LineTicket } from '@vqc/models';
+import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
+import { clsx } from 'clsx';
+import { memo, type ReactNode } from 'react';
+import { type LayoutChangeEvent, Pressable, View } from 'react-native';
+import { Copy, Figure } from '@/components/text';
+import { useOpenLine } from '../use-line';
+
+interface WaitingRowProps {
+  ticket: LineTicket;
+  position: number;
+  inNextGroup: boolean;
+  timeZone: string;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+/** Every row is as tall as the first, at any text size, so the list never has to measure them. */
+export const WaitingRow = memo(function WaitingRow({
+  ticket,
+  position,
+  inNextGroup,
+  timeZone,
+  onLayout,
+}: WaitingRowProps): ReactNode {
+  const { openSheet } = useOpenLine();
+  const number = formatTicketNumber(ticket.number);
+  const joined = formatTime(ticket.joinedAt, timeZone);
+  const isParty = ticket.partySize > 1;
+  const party = isParty ? `, party of ${ticket.partySize}` : '';
+
+  return (
+    <View className="pb-1.5" onLayout={onLayout}>
+      <Pressable
+        role="button"
+        aria-label={`${number}, position ${position}, joined ${joined}${party}`}
+        onPress={() => openSheet(ticket)}
+        className={clsx(
+          'rounded-control bg-card min-h-12 flex-row items-center gap-3 border px-3 py-1 active:opacity-70',
+          inNextGroup ? 'border-live' : 'border-edge',
+        )}
+      >
+        <Copy size="xs" tone={inNextGroup ? 'live' : 'quiet'} className="min-w-6" numberOfLines={1}>
+          {formatCount(position)}
+        </Copy>
+        <Figure size="lg" className="flex-1" numberOfLines={1}>
+          {number}
+          {isParty && <Copy tone="quiet" size="xs">{` ×${ticket.partySize}`}</Copy>}
+        </Figure>
+        <Copy tone="quiet" size="xs" numberOfLines={1}>
+          {joined}
+        </Copy>
+      </Pressable>
+    </View>
+  );
+});

@@ -1,0 +1,34 @@
+import type { Result } from '@vqc/api';
+import type { Group, LineTicket } from '@vqc/models';
+import { peopleOn } from '@vqc/stores/line-list';
+import { formatQuantity, formatTicketNumber } from '@vqc/ui/format';
+import { showToast } from '@/lib/toast';
+
+export function formatPeople(people: number): string {
+  return formatQuantity(people, 'person', 'people');
+}
+
+/** `#012`, or `3 tickets` */
+export function nameTickets(tickets: LineTicket[]): string {
+  const [first, second] = tickets;
+  if (first && !second) return formatTicketNumber(first.number);
+  return formatQuantity(tickets.length, 'ticket');
+}
+
+/** `3 tickets`, and `· 7 people` if there are parties among them. */
+export function sizeUp(tickets: LineTicket[]): string {
+  const people = peopleOn(tickets);
+  const count = formatQuantity(tickets.length, 'ticket');
+  return people === tickets.length ? count : `${count} · ${formatPeople(people)}`;
+}
+
+export function announceCall({ groupNo, tickets }: Group): void {
+  showToast(`Called group ${groupNo}: ${nameTickets(tickets)}`, 'success');
+}
+
+/** For an action that has no sheet to show its failure in. */
+export async function toastFailure<Data>(action: Promise<Result<Data>>): Promise<Result<Data>> {
+  const result = await action;
+  if (result[0]) showToast(result[0].message, 'error');
+  return result;
+}

@@ -1,0 +1,41 @@
+import type { Scanner } from '@vqc/stores/scanner';
+import { formatTicketNumber } from '@vqc/ui/format';
+import { type ReactNode, useState } from 'react';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { Stepper } from '@/components/stepper';
+import { useAction } from '@/hooks/use-action';
+import { showToast } from '@/lib/toast';
+
+interface PartySheetProps {
+  scanner: Scanner;
+  onClose: () => void;
+}
+
+export function PartySheet({ scanner, onClose }: PartySheetProps): ReactNode {
+  const [{ admitted, correctParty }] = useState(scanner.getState);
+  const counted = admitted?.partySize ?? 1;
+  const number = formatTicketNumber(admitted?.number ?? 0);
+  const [came, setCame] = useState(counted - 1);
+  const correct = useAction(correctParty);
+
+  async function confirm(): Promise<void> {
+    if (!(await correct.run(came))) return;
+    onClose();
+    showToast(`${number} now counts as ${came}`, 'success');
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title="How many came?"
+      message={`${number} was counted as ${counted}. The count drops by the difference.`}
+      confirmLabel={`Count ${came}`}
+      busy={correct.busy}
+      error={correct.error?.message}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      <Stepper label="People" value={came} min={1} max={counted - 1} onChange={setCame} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatTicketNumber } from '@vqc/ui/format';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Badge } from '@/components/badge';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { QrCamera } from '@/components/qr-camera';
+import { Screen } from '@/components/screen';
+import { Copy } from '@/components/text';
+import { useKeepAwake } from '@/hooks/use-keep-awake';
+import { useConnection, useVenue } from '@/hooks/use-venue';
+import { ManualEntry } from './components/manual-entry';
+import { PartySheet } from './components/party-sheet';
+import { ScanResultScreen } from './components/scan-result-screen';
+import { useOccupancy } from './use-occupancy';
+import { useScanner } from './use-scanner';
+
+export function ScanRoute(): ReactNode {
+  const { id, name } = useVenue(({ id, name }) => ({ id, name }));
+  const scanner = useScanner();
+  const { checking, scan, admitted, check } = useStore(scanner);
+  const offline = useConnection() === 'offline';
+  const occupancy = useOccupancy();
+  const [correcting, setCorrecting] = useState(false);
+  const showsResult = checking || scan !== null;
+  useKeepAwake();
+
+  const partySheet = correcting && (
+    <PartySheet scanner={scanner} onClose={() => setCorrecting(false)} />
+  );
+  const footer = (
+    <>
+      {admitted && (admitted.partySize ?? 1) > 1 && (
+        <View className="rounded-control border-edge bg-card flex-row flex-wrap items-center justify-between border pl-3">
+          <Copy>{`${formatTicketNumber(admitted.number ?? 0)}: ${admitted.partySize} in`}</Copy>
+          <Button label="Fewer came" variant="plain" onPress={() => setCorrecting(true)} />
+        </View>
+      )}
+      <ManualEntry scanner={scanner} />
+    </>
+  );
+
+  return (
+    <Screen title="Scan" label={name} back={`/venues/${id}/queue`} scroll={false} footer={footer}>
+      {offline && <Banner icon="offline" message="No connection. Tickets cannot be checked." />}
+      <QrCamera
+        paused={checking || correcting}
+        fallback="Type the ticket's number and last four characters below."
+        onCode={(token) => check({ token })}
+      />
+      <Badge
+        label={occupancy.words}
+        tone={occupancy.over ? 'stop' : 'live'}
+        icon={occupancy.over ? 'warning' : 'door'}
+        className="self-center"
+      />
+      {!showsResult && partySheet}
+      {showsResult && (
+        <ScanResultScreen scanner={scanner} held={correcting} onCorrect={() => setCorrecting(true)}>
+          {partySheet}
+        </ScanResultScreen>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { createScanner, type Scanner } from '@vqc/stores/scanner';
+import type { OpenVenue } from '@vqc/stores/venue-hub';
+import { useEffect, useState } from 'react';
+import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { api, device } from '@/lib/stores';
+
+/** A scanner outlives its screen, so an unanswered scan keeps its id over a look at the queue. */
+const scanners = new WeakMap<OpenVenue, Scanner>();
+
+function scannerOf(open: OpenVenue, venueId: string): Scanner {
+  const scanner = scanners.get(open) ?? createScanner(api, venueId, device.getState().deviceId);
+  scanners.set(open, scanner);
+  return scanner;
+}
+
+export function useScanner(): Scanner {
+  const open = useOpenVenue();
+  const venueId = useVenue(({ id }) => id);
+  const [scanner] = useState(() => scannerOf(open, venueId));
+  useEffect(() => scanner.getState().dismiss, [scanner]);
+  return scanner;
+}
