@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { Copy } from '@/components/text';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useConnection, useVenue } from '@/hooks/use-venue';
+import { venuePath } from '@/lib/paths';
 import { ManualEntry } from './components/manual-entry';
 import { PartySheet } from './components/party-sheet';
 import { ScanResultScreen } from './components/scan-result-screen';
@@ -42,7 +43,7 @@ export function ScanRoute(): ReactNode {
   );
 
   return (
-    <Screen title="Scan" label={name} back={`/venues/${id}/queue`} scroll={false} footer={footer}>
+    <Screen title="Scan" label={name} back={venuePath(id, 'queue')} scroll={false} footer={footer}>
       {offline && <Banner icon="offline" message="No connection. Tickets cannot be checked." />}
       <QrCamera
         paused={checking || correcting}

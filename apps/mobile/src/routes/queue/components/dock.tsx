@@ -10,6 +10,7 @@ import { Copy } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useColors } from '@/hooks/use-colors';
 import { useVenue } from '@/hooks/use-venue';
+import { venuePath } from '@/lib/paths';
 import { useLine, useOpenLine } from '../use-line';
 import { announceCall, formatPeople, sizeUp, toastFailure } from '../wording';
 
@@ -62,7 +63,7 @@ export function Dock(): ReactNode {
       <View className="flex-row gap-2">
         <Pressable
           role="button"
-          onPress={() => router.push(`/venues/${venue.id}/scan`)}
+          onPress={() => router.push(venuePath(venue.id, 'scan'))}
           className="rounded-control border-live bg-live-soft min-w-20 items-center justify-center gap-0.5 border px-3 active:opacity-70"
         >
           <Icon name="scan" tone="live" size={24} />

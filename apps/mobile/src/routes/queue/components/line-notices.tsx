@@ -1,20 +1,16 @@
-import { isSilent } from '@vqc/rules';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { useNow } from '@/hooks/use-now';
-import { useConnection, useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useConnection, useVenue } from '@/hooks/use-venue';
+import { useSilentDoors } from '@/routes/counter/hooks/use-silent-doors';
 import { useOpenLine } from '../use-line';
 import { useSettings } from '../use-settings';
 
 function AutoCallNotice(): ReactNode {
-  const now = useNow(useOpenVenue().venue.serverNow, 5000);
-  const silentDoor = useVenue(({ doors }) => {
-    const door = doors.find((each) => isSilent(each.counting, Date.parse(each.lastContactAt), now));
-    return door && (door.name ?? 'a door');
-  });
-  if (!silentDoor) return <Banner tone="live" icon="call" message="Calling automatically" />;
-  return <Banner tone="wait" message={`Automatic calling waits while ${silentDoor} is silent`} />;
+  if (useSilentDoors().length === 0) {
+    return <Banner tone="live" icon="call" message="Calling automatically" />;
+  }
+  return <Banner tone="wait" message="Automatic calling waits while a door is silent" />;
 }
 
 function GateNotice(): ReactNode {
