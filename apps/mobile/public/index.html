@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="dark light" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <title>Virtual Queue Counter</title>
   </head>
   <body>

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/screen';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
+import { keepOfflineCopy } from '@/platform/offline-copy';
 import { CounterHeader } from './components/counter-header';
 import { DoorsSheet } from './components/doors-sheet';
 import { type CounterTask, Face } from './components/face';
@@ -19,6 +20,9 @@ export function CounterRoute(): ReactNode {
   const close = (): void => setTask(null);
   useKeepAwake();
   useCountAlerts();
+  useEffect(() => {
+    keepOfflineCopy();
+  }, []);
 
   // The pad keeps its half whatever the other shows, so no notice moves a key from under a thumb.
   return (
