@@ -11,7 +11,7 @@ function listPageFiles(): Plugin {
     enforce: 'post',
     generateBundle(_, bundle) {
       const worker = bundle[`${WORKER}.js`];
-      const files = Object.keys(bundle).filter((name) => /^assets\/.*\.(js|css)$/.test(name));
+      const files = Object.keys(bundle).filter((name) => name.startsWith('assets/page-'));
       if (worker?.type !== 'chunk') throw new Error('The service worker was not built');
       const addresses = JSON.stringify(files.map((name) => BASE + name));
       worker.code = worker.code.replaceAll('PAGE_FILES', addresses);
@@ -19,16 +19,25 @@ function listPageFiles(): Plugin {
   };
 }
 
+/** In a browser axios uses XMLHttpRequest, so its fetch adapter is a tenth of the page for nothing. */
+function dropFetchAdapter(): Plugin {
+  return {
+    name: 'drop-fetch-adapter',
+    load: (id) =>
+      id.endsWith('/axios/lib/adapters/fetch.js') ? 'export const getFetch = () => false;' : null,
+  };
+}
+
 export default defineConfig({
   base: BASE,
-  plugins: [tailwindcss(), listPageFiles()],
+  plugins: [tailwindcss(), dropFetchAdapter(), listPageFiles()],
   resolve: { tsconfigPaths: true },
   build: {
     outDir: '../../dist/guest',
     emptyOutDir: true,
     modulePreload: false,
-    // A guest's phone is whatever they happen to own.
-    target: ['chrome90', 'safari15', 'firefox90'],
+    // As far back as cascade layers, which the styles need.
+    target: ['chrome99', 'safari15.4', 'firefox97'],
     rolldownOptions: {
       input: { page: 'index.html', [WORKER]: `src/${WORKER}.ts` },
       output: {

@@ -46,8 +46,9 @@ export const initialTicketState: TicketState = {
 };
 
 /** Only a push reaches a locked phone. Short of that, the ticket must stay open and awake. */
-export function isAlertPromised({ held, access }: TicketState): boolean {
-  return held?.hasPushTarget === true && access.notifications === 'granted';
+export function mustStayOpen({ held, access }: TicketState): boolean {
+  if (held?.ticket.status !== 'waiting') return false;
+  return !held.hasPushTarget || access.notifications !== 'granted';
 }
 
 export function canTurnOnAlerts({ access }: TicketState): boolean {

@@ -1,4 +1,5 @@
 import type { AlertAccess, Contact, ExpiryCause, LineFigures, Ticket } from '@vqc/models';
+import { CODE_LENGTH } from '@vqc/models/limits';
 import { groupsAhead, type TicketStage, ticketStage } from '@vqc/rules';
 import { formatAgo, formatCount, formatMinutes, formatTicketNumber, formatTime } from './format';
 import type { IconName } from './icons';
@@ -32,13 +33,8 @@ export const guestWords = {
   codeLabel: 'Venue code',
   findLine: 'Find the line',
   qrLabel: 'Ticket QR code',
-  lastFour: 'Check code',
   turnOnAlerts: 'Turn on alerts',
   timeLeft: 'Time left to arrive',
-  screenshot: {
-    title: 'Take a screenshot',
-    advice: 'This ticket may not open again without a signal. A picture of it gets you in too.',
-  },
   stillInLine: 'You have not left yet. Try again.',
   leave: 'Leave line',
   leaveTitle: 'Leave the line?',
@@ -47,6 +43,13 @@ export const guestWords = {
   stay: 'Keep my place',
   backToLine: 'See the line',
 } as const;
+
+export const screenshotAdvice: Standing = {
+  tone: 'wait',
+  icon: 'camera',
+  title: 'Take a screenshot',
+  advice: 'This ticket may not open again without a signal. A picture of it gets you in too.',
+};
 
 const ASK_OR_REJOIN = 'Ask at the entrance: staff can call you again. Or join the line again.';
 
@@ -183,6 +186,13 @@ export function waitingFacts(ticket: Ticket): Fact[] {
       ? { label: 'Your group', value: 'Next' }
       : { label: 'Groups ahead', value: formatCount(ahead) };
   return [waitFact(ticket.estimatedWaitMin), group];
+}
+
+export function stubFacts({ number, token }: Ticket): Fact[] {
+  return [
+    { label: 'Ticket', value: formatTicketNumber(number) },
+    { label: 'Last four', value: token.slice(-CODE_LENGTH.lastFour) },
+  ];
 }
 
 /** `Group 7 · Party of 3`, or as much of it as applies. */

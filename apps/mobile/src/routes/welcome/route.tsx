@@ -13,6 +13,7 @@ import { Copy, Heading } from '@/components/text';
 import { venuePath } from '@/lib/paths';
 import { account, venueList } from '@/lib/stores';
 import { serverUrlIsEditable } from '@/platform/server-url';
+import { HeldTickets } from './components/held-tickets';
 import { ServerAddress } from './components/server-address';
 
 export function WelcomeRoute(): ReactNode {
@@ -46,6 +47,7 @@ export function WelcomeRoute(): ReactNode {
         </Card>
         <Card label="Outside" title="Waiting to get in?">
           <Copy tone="quiet">No name, number or account needed.</Copy>
+          <HeldTickets />
           <Button label="Join a line" icon="qr" onPress={() => router.push('/join')} />
         </Card>
         {serverUrlIsEditable && <ServerAddress />}

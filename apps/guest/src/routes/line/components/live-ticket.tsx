@@ -1,12 +1,13 @@
 import { arrivalWindow, ticketStage } from '@vqc/rules';
 import type { HeldTicket } from '@vqc/stores/guest';
 import type { TicketStore } from '@vqc/stores/ticket';
-import { canTurnOnAlerts, isAlertPromised, type TicketState } from '@vqc/stores/ticket-state';
+import { canTurnOnAlerts, mustStayOpen, type TicketState } from '@vqc/stores/ticket-state';
 import {
   describeFreshness,
   describeKeepOpen,
   describeTicket,
   guestWords,
+  screenshotAdvice,
 } from '@vqc/ui/ticket-wording';
 import type { JSX } from 'preact';
 import { Button } from '@/components/button';
@@ -33,7 +34,7 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): JSX.Element
   const stage = ticketStage(ticket, now);
   const standing = describeTicket(ticket, now);
   const waiting = ticket.status === 'waiting';
-  const keepOpen = waiting && !isAlertPromised(state);
+  const keepOpen = mustStayOpen(state);
   const opensOffline = state.stored && 'serviceWorker' in navigator;
   useWakeLock(keepOpen || !waiting);
   useTitle(
@@ -76,7 +77,7 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): JSX.Element
         </Notice>
       )}
       <Stub ticket={ticket} />
-      {!opensOffline && <Notice icon="camera" tone="wait" {...guestWords.screenshot} />}
+      {!opensOffline && <Notice {...screenshotAdvice} />}
       <LeaveLine
         busy={state.busy === 'leaving'}
         onLeave={store.leave}

@@ -1,0 +1,1 @@
+export { FindLineRoute as default } from '@/routes/find-line/route';

@@ -1,0 +1,1 @@
+export { browserAlerts as ticketAlerts } from '@vqc/ui/browser-alerts';

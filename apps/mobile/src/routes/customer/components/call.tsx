@@ -1,0 +1,52 @@
+import { formatCountdown } from '@vqc/ui/format';
+import { guestWords, type Standing } from '@vqc/ui/ticket-wording';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Circle } from 'react-native-progress';
+import { Copy, Figure, Heading } from '@/components/text';
+import { useColors } from '@/hooks/use-colors';
+
+const RING_SIZE = 112;
+const QUARTER_OPAQUE = '40';
+
+interface CallProps {
+  standing: Standing;
+  leftMs: number;
+  share: number;
+}
+
+/** The head of the green screen. */
+export function Call({ standing, leftMs, share }: CallProps): ReactNode {
+  const color = useColors()['on-fill'];
+  return (
+    <View className="flex-row items-center gap-3">
+      <View role="alert" aria-live="assertive" className="flex-1 gap-2">
+        <Heading size="3xl" tone="on-fill">
+          {standing.title}
+        </Heading>
+        <Copy strong tone="on-fill">
+          {standing.advice}
+        </Copy>
+      </View>
+      <View role="timer" aria-label={guestWords.timeLeft} className="items-center justify-center">
+        <Circle
+          animated={false}
+          progress={share}
+          size={RING_SIZE}
+          thickness={8}
+          borderWidth={0}
+          color={color}
+          unfilledColor={color + QUARTER_OPAQUE}
+        />
+        <Figure
+          size="none"
+          tone="on-fill"
+          allowFontScaling={false}
+          className="absolute text-[26px]"
+        >
+          {formatCountdown(leftMs)}
+        </Figure>
+      </View>
+    </View>
+  );
+}

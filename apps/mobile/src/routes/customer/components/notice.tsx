@@ -1,0 +1,32 @@
+import type { Standing } from '@vqc/ui/ticket-wording';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Copy } from '@/components/text';
+import { tintTones } from '@/components/tone';
+
+interface NoticeProps extends Standing {
+  children?: ReactNode;
+}
+
+export function Notice({ tone, icon, title, advice, children }: NoticeProps): ReactNode {
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className={clsx('rounded-card gap-3 p-4', tintTones[tone])}
+    >
+      <View className="flex-row gap-3">
+        <Icon name={icon} tone={tone} size={24} />
+        <View className="flex-1 gap-1">
+          <Copy strong size="base" tone={tone}>
+            {title}
+          </Copy>
+          {advice !== '' && <Copy>{advice}</Copy>}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

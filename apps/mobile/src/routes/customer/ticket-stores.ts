@@ -1,0 +1,30 @@
+import type { HeldTicket } from '@vqc/stores/guest';
+import { localPush } from '@vqc/stores/push';
+import { createTicketStore, type TicketStore } from '@vqc/stores/ticket';
+import { guest } from '@/lib/guest';
+import { onForeground } from '@/platform/foreground';
+import { onNetworkChange } from '@/platform/network';
+import { ticketAlerts } from '@/platform/ticket-alerts';
+
+/** Stores outlive their screens, so a call is heard wherever in the app its guest is. */
+export const ticketStores = new Map<string, TicketStore>();
+
+export function storeForCode(joinCode: string): TicketStore {
+  const store =
+    ticketStores.get(joinCode) ??
+    createTicketStore({ guest, joinCode, push: localPush, alerts: ticketAlerts });
+  ticketStores.set(joinCode, store);
+  return store;
+}
+
+export function storeForTicket({ joinCodes }: HeldTicket): TicketStore {
+  return storeForCode(joinCodes[0] ?? '');
+}
+
+function wakeAll(): void {
+  for (const store of ticketStores.values()) store.wake();
+}
+
+onForeground(wakeAll);
+onNetworkChange(wakeAll);
+guest.read().then(({ tickets }) => tickets.forEach(storeForTicket));

@@ -1,0 +1,26 @@
+import { isLive } from '@vqc/rules';
+import { formatTicketNumber } from '@vqc/ui/format';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { LinkRow } from '@/components/link-row';
+import { useHeldTickets } from '@/hooks/use-held-tickets';
+import { launch, ticketPath } from '@/lib/guest';
+
+export function HeldTickets(): ReactNode {
+  const held = useHeldTickets();
+  const liveAt = held?.find(({ ticket }) => isLive(ticket.status))?.ticket.venueId;
+
+  useEffect(() => {
+    if (liveAt && !launch.ticketShown) router.push(ticketPath(liveAt));
+  }, [liveAt]);
+
+  return held?.map(({ ticket }) => (
+    <LinkRow
+      key={ticket.id}
+      icon="ticket"
+      label={`Your ticket ${formatTicketNumber(ticket.number)}`}
+      hint={ticket.venueName}
+      onPress={() => router.push(ticketPath(ticket.venueId))}
+    />
+  ));
+}
