@@ -15,3 +15,15 @@ self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim(
 self.addEventListener('message', ({ data }) => {
   if (data === 'take-over') self.skipWaiting();
 });
+
+// A called guest's notification leads back to their ticket.
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(showPage(event.notification.data.url));
+});
+
+async function showPage(url) {
+  const pages = await self.clients.matchAll({ type: 'window' });
+  const page = pages.find((open) => open.url === url);
+  await (page ? page.focus() : self.clients.openWindow(url));
+}
