@@ -93,8 +93,6 @@ export const sessionSummarySchema = object({
   bars: array(
     object({ lastEndedAt: instant, sessions: array(graphedSessionSchema).required() }),
   ).required(),
-  /** Older sessions, which are kept although the plan hides them. */
-  hiddenSessions: integer,
 });
 export type SessionSummary = InferType<typeof sessionSummarySchema>;
 
@@ -107,12 +105,19 @@ export const sessionChangeSchema = object({
 const periodSchema = object({ at: instant, entries: integer, exits: integer, peak: integer });
 export type Period = InferType<typeof periodSchema>;
 
+const curvePointSchema = object({
+  at: instant,
+  peak: integer,
+  /** In force when the point's peak was reached. */
+  capacity: integer,
+  compared: integer.optional(),
+});
+export type CurvePoint = InferType<typeof curvePointSchema>;
+
 export const analyticsSchema = object({
-  occupancy: array(periodSchema.pick(['at', 'peak'])).required(),
+  occupancy: array(curvePointSchema.omit(['compared'])).required(),
   hours: array(periodSchema.omit(['peak'])).required(),
   sessions: array(sessionRecordSchema).required(),
-  /** Each capacity in force during the range, with the time that it took effect. */
-  capacities: array(object({ at: instant, capacity: integer })).required(),
   shownFrom,
 });
 export type Analytics = InferType<typeof analyticsSchema>;
@@ -144,15 +149,6 @@ export const reportQuerySchema = object({
   /** A session whose curve is laid over this one's by clock time. */
   compare: uuid,
 });
-
-const curvePointSchema = object({
-  at: instant,
-  peak: integer,
-  /** In force when the point's peak was reached. */
-  capacity: integer,
-  compared: integer.optional(),
-});
-export type CurvePoint = InferType<typeof curvePointSchema>;
 
 const correctionSchema = object({
   id: words,

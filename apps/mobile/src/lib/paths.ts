@@ -7,3 +7,10 @@ export function venuePath<Page extends VenuePage>(
 ): `/venues/${string}/${Page}` {
   return `/venues/${venueId}/${page}`;
 }
+
+export function sessionPath(
+  venueId: string,
+  sessionId: string,
+): `/venues/${string}/sessions/${string}` {
+  return `/venues/${venueId}/sessions/${sessionId}`;
+}

@@ -1,0 +1,1 @@
+export { AnalyticsRoute as default } from '@/routes/analytics/route';

@@ -1,0 +1,51 @@
+/*
+ * Printing a screen that holds a `.paper` prints that element alone, in two columns.
+ * `#root` makes these rules outrank the components' own classes.
+ */
+
+@media print {
+  @page {
+    margin: 12mm;
+  }
+
+  #root .paper {
+    /* At this zoom, the width that both A4 and Letter have room for. */
+    width: 900px;
+    zoom: 0.77;
+    margin: auto;
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 12px;
+    print-color-adjust: exact;
+    --card: #fff;
+  }
+
+  #root .paper > * {
+    grid-column: 1 / -1;
+  }
+
+  #root .paper > .paper-half {
+    grid-column: auto;
+    gap: 12px;
+  }
+
+  #root .paper [role="row"] {
+    padding-block: 1px;
+  }
+
+  :is(html, body, #root, #root *):has(.paper) {
+    all: unset;
+    display: block;
+  }
+
+  :is(body, #root, #root *):has(.paper) > :not(.paper, :has(.paper)),
+  #root .paper .screen-only {
+    display: none;
+  }
+}
+
+@media screen {
+  #root .paper-only {
+    display: none;
+  }
+}

@@ -1,0 +1,3 @@
+import './paper.css';
+
+export const printReport: (() => void) | null = () => window.print();

@@ -1,0 +1,154 @@
+import { formatCount } from '@vqc/ui/format';
+import type { Palette } from '@vqc/ui/palette';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import { Copy } from '@/components/text';
+import type { Room } from '../components/measured';
+import { type AxisLabel, placeLabels, roundTicks } from './axes';
+import type { Plot } from './series';
+
+export const Series = lazy(() => import('./series'));
+
+/** Marks may reach this far outside the plot. */
+const overhang = 8;
+
+export function plotFor(room: Room, highest: number, colors: Palette): Plot {
+  const top = roundTicks(highest).at(-1) ?? 1;
+  const axisWidth = Math.ceil(formatCount(top).length * room.letterWidth) + overhang;
+  const height = Math.max(room.width > 400 ? 210 : 170, 6 * room.lineHeight);
+  return { width: room.width - axisWidth, height, top, colors };
+}
+
+export function heightOf(value: number, { height, top }: Plot): number {
+  return height * (1 - value / top);
+}
+
+interface FrameProps {
+  /** What a screen reader says in place of the drawing. */
+  description: string;
+  room: Room;
+  plot: Plot;
+  labels: AxisLabel[];
+  /** SVG shapes in the plot's coordinates, behind the series and over it. */
+  behind?: ReactNode;
+  over?: ReactNode;
+  children: ReactNode;
+  /** Each is told the share of the plot's width that is left of the finger or the mouse. */
+  onTap?: (share: number) => void;
+  onPoint?: (share: number | null) => void;
+}
+
+/** The rules, axes and touch surface of a graph. */
+export function Frame(props: FrameProps): ReactNode {
+  const { description, room, plot, labels, behind, over, children, onTap, onPoint } = props;
+  const { width, height, colors } = plot;
+  const { letterWidth, lineHeight } = room;
+  const axisWidth = room.width - width;
+  const ticks = roundTicks(plot.top);
+  const placed = placeLabels(labels, { from: -axisWidth, to: width + overhang, letterWidth });
+  const rules = ticks
+    .slice(1)
+    .map((tick) => `M0 ${Math.round(heightOf(tick, plot)) + 0.5}H${width}`);
+  const baseline = [`M0 ${height + 0.5}H${width}`, ...placed.map(({ x }) => `M${x} ${height}v5`)];
+  const shareAt = (x: number): number => Math.max(0, Math.min(0.9999, x / width));
+
+  const layer = (shapes: ReactNode): ReactNode => (
+    <View className="absolute" style={{ top: -overhang, left: -overhang }}>
+      <Svg width={width + 2 * overhang} height={height + 2 * overhang}>
+        <G transform={`translate(${overhang} ${overhang})`}>{shapes}</G>
+      </Svg>
+    </View>
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={{ height: height + 1.5 * lineHeight + overhang }}
+    >
+      <View
+        aria-hidden
+        className="absolute"
+        style={{ top: lineHeight / 2, left: axisWidth, width, height }}
+      >
+        {layer(
+          <>
+            {behind}
+            <Path d={rules.join('')} stroke={colors.edge} strokeOpacity={0.7} />
+            <Path d={baseline.join('')} stroke={colors.outline} />
+          </>,
+        )}
+        {ticks.map((tick) => (
+          <Copy
+            key={tick}
+            size="xs"
+            tone="quiet"
+            numberOfLines={1}
+            className="absolute text-right"
+            style={{
+              top: heightOf(tick, plot) - lineHeight / 2,
+              left: -axisWidth - overhang,
+              width: axisWidth + 2,
+            }}
+          >
+            {formatCount(tick)}
+          </Copy>
+        ))}
+        {placed.map(({ text, left, width: labelWidth }) => (
+          <Copy
+            key={left}
+            testID="axis-label"
+            size="xs"
+            tone="quiet"
+            className="absolute text-center"
+            style={{ top: height + overhang, left, width: labelWidth }}
+          >
+            {text}
+          </Copy>
+        ))}
+        <Suspense>{children}</Suspense>
+        {layer(over)}
+        <View
+          testID="plot"
+          className="web:cursor-pointer absolute inset-0"
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={({ nativeEvent }) => onPoint?.(shareAt(nativeEvent.locationX))}
+          onResponderMove={({ nativeEvent }) => onPoint?.(shareAt(nativeEvent.locationX))}
+          onResponderRelease={({ nativeEvent }) => onTap?.(shareAt(nativeEvent.locationX))}
+          onPointerMove={({ nativeEvent }) => onPoint?.(shareAt(nativeEvent.offsetX))}
+          onPointerLeave={({ nativeEvent }) =>
+            nativeEvent.pointerType === 'mouse' && onPoint?.(null)
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+interface CapacityLineProps {
+  plot: Plot;
+  /** One for each equal slice of the width. */
+  capacities: number[];
+}
+
+export const capacityDashes = [6, 4];
+
+export function CapacityLine({ plot, capacities }: CapacityLineProps): ReactNode {
+  const slice = plot.width / capacities.length;
+  const steps = capacities.map((capacity, index) => {
+    const y = heightOf(capacity, plot);
+    return `${index === 0 ? `M0 ${y}` : `V${y}`}H${(index + 1) * slice}`;
+  });
+  return (
+    <Path
+      testID="capacity-line"
+      d={steps.join('')}
+      fill="none"
+      stroke={plot.colors.wait}
+      strokeWidth={1.5}
+      strokeDasharray={capacityDashes}
+    />
+  );
+}

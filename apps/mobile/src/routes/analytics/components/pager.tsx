@@ -1,0 +1,65 @@
+import { formatCount } from '@vqc/ui/format';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/button';
+import { Copy } from '@/components/text';
+import { Table, type TableProps } from './table';
+
+interface PagerProps {
+  /** What the rows are, for screen readers. */
+  of: string;
+  offset: number;
+  size: number;
+  total: number;
+  onTurn: (offset: number) => void;
+}
+
+export function Pager({ of, offset, size, total, onTurn }: PagerProps): ReactNode {
+  if (total <= size) return null;
+  const last = Math.min(total, offset + size);
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="screen-only">
+        <IconButton
+          icon="back"
+          label={`Previous page of ${of}`}
+          disabled={offset === 0}
+          onPress={() => onTurn(Math.max(0, offset - size))}
+        />
+      </View>
+      <Copy aria-live="polite" size="xs" tone="quiet" className="flex-1 text-center">
+        {`${formatCount(offset + 1)}–${formatCount(last)} of ${formatCount(total)}`}
+      </Copy>
+      <View className="screen-only">
+        <IconButton
+          icon="forward"
+          label={`Next page of ${of}`}
+          disabled={last === total}
+          onPress={() => onTurn(last)}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface PagedTableProps<Row> extends TableProps<Row> {
+  size: number;
+}
+
+/** For rows that are all at hand. */
+export function PagedTable<Row>({ rows, size, ...table }: PagedTableProps<Row>): ReactNode {
+  const [turnedTo, setTurnedTo] = useState(0);
+  const offset = turnedTo < rows.length ? turnedTo : 0;
+  return (
+    <>
+      <Table {...table} rows={rows.slice(offset, offset + size)} />
+      <Pager
+        of={table.label}
+        offset={offset}
+        size={size}
+        total={rows.length}
+        onTurn={setTurnedTo}
+      />
+    </>
+  );
+}

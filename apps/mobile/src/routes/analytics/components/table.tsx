@@ -1,0 +1,186 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Copy } from '@/components/text';
+import type { Tone } from '@/components/tone';
+import { pressOnSpace } from '@/platform/space-key';
+import { Measured } from './measured';
+
+export interface Column<Row> {
+  title: string;
+  cell: (row: Row) => string;
+  /** Figures line up on the right. */
+  figures?: boolean;
+  /** Text of any length, which wraps at about this many letters. */
+  wrapAt?: number;
+  tone?: (row: Row) => Tone;
+  /** Makes the heading a button. */
+  onSort?: () => void;
+  order?: 'asc' | 'desc';
+}
+
+export interface TableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: Row[];
+  keyOf: (row: Row) => string;
+  /** Makes rows choosable. Each gets a line above its cells. */
+  choice?: {
+    key: string | undefined;
+    onChoose: (row: Row) => void;
+    nameOf: (row: Row) => string;
+    caption: (row: Row, chosen: boolean) => ReactNode;
+  };
+}
+
+const cellPadding = 6;
+
+function longestLine(texts: string[]): number {
+  return Math.max(...texts.flatMap((text) => text.split('\n')).map((line) => line.length));
+}
+
+/** Columns share the width by what they hold. When that is too little, the table scrolls sideways. */
+export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<Row>): ReactNode {
+  const lines = rows.map((row) => ({ row, cells: columns.map(({ cell }) => cell(row)) }));
+  const letters = columns.map(({ title, wrapAt }, index) =>
+    Math.max(
+      wrapAt ?? longestLine(lines.map(({ cells }) => cells[index] ?? '')),
+      longestLine([title]),
+    ),
+  );
+
+  function drawRows(widths: number[]): ReactNode {
+    return lines.map(({ row, cells }) => {
+      const key = keyOf(row);
+      const drawn = columns.map(({ title, figures, tone }, index) => (
+        <View key={title} role="cell" className="grow px-[3px]" style={{ width: widths[index] }}>
+          <Copy
+            size="xs"
+            strong={figures}
+            tone={tone?.(row)}
+            className={clsx(figures && 'text-right')}
+          >
+            {cells[index]}
+          </Copy>
+        </View>
+      ));
+      // A phone's screen reader knows no tables, so a row says its own headings.
+      const spoken = columns
+        .map(({ title }, index) => `${title} ${cells[index]}`)
+        .join(', ')
+        .replaceAll('\n', ' ');
+      if (!choice) {
+        return (
+          <View
+            key={key}
+            accessible
+            role="row"
+            aria-label={spoken}
+            className="border-edge flex-row border-t py-1.5"
+          >
+            {drawn}
+          </View>
+        );
+      }
+      const chosen = key === choice.key;
+      const choose = (): void => choice.onChoose(row);
+      return (
+        <Pressable
+          key={key}
+          role="row"
+          aria-label={`${choice.nameOf(row)}: ${spoken}`}
+          aria-selected={chosen}
+          onPress={choose}
+          {...pressOnSpace(choose)}
+          className={clsx(
+            'web:-outline-offset-2 min-h-12 gap-1 border-t py-2.5 active:opacity-70',
+            chosen ? 'border-live bg-live-soft' : 'border-edge',
+          )}
+        >
+          <View aria-hidden className="px-[3px]">
+            {choice.caption(row, chosen)}
+          </View>
+          <View className="flex-row items-center">{drawn}</View>
+        </Pressable>
+      );
+    });
+  }
+
+  return (
+    <View className="-mx-2">
+      <Measured>
+        {({ width, letterWidth }) => {
+          const widths = letters.map((count) => Math.ceil(count * letterWidth) + cellPadding);
+          const needed = widths.reduce((sum, need) => sum + need);
+          return (
+            <ScrollView
+              horizontal
+              scrollEnabled={needed > width}
+              tabIndex={needed > width ? 0 : undefined}
+              contentContainerClassName="grow"
+            >
+              <View role="table" aria-label={label} className="grow" style={{ width: needed }}>
+                <View role="row" className="flex-row">
+                  {columns.map((column, index) => (
+                    <ColumnHeading key={column.title} column={column} width={widths[index]} />
+                  ))}
+                </View>
+                {drawRows(widths)}
+              </View>
+            </ScrollView>
+          );
+        }}
+      </Measured>
+    </View>
+  );
+}
+
+interface ColumnHeadingProps {
+  column: Pick<Column<unknown>, 'title' | 'figures' | 'onSort' | 'order'>;
+  width: number | undefined;
+}
+
+const sortings = {
+  asc: { icon: 'up', aria: { 'aria-sort': 'ascending' } },
+  desc: { icon: 'down', aria: { 'aria-sort': 'descending' } },
+} as const;
+
+function ColumnHeading({ column, width }: ColumnHeadingProps): ReactNode {
+  const { title, figures, onSort, order } = column;
+  const sorting = order && sortings[order];
+  const heading = (
+    <Copy
+      size="xs"
+      strong={Boolean(order)}
+      tone={order ? 'live' : 'quiet'}
+      className={clsx(figures && 'text-right')}
+    >
+      {title}
+    </Copy>
+  );
+  return (
+    <View
+      role="columnheader"
+      {...sorting?.aria}
+      className="grow justify-end px-[3px] pb-1.5"
+      style={{ width }}
+    >
+      {!onSort && heading}
+      {onSort && (
+        <Pressable
+          role="button"
+          aria-label={`Sort by ${title}`}
+          onPress={onSort}
+          className={clsx(
+            'web:-outline-offset-2 min-h-12 justify-end active:opacity-70',
+            figures && 'items-end',
+          )}
+        >
+          {sorting && <Icon name={sorting.icon} tone="live" size={14} />}
+          {heading}
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { formatCount, formatQuantity } from '@vqc/ui/format';
+import { type ReactNode, useCallback, useState } from 'react';
+import { LinkRow } from '@/components/link-row';
+import { Sheet } from '@/components/sheet';
+import { Copy } from '@/components/text';
+import { useVenue } from '@/hooks/use-venue';
+import { api } from '@/lib/stores';
+import { Answer } from '../components/answer';
+import { Pager } from '../components/pager';
+import { useHistory } from '../hooks/use-history';
+import { formatSession } from '../wording';
+
+const limit = 8;
+
+interface CompareSheetProps {
+  sessionId: string;
+  today: string;
+  onChoose: (sessionId: string) => void;
+  onClose: () => void;
+}
+
+export function CompareSheet({
+  sessionId,
+  today,
+  onChoose,
+  onClose,
+}: CompareSheetProps): ReactNode {
+  const id = useVenue((venue) => venue.id);
+  const [offset, setOffset] = useState(0);
+  const page = useHistory(
+    useCallback(() => api.listSessions({ id }, { offset, limit }), [id, offset]),
+  );
+
+  return (
+    <Sheet visible title="Compare with" onClose={onClose}>
+      <Answer to={page}>
+        {({ sessions, total, offset: shown }) => {
+          const others = sessions.filter((session) => session.id !== sessionId);
+          return (
+            <>
+              {others.length === 0 && (
+                <Copy tone="quiet">No other session here. The next reset records one.</Copy>
+              )}
+              {others.map((session) => (
+                <LinkRow
+                  key={session.id}
+                  label={formatSession(session, today)}
+                  hint={`${formatQuantity(session.entries, 'entry', 'entries')}, peak ${formatCount(session.peak)}`}
+                  onPress={() => onChoose(session.id)}
+                />
+              ))}
+              <Pager
+                of="sessions to compare with"
+                offset={shown}
+                size={limit}
+                total={total}
+                onTurn={setOffset}
+              />
+            </>
+          );
+        }}
+      </Answer>
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+import type { GraphedSession, ListedSession, Metric, SessionSummary } from '@vqc/models';
+
+/** Of equals, the newest. */
+export function highest(sessions: GraphedSession[], metric: Metric): GraphedSession {
+  return sessions.reduce((best, session) => (session[metric] >= best[metric] ? session : best));
+}
+
+/** The bar that stands for a session, or -1 if it is not in the graph's range. */
+export function barOf(session: ListedSession, { bars }: SessionSummary): number {
+  const own = bars.findIndex(({ sessions }) => sessions.some(({ id }) => id === session.id));
+  return own >= 0 ? own : bars.findIndex(({ lastEndedAt }) => lastEndedAt >= session.endedAt);
+}

@@ -1,0 +1,128 @@
+import type { ListedSession, Metric, SessionSummary } from '@vqc/models';
+import { formatCount, formatQuantity } from '@vqc/ui/format';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Card, Divider } from '@/components/card';
+import { Segmented } from '@/components/segmented';
+import { Copy, Figure } from '@/components/text';
+import { useColors } from '@/hooks/use-colors';
+import { capacityKeys, Legend } from '../charts/legend';
+import { Measured } from '../components/measured';
+import { type Stat, Stats } from '../components/stats';
+import { formatChange, formatSession, formatVenueDay, metricNames } from '../wording';
+import { barOf, highest } from './bars';
+import { SessionGraph } from './session-graph';
+
+const metrics = (['entries', 'exits', 'peak'] as const).map((value) => ({
+  value,
+  label: metricNames[value],
+}));
+
+/** Peaks do not add up to anything, so they are compared by their average. */
+function rangeStats(
+  { sums, sumsBefore, bars }: SessionSummary,
+  metric: Metric,
+  today: string,
+): Stat[] {
+  const best = highest(
+    bars.flatMap(({ sessions }) => sessions),
+    metric,
+  );
+  const measure = (of: typeof sums): number =>
+    metric === 'peak' ? of.peak / of.sessions : of[metric];
+  const before = sumsBefore?.sessions ? measure(sumsBefore) : 0;
+  const change = formatChange(measure(sums), before);
+  const sessions = formatQuantity(sums.sessions, 'session');
+  return [
+    metric === 'peak'
+      ? { label: 'Sessions', value: formatCount(sums.sessions) }
+      : { label: 'Total', value: formatCount(sums[metric]), hint: sessions },
+    {
+      label: 'Average',
+      value: formatCount(Math.round(sums[metric] / sums.sessions)),
+      hint: 'a session',
+    },
+    {
+      label: metric === 'peak' ? 'Highest' : 'Best',
+      value: formatCount(best[metric]),
+      hint: formatVenueDay(best.day, today),
+    },
+    {
+      label: 'Change',
+      value: change ?? '–',
+      hint: change ? `${formatCount(Math.round(before))} the period before` : 'no period before',
+    },
+  ];
+}
+
+interface OverviewCardProps {
+  summary: SessionSummary;
+  today: string;
+  chosen: ListedSession | undefined;
+  onChoose: (session: ListedSession) => void;
+  /** Left out where the chosen session is already open beside the list. */
+  onOpen?: (sessionId: string) => void;
+}
+
+export function OverviewCard({
+  summary,
+  today,
+  chosen,
+  onChoose,
+  onOpen,
+}: OverviewCardProps): ReactNode {
+  const colors = useColors();
+  const [metric, setMetric] = useState<Metric>('entries');
+  const { sums, bars, sessionsPerBar } = summary;
+  const chosenBar = chosen ? barOf(chosen, summary) : -1;
+  const graphed = bars.map(({ sessions }) => highest(sessions, metric));
+  const change =
+    chosen && sums.sessions > 1 && formatChange(chosen[metric], sums[metric] / sums.sessions);
+
+  return (
+    <Card>
+      <Segmented compact label="Graph" options={metrics} value={metric} onChange={setMetric} />
+      {chosen && (
+        <View testID="bar-reading" className="flex-row flex-wrap items-center gap-2">
+          <View className="shrink grow basis-36">
+            <Copy strong size="xs" numberOfLines={1}>
+              {formatSession(chosen, today)}
+            </Copy>
+            <Figure size="3xl" tone="live">
+              {formatCount(chosen[metric])}
+            </Figure>
+            {change && <Copy size="xs" tone="quiet">{`${change} on the average`}</Copy>}
+          </View>
+          {onOpen && (
+            <Button
+              label="Open"
+              accessibilityLabel={`Open ${formatSession(chosen, today)}`}
+              onPress={() => onOpen(chosen.id)}
+            />
+          )}
+        </View>
+      )}
+      <Measured>
+        {(room) => (
+          <SessionGraph
+            room={room}
+            sessions={graphed}
+            metric={metric}
+            chosen={chosenBar}
+            onChoose={onChoose}
+          />
+        )}
+      </Measured>
+      {metric === 'peak' && <Legend keys={capacityKeys(graphed, colors)} />}
+      {sessionsPerBar > 1 && (
+        <Copy
+          size="xs"
+          tone="quiet"
+        >{`Each bar is the highest of ${formatCount(sessionsPerBar)} sessions.`}</Copy>
+      )}
+      <Divider />
+      <Stats stats={rangeStats(summary, metric, today)} />
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import type { GraphedSession, Metric } from '@vqc/models';
+import { daysBetween } from '@vqc/rules';
+import { formatDate, formatQuantity } from '@vqc/ui/format';
+import type { ReactNode } from 'react';
+import { Rect } from 'react-native-svg';
+import { useColors } from '@/hooks/use-colors';
+import { marksPerLabel } from '../charts/axes';
+import { CapacityLine, Frame, plotFor, Series } from '../charts/frame';
+import type { Room } from '../components/measured';
+import { formatShortDay, metricNames } from '../wording';
+
+/** The opacity of every bar but the chosen one, as the end of a hex colour. */
+const faded = '99';
+/** Over a longer range, a day and a month would not say which year. */
+const mostDaysWithoutYear = 300;
+
+interface SessionGraphProps {
+  room: Room;
+  sessions: GraphedSession[];
+  metric: Metric;
+  chosen: number;
+  onChoose: (session: GraphedSession) => void;
+}
+
+export function SessionGraph({
+  room,
+  sessions,
+  metric,
+  chosen,
+  onChoose,
+}: SessionGraphProps): ReactNode {
+  const colors = useColors();
+  const withCapacity = metric === 'peak';
+  const capacities = sessions.map(({ capacity }) => capacity);
+  const values = sessions.map((session) => session[metric]);
+  const plot = plotFor(room, Math.max(...values, ...(withCapacity ? capacities : [])), colors);
+  const slot = plot.width / sessions.length;
+
+  const days = sessions.map(({ day }) => day);
+  const long = daysBetween(days[0] ?? '', days.at(-1) ?? '') > mostDaysWithoutYear;
+  const names = days.map((day) =>
+    long ? formatDate(day, 'UTC').replace(/^\d+ /, '') : formatShortDay(day, 'UTC'),
+  );
+  const stride = marksPerLabel(
+    Math.max(...names.map(({ length }) => length)),
+    room.letterWidth,
+    slot,
+  );
+  const first = Math.min(Math.floor((stride - 1) / 2), names.length - 1);
+  const labels = names.flatMap((text, index) =>
+    index % stride === first ? { text, x: (index + 0.5) * slot } : [],
+  );
+
+  const bars = sessions.map((session, index) => {
+    const hue = withCapacity && session.peak > session.capacity ? colors.stop : colors.live;
+    return { value: session[metric], color: index === chosen ? hue : hue + faded };
+  });
+  const bandWidth = Math.max(8, Math.min(slot, 52));
+
+  function chooseAt(share: number): void {
+    const session = sessions[Math.floor(share * sessions.length)];
+    if (session) onChoose(session);
+  }
+
+  return (
+    <Frame
+      description={`Bar graph of ${metricNames[metric].toLowerCase()}, ${formatQuantity(sessions.length, 'bar')}. The table of sessions has its figures.`}
+      room={room}
+      plot={plot}
+      labels={labels}
+      onTap={chooseAt}
+      behind={
+        chosen >= 0 && (
+          <Rect
+            testID="chosen-bar"
+            x={(chosen + 0.5) * slot - bandWidth / 2}
+            y={-6}
+            width={bandWidth}
+            height={plot.height + 6}
+            rx={4}
+            fill={colors.chosen}
+          />
+        )
+      }
+      over={withCapacity && <CapacityLine plot={plot} capacities={capacities} />}
+    >
+      <Series plot={plot} bars={bars} />
+    </Frame>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Analytics, Period } from '@vqc/models';
+import { addDays } from '@vqc/rules';
+import { formatCount, formatDay } from '@vqc/ui/format';
+import { type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { Panes } from '@/components/panes';
+import { useVenue } from '@/hooks/use-venue';
+import { api } from '@/lib/stores';
+import { DatePicker } from '@/platform/date-picker';
+import { OccupancyCard } from '../charts/occupancy-card';
+import { Answer } from '../components/answer';
+import { PeriodTable } from '../components/period-table';
+import { HistoryLimit } from '../components/plan-notice';
+import { Stats } from '../components/stats';
+import { useHistory } from '../hooks/use-history';
+import { formatClock } from '../wording';
+import { EventTable } from './event-table';
+
+function hoursWithPeaks({ hours, occupancy }: Analytics): Period[] {
+  return hours.map((hour, index) => {
+    const end = hours[index + 1]?.at;
+    const quarters = occupancy.filter(({ at }) => at >= hour.at && (!end || at < end));
+    return { ...hour, peak: Math.max(0, ...quarters.map(({ peak }) => peak)) };
+  });
+}
+
+interface TodayTabProps {
+  day: string;
+  today: string;
+  onPick: (day: string) => void;
+}
+
+export function TodayTab({ day, today, onPick }: TodayTabProps): ReactNode {
+  const { id, timeZone, dayStartHour } = useVenue(({ id, timeZone, dayStartHour }) => ({
+    id,
+    timeZone,
+    dayStartHour,
+  }));
+  const load = useCallback(() => api.getAnalytics({ id }, { from: day, to: day }), [id, day]);
+  const analytics = useHistory(load, day === today);
+  const dayName = `${formatDay(day, 'UTC')} · from ${String(dayStartHour).padStart(2, '0')}:00, ${timeZone}`;
+
+  return (
+    <>
+      <View className="w-full max-w-[528px] flex-row items-center gap-2 self-center">
+        <IconButton icon="back" label="Day before" onPress={() => onPick(addDays(day, -1))} />
+        <View className="flex-1">
+          <DatePicker label="Date" day={day} latest={today} onChange={onPick} />
+        </View>
+        <IconButton
+          icon="forward"
+          label="Day after"
+          disabled={day >= today}
+          onPress={() => onPick(addDays(day, 1))}
+        />
+      </View>
+      <Answer to={analytics}>
+        {(data) => {
+          const hours = hoursWithPeaks(data);
+          const total = (field: 'entries' | 'exits'): string =>
+            formatCount(hours.reduce((sum, hour) => sum + hour[field], 0));
+          return (
+            <Panes
+              first={
+                <>
+                  {data.shownFrom && <HistoryLimit />}
+                  <Card label={dayName}>
+                    <Stats
+                      stats={[
+                        { label: 'Entries', value: total('entries') },
+                        { label: 'Exits', value: total('exits') },
+                      ]}
+                    />
+                  </Card>
+                  <OccupancyCard points={data.occupancy} resolution="quarter" timeZone={timeZone} />
+                  <PeriodTable
+                    periods={hours}
+                    unit="Hour"
+                    nameOf={(at) => formatClock(at, timeZone)}
+                  />
+                </>
+              }
+              second={<EventTable key={day} day={day} live={day === today} />}
+            />
+          );
+        }}
+      </Answer>
+    </>
+  );
+}

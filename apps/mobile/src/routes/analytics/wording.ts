@@ -1,0 +1,72 @@
+import type { Metric, Resolution } from '@vqc/models';
+import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
+import { formatDate, formatDay, formatMinutes, formatQuantity, formatTime } from '@vqc/ui/format';
+
+export const metricNames: Record<Metric, string> = {
+  entries: 'Entries',
+  exits: 'Exits',
+  peak: 'Peak',
+};
+
+export const resolutionNames: Record<Resolution, string> = {
+  quarter: '15 minutes',
+  hour: 'hour',
+  day: 'day',
+};
+
+/** `9 Jan` */
+export function formatShortDay(at: string, timeZone: string): string {
+  return formatDate(at, timeZone).replace(/ \d+$/, '');
+}
+
+/** `Sat 9 Jan`, with its year unless that is today's. Days are YYYY-MM-DD. */
+export function formatVenueDay(day: string, today: string): string {
+  const year = day.slice(0, 4);
+  return today.startsWith(year) ? formatDay(day, 'UTC') : `${formatDay(day, 'UTC')} ${year}`;
+}
+
+/** `Sat 9 Jan · Halloween` */
+export function formatSession(
+  session: { day: string; name: string | null },
+  today: string,
+): string {
+  return [formatVenueDay(session.day, today), session.name].filter(Boolean).join(' · ');
+}
+
+/** `23:05`. When clocks go back, a time comes twice: `02:30 (1st)` and `02:30 (2nd)`. */
+export function formatClock(at: string, timeZone: string): string {
+  const time = formatTime(at, timeZone);
+  const recurs = (shift: number): boolean => formatTime(Date.parse(at) + shift, timeZone) === time;
+  // Lord Howe Island moves its clocks by half an hour.
+  if (recurs(HOUR_MS) || recurs(HOUR_MS / 2)) return `${time} (1st)`;
+  if (recurs(-HOUR_MS) || recurs(-HOUR_MS / 2)) return `${time} (2nd)`;
+  return time;
+}
+
+/** `Sat 9 Jan, 23:05` */
+export function formatMoment(at: string, timeZone: string): string {
+  return `${formatDay(at, timeZone)}, ${formatClock(at, timeZone)}`;
+}
+
+/** The start of a quarter or an hour as `Sat 23:00`, and of a day as `9 Jan 2027`. */
+export function formatPeriod(at: string, resolution: Resolution, timeZone: string): string {
+  if (resolution === 'day') return formatDate(at, timeZone);
+  return `${formatDay(at, timeZone).slice(0, 3)} ${formatClock(at, timeZone)}`;
+}
+
+/** `40 s`, `7 h 5 min`, `3 days 4 h` */
+export function formatLength(ms: number): string {
+  if (ms < MINUTE_MS) return `${Math.ceil(ms / 1000)} s`;
+  const hours = Math.round(ms / HOUR_MS);
+  if (hours < 48) return formatMinutes(ms / MINUTE_MS);
+  const days = formatQuantity(Math.floor(hours / 24), 'day');
+  return hours % 24 === 0 ? days : `${days} ${hours % 24} h`;
+}
+
+/** `+12%`, `−3%`, or null when there was nothing to change from. */
+export function formatChange(value: number, before: number): string | null {
+  if (!before) return null;
+  const percent = Math.round((100 * (value - before)) / before);
+  if (percent === 0) return '±0%';
+  return `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%`;
+}
