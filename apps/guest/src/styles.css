@@ -16,6 +16,12 @@
       linear-gradient(90deg, var(--grid) 1px, transparent 0) center top / 40px 40px;
   }
 
+  /* Digits in a heading fall back to the plain face, and must match the pixel one's weight. */
+  h1,
+  h2 {
+    @apply font-semibold;
+  }
+
   :focus-visible {
     @apply outline-2 outline-current outline-offset-2;
   }

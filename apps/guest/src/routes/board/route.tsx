@@ -33,7 +33,7 @@ export function BoardRoute({ boardKey, sent }: BoardRouteProps): JSX.Element {
   }
 
   return (
-    <main class="flex min-h-dvh flex-col gap-[1em] p-[1.25em] text-[max(.875rem,min(2.6vmin,1.6vmax))]">
+    <main class="flex min-h-dvh flex-col gap-[1em] p-[1.25em] text-[max(.875rem,min(2.25vmin,1.5vmax))]">
       <header class="flex flex-wrap items-center gap-[.75em]">
         <Mark size="size-[2.5em]" />
         <h1 class="font-display min-w-0 flex-1 basis-[6em] text-[2em]/tight">
@@ -46,7 +46,7 @@ export function BoardRoute({ boardKey, sent }: BoardRouteProps): JSX.Element {
           <CalledGroups groups={board.called} now={now} />
         </div>
         <section class="panel flex flex-wrap content-evenly items-center justify-evenly gap-[1em] p-[1.25em] text-center landscape:w-[20em]">
-          <div class="flex w-[17em] max-w-full flex-col gap-[.5em]">
+          <div class="flex w-[16em] max-w-full flex-col gap-[.5em]">
             <h2 class="font-display text-[1.75em]/tight">Scan to join</h2>
             <QrCode label="QR code to join the line" value={board.joinUrl} />
             <p class="text-quiet text-[.8em]">
@@ -54,7 +54,7 @@ export function BoardRoute({ boardKey, sent }: BoardRouteProps): JSX.Element {
               {typingAddress(board.joinUrl)}
             </p>
           </div>
-          <div class="flex w-[17em] max-w-full flex-col gap-[.75em]">
+          <div class="flex w-[16em] max-w-full flex-col gap-[.75em]">
             {lineFacts(board).map(({ label, value }) => (
               <p key={label}>
                 <span class="text-quiet block text-[.8em] tracking-widest uppercase">{label}</span>{' '}

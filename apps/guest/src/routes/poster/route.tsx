@@ -57,7 +57,7 @@ export function PosterRoute({ poster }: PosterRouteProps): JSX.Element {
             </h1>
             <p class="text-[3cqw]">No app. No name. No phone number.</p>
           </header>
-          <div class="w-[66cqw]">
+          <div class="w-[62cqw]">
             <QrCode label="QR code to join the line" value={joinUrl} />
           </div>
           <ol class="grid grid-cols-3 gap-[4cqw] text-left">
@@ -70,7 +70,7 @@ export function PosterRoute({ poster }: PosterRouteProps): JSX.Element {
               </li>
             ))}
           </ol>
-          <footer class="w-full">
+          <footer class="w-full pt-[3cqw]">
             <p>
               No camera? Open <b>{typingAddress(joinUrl)}</b> and type
             </p>

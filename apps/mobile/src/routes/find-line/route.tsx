@@ -28,7 +28,7 @@ export function FindLineRoute(): ReactNode {
   const submit = (): void => setProblem(openLine(typed));
 
   return (
-    <Screen title="Join a line" label="Scan the poster" back="/">
+    <Screen title="Join a line" label="Scan or type" back="/">
       <View className="min-h-64 grow basis-0">
         <QrCamera onCode={openScanned} fallback="Type the venue’s code instead." />
       </View>

@@ -4,10 +4,9 @@ import { formatNumberRuns } from '@vqc/ui/ticket-wording';
 import type { JSX } from 'preact';
 import { Icon } from '@/components/icon';
 
-/** The share of the panel's area that the digits may cover, leaving room for ragged rows. */
-const INK_SHARE = 0.45;
-/** Of a monospaced character and its line, in square ems. */
-const CHARACTER_AREA = 0.6 * 1.25;
+/** In ems, for a monospaced face. */
+const CHARACTER_WIDTH = 0.62;
+const LINE_HEIGHT = 1.3;
 
 interface CalledGroupsProps {
   groups: Board['called'];
@@ -16,10 +15,13 @@ interface CalledGroupsProps {
 
 /** Sets from one number to fifty as large as will fit, whatever the shape of the screen. */
 function fittingSize(labels: string[]): string {
-  const characters = labels.join(' ').length + 1;
-  const widest = Math.max(...labels.map((label) => label.length));
-  const side = 100 * Math.sqrt(INK_SHARE / (characters * CHARACTER_AREA));
-  return `min(${side * 0.8}cqw, ${side * 1.25}cqh, ${150 / widest}cqw)`;
+  const labelWidth = (Math.max(...labels.map((label) => label.length)) + 1) * CHARACTER_WIDTH;
+  const sizes = labels.map((_, index) => {
+    const columns = index + 1;
+    const rows = Math.ceil(labels.length / columns);
+    return `min(${100 / (columns * labelWidth)}cqw, ${100 / (rows * LINE_HEIGHT)}cqh)`;
+  });
+  return `max(${sizes.join()})`;
 }
 
 export function CalledGroups({ groups, now }: CalledGroupsProps): JSX.Element {
@@ -38,7 +40,7 @@ export function CalledGroups({ groups, now }: CalledGroupsProps): JSX.Element {
   const timeLeft = (expiresAt: string): string => formatCountdown(Date.parse(expiresAt) - now);
   return (
     <>
-      <section class="rounded-sheet bg-admit text-on-fill flex min-h-[18em] grow flex-col p-[1.25em]">
+      <section class="rounded-sheet bg-admit text-on-fill flex min-h-[16em] grow flex-col p-[1.25em]">
         <div class="flex flex-wrap items-center justify-between gap-x-[1em]">
           <h2 class="font-display flex items-center gap-[.4em] text-[2.25em]/tight">
             <Icon name="call" size="size-[1em]" />

@@ -44,7 +44,7 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): JSX.Element
   return (
     <Page green={stage === 'called'}>
       <header class="flex flex-wrap items-center justify-between gap-2 px-1">
-        <h1 class="font-display min-w-0 text-xl" dir="auto">
+        <h1 class="font-display min-w-0 flex-1 basis-[8rem] text-xl leading-tight" dir="auto">
           {ticket.venueName}
         </h1>
         <Freshness {...describeFreshness(state.contact, held.heardAt, now)} />

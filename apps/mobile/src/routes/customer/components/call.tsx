@@ -19,8 +19,12 @@ interface CallProps {
 export function Call({ standing, leftMs, share }: CallProps): ReactNode {
   const color = useColors()['on-fill'];
   return (
-    <View className="flex-row items-center gap-3">
-      <View role="alert" aria-live="assertive" className="flex-1 gap-2">
+    <View className="flex-row flex-wrap-reverse items-center justify-center gap-3">
+      <View
+        role="alert"
+        aria-live="assertive"
+        className="web:min-w-[8rem] shrink grow basis-32 gap-2"
+      >
         <Heading size="3xl" tone="on-fill">
           {standing.title}
         </Heading>

@@ -13,7 +13,7 @@ export function Facts({ facts }: FactsProps): ReactNode {
       {facts.map(({ label, value }) => (
         <View key={label} accessible className="max-w-full items-center gap-1">
           <Label>{label}</Label>
-          <Figure>{value}</Figure>
+          <Figure className="text-center">{value}</Figure>
         </View>
       ))}
     </View>
