@@ -100,6 +100,7 @@ function noteLevel(line: Timeline, quarter: Figures): void {
     quarter.peak = level;
     quarter.capacity = capacity;
   }
+  if (line.peak === 0) line.capacityAtPeak = capacity;
   if (level > line.peak) {
     line.peak = level;
     line.peakAt = line.at;
