@@ -1,5 +1,5 @@
 /*
- * Printing a screen that holds a `.paper` prints that element alone, in two columns.
+ * Printing a screen that holds a `.paper` prints that element alone, in three columns.
  * `#root` makes these rules outrank the components' own classes.
  */
 
@@ -14,19 +14,22 @@
     zoom: 0.77;
     margin: auto;
     display: grid;
-    grid-template-columns: 1fr 1fr;
+    grid-template-columns: repeat(3, minmax(0, 1fr));
     gap: 12px;
     print-color-adjust: exact;
-    --card: #fff;
   }
 
   #root .paper > * {
     grid-column: 1 / -1;
   }
 
-  #root .paper > .paper-half {
+  #root .paper > .paper-column {
     grid-column: auto;
     gap: 12px;
+  }
+
+  #root .paper .paper-column * {
+    row-gap: 3px;
   }
 
   #root .paper [role="row"] {

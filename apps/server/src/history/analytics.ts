@@ -17,11 +17,22 @@ export async function readAnalytics(scope: Scope, query: RangeQuery): Promise<An
   const capacities = await readCapacities(scope);
   const sessions = await sorted(sessionsIn(scope, range), {}).execute();
   const start = startTimeline(from, await levelBefore(scope, from), capacities);
-  const line = await walk(scope, start, to, capacities, sessions.map(({ endedAt }) => endedAt));
-  const periods = (size: 'quarter' | 'hour') => periodsOf(line, periodStarts[size](from, to, scope.venue), to);
+  const line = await walk(
+    scope,
+    start,
+    to,
+    capacities,
+    sessions.map(({ endedAt }) => endedAt),
+  );
+  const periods = (size: 'quarter' | 'hour') =>
+    periodsOf(line, periodStarts[size](from, to, scope.venue), to);
 
   return {
-    occupancy: periods('quarter').map(({ from: at, peak, capacity }) => ({ at: iso(at), peak, capacity })),
+    occupancy: periods('quarter').map(({ from: at, peak, capacity }) => ({
+      at: iso(at),
+      peak,
+      capacity,
+    })),
     hours: periods('hour').map(({ from: at, entries, exits }) => ({ at: iso(at), entries, exits })),
     sessions: sessions.map(toRecord),
     shownFrom: from > asked.from ? iso(from) : undefined,
@@ -29,12 +40,19 @@ export async function readAnalytics(scope: Scope, query: RangeQuery): Promise<An
 }
 
 export async function readDoorNames({ db, venue }: Scope): Promise<Map<string, string | null>> {
-  const doors = await db.selectFrom('doors').select(['deviceId', 'name']).where('venueId', '=', venue.id).execute();
+  const doors = await db
+    .selectFrom('doors')
+    .select(['deviceId', 'name'])
+    .where('venueId', '=', venue.id)
+    .execute();
   return new Map(doors.map(({ deviceId, name }) => [deviceId, name]));
 }
 
 /** The rows of the day's CSV file. */
-export async function listEvents(scope: Scope, query: InputOf<'listEvents'>): Promise<ReplyOf<'listEvents'>> {
+export async function listEvents(
+  scope: Scope,
+  query: InputOf<'listEvents'>,
+): Promise<ReplyOf<'listEvents'>> {
   const { date, offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
   const range = visiblePart(readDay(date, scope), scope);
   const listed = eventsIn(scope.db, { venueId: scope.venue.id, ...range }).where(wasApplied);
@@ -45,8 +63,14 @@ export async function listEvents(scope: Scope, query: InputOf<'listEvents'>): Pr
     .limit(limit)
     .offset(offset)
     .execute();
-  const { total } = await listed.select(({ fn }) => fn.countAll<number>().as('total')).executeTakeFirstOrThrow();
+  const { total } = await listed
+    .select(({ fn }) => fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow();
   const names = await readDoorNames(scope);
-  const events = rows.map(({ at, deviceId, ...row }) => ({ ...row, at: iso(at), device: names.get(deviceId) ?? deviceId }));
+  const events = rows.map(({ at, deviceId, ...row }) => ({
+    ...row,
+    at: iso(at),
+    device: names.get(deviceId) ?? deviceId,
+  }));
   return { events, offset, total };
 }

@@ -5,7 +5,12 @@ export type Capacities = Pick<CapacityRow, 'at' | 'maxCapacity'>[];
 
 /** Oldest first. The first also holds for anything earlier. */
 export async function readCapacities({ db, venue }: Scope): Promise<Capacities> {
-  return db.selectFrom('capacities').select(['at', 'maxCapacity']).where('venueId', '=', venue.id).orderBy('at').execute();
+  return db
+    .selectFrom('capacities')
+    .select(['at', 'maxCapacity'])
+    .where('venueId', '=', venue.id)
+    .orderBy('at')
+    .execute();
 }
 
 export function capacityAt(capacities: Capacities, at: number): number {

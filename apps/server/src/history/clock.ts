@@ -42,7 +42,9 @@ export function hourStart(at: number, timeZone: string): number {
 
 /** If its starting hour comes twice, a day begins at the first; if it is skipped, straight after. */
 export function dayStart(day: string, { timeZone, dayStartHour }: VenueClock): number {
-  const start = DateTime.fromISO(`${day}T${String(dayStartHour).padStart(2, '0')}:00`, { zone: timeZone });
+  const start = DateTime.fromISO(`${day}T${String(dayStartHour).padStart(2, '0')}:00`, {
+    zone: timeZone,
+  });
   return Math.min(...start.getPossibleOffsets().map((each) => each.toMillis()));
 }
 
@@ -85,7 +87,9 @@ export function localTimes(timeZone: string): (at: number) => string {
   const suffixes = new Map<number, string>();
   return (at) => {
     const offset = offsetAt(at);
-    const suffix = suffixes.get(offset) ?? (offset < 0 ? '-' : '+') + new Date(Math.abs(offset)).toISOString().slice(11, 16);
+    const suffix =
+      suffixes.get(offset) ??
+      (offset < 0 ? '-' : '+') + new Date(Math.abs(offset)).toISOString().slice(11, 16);
     suffixes.set(offset, suffix);
     return new Date(at + offset).toISOString().slice(0, -1) + suffix;
   };

@@ -18,7 +18,11 @@ const SESSIONS_PER_PAGE = 500;
 async function csvFile(columns: string[], pages: AsyncGenerator<Page>): Promise<Readable> {
   const { value: first } = await pages.next();
   if (!first?.length) throw new Refusal(404, 'no_data', 'No data for this period');
-  const format = { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ } as const;
+  const format = {
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;\t]/,
+  } as const;
   async function* text(): AsyncGenerator<string> {
     yield stringify([columns, ...first], { ...format, bom: true });
     for await (const page of pages) yield stringify(page, format);
@@ -38,20 +42,41 @@ export async function exportEvents(scope: Scope, query: RangeQuery): Promise<Rea
   const names = await readDoorNames(scope);
   const local = localTimes(scope.venue.timeZone);
   async function* pages(): AsyncGenerator<Page> {
-    for await (const page of eventPages(scope.db, span, ['kind', 'delta', 'presentAfter', 'deviceId'], wasApplied)) {
-      yield page.map(({ at, kind, delta, presentAfter, deviceId }) => [local(at), kind, delta, presentAfter, names.get(deviceId) ?? deviceId]);
+    for await (const page of eventPages(
+      scope.db,
+      span,
+      ['kind', 'delta', 'presentAfter', 'deviceId'],
+      wasApplied,
+    )) {
+      yield page.map(({ at, kind, delta, presentAfter, deviceId }) => [
+        local(at),
+        kind,
+        delta,
+        presentAfter,
+        names.get(deviceId) ?? deviceId,
+      ]);
     }
   }
   return csvFile(['timestamp', 'kind', 'delta', 'present_after', 'device'], pages());
 }
 
 export async function exportSessions(scope: Scope, query: SortedRangeQuery): Promise<Readable> {
-  const sessions = sessionsIn(scope, exportedRange(query, scope)).where('endedAt', '<', endOfNow(scope));
+  const sessions = sessionsIn(scope, exportedRange(query, scope)).where(
+    'endedAt',
+    '<',
+    endOfNow(scope),
+  );
   const local = localTimes(scope.venue.timeZone);
   async function* pages(): AsyncGenerator<Page> {
     for (let offset = 0; ; offset += SESSIONS_PER_PAGE) {
       const page = await sorted(sessions, query).limit(SESSIONS_PER_PAGE).offset(offset).execute();
-      yield page.map(({ startedAt, endedAt, entries, exits, peak }) => [local(startedAt), local(endedAt), entries, exits, peak]);
+      yield page.map(({ startedAt, endedAt, entries, exits, peak }) => [
+        local(startedAt),
+        local(endedAt),
+        entries,
+        exits,
+        peak,
+      ]);
       if (page.length < SESSIONS_PER_PAGE) return;
       await setImmediate();
     }

@@ -42,18 +42,27 @@ export function drawCurve(
 
   const curveResolution = resolutionFor(to - from);
   const starts = periodStarts[curveResolution](hourStart(from, timeZone), to, scope.venue);
-  const visible = (line: Timeline, start: number, end: number) => figuresBetween(line, Math.max(start, earliest), end);
+  const visible = (line: Timeline, start: number, end: number) =>
+    figuresBetween(line, Math.max(start, earliest), end);
   const curve = starts.map((start, index) => {
     const end = starts[index + 1] ?? to;
     const { peak, capacity } = visible(own.line, start, end);
     if (!other) return { at: iso(start), peak, capacity };
     const then = daysLater(start, -daysApart, timeZone);
-    return { at: iso(start), peak, capacity, compared: visible(other.line, then, then + end - start).peak };
+    return {
+      at: iso(start),
+      peak,
+      capacity,
+      compared: visible(other.line, then, then + end - start).peak,
+    };
   });
   return { curve, curveResolution };
 }
 
-export function listPeriods(scope: Scope, walked: WalkedSession): Pick<SessionReport, 'periods' | 'periodResolution'> {
+export function listPeriods(
+  scope: Scope,
+  walked: WalkedSession,
+): Pick<SessionReport, 'periods' | 'periodResolution'> {
   const { from, to } = activeSpan(walked, scope);
   const periodResolution = resolutionFor(to - from) === 'day' ? 'day' : 'hour';
   const [, ...later] = periodStarts[periodResolution](from, to, scope.venue);

@@ -10,8 +10,15 @@ export interface EventSpan extends Range {
 /** SQLite reads on the event loop, and this many rows hold it for about a millisecond. */
 const PAGE_ROWS = 1000;
 
-export function eventsIn(db: Db, { venueId, from, to }: EventSpan): SelectQueryBuilder<Tables, 'events', object> {
-  return db.selectFrom('events').where('venueId', '=', venueId).where('at', '>=', from).where('at', '<', to);
+export function eventsIn(
+  db: Db,
+  { venueId, from, to }: EventSpan,
+): SelectQueryBuilder<Tables, 'events', object> {
+  return db
+    .selectFrom('events')
+    .where('venueId', '=', venueId)
+    .where('at', '>=', from)
+    .where('at', '<', to);
 }
 
 /** A press that was refused whole changed nothing, and is no row of a table or a file. */

@@ -10,13 +10,21 @@ const ROWS_PER_SUM = 20_000;
 const sumOfSteps = sql<number>`coalesce(sum("curveDelta"), 0)`;
 
 /** The time of the event that lies one sum's worth of rows from an end of the span. */
-async function oneSumFrom(db: Db, span: EventSpan, order: 'asc' | 'desc'): Promise<number | undefined> {
+async function oneSumFrom(
+  db: Db,
+  span: EventSpan,
+  order: 'asc' | 'desc',
+): Promise<number | undefined> {
   const found = eventsIn(db, span).select('at').orderBy('at', order).limit(1).offset(ROWS_PER_SUM);
   return (await found.executeTakeFirst())?.at;
 }
 
 /** The curve ends on the count, so near its end the quick way is to subtract what came since. */
-async function levelFromEnd(db: Db, session: SessionRow, rest: EventSpan): Promise<number | undefined> {
+async function levelFromEnd(
+  db: Db,
+  session: SessionRow,
+  rest: EventSpan,
+): Promise<number | undefined> {
   const since = eventsIn(db, rest).select(sumOfSteps.as('sum'));
   // One statement, so that no press can come between the count and the sum.
   const found = await db
@@ -25,7 +33,9 @@ async function levelFromEnd(db: Db, session: SessionRow, rest: EventSpan): Promi
     .select(sql<number>`present - ${since}`.as('level'))
     .where('venues.id', '=', session.venueId)
     .where('sessionId', '=', session.id)
-    .where((where) => where.or([where('recountedAt', 'is', null), where('recountedAt', '<', rest.from)]))
+    .where((where) =>
+      where.or([where('recountedAt', 'is', null), where('recountedAt', '<', rest.from)]),
+    )
     .executeTakeFirst();
   return found?.level;
 }
@@ -36,11 +46,18 @@ async function levelFromStart(db: Db, span: EventSpan): Promise<number> {
   for (let to = span.to; to > span.from; await setImmediate()) {
     const from = (await oneSumFrom(db, { ...span, to }, 'desc')) ?? span.from;
     const { sum, recountedAt } = await eventsIn(db, { ...span, from, to })
-      .select([sumOfSteps.as('sum'), sql<number | null>`max(case when kind = 'recount' then at end)`.as('recountedAt')])
+      .select([
+        sumOfSteps.as('sum'),
+        sql<number | null>`max(case when kind = 'recount' then at end)`.as('recountedAt'),
+      ])
       .executeTakeFirstOrThrow();
     if (recountedAt !== null) {
       let level = 0;
-      const steps = eventPages(db, { ...span, from: recountedAt, to }, ['kind', 'curveDelta', 'presentAfter']);
+      const steps = eventPages(db, { ...span, from: recountedAt, to }, [
+        'kind',
+        'curveDelta',
+        'presentAfter',
+      ]);
       for await (const page of steps) level = page.reduce(nextLevel, level);
       return level + later;
     }
@@ -67,5 +84,7 @@ export async function levelBefore({ db, venue }: Scope, at: number): Promise<num
     session.endedAt === null &&
     (await oneSumFrom(db, before, 'desc')) !== undefined &&
     (await oneSumFrom(db, rest, 'asc')) === undefined;
-  return (nearTheEnd ? await levelFromEnd(db, session, rest) : undefined) ?? levelFromStart(db, before);
+  return (
+    (nearTheEnd ? await levelFromEnd(db, session, rest) : undefined) ?? levelFromStart(db, before)
+  );
 }

@@ -30,7 +30,10 @@ function readEdge(field: string, typed: string, { venue }: Scope): Range {
   const text = typed.trim().replace(/ (?=\d\d:?\d\d$)/, '+');
   const time = DateTime.fromISO(text, { zone: venue.timeZone });
   if (!time.isValid || !(DATE.test(text) || INSTANT.test(text))) {
-    throw badInput(field, `${field} must be a date like 2027-01-31 or an instant like 2027-01-31T20:00:00Z`);
+    throw badInput(
+      field,
+      `${field} must be a date like 2027-01-31 or an instant like 2027-01-31T20:00:00Z`,
+    );
   }
   if (INSTANT.test(text)) return { from: time.toMillis(), to: time.toMillis() };
   if (time.year === 9999) return { from: time.toMillis(), to: ALL_TIME.to };
@@ -85,7 +88,11 @@ export function visiblePart({ from, to }: Range, scope: Scope): Range {
 }
 
 /** Moves a time back by the length of a range: in whole days of the venue's clock for dates. */
-export function periodEarlier(query: RangeQuery, range: Range, scope: Scope): (at: number) => number {
+export function periodEarlier(
+  query: RangeQuery,
+  range: Range,
+  scope: Scope,
+): (at: number) => number {
   const { from = '', to = '' } = query;
   if (DATE.test(from) && DATE.test(to)) {
     return (at) => daysLater(at, -(daysBetween(from, to) + 1), scope.venue.timeZone);

@@ -12,7 +12,10 @@ import { type WalkedSession, walkSession } from './walked-session';
 /** Over a year of nights, or a fortnight of a venue that resets every hour. */
 const SESSIONS_SEARCHED = 400;
 
-async function previousOnWeekday(scope: Scope, { row, session }: WalkedSession): Promise<ListedSession | null> {
+async function previousOnWeekday(
+  scope: Scope,
+  { row, session }: WalkedSession,
+): Promise<ListedSession | null> {
   const earlier = await sorted(sessionsIn(scope, { from: horizon(scope), to: row.startedAt }), {})
     .select(firstEntryAt)
     .where('entries', '>', 0)
@@ -43,15 +46,24 @@ async function listCorrections(scope: Scope, times: number[]): Promise<Correctio
 }
 
 /** Totals and the verdict on capacity always cover the whole session, even where the plan hides its start. */
-export async function reportSession(scope: Scope, sessionId: string, compare?: string): Promise<SessionReport> {
+export async function reportSession(
+  scope: Scope,
+  sessionId: string,
+  compare?: string,
+): Promise<SessionReport> {
   const capacities = await readCapacities(scope);
   const own = await walkSession(scope, sessionId, capacities);
   const other = compare ? await walkSession(scope, compare, capacities) : null;
   const { row, line, session } = own;
   const earliest = horizon(scope);
   const names = await readDoorNames(scope);
-  const resetter = await scope.db.selectFrom('users').select('email').where('id', '=', row.resetBy).executeTakeFirst();
-  const { capacityAtPeak, overCapacityMs, mostOver, undos, recounts, refusedExits, latePresses } = line;
+  const resetter = await scope.db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', row.resetBy)
+    .executeTakeFirst();
+  const { capacityAtPeak, overCapacityMs, mostOver, undos, recounts, refusedExits, latePresses } =
+    line;
 
   return {
     session,
@@ -69,7 +81,10 @@ export async function reportSession(scope: Scope, sessionId: string, compare?: s
       .sort((one, next) => next.entries - one.entries || next.exits - one.exits),
     undos,
     recounts,
-    corrections: await listCorrections(scope, line.correctedAt.filter((at) => at >= earliest)),
+    corrections: await listCorrections(
+      scope,
+      line.correctedAt.filter((at) => at >= earliest),
+    ),
     refusedExits,
     latePresses,
     line: await reportLine(scope.db, sessionId),

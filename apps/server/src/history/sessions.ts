@@ -1,4 +1,10 @@
-import type { ListedSession, SessionPage, SessionQuery, SessionRecord, SortedRangeQuery } from '@vqc/models';
+import type {
+  ListedSession,
+  SessionPage,
+  SessionQuery,
+  SessionRecord,
+  SortedRangeQuery,
+} from '@vqc/models';
 import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import { venueDay } from '@vqc/rules';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
@@ -12,7 +18,11 @@ type Sessions = SelectQueryBuilder<Tables, 'sessions', object>;
 
 /** The ended sessions that have a part in a range. */
 export function sessionsIn({ db, venue }: Scope, { from, to }: Range): Sessions {
-  return db.selectFrom('sessions').where('venueId', '=', venue.id).where('startedAt', '<', to).where('endedAt', '>=', from);
+  return db
+    .selectFrom('sessions')
+    .where('venueId', '=', venue.id)
+    .where('startedAt', '<', to)
+    .where('endedAt', '>=', from);
 }
 
 /** Sessions follow one another, so the order of their starts is also that of their ends. */
@@ -20,15 +30,33 @@ function sortKeys({ sort = 'ended' }: SortedRangeQuery): (keyof SessionRow)[] {
   return sort === 'started' || sort === 'ended' ? ['startedAt', 'id'] : [sort, 'startedAt', 'id'];
 }
 
-export function sorted(sessions: Sessions, query: SortedRangeQuery): SelectQueryBuilder<Tables, 'sessions', EndedSession> {
-  const ordered = sortKeys(query).reduce((sofar, key) => sofar.orderBy(key, query.order ?? 'desc'), sessions);
+export function sorted(
+  sessions: Sessions,
+  query: SortedRangeQuery,
+): SelectQueryBuilder<Tables, 'sessions', EndedSession> {
+  const ordered = sortKeys(query).reduce(
+    (sofar, key) => sofar.orderBy(key, query.order ?? 'desc'),
+    sessions,
+  );
   return ordered.selectAll().$castTo<EndedSession>();
 }
 
 export function toRecord(row: EndedSession): SessionRecord {
   const { id, venueId, entries, exits, peak, presentAtEnd, name, note } = row;
   const times = { startedAt: iso(row.startedAt), endedAt: iso(row.endedAt) };
-  return { id, venueId, ...times, entries, exits, peak, resetBy: row.resetBy ?? '', presentAtEnd, amended: row.amended === 1, name, note };
+  return {
+    id,
+    venueId,
+    ...times,
+    entries,
+    exits,
+    peak,
+    resetBy: row.resetBy ?? '',
+    presentAtEnd,
+    amended: row.amended === 1,
+    name,
+    note,
+  };
 }
 
 /** When the first or the last person of each session came in. Without entries, its start. */
@@ -45,7 +73,10 @@ function entryTime(order: 'asc' | 'desc') {
 export const firstEntryAt = entryTime('asc').as('firstEntryAt');
 export const lastEntryAt = entryTime('desc').as('lastEntryAt');
 
-export function toListed(row: EndedSession & { firstEntryAt: number }, { venue }: Scope): ListedSession {
+export function toListed(
+  row: EndedSession & { firstEntryAt: number },
+  { venue }: Scope,
+): ListedSession {
   return { ...toRecord(row), day: venueDay(row.firstEntryAt, venue) };
 }
 
@@ -55,13 +86,23 @@ async function countOf(sessions: Sessions): Promise<number> {
 }
 
 /** How many of these sessions the sort puts ahead of the one with this id. */
-async function placeOf(scope: Scope, sessions: Sessions, query: SessionQuery, field: 'cursor' | 'holding'): Promise<number> {
-  const row = await sessionsIn(scope, ALL_TIME).selectAll().where('id', '=', query[field] ?? '').executeTakeFirst();
+async function placeOf(
+  scope: Scope,
+  sessions: Sessions,
+  query: SessionQuery,
+  field: 'cursor' | 'holding',
+): Promise<number> {
+  const row = await sessionsIn(scope, ALL_TIME)
+    .selectAll()
+    .where('id', '=', query[field] ?? '')
+    .executeTakeFirst();
   if (!row) throw badInput(field, `${field} must come from this venue's list of sessions`);
   const keys = sortKeys(query);
   const ahead = sql.raw(query.order === 'asc' ? '<' : '>');
   return countOf(
-    sessions.where(sql<SqlBool>`(${sql.join(keys.map(sql.ref))}) ${ahead} (${sql.join(keys.map((key) => row[key]))})`),
+    sessions.where(
+      sql<SqlBool>`(${sql.join(keys.map(sql.ref))}) ${ahead} (${sql.join(keys.map((key) => row[key]))})`,
+    ),
   );
 }
 
@@ -71,10 +112,13 @@ export async function listSessions(scope: Scope, query: SessionQuery): Promise<S
   const matching = sessionsIn(scope, visiblePart(readRange(query, scope), scope));
   let { offset = 0 } = query;
   if (query.cursor) offset = (await placeOf(scope, matching, query, 'cursor')) + 1;
-  if (query.holding) offset = limit * Math.floor((await placeOf(scope, matching, query, 'holding')) / limit);
+  if (query.holding)
+    offset = limit * Math.floor((await placeOf(scope, matching, query, 'holding')) / limit);
 
   const page = sorted(matching, query).clearSelect().select('id').limit(limit).offset(offset);
-  const rows = await sorted(scope.db.selectFrom('sessions').where('id', 'in', page), query).select(firstEntryAt).execute();
+  const rows = await sorted(scope.db.selectFrom('sessions').where('id', 'in', page), query)
+    .select(firstEntryAt)
+    .execute();
   const total = await countOf(matching);
   const next = offset + limit < total ? rows.at(-1)?.id : undefined;
   return { sessions: rows.map((row) => toListed(row, scope)), offset, total, next };

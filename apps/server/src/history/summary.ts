@@ -9,7 +9,11 @@ import { firstEntryAt, lastEntryAt, sessionsIn, sorted, toListed } from './sessi
 const METRICS: Metric[] = ['entries', 'exits', 'peak'];
 const DEFAULT_BARS = 60;
 
-async function sumsIn(scope: Scope, range: Range, endedBy = Number.MAX_SAFE_INTEGER): Promise<SessionSums> {
+async function sumsIn(
+  scope: Scope,
+  range: Range,
+  endedBy = Number.MAX_SAFE_INTEGER,
+): Promise<SessionSums> {
   return sessionsIn(scope, range)
     .where('endedAt', '<=', endedBy)
     .select(({ fn }) => fn.countAll<number>().as('sessions'))
@@ -21,7 +25,10 @@ async function sumsIn(scope: Scope, range: Range, endedBy = Number.MAX_SAFE_INTE
  * When there are more sessions than bars, a bar stands for several and shows the highest. Every
  * figure in the graph is then still a row of the table, and no night over capacity is averaged away.
  */
-export async function summarize(scope: Scope, query: InputOf<'getSessionSummary'>): Promise<SessionSummary> {
+export async function summarize(
+  scope: Scope,
+  query: InputOf<'getSessionSummary'>,
+): Promise<SessionSummary> {
   const asked = readRange(query, scope);
   const range = visiblePart(asked, scope);
   const rows = await sorted(sessionsIn(scope, range), { order: 'asc' })
@@ -31,13 +38,17 @@ export async function summarize(scope: Scope, query: InputOf<'getSessionSummary'
   const sessionsPerBar = Math.max(1, Math.ceil(rows.length / (query.bars ?? DEFAULT_BARS)));
   const groups = [...chunks(rows, sessionsPerBar)].map((group) => ({
     lastEndedAt: iso(group.at(-1)?.endedAt ?? 0),
-    ids: METRICS.map((metric) => group.reduce((best, row) => (row[metric] >= best[metric] ? row : best)).id),
+    ids: METRICS.map(
+      (metric) => group.reduce((best, row) => (row[metric] >= best[metric] ? row : best)).id,
+    ),
   }));
 
   const ids = [...new Set(groups.flatMap((group) => group.ids))];
   const picked = sorted(scope.db.selectFrom('sessions').where('id', 'in', ids), { order: 'asc' });
   const capacities = await readCapacities(scope);
-  const graphed = (ids.length > 0 ? await picked.select([firstEntryAt, lastEntryAt]).execute() : []).map((row) => ({
+  const graphed = (
+    ids.length > 0 ? await picked.select([firstEntryAt, lastEntryAt]).execute() : []
+  ).map((row) => ({
     ...toListed(row, scope),
     capacity: highestCapacity(capacities, row.firstEntryAt, row.lastEntryAt),
   }));
@@ -50,6 +61,9 @@ export async function summarize(scope: Scope, query: InputOf<'getSessionSummary'
     sums: await sumsIn(scope, range),
     sumsBefore: comparable ? await sumsIn(scope, before, earlier(scope.now)) : null,
     sessionsPerBar,
-    bars: groups.map(({ lastEndedAt, ids: own }) => ({ lastEndedAt, sessions: graphed.filter(({ id }) => own.includes(id)) })),
+    bars: groups.map(({ lastEndedAt, ids: own }) => ({
+      lastEndedAt,
+      sessions: graphed.filter(({ id }) => own.includes(id)),
+    })),
   };
 }

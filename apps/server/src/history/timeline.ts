@@ -43,7 +43,16 @@ export interface Timeline {
 }
 
 const CORRECTIONS_LISTED = 100;
-const COLUMNS = ['kind', 'delta', 'curveDelta', 'presentAfter', 'deviceId', 'refused', 'undoneAt', 'late'] as const;
+const COLUMNS = [
+  'kind',
+  'delta',
+  'curveDelta',
+  'presentAfter',
+  'deviceId',
+  'refused',
+  'undoneAt',
+  'late',
+] as const;
 type Step = Pick<EventRow, (typeof COLUMNS)[number] | 'at'>;
 
 /** What happens between events: a new capacity, or without one a reset. */
@@ -79,7 +88,10 @@ export function startTimeline(at: number, level: number, capacities: Capacities)
 
 /** A copy that can be walked further. Only the last quarter can still change. */
 export function copyTimeline({ quarters, ...rest }: Timeline): Timeline {
-  return { ...structuredClone(rest), quarters: [...quarters.slice(0, -1), ...structuredClone(quarters.slice(-1))] };
+  return {
+    ...structuredClone(rest),
+    quarters: [...quarters.slice(0, -1), ...structuredClone(quarters.slice(-1))],
+  };
 }
 
 /** Lets time pass, carrying the count into each new quarter up to the one that holds `through`. */
@@ -191,7 +203,11 @@ export function figuresBetween({ origin, quarters }: Timeline, from: number, to:
 }
 
 /** The figures of consecutive periods, the last of which ends at `to`. */
-export function periodsOf(line: Timeline, starts: number[], to: number): (Figures & { from: number; to: number })[] {
+export function periodsOf(
+  line: Timeline,
+  starts: number[],
+  to: number,
+): (Figures & { from: number; to: number })[] {
   return starts.map((from, index) => {
     const end = starts[index + 1] ?? to;
     return { from, to: end, ...figuresBetween(line, from, end) };

@@ -1,9 +1,9 @@
 import type { SessionReport } from '@vqc/models';
 import { MINUTE_MS } from '@vqc/models/limits';
+import { drawnLevel } from '@vqc/rules';
 import { LRUCache } from 'lru-cache';
 import type { SessionRow } from '../db/tables';
 import { notFound, planLimit } from '../errors';
-import { drawnLevel } from '@vqc/rules';
 import type { Capacities } from './capacities';
 import { endOfNow, horizon, type Scope } from './range';
 import { firstEntryAt, toListed } from './sessions';
@@ -29,9 +29,13 @@ async function walkWhole(scope: Scope, row: SessionRow, capacities: Capacities):
   const { historyVersion } = scope.venue;
   const end = row.endedAt ?? endOfNow(scope);
   const kept = longWalks.get(row.id);
-  const line = kept?.historyVersion === historyVersion ? copyTimeline(kept.line) : startTimeline(row.startedAt, 0, capacities);
+  const line =
+    kept?.historyVersion === historyVersion
+      ? copyTimeline(kept.line)
+      : startTimeline(row.startedAt, 0, capacities);
   await walk(scope, line, Math.min(end, scope.now - UNSETTLED_MS), capacities);
-  if (line.events >= EVENTS_WORTH_KEEPING) longWalks.set(row.id, { historyVersion, line: copyTimeline(line) });
+  if (line.events >= EVENTS_WORTH_KEEPING)
+    longWalks.set(row.id, { historyVersion, line: copyTimeline(line) });
   return walk(scope, line, end, capacities);
 }
 
@@ -49,7 +53,11 @@ export async function findSession(scope: Scope, sessionId: string): Promise<Walk
   return row;
 }
 
-export async function walkSession(scope: Scope, sessionId: string, capacities: Capacities): Promise<WalkedSession> {
+export async function walkSession(
+  scope: Scope,
+  sessionId: string,
+  capacities: Capacities,
+): Promise<WalkedSession> {
   const row = await findSession(scope, sessionId);
   const line = await walkWhole(scope, row, capacities);
   const listed = toListed({ ...row, endedAt: row.endedAt ?? line.at }, scope);

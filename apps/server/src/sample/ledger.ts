@@ -27,13 +27,20 @@ export class Ledger {
   press(at: number, deviceId: string, asked: number, extras: Partial<EventRow> = {}): EventRow {
     const { tally, delta } = applyPress(this.tally, asked, at);
     this.tally = tally;
-    return this.record(at, deviceId, asked > 0 ? 'in' : 'out', delta, { refused: delta - asked, ...extras });
+    return this.record(at, deviceId, asked > 0 ? 'in' : 'out', delta, {
+      refused: delta - asked,
+      ...extras,
+    });
   }
 
   /** One press too many, and its undo. */
   slip(at: number, deviceId: string): void {
     const undoneAt = at + 1;
-    this.record(at, deviceId, 'in', 1, { curveDelta: 0, presentAfter: this.tally.present + 1, undoneAt });
+    this.record(at, deviceId, 'in', 1, {
+      curveDelta: 0,
+      presentAfter: this.tally.present + 1,
+      undoneAt,
+    });
     this.record(undoneAt, deviceId, 'undo', -1, { curveDelta: 0 });
   }
 
@@ -97,7 +104,13 @@ export class Ledger {
     return session;
   }
 
-  private record(at: number, deviceId: string, kind: EventKind, delta: number, extras: Partial<EventRow> = {}): EventRow {
+  private record(
+    at: number,
+    deviceId: string,
+    kind: EventKind,
+    delta: number,
+    extras: Partial<EventRow> = {},
+  ): EventRow {
     const { present } = this.tally;
     const event: EventRow = {
       id: randomUUID(),

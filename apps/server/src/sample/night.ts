@@ -2,7 +2,11 @@ import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
 import type { TicketRow } from '../db/tables';
 import type { Ledger } from './ledger';
 
-export const DOORS = { 'sample-main': 'Main', 'sample-terrace': 'Terrace', 'sample-basement': 'Basement' };
+export const DOORS = {
+  'sample-main': 'Main',
+  'sample-terrace': 'Terrace',
+  'sample-basement': 'Basement',
+};
 export const ARRIVAL_WINDOW_MIN = 10;
 export const LARGEST_PARTY = 6;
 
@@ -56,7 +60,10 @@ export function playNight(ledger: Ledger, night: Night, random: () => number): v
   }
 
   function stay(minute: number, size: number): void {
-    const leaves = Math.min(Math.max(minute + 20, around(minute + 150, 110)), around(NIGHT_MIN - 12, 8));
+    const leaves = Math.min(
+      Math.max(minute + 20, around(minute + 150, 110)),
+      around(NIGHT_MIN - 12, 8),
+    );
     // A few slip out unseen.
     if (random() > 0.01) departures.set(leaves, [...(departures.get(leaves) ?? []), size]);
   }
@@ -69,7 +76,12 @@ export function playNight(ledger: Ledger, night: Night, random: () => number): v
       return;
     }
     const calledAt = Math.max(ticket.joinedAt, endedAt - 2 * MINUTE_MS);
-    const called = { calledAt, endedAt, groupNo: ticket.number, expiresAt: calledAt + ARRIVAL_WINDOW_MIN * MINUTE_MS };
+    const called = {
+      calledAt,
+      endedAt,
+      groupNo: ticket.number,
+      expiresAt: calledAt + ARRIVAL_WINDOW_MIN * MINUTE_MS,
+    };
     if (roll < 0.18) {
       Object.assign(ticket, called, { status: 'noshow' });
       return;
@@ -82,8 +94,10 @@ export function playNight(ledger: Ledger, night: Night, random: () => number): v
   for (let minute = 0; minute <= NIGHT_MIN && opensAt + minute * MINUTE_MS < until; minute += 1) {
     clock = Math.max(clock, opensAt + minute * MINUTE_MS);
     for (const size of departures.get(minute) ?? []) pass(minute, -size);
-    if (minute === headCount) ledger.recount(tick(), 'sample-main', Math.max(0, ledger.tally.present - 7));
-    while (line[0] && (fits(line[0].partySize) || minute > LAST_ENTRY_MIN)) call(minute, line.shift() as TicketRow);
+    if (minute === headCount)
+      ledger.recount(tick(), 'sample-main', Math.max(0, ledger.tally.present - 7));
+    while (line[0] && (fits(line[0].partySize) || minute > LAST_ENTRY_MIN))
+      call(minute, line.shift() as TicketRow);
     for (const arrival of arrivals) {
       if (arrival !== minute || minute > LAST_ENTRY_MIN) continue;
       const size = 1 + Math.floor(random() ** 1.4 * LARGEST_PARTY);

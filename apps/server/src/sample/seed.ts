@@ -6,7 +6,14 @@ import type { Db, DoorRow, VenueRow } from '../db/tables';
 import { dayStart } from '../history/clock';
 import { randomCode } from '../secrets';
 import { Ledger } from './ledger';
-import { ARRIVAL_WINDOW_MIN, DOORS, LARGEST_PARTY, NIGHT_MS, playNight, seededRandom } from './night';
+import {
+  ARRIVAL_WINDOW_MIN,
+  DOORS,
+  LARGEST_PARTY,
+  NIGHT_MS,
+  playNight,
+  seededRandom,
+} from './night';
 
 export const SAMPLE_EMAIL = 'demo@example.com';
 
@@ -17,13 +24,13 @@ const CAPACITY = { before: 220, now: 250 };
 const OPENING_HOUR = 21;
 const TONIGHT_SO_FAR_MS = 3 * HOUR_MS;
 /** Parties on an ordinary night, by the weekday from Sunday. */
-const CROWDS = [0, 0, 0, 0, 62, 112, 140];
+const CROWDS = [0, 0, 0, 0, 58, 96, 122];
 const OCCASIONS = [
-  { crowd: 1.5, over: 0, name: 'Guest DJ', note: 'Sold out in advance. A line from midnight.' },
-  { crowd: 0.55, over: 0, note: 'Rain all night.' },
-  { crowd: 1.7, over: 14, name: 'Birthday party', note: 'The terrace door let a coach party in.' },
-  { crowd: 1.25, over: 0, name: 'Student night' },
-  { crowd: 0.7, over: 0, name: 'Private hire' },
+  { crowd: 190, over: 14, name: 'Birthday party', note: 'The terrace door let a coach party in.' },
+  { crowd: 45, over: 0, note: 'Rain all night.' },
+  { crowd: 170, over: 0, name: 'Guest DJ', note: 'Sold out in advance. A line from midnight.' },
+  { crowd: 130, over: 0, name: 'Student night' },
+  { crowd: 60, over: 0, name: 'Private hire' },
 ];
 const NIGHTS_PER_OCCASION = 5;
 
@@ -39,15 +46,15 @@ function playSeason(ledger: Ledger, now: number, timeZone: string): void {
     const until = opensAt + NIGHT_MS;
     if (until >= tonight) break;
     const turn = ledger.sessions.length / NIGHTS_PER_OCCASION;
-    const { crowd = 1, over = 0, ...words } = OCCASIONS[turn % OCCASIONS.length] ?? {};
+    const { crowd = usual, over = 0, ...words } = OCCASIONS[turn % OCCASIONS.length] ?? {};
     const growth = 1.1 - (0.3 * ago) / DAYS;
-    const parties = Math.round(usual * crowd * growth * (0.85 + 0.3 * random()));
+    const parties = Math.round(crowd * growth * (0.85 + 0.3 * random()));
     const capacity = opensAt < raisedAt(now, timeZone) ? CAPACITY.before : CAPACITY.now;
     playNight(ledger, { opensAt, until, parties, limit: capacity + over }, random);
     ledger.reset(until - Math.floor(random() * 15 * MINUTE_MS), words);
   }
   const until = now - 3 * MINUTE_MS;
-  playNight(ledger, { opensAt: tonight, until, parties: 210, limit: CAPACITY.now - 4 }, random);
+  playNight(ledger, { opensAt: tonight, until, parties: 230, limit: CAPACITY.now - 4 }, random);
 }
 
 function raisedAt(now: number, timeZone: string): number {
@@ -56,12 +63,26 @@ function raisedAt(now: number, timeZone: string): number {
 }
 
 function doorsOf({ venueId, events, session }: Ledger, now: number): DoorRow[] {
-  const tonight = events.filter((event) => event.sessionId === session.id && event.kind !== 'recount');
+  const tonight = events.filter(
+    (event) => event.sessionId === session.id && event.kind !== 'recount',
+  );
   return Object.entries(DOORS).map(([deviceId, name]) => {
-    const steps = tonight.filter((event) => event.deviceId === deviceId).map((event) => event.curveDelta);
+    const steps = tonight
+      .filter((event) => event.deviceId === deviceId)
+      .map((event) => event.curveDelta);
     const entries = steps.reduce((sum, step) => sum + Math.max(0, step), 0);
     const exits = steps.reduce((sum, step) => sum + Math.max(0, -step), 0);
-    return { venueId, deviceId, name, entries, exits, lastContactAt: now, counting: 0, marks: '{}', version: 0 };
+    return {
+      venueId,
+      deviceId,
+      name,
+      entries,
+      exits,
+      lastContactAt: now,
+      counting: 0,
+      marks: '{}',
+      version: 0,
+    };
   });
 }
 
@@ -108,11 +129,22 @@ export async function seedSample(db: Db, now: number): Promise<VenueRow> {
   };
 
   await db.transaction().execute(async (trx) => {
-    await insertAll(trx, 'users', [{ id: userId, email: SAMPLE_EMAIL, proUntil: now + 365 * DAY_MS, createdAt }]);
+    await insertAll(trx, 'users', [
+      { id: userId, email: SAMPLE_EMAIL, proUntil: now + 365 * DAY_MS, createdAt },
+    ]);
     await insertAll(trx, 'venues', [venue]);
     await insertAll(trx, 'counters', [{ venueId, version: events.length, ...count }]);
     await insertAll(trx, 'members', [
-      { id: randomUUID(), venueId, userId, role: 'admin', status: 'active', roleSince: createdAt, lastSeenAt: now, version: 0 },
+      {
+        id: randomUUID(),
+        venueId,
+        userId,
+        role: 'admin',
+        status: 'active',
+        roleSince: createdAt,
+        lastSeenAt: now,
+        version: 0,
+      },
     ]);
     await insertAll(trx, 'capacities', [
       { venueId, at: createdAt, maxCapacity: CAPACITY.before },

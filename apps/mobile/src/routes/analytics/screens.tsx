@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
+import { usePanesScroll } from './components/columns';
 import { PlanRefusal } from './components/plan-notice';
 import { useCsvExport } from './hooks/use-csv-export';
 import { useToday } from './hooks/use-today';
@@ -26,6 +27,7 @@ export function AnalyticsScreen(): ReactNode {
   const [pickedDay, setPickedDay] = useState<string | null>(null);
   const [choice, setChoice] = useState<RangeChoice>({ span: plan === 'pro' ? 'month' : 'week' });
   const [sorting, setSorting] = useState<Sorting>(newestFirst);
+  const panesScroll = usePanesScroll();
   const csv = useCsvExport();
 
   const day = pickedDay ?? today;
@@ -38,6 +40,7 @@ export function AnalyticsScreen(): ReactNode {
   return (
     <Screen
       wide
+      scroll={!panesScroll}
       title="Analytics"
       label={name}
       actions={

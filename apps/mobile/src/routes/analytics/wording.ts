@@ -1,6 +1,10 @@
 import type { Metric, Resolution } from '@vqc/models';
 import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
+import { daysBetween } from '@vqc/rules';
 import { formatDate, formatDay, formatMinutes, formatQuantity, formatTime } from '@vqc/ui/format';
+
+/** Over a longer time, a day and a month would not say which year. */
+export const mostDaysWithoutYear = 300;
 
 export const metricNames: Record<Metric, string> = {
   entries: 'Entries',
@@ -19,10 +23,10 @@ export function formatShortDay(at: string, timeZone: string): string {
   return formatDate(at, timeZone).replace(/ \d+$/, '');
 }
 
-/** `Sat 9 Jan`, with its year unless that is today's. Days are YYYY-MM-DD. */
+/** `Sat 9 Jan`, with its year once that is in doubt. Days are YYYY-MM-DD. */
 export function formatVenueDay(day: string, today: string): string {
-  const year = day.slice(0, 4);
-  return today.startsWith(year) ? formatDay(day, 'UTC') : `${formatDay(day, 'UTC')} ${year}`;
+  const name = formatDay(day, 'UTC');
+  return daysBetween(day, today) > mostDaysWithoutYear ? `${name} ${day.slice(0, 4)}` : name;
 }
 
 /** `Sat 9 Jan · Halloween` */

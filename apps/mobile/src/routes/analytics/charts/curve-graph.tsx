@@ -29,6 +29,8 @@ export interface CurveProps {
   points: CurvePoint[];
   resolution: Resolution;
   timeZone: string;
+  /** For a session that is still running: its line stops here, though the one it is compared with goes on. */
+  until?: string;
 }
 
 interface CurveGraphProps extends CurveProps {
@@ -40,7 +42,7 @@ interface CurveGraphProps extends CurveProps {
 }
 
 export function CurveGraph(props: CurveGraphProps): ReactNode {
-  const { points, resolution, timeZone, room, colors, marked, onMark } = props;
+  const { points, resolution, timeZone, until, room, colors, marked, onMark } = props;
   const highest = Math.max(
     ...points.flatMap(({ peak, capacity, compared = 0 }) => [peak, capacity, compared]),
   );
@@ -97,7 +99,8 @@ export function CurveGraph(props: CurveGraphProps): ReactNode {
     >
       <Series
         plot={plot}
-        line={drawn.map((point) => point.peak)}
+        gap={gap}
+        line={drawn.filter(({ at }) => !until || at <= until).map((point) => point.peak)}
         secondLine={comparing ? drawn.map(({ compared = 0 }) => compared) : undefined}
       />
     </Frame>

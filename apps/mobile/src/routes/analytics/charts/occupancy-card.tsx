@@ -100,7 +100,6 @@ export function OccupancyCard({
         <View className="flex-row flex-wrap gap-2">
           {children}
           <Button
-            icon="table"
             label={tableShown ? 'Hide table' : 'Show table'}
             className="grow"
             onPress={() => setTableShown(!tableShown)}

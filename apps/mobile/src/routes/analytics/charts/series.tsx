@@ -1,7 +1,8 @@
 import type { Palette } from '@vqc/ui/palette';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 
 export interface Plot {
   width: number;
@@ -32,6 +33,7 @@ function bare({ width, height, top }: Plot) {
     yAxisLabelWidth: 0,
     yAxisThickness: 0,
     xAxisThickness: 0,
+    initialSpacing: 0,
     endSpacing: 0,
   };
 }
@@ -39,7 +41,8 @@ function bare({ width, height, top }: Plot) {
 interface SeriesProps {
   plot: Plot;
   bars?: Bar[];
-  /** Evenly spaced from edge to edge. */
+  /** Between the points of a line. */
+  gap?: number;
   line?: number[];
   secondLine?: number[];
 }
@@ -50,13 +53,18 @@ function toPoints(values: number[]): { value: number }[] {
   return values.map((value) => ({ value }));
 }
 
-export default function Series({ plot, bars, line, secondLine }: SeriesProps): ReactNode {
+export default function Series({ plot, bars, gap, line, secondLine }: SeriesProps): ReactNode {
   const { width, colors } = plot;
+  // The library gives every graph the same id, and a hidden one would then blank the rest.
+  const gradientId = useId();
   const slot = width / (bars?.length ?? 1);
   const barWidth = Math.min(widestBar, slot * 0.72);
   const radius = Math.min(4, barWidth / 3);
   return (
-    <View className="absolute" style={{ top: -headroom, width }}>
+    <View
+      className="absolute"
+      style={{ top: (bars ? 0 : 1) - headroom, left: bars ? (slot - barWidth) / 2 : 0, width }}
+    >
       {bars && (
         <BarChart
           {...bare(plot)}
@@ -64,7 +72,6 @@ export default function Series({ plot, bars, line, secondLine }: SeriesProps): R
           data={bars.map(({ value, color }) => ({ value, frontColor: color }))}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
           minHeight={2}
           barBorderTopLeftRadius={radius}
           barBorderTopRightRadius={radius}
@@ -77,15 +84,17 @@ export default function Series({ plot, bars, line, secondLine }: SeriesProps): R
           areaChart1
           data={toPoints(line)}
           data2={secondLine && toPoints(secondLine)}
-          spacing={width / (line.length - 1)}
-          initialSpacing={0}
+          spacing={gap}
           color1={colors.live}
           thickness1={2.5}
           zIndex1={2}
-          startFillColor1={colors.live}
-          endFillColor1={colors.live}
-          startOpacity1={0.38}
-          endOpacity1={0.03}
+          areaGradientId={gradientId}
+          areaGradientComponent={() => (
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.live} stopOpacity={0.38} />
+              <Stop offset="1" stopColor={colors.live} stopOpacity={0.03} />
+            </LinearGradient>
+          )}
           color2={colors.action}
           thickness2={2}
           strokeDashArray2={[2, 3]}

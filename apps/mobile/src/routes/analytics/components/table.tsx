@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Copy } from '@/components/text';
 import type { Tone } from '@/components/tone';
@@ -35,6 +35,7 @@ export interface TableProps<Row> {
 }
 
 const cellPadding = 6;
+const narrowPhone = 360;
 
 function longestLine(texts: string[]): number {
   return Math.max(...texts.flatMap((text) => text.split('\n')).map((line) => line.length));
@@ -42,6 +43,8 @@ function longestLine(texts: string[]): number {
 
 /** Columns share the width by what they hold. When that is too little, the table scrolls sideways. */
 export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<Row>): ReactNode {
+  // On the smallest phones a table also takes most of its card's padding.
+  const narrow = useWindowDimensions().width < narrowPhone;
   const lines = rows.map((row) => ({ row, cells: columns.map(({ cell }) => cell(row)) }));
   const letters = columns.map(({ title, wrapAt }, index) =>
     Math.max(
@@ -108,7 +111,7 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
   }
 
   return (
-    <View className="-mx-2">
+    <View className={narrow ? '-mx-2.5' : '-mx-[3px]'}>
       <Measured>
         {({ width, letterWidth }) => {
           const widths = letters.map((count) => Math.ceil(count * letterWidth) + cellPadding);

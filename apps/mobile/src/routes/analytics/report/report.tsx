@@ -1,3 +1,4 @@
+import { formatDay } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -13,7 +14,7 @@ import { PeriodTable } from '../components/period-table';
 import { HistoryLimit } from '../components/plan-notice';
 import { useHistory } from '../hooks/use-history';
 import { useToday } from '../hooks/use-today';
-import { formatPeriod, formatSession, formatVenueDay } from '../wording';
+import { formatPeriod, formatSession } from '../wording';
 import { CompareSheet } from './compare-sheet';
 import { CorrectionsCard, DoorsCard, LineCard, RecordCard } from './details';
 import { Headline } from './headline';
@@ -53,11 +54,12 @@ export function Report({ sessionId }: ReportProps): ReactNode {
               timeZone={timeZone}
               comparedName={compared ? formatSession(compared, today) : undefined}
               printable={printable}
+              until={running ? new Date(api.serverNow()).toISOString() : undefined}
             >
               {!compare && previous && (
                 <Button
                   className="w-full"
-                  label={`Compare with ${formatVenueDay(previous.day, today)}`}
+                  label={`Compare with ${formatDay(previous.day, 'UTC')}`}
                   onPress={() => setCompare(previous.id)}
                 />
               )}
@@ -71,18 +73,20 @@ export function Report({ sessionId }: ReportProps): ReactNode {
               )}
               <Button className="grow" label="Compare…" onPress={() => setChoosing(true)} />
             </OccupancyCard>
-            <View className="paper-half gap-4">
-              {periods.length > 0 && (
+            {periods.length > 0 && (
+              <View className="paper-column">
                 <PeriodTable
                   periods={periods}
                   unit={periodResolution === 'day' ? 'Day' : 'Hour'}
                   nameOf={(at) => formatPeriod(at, periodResolution, timeZone)}
                 />
-              )}
+              </View>
+            )}
+            <View className="paper-column gap-4">
               <DoorsCard report={report} />
-            </View>
-            <View className="paper-half gap-4">
               <RecordCard report={report} />
+            </View>
+            <View className="paper-column gap-4">
               <LineCard report={report} />
               <CorrectionsCard report={report} />
             </View>

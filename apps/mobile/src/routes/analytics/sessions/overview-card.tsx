@@ -51,7 +51,9 @@ function rangeStats(
     {
       label: 'Change',
       value: change ?? '–',
-      hint: change ? `${formatCount(Math.round(before))} the period before` : 'no period before',
+      hint: change
+        ? `from ${formatCount(Math.round(before))} in the period before`
+        : 'no period before to compare',
     },
   ];
 }

@@ -7,12 +7,10 @@ import { useColors } from '@/hooks/use-colors';
 import { marksPerLabel } from '../charts/axes';
 import { CapacityLine, Frame, plotFor, Series } from '../charts/frame';
 import type { Room } from '../components/measured';
-import { formatShortDay, metricNames } from '../wording';
+import { formatShortDay, metricNames, mostDaysWithoutYear } from '../wording';
 
 /** The opacity of every bar but the chosen one, as the end of a hex colour. */
 const faded = '99';
-/** Over a longer range, a day and a month would not say which year. */
-const mostDaysWithoutYear = 300;
 
 interface SessionGraphProps {
   room: Room;

@@ -2,12 +2,12 @@ import type { ListedSession } from '@vqc/models';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Card } from '@/components/card';
-import { Panes } from '@/components/panes';
 import { EmptyState } from '@/components/states';
 import { useTwoPanes } from '@/hooks/use-two-panes';
 import { useVenue } from '@/hooks/use-venue';
 import { sessionPath } from '@/lib/paths';
 import { Answer } from '../components/answer';
+import { Columns } from '../components/columns';
 import { Pager } from '../components/pager';
 import { HistoryLimit } from '../components/plan-notice';
 import { Report } from '../report/report';
@@ -103,5 +103,7 @@ export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): R
 
   if (!twoPanes) return list;
   const settled = Boolean(page.data || page.error);
-  return <Panes first={list} second={settled && <Report key={besideId} sessionId={besideId} />} />;
+  return (
+    <Columns first={list} second={settled && <Report key={besideId} sessionId={besideId} />} />
+  );
 }

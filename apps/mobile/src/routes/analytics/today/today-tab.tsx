@@ -5,12 +5,12 @@ import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
-import { Panes } from '@/components/panes';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { DatePicker } from '@/platform/date-picker';
 import { OccupancyCard } from '../charts/occupancy-card';
 import { Answer } from '../components/answer';
+import { Columns } from '../components/columns';
 import { PeriodTable } from '../components/period-table';
 import { HistoryLimit } from '../components/plan-notice';
 import { Stats } from '../components/stats';
@@ -62,7 +62,7 @@ export function TodayTab({ day, today, onPick }: TodayTabProps): ReactNode {
           const total = (field: 'entries' | 'exits'): string =>
             formatCount(hours.reduce((sum, hour) => sum + hour[field], 0));
           return (
-            <Panes
+            <Columns
               first={
                 <>
                   {data.shownFrom && <HistoryLimit />}
