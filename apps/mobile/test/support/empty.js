@@ -1,0 +1,1 @@
+// Stands in for style sheets: classes become styles only in a real build.

@@ -1,0 +1,14 @@
+import { tsImport } from 'tsx/esm/api';
+import { freePort } from '../../../../scripts/lib/ports.js';
+
+/** One demo server for the whole run. Each test makes accounts and venues of its own. */
+export default async function startServer() {
+  const { startProgram } = await tsImport('../../../server/test/program.ts', import.meta.url);
+  const port = await freePort();
+  globalThis.server = startProgram(['../../bin/virtual-queue-counter.js', 'demo'], {
+    PORT: String(port),
+    RATE_LIMITS: 'off',
+  });
+  await globalThis.server.nextOutput(/http:\S+\/app/);
+  process.env.EXPO_PUBLIC_SERVER_URL = `http://127.0.0.1:${port}`;
+}
