@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createApi } from '@vqc/api';
 import type { SignIn } from '@vqc/models';
 import { root } from '../../../scripts/lib/commands.js';
 import { freePort } from '../../../scripts/lib/ports.js';
+import { apiAt, ok } from './people';
 import { type Program, startProgram } from './program';
 
 export const COMMAND = join(root, 'bin/virtual-queue-counter.js');
@@ -18,6 +18,10 @@ export interface ServerProcess {
   program: Program;
   /** Starts it again after `program.stop()`, on the same port and data. */
   start(): Promise<void>;
+  /** Moves its clock forward. */
+  advance(ms: number): Promise<void>;
+  /** The sign-in code that it prints next for this address. Ask before the code is requested. */
+  nextCode(email: string): Promise<string>;
   /** Signs in with the code that the server prints. */
   signIn(email?: string): Promise<SignIn>;
   /** Runs another command, such as `backup FILE`, with the same settings. */
@@ -27,14 +31,23 @@ export interface ServerProcess {
 }
 
 /** Starts the built server as an operator would, with rate limits off unless `settings` say so. */
-export async function startServerProcess(settings: NodeJS.ProcessEnv = {}): Promise<ServerProcess> {
+export async function startServerProcess(
+  settings: NodeJS.ProcessEnv = {},
+  command: 'serve' | 'demo' = 'serve',
+): Promise<ServerProcess> {
   const folder = await mkdtemp(join(tmpdir(), 'vqc-data-'));
   const env = { DATA_DIR: folder, PORT: `${await freePort()}`, RATE_LIMITS: 'off', ...settings };
   const url = `http://127.0.0.1:${env.PORT}`;
-  const api = createApi({ baseUrl: () => url, token: () => null });
+  const api = apiAt(url);
+  let aheadMs = 0;
+
+  function startCommand(...args: string[]): Program {
+    const clock = ['--import', new URL('moved-clock.js', import.meta.url).href];
+    return startProgram([...clock, COMMAND, ...args], { ...env, CLOCK_AHEAD_MS: `${aheadMs}` });
+  }
 
   async function launch(): Promise<Program> {
-    const program = startProgram([COMMAND, 'serve'], env);
+    const program = startCommand(command);
     await program.nextOutput(/http:\S+\/app/);
     return program;
   }
@@ -46,17 +59,23 @@ export async function startServerProcess(settings: NodeJS.ProcessEnv = {}): Prom
     async start() {
       server.program = await launch();
     },
+    async advance(ms) {
+      aheadMs += ms;
+      const moved = server.program.nextOutput(/Clock moved/);
+      server.program.child.stdin?.write(`${aheadMs}\n`);
+      await moved;
+    },
+    async nextCode(email) {
+      if (command === 'demo') return '000000';
+      const [, code = ''] = await server.program.nextOutput(new RegExp(`for ${email}: (\\d{6})`));
+      return code;
+    },
     async signIn(email = `${randomUUID()}@example.com`) {
-      const printed = server.program.nextOutput(new RegExp(`code for ${email}: (\\d{6})`));
-      const [refusal] = await api.requestCode({ email });
-      if (refusal) throw new Error(refusal.message);
-      const [, code = ''] = await printed;
-      const [error, signIn] = await api.verifyCode({ email, code });
-      if (error) throw new Error(error.message);
-      return signIn;
+      const [code] = await Promise.all([server.nextCode(email), ok(api.requestCode({ email }))]);
+      return ok(api.verifyCode({ email, code }));
     },
     async run(...args) {
-      const program = startProgram([COMMAND, ...args], env);
+      const program = startCommand(...args);
       return { code: await program.exited, output: program.output() };
     },
     async close() {

@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export * from '../../apps/server/test/people';
+export * from './accessibility';
+export * from './fixtures';
+export * from './read-qr';
