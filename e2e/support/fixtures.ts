@@ -12,6 +12,7 @@ import type { SignIn } from '@vqc/models';
 import { type ServerProcess, startServerProcess } from '../../apps/server/test/server-process';
 import { chromiumPath } from '../../scripts/lib/programs.js';
 import { type Camera, createCamera } from './camera';
+import { signedIn } from './devices';
 import { INSECURE_HOST, recordVibrations, watchForFaults } from './watch';
 
 export interface DeviceOptions extends BrowserContextOptions {
@@ -37,12 +38,6 @@ interface Fixtures {
   server: ServerProcess;
   device: (options?: DeviceOptions) => Promise<Device>;
   camera: Camera;
-}
-
-function signedIn(origin: string, { token, userId, email }: SignIn): BrowserContextOptions {
-  const value = JSON.stringify({ state: { user: { token, userId, email } }, version: 1 });
-  const origins = [{ origin, localStorage: [{ name: 'vqc.account', value }] }];
-  return { storageState: { cookies: [], origins } };
 }
 
 export const test = base.extend<Fixtures, { cameraFile: string }>({
@@ -102,8 +97,3 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
     expect(faults).toEqual([]);
   },
 });
-
-/** The address of one of a venue's screens in the app. */
-export function screenOf(venue: { id: string }, screen: string): string {
-  return `/app/venues/${venue.id}/${screen}`;
-}
