@@ -46,19 +46,16 @@ export function QueueRoute(): ReactNode {
       <MissedTickets />
     </View>
   );
-  const dock = (
-    <View className="gap-2">
-      {undoable.length > 0 && <UndoBar tickets={undoable} />}
-      <Dock />
-    </View>
-  );
+  const dock = <Dock>{undoable.length > 0 && <UndoBar tickets={undoable} />}</Dock>;
 
   return (
     <LineContext value={line}>
       <Screen title="Queue" label={name} actions={actions} wide={twoPanes} scroll={false}>
         {!twoPanes && (
           <View className="flex-1 gap-2">
-            <WaitingList above={overview} />
+            <View className="min-h-28 flex-1">
+              <WaitingList above={overview} />
+            </View>
             {dock}
           </View>
         )}

@@ -16,34 +16,16 @@ import { TicketChips } from './ticket-chips';
 
 const GROUPS_AT_A_TIME = 5;
 
-interface GroupProps {
+interface GroupCardProps {
   group: CalledGroup;
 }
 
-function TimeLeft({ group }: GroupProps): ReactNode {
-  const { serverNow } = useOpenVenue().venue;
-  const leftMs = group.expiresAt - useNow(serverNow);
-  const windowMs = group.expiresAt - Date.parse(group.tickets[0]?.calledAt ?? '');
-  const tone = leftMs <= MINUTE_MS ? 'wait' : 'live';
-  return (
-    <>
-      <View role="timer" className="flex-row items-center gap-1.5">
-        <Icon name={tone === 'wait' ? 'warning' : 'clock'} tone={tone} size={16} />
-        <Copy strong tone={tone}>{`${formatCountdown(leftMs)} left`}</Copy>
-      </View>
-      <View className="bg-edge h-1 w-full overflow-hidden rounded-full">
-        <View
-          className={clsx('h-1', tone === 'wait' ? 'bg-wait' : 'bg-live')}
-          style={{ width: `${Math.max(0, (100 * leftMs) / windowMs)}%` }}
-        />
-      </View>
-    </>
-  );
-}
-
-function GroupCard({ group }: GroupProps): ReactNode {
+function GroupCard({ group }: GroupCardProps): ReactNode {
   const { actions, offerUndo } = useOpenLine();
   const name = `Group ${group.groupNo}`;
+  const leftMs = group.expiresAt - useNow(useOpenVenue().venue.serverNow);
+  const windowMs = group.expiresAt - Date.parse(group.tickets[0]?.calledAt ?? '');
+  const tone = leftMs <= MINUTE_MS ? 'wait' : 'live';
   const noShow = useAction(() =>
     toastFailure(actions.markNoShow(group.tickets.slice(0, BOUNDS.pageSize.max))),
   );
@@ -54,26 +36,37 @@ function GroupCard({ group }: GroupProps): ReactNode {
   }
 
   return (
-    <View
-      role="group"
-      aria-label={name}
-      className="rounded-card border-edge bg-card gap-3 border p-3"
-    >
-      <View className="flex-row flex-wrap items-center justify-between gap-2 px-1">
+    <View role="group" aria-label={name} className="rounded-card border-edge bg-card border pb-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 pl-4">
         <Heading size="lg">{name}</Heading>
-        <TimeLeft group={group} />
+        <View
+          accessible
+          role="timer"
+          aria-label={`${formatCountdown(leftMs)} left`}
+          className="grow flex-row items-center gap-1"
+        >
+          <Icon name={tone === 'wait' ? 'warning' : 'clock'} tone={tone} size={16} />
+          <Copy strong tone={tone}>
+            {formatCountdown(leftMs)}
+          </Copy>
+        </View>
+        <Button
+          label="No-show"
+          accessibilityLabel={`No-show for the rest of group ${group.groupNo}`}
+          variant="plain"
+          busy={noShow.busy}
+          onPress={markRest}
+        />
       </View>
-      <TicketChips tickets={group.tickets}>
-        <View className="grow items-end">
-          <Button
-            label="No-show"
-            accessibilityLabel={`No-show for the rest of group ${group.groupNo}`}
-            variant="plain"
-            busy={noShow.busy}
-            onPress={markRest}
+      <View className="gap-3 px-3">
+        <View className="bg-edge h-1 overflow-hidden rounded-full">
+          <View
+            className={clsx('h-1', tone === 'wait' ? 'bg-wait' : 'bg-live')}
+            style={{ width: `${Math.max(0, (100 * leftMs) / windowMs)}%` }}
           />
         </View>
-      </TicketChips>
+        <TicketChips tickets={group.tickets} />
+      </View>
     </View>
   );
 }

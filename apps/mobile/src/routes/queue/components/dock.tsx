@@ -2,7 +2,7 @@ import { nextCall, peopleOn } from '@vqc/stores/line-list';
 import { formatCount } from '@vqc/ui/format';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, ScrollView, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Icon } from '@/components/icon';
@@ -14,8 +14,12 @@ import { venuePath } from '@/lib/paths';
 import { useLine, useOpenLine } from '../use-line';
 import { announceCall, formatPeople, sizeUp, toastFailure } from '../wording';
 
+interface DockProps {
+  children: ReactNode;
+}
+
 /** The door's main actions, under the thumb. Whatever comes and goes sits above them. */
-export function Dock(): ReactNode {
+export function Dock({ children }: DockProps): ReactNode {
   const colors = useColors();
   const { actions } = useOpenLine();
   const venue = useVenue(({ id, maxCapacity, present, calledPeople, groupSize }) => ({
@@ -44,22 +48,28 @@ export function Dock(): ReactNode {
   const shortage = room > 0 ? `room for ${formatCount(room)}` : 'no room';
   return (
     <>
-      {!groupFits && (
-        <View role="status" className="flex-row items-center justify-center gap-2">
-          <Icon name="warning" tone="wait" size={16} />
-          <Copy tone="wait" size="xs" className="shrink">
-            {`Next group is ${formatPeople(peopleOn(group))}, ${shortage}`}
-          </Copy>
-        </View>
-      )}
-      {fitting.length > 0 && (
-        <Button
-          label="Call those who fit"
-          busy={calling.busy && onlyFitting}
-          // A call cannot be taken back, so one that is larger than usual is asked about.
-          onPress={() => (fitting.length > group.length ? setConfirming(true) : call(true))}
-        />
-      )}
+      {/* With large text or a short window, this gives way so that the line stays in view. */}
+      <View className="shrink">
+        <ScrollView contentContainerClassName="gap-2">
+          {children}
+          {!groupFits && (
+            <View role="status" className="flex-row items-center justify-center gap-2">
+              <Icon name="warning" tone="wait" size={16} />
+              <Copy tone="wait" size="xs" className="shrink">
+                {`Next group is ${formatPeople(peopleOn(group))}, ${shortage}`}
+              </Copy>
+            </View>
+          )}
+          {fitting.length > 0 && (
+            <Button
+              label="Call those who fit"
+              busy={calling.busy && onlyFitting}
+              // A call cannot be taken back, so one that is larger than usual is asked about.
+              onPress={() => (fitting.length > group.length ? setConfirming(true) : call(true))}
+            />
+          )}
+        </ScrollView>
+      </View>
       <View className="flex-row gap-2">
         <Pressable
           role="button"
@@ -67,25 +77,35 @@ export function Dock(): ReactNode {
           className="rounded-control border-live bg-live-soft min-w-20 items-center justify-center gap-0.5 border px-3 active:opacity-70"
         >
           <Icon name="scan" tone="live" size={24} />
-          <Copy strong tone="live">
+          <Copy
+            strong
+            tone="live"
+            maxFontSizeMultiplier={1.3}
+            className="web:text-[min(0.875rem,5.6vw)]"
+          >
             Scan
           </Copy>
         </Pressable>
         <Pressable
           role="button"
-          aria-label="Call next group"
           aria-busy={calling.busy}
           onPress={() => call(false)}
           className="rounded-control bg-action min-h-16 flex-1 items-center justify-center px-2 py-1 active:opacity-70"
         >
-          <Copy strong tone="on-fill" size="lg" className="text-center">
+          <Copy
+            strong
+            tone="on-fill"
+            size="lg"
+            maxFontSizeMultiplier={1.3}
+            className="web:text-[min(1.125rem,5.6vw)] text-center"
+          >
             Call next group
           </Copy>
           {calling.busy && !onlyFitting && (
             <ActivityIndicator aria-hidden size={16} color={colors['on-fill']} />
           )}
           {!(calling.busy && !onlyFitting) && group.length > 0 && (
-            <Copy tone="on-fill" size="xs" className="text-center">
+            <Copy tone="on-fill" size="xs" numberOfLines={1} className="max-w-full">
               {sizeUp(group)}
             </Copy>
           )}

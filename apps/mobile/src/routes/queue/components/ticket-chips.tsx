@@ -12,11 +12,9 @@ const MOST_CHIPS = 50;
 interface TicketChipsProps {
   tickets: LineTicket[];
   tone?: Tone;
-  /** A control after the last chip. */
-  children?: ReactNode;
 }
 
-export function TicketChips({ tickets, tone, children }: TicketChipsProps): ReactNode {
+export function TicketChips({ tickets, tone }: TicketChipsProps): ReactNode {
   const { openSheet } = useOpenLine();
   return (
     <View className="flex-row flex-wrap items-center gap-2">
@@ -36,7 +34,6 @@ export function TicketChips({ tickets, tone, children }: TicketChipsProps): Reac
       {tickets.length > MOST_CHIPS && (
         <Copy tone="quiet">{`and ${formatCount(tickets.length - MOST_CHIPS)} more`}</Copy>
       )}
-      {children}
     </View>
   );
 }

@@ -32,7 +32,8 @@ export const WaitingRow = memo(function WaitingRow({
     <View className="pb-1.5" onLayout={onLayout}>
       <Pressable
         role="button"
-        aria-label={`${number}, position ${position}, joined ${joined}${party}`}
+        testID={`place-${position}`}
+        accessibilityHint={`Position ${position}, joined at ${joined}${party}`}
         onPress={() => openSheet(ticket)}
         className={clsx(
           'rounded-control bg-card min-h-12 flex-row items-center gap-3 border px-3 py-1 active:opacity-70',
@@ -42,7 +43,12 @@ export const WaitingRow = memo(function WaitingRow({
         <Copy size="xs" tone={inNextGroup ? 'live' : 'quiet'} className="min-w-6" numberOfLines={1}>
           {formatCount(position)}
         </Copy>
-        <Figure size="lg" className="flex-1" numberOfLines={1}>
+        <Figure
+          size="lg"
+          maxFontSizeMultiplier={1.3}
+          className="web:text-[min(1.125rem,6vw)] flex-1"
+          numberOfLines={1}
+        >
           {number}
           {isParty && <Copy tone="quiet" size="xs">{` ×${ticket.partySize}`}</Copy>}
         </Figure>

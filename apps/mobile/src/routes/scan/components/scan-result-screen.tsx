@@ -1,4 +1,5 @@
 import type { Scan, Scanner } from '@vqc/stores/scanner';
+import { palettes } from '@vqc/ui/palette';
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
@@ -10,14 +11,10 @@ import { LoadingState } from '@/components/states';
 import { Copy, Figure } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { useOccupancy } from '../use-occupancy';
-import { type Verdict, verdictOf } from '../verdict';
+import { verdictOf } from '../verdict';
 
-const fills: Record<Verdict['hue'], string> = {
-  admit: 'bg-admit',
-  wait: 'bg-wait',
-  stop: 'bg-stop',
-  quiet: 'bg-raised',
-};
+/** A signal, the same in both themes: the light one's amber is too dark to tell from its red. */
+const signal = palettes.dark;
 
 /** Green clears itself, so that it cannot stand for a next guest whose QR would not read. */
 const GREEN_MS = 8000;
@@ -38,7 +35,8 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
   );
   const [error, answer] = scan.answer;
   const occupancy = useOccupancy(answer?.present);
-  const tone = error ? 'ink' : 'on-fill';
+  const ink = { color: error ? signal.ink : signal['on-fill'] };
+  const backgroundColor = error ? signal.raised : signal[hue];
 
   useEffect(() => {
     const timer = hue === 'admit' && !held ? setTimeout(dismiss, GREEN_MS) : undefined;
@@ -46,28 +44,37 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
   }, [hue, held, dismiss]);
 
   return (
-    <View className={clsx('flex-1', fills[hue])} style={{ paddingTop: top, paddingBottom: bottom }}>
+    <View
+      testID="verdict"
+      className="flex-1"
+      style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}
+    >
       <ScrollView contentContainerClassName="w-full max-w-[560px] grow gap-2 self-center p-4">
         <View
           role="alert"
           aria-live="assertive"
           className="grow items-center justify-center gap-4 py-4"
         >
-          <Icon name={icon} tone={tone} size={112} />
+          <View className="bg-card rounded-sheet p-4">
+            <Icon name={icon} tone={hue} size={72} />
+          </View>
           <Figure
             role="heading"
             aria-level={1}
-            tone={tone}
+            style={ink}
             size={hue === 'admit' ? '6xl' : '4xl'}
             maxFontSizeMultiplier={1.3}
-            className="max-w-full text-center"
+            className={clsx(
+              'max-w-full text-center',
+              hue === 'admit' ? 'web:text-[min(3.75rem,20vw)]' : 'web:text-[min(2.25rem,12vw)]',
+            )}
           >
             {title}
           </Figure>
           {detail && (
             <Copy
               strong
-              tone={tone}
+              style={ink}
               size={answer?.number ? '2xl' : 'base'}
               className="max-w-full text-center"
             >
@@ -76,7 +83,7 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
           )}
         </View>
         {!error && (
-          <Copy strong tone={tone} size="lg" className="pb-2 text-center">
+          <Copy strong style={ink} size="lg" className="pb-2 text-center">
             {occupancy.words}
           </Copy>
         )}
