@@ -1,0 +1,35 @@
+import type { Context } from '../context';
+import type { Db } from '../db/tables';
+import { refused } from '../errors';
+import { endLine } from '../queue/endings';
+import { isLastAdmin, setStanding } from '../staff/standing';
+import { activeMembers, requireMember } from '../venues/access';
+import { venueIdsOf } from '../venues/lookup';
+import { purgeAbandonedVenues } from '../venues/purge';
+
+async function deleteRows(trx: Db, userId: string): Promise<void> {
+  await trx.deleteFrom('tokens').where('ownerId', '=', userId).execute();
+  await trx.deleteFrom('purchases').where('userId', '=', userId).execute();
+  await trx.deleteFrom('users').where('id', '=', userId).execute();
+}
+
+/** The user leaves every venue, and those with no other member are deleted with their history. */
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  const venueIds = await venueIdsOf(context.db, userId);
+  await context.writer.runAcross(venueIds, async (commit) => {
+    const places = venueIds.map((venueId) => {
+      const draft = commit.draft(venueId);
+      const member = requireMember(draft.state, userId, 'member');
+      const alone = activeMembers(draft.state).length === 1;
+      if (alone || !isLastAdmin(draft.state, member)) return { draft, member, alone };
+      throw refused('last_admin', `Make someone else an administrator of ${draft.venue.name} first`);
+    });
+    for (const { draft, member, alone } of places) {
+      if (alone) await endLine(draft);
+      await setStanding(draft, member, { status: 'revoked' });
+    }
+    await deleteRows(commit.trx, userId);
+  });
+  context.tokens.announceSignOut();
+  await purgeAbandonedVenues(context);
+}

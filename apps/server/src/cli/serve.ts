@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+import { isLoopback } from '../address';
+import { STAND_IN_CODE } from '../auth/codes';
+import { type RunningServer, type ServerOptions, startServer } from '../server';
+import type { Settings } from '../settings';
+
+/** The bundle is dist/server/main.js, beside dist/app and dist/guest. */
+const WEB_ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+function explain(error: NodeJS.ErrnoException & { port?: number }, { host }: Settings): never {
+  if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+  if (error.code === 'EADDRINUSE') throw new Error(`Port ${error.port} is already in use. Set PORT to another.`);
+  throw new Error(`Cannot listen on ${host} (${error.code}). Check HOST and PORT.`);
+}
+
+async function run(options: Omit<ServerOptions, 'webRoot'>, notes: string[]): Promise<void> {
+  const { settings } = options;
+  const server: RunningServer = await startServer({ ...options, webRoot: WEB_ROOT }).catch((error) =>
+    explain(error, settings),
+  );
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, server.close);
+
+  const lines = [`Virtual Queue Counter is running. Open ${server.url}/app`, ...notes];
+  if (settings.publicUrl) lines.push(`QR codes and invites lead to ${settings.publicUrl}`);
+  else if (isLoopback(settings.host)) lines.push('To let phones on this network in, start it with HOST=0.0.0.0');
+  console.log(lines.join('\n'));
+}
+
+export function serve(settings: Settings): Promise<void> {
+  const notes = [`Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`];
+  if (!settings.smtpUrl) notes.push('Sign-in codes are printed here until SMTP_URL is set');
+  return run({ settings }, notes);
+}
+
+export function demo(settings: Settings): Promise<void> {
+  return run({ settings, standIn: true, inMemory: true }, [
+    `Demo: nothing is saved, and any email signs in with the code ${STAND_IN_CODE}`,
+  ]);
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import type { SessionRecord } from '@vqc/models';
+import type { Db, SessionRow, VenueRow } from '../db/tables';
+import { iso } from '../time';
+import type { Draft } from '../writer/draft';
+import { peakOf } from './walk';
+
+export type EndedSession = SessionRow & { endedAt: number };
+
+type SessionStart = Pick<
+  VenueRow,
+  'sessionId' | 'sessionStartedAt' | 'recountedAt' | 'lastRefusedAt' | 'offeredExits'
+>;
+
+/** Stores a running session, and returns what its venue must then hold. */
+export async function startSession(trx: Db, venueId: string, at: number): Promise<SessionStart> {
+  const id = randomUUID();
+  await trx
+    .insertInto('sessions')
+    .values({ id, venueId, startedAt: at, entries: 0, exits: 0, peak: 0, presentAtEnd: 0, amended: 0 })
+    .execute();
+  return { sessionId: id, sessionStartedAt: at, recountedAt: null, lastRefusedAt: null, offeredExits: 0 };
+}
+
+/**
+ * The ended session that a time before the running one falls in. The first session stretches back
+ * to take in anything earlier; if that is the running one, there is nothing to return.
+ */
+export async function endedSessionAt(draft: Draft, at: number): Promise<EndedSession | undefined> {
+  for (const session of draft.amended.values()) {
+    if (session.startedAt <= at && at < session.endedAt) return session;
+  }
+  const { trx } = draft.commit;
+  const sessions = trx.selectFrom('sessions').selectAll().where('venueId', '=', draft.venue.id).limit(1);
+  const row =
+    (await sessions.where('startedAt', '<=', at).orderBy('startedAt', 'desc').executeTakeFirst()) ??
+    (await sessions.orderBy('startedAt').executeTakeFirstOrThrow());
+
+  const startedAt = Math.min(row.startedAt, at);
+  if (startedAt < row.startedAt) {
+    await trx.updateTable('sessions').set({ startedAt }).where('id', '=', row.id).execute();
+  }
+  const { endedAt } = row;
+  if (endedAt !== null) return { ...row, ...draft.amended.get(row.id), startedAt, endedAt };
+  draft.setVenue({ sessionStartedAt: startedAt });
+  return undefined;
+}
+
+/** Stores an ended session's totals, with its peak worked out afresh from its events. */
+export async function saveSession(
+  draft: Draft,
+  id: string,
+  session: Omit<Partial<SessionRow>, 'id'> & Pick<EndedSession, 'startedAt' | 'endedAt'>,
+): Promise<EndedSession> {
+  const trx = await draft.query();
+  const { startedAt: from, endedAt: to, entries, exits, presentAtEnd, recountedAt, resetBy, amended } = session;
+  const peak = await peakOf(trx, draft.venue.id, { from, to });
+  draft.setVenue({ historyVersion: draft.venue.historyVersion + 1 });
+  const row = await trx
+    .updateTable('sessions')
+    .set({ endedAt: to, entries, exits, peak, presentAtEnd, recountedAt, resetBy, amended })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return { ...row, endedAt: to };
+}
+
+export async function saveAmendments(draft: Draft): Promise<void> {
+  for (const session of draft.amended.values()) await saveSession(draft, session.id, session);
+}
+
+export function sessionView(session: EndedSession): SessionRecord {
+  const { id, venueId, entries, exits, peak, presentAtEnd, name, note } = session;
+  return {
+    id,
+    venueId,
+    startedAt: iso(session.startedAt),
+    endedAt: iso(session.endedAt),
+    entries,
+    exits,
+    peak,
+    resetBy: session.resetBy ?? '',
+    presentAtEnd,
+    amended: session.amended === 1,
+    name,
+    note,
+  };
+}

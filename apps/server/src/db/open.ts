@@ -1,0 +1,40 @@
+import { Migrator } from 'kysely';
+import type { Settings } from '../settings';
+import type { Database } from './database';
+import * as format1 from './format-1';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+import type { Db } from './tables';
+
+const FORMATS = { '0001': format1 };
+
+async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => FORMATS } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  const reason = error instanceof Error ? error.message || error.name : String(error);
+  // Kysely's words for a stored format that is not among ours. It has changed nothing by then.
+  if (reason.includes('previously executed migration')) {
+    throw new Error('This database comes from a newer release. Upgrade this program to open it.');
+  }
+  throw new Error(`Cannot open the database: ${reason}`, { cause: error });
+}
+
+/** Opens the database that the settings name, or one in memory, in the newest format. */
+export async function openDatabase(
+  place: Pick<Settings, 'dataDir' | 'databaseUrl'> | 'memory',
+  onTrouble: (error: Error) => void,
+): Promise<Database> {
+  let database: Database;
+  if (place === 'memory') database = openSqlite();
+  else if (place.databaseUrl) database = openPostgres(place.databaseUrl, onTrouble);
+  else database = openSqlite(place.dataDir);
+
+  try {
+    await migrate(database.db);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,83 @@
+import { existsSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { type DialectAdapter, Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database } from './database';
+import type { Tables } from './tables';
+
+const DATA_FILE = 'counter.sqlite';
+const LOCK_FILE = 'server.lock';
+
+/** SQLite can roll back a failed migration, though Kysely assumes otherwise. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new TransactionalAdapter();
+  }
+}
+
+/** Opens the folder's database, or with no folder one that lives in memory. */
+export function openSqlite(dataDir?: string): Database {
+  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = new Sqlite(dataDir ? join(dataDir, DATA_FILE) : ':memory:');
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  // On macOS a plain sync stops at the drive's cache.
+  file.pragma('fullfsync = ON');
+  file.pragma('secure_delete = FAST');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 1000,
+    maxSize: 1_000_000,
+    sizeCalculation: (_, sql) => sql.length,
+    // Taking the write lock up front makes a commit wait for `plan grant` instead of failing.
+    memoMethod: (sql) => file.prepare(sql === 'begin' ? 'begin immediate' : sql),
+  });
+  const db = new Kysely<Tables>({
+    dialect: new Dialect({
+      database: { prepare: (sql) => statements.memo(sql), close: () => file.close() },
+    }),
+  });
+
+  return {
+    db,
+    shared: false,
+    locking: (query) => query,
+    announce: () => {},
+    listen: () => {},
+    close: () => db.destroy(),
+  };
+}
+
+/** Keeps other servers off a folder until released. The system frees it if the process dies. */
+export function claimFolder(dataDir: string): () => void {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const lock = new Sqlite(join(dataDir, LOCK_FILE), { timeout: 0 });
+  try {
+    lock.pragma('journal_mode = MEMORY');
+    lock.exec('begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (!(error instanceof Sqlite.SqliteError) || error.code !== 'SQLITE_BUSY') throw error;
+    throw new Error(
+      `Another server is already using ${dataDir}. Stop it, or set DATABASE_URL to share PostgreSQL.`,
+    );
+  }
+  return () => lock.close();
+}
+
+/** Copies one consistent moment of the database, while a server goes on writing to it. */
+export function copySqlite(dataDir: string, target: string): void {
+  const source = join(dataDir, DATA_FILE);
+  if (!existsSync(source)) throw new Error(`There is no database in ${dataDir}. Set DATA_DIR.`);
+  if (existsSync(target)) throw new Error(`${target} already exists. Choose a new file name.`);
+  const file = new Sqlite(source, { readonly: true });
+  file.prepare('vacuum into ?').run(target);
+  file.close();
+}

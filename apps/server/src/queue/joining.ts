@@ -1,0 +1,54 @@
+import { CODE_LENGTH } from '@vqc/models/limits';
+import { lineFullRefusal } from '@vqc/rules';
+import { v7 as newId } from 'uuid';
+import type { TicketRow } from '../db/tables';
+import { badInput, refused } from '../errors';
+import { randomCode } from '../secrets';
+import type { Draft } from '../writer/draft';
+import { lineFigures } from './views';
+
+interface Party {
+  partySize?: number;
+  pushTarget?: string | null;
+}
+
+/** Puts a party at the back of the line. With no guest, it is a paper ticket. */
+export function issueTicket(draft: Draft, customerId: string | null, party: Party): TicketRow {
+  const { venue, line } = draft.state;
+  const { partySize = 1, pushTarget = null } = party;
+  const full = lineFullRefusal(line.waiting);
+  if (full) throw refused(full.code, full.message);
+  if (partySize > venue.maxPartySize) {
+    throw badInput('partySize', `partySize can be at most ${venue.maxPartySize} at this venue`);
+  }
+
+  let number = venue.lastNumber + 1;
+  while (line.holdsNumber(number)) number += 1;
+  return draft.addTicket({
+    id: newId(),
+    venueId: venue.id,
+    sessionId: venue.sessionId,
+    seq: venue.lastSeq + 1,
+    number,
+    customerId,
+    token: randomCode(CODE_LENGTH.token),
+    status: 'waiting',
+    partySize,
+    pushTarget,
+    joinedAt: draft.now,
+    calledAt: null,
+    groupNo: null,
+    expiresAt: null,
+    endedAt: null,
+    expiryCause: null,
+    scanEventId: null,
+  });
+}
+
+export function join(draft: Draft, customerId: string, party: Party): TicketRow {
+  const held = draft.state.line.ofGuest(customerId);
+  if (held) return held;
+  const { refusal } = lineFigures(draft.state);
+  if (refusal) throw refused(refusal.code, refusal.message);
+  return issueTicket(draft, customerId, party);
+}

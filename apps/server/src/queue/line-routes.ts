@@ -1,0 +1,76 @@
+import type { Group } from '@vqc/models';
+import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
+import { isLive } from '@vqc/rules';
+import type { Context } from '../context';
+import type { TicketRow } from '../db/tables';
+import { badInput } from '../errors';
+import type { Handlers } from '../http/call';
+import type { Draft } from '../writer/draft';
+import { callNext } from './calling';
+import { endLine, endTickets, expire } from './endings';
+import { issueTicket } from './joining';
+import { callAgain, undoNoShow } from './second-chance';
+import { livePage, requireTickets, type TicketPage, ticketsNumbered } from './tickets';
+import { lineTicketViews, ticketView } from './views';
+
+function groupView({ state }: Draft, tickets: TicketRow[]): Group {
+  return { groupNo: state.venue.lastGroupNo, tickets: lineTicketViews(state, tickets) };
+}
+
+export function lineRoutes({
+  db,
+}: Context): Handlers<
+  | 'listTickets'
+  | 'issueTicket'
+  | 'callGroup'
+  | 'markNoShow'
+  | 'undoNoShow'
+  | 'callAgain'
+  | 'removeRange'
+  | 'endLine'
+> {
+  return {
+    async listTickets({ state, params, input }) {
+      const { cursor = '0', limit = DEFAULT_PAGE_SIZE, status, number } = input;
+      if (!/^\d{1,15}$/.test(cursor)) throw badInput('cursor', 'cursor must be the `next` of a page');
+      const { version } = state.counter;
+      const { tickets, next }: TicketPage = number
+        ? { tickets: await ticketsNumbered(db, params.id, number) }
+        : livePage(state.line, Number(cursor), limit, status);
+      return { version, tickets: lineTicketViews(state, tickets), next };
+    },
+
+    issueTicket: ({ act, input }) =>
+      act(input.id, (draft) => ticketView(draft.state, issueTicket(draft, null, input))),
+
+    callGroup: ({ act, input }) =>
+      act(input.id, async (draft) => groupView(draft, await callNext(draft, input.thoseWhoFit))),
+
+    markNoShow: ({ act, input }) =>
+      act(input.id, async (draft) => {
+        const live = (await requireTickets(draft, input.ticketIds)).filter(({ status }) => isLive(status));
+        const marked = await endTickets(draft, live, { status: 'noshow' });
+        return { tickets: lineTicketViews(draft.state, marked) };
+      }),
+
+    undoNoShow: ({ act, input }) =>
+      act(input.id, async (draft) => {
+        const restored = await undoNoShow(draft, await requireTickets(draft, input.ticketIds));
+        return { tickets: lineTicketViews(draft.state, restored) };
+      }),
+
+    callAgain: ({ act, input }) =>
+      act(input.id, async (draft) =>
+        groupView(draft, await callAgain(draft, await requireTickets(draft, input.ticketIds))),
+      ),
+
+    removeRange({ act, input: { id, from, to } }) {
+      if (to < from) throw badInput('to', 'to must not be less than from');
+      return act(id, async (draft) => ({
+        ended: await expire(draft, draft.state.line.slice(from - 1, to), 'removed'),
+      }));
+    },
+
+    endLine: ({ act, input }) => act(input.id, async (draft) => ({ ended: await endLine(draft) })),
+  };
+}

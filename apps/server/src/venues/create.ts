@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import type { NewVenue } from '@vqc/models';
+import { CODE_LENGTH } from '@vqc/models/limits';
+import { startSession } from '../counter/sessions';
+import type { Db, VenueRow } from '../db/tables';
+import { randomCode } from '../secrets';
+import { freeJoinCode } from './lookup';
+
+/** Stores a venue with its first session, and its creator as administrator and holder. */
+export async function insertVenue(trx: Db, userId: string, given: NewVenue, now: number): Promise<VenueRow> {
+  const venueId = randomUUID();
+  const { maxCapacity } = given;
+  const venue: VenueRow = {
+    id: venueId,
+    name: given.name.trim(),
+    maxCapacity,
+    groupSize: given.groupSize,
+    arrivalWindowMin: given.arrivalWindowMin,
+    timeZone: given.timeZone?.trim() ?? 'UTC',
+    dayStartHour: given.dayStartHour ?? 0,
+    maxPartySize: given.maxPartySize ?? 1,
+    queueOpen: 0,
+    queueBelowCapacity: 0,
+    autoCall: 0,
+    joinCode: await freeJoinCode(trx),
+    boardKey: randomCode(CODE_LENGTH.boardKey),
+    holderId: userId,
+    createdAt: now,
+    ...(await startSession(trx, venueId, now)),
+    historyVersion: 0,
+    lineVersion: 0,
+    lastSeq: 0,
+    lastNumber: 0,
+    lastGroupNo: 0,
+    lineEndedSeq: 0,
+    callTimes: '[]',
+    autoCallPausedUntil: null,
+    dueAt: null,
+  };
+  await trx.insertInto('venues').values(venue).execute();
+  await trx.insertInto('counters').values({ venueId, version: 0, present: 0, entries: 0, exits: 0 }).execute();
+  await trx.insertInto('capacities').values({ venueId, at: now, maxCapacity }).execute();
+  await trx
+    .insertInto('members')
+    .values({ id: randomUUID(), venueId, userId, role: 'admin', status: 'active', roleSince: now, lastSeenAt: now, version: 0 })
+    .execute();
+  return venue;
+}
