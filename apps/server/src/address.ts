@@ -7,7 +7,8 @@ export function isLoopback(host: string): boolean {
 
 /** The address at which a server listening on `host` can be opened; on all interfaces, the LAN's. */
 export function reachableUrl(host: string, port: number): string {
-  if (host !== '0.0.0.0' && host !== '::') return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+  if (host !== '0.0.0.0' && host !== '::')
+    return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
   const lan = Object.values(networkInterfaces())
     .flat()
     .find((network) => network?.family === 'IPv4' && !network.internal);

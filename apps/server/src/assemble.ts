@@ -29,7 +29,11 @@ async function afterCommands(draft: Draft): Promise<void> {
 }
 
 /** Joins the parts: a commit reaches the mirror, this process's sockets, and the other processes. */
-export function assemble(app: FastifyInstance, surroundings: Surroundings, metrics?: Metrics): Core {
+export function assemble(
+  app: FastifyInstance,
+  surroundings: Surroundings,
+  metrics?: Metrics,
+): Core {
   const { database, now } = surroundings;
   const { log } = app;
   const warn = (error: Error): void => log.warn({ reason: error.message }, 'Catching up failed');
@@ -52,7 +56,8 @@ export function assemble(app: FastifyInstance, surroundings: Surroundings, metri
 
   database.listen((notice) => {
     if ('signedOut' in notice) return tokens.forgetAll();
-    for (const venueId of notice.changed) if (audiences.has(venueId)) mirror.sync(venueId).catch(warn);
+    for (const venueId of notice.changed)
+      if (audiences.has(venueId)) mirror.sync(venueId).catch(warn);
   });
   return { context, audiences, streams };
 }

@@ -24,11 +24,18 @@ export function createMetrics(api: FastifyInstance, countSockets: () => number):
     buckets: [0.001, 0.0025, 0.005, 0.01, 0.025, 0.05, 0.1, 0.5],
     registers,
   });
-  const commandsRun = new Counter({ name: 'vqc_commands_total', help: 'Commands committed', registers });
+  const commandsRun = new Counter({
+    name: 'vqc_commands_total',
+    help: 'Commands committed',
+    registers,
+  });
   const sockets = new Gauge({ name: 'vqc_sockets', help: 'Open streams', registers });
 
   api.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
-    requests.observe({ method, route: routeOptions.url ?? 'none', status: statusCode }, elapsedTime / 1000);
+    requests.observe(
+      { method, route: routeOptions.url ?? 'none', status: statusCode },
+      elapsedTime / 1000,
+    );
   });
   const app = Fastify().get('/metrics', (_, reply) => {
     sockets.set(countSockets());

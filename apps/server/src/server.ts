@@ -12,7 +12,8 @@ import { serveCalls } from './http/dispatch';
 import { allHandlers } from './http/handlers';
 import { createThrottle } from './http/throttle';
 import { createMetrics, type Metrics } from './metrics';
-import { servePages } from './pages/routes';
+import { pages } from './pages';
+import { pageSources } from './pages/sources';
 import type { Settings } from './settings';
 import { startUpkeep, type Upkeep } from './upkeep';
 
@@ -28,7 +29,7 @@ export interface ServerOptions {
   now?: () => number;
   sendCode?: CodeSender;
   /** Runs once the database is open, before the first request. */
-  prepare?: (context: Context) => Promise<void>;
+  prepare?: (context: Context) => Promise<unknown>;
 }
 
 export interface RunningServer {
@@ -77,8 +78,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const upkeep = startUpkeep(context, audiences, streams);
     closers.push(() => context.writer.idle(), upkeep.stop);
 
-    serveCalls(app, context, allHandlers(context), settings.rateLimits ? await createThrottle(app) : null);
-    await app.register((pages) => servePages(pages, context, options.webRoot));
+    serveCalls(
+      app,
+      context,
+      allHandlers(context),
+      settings.rateLimits ? await createThrottle(app) : null,
+    );
+    await app.register(pages, { webDir: options.webRoot, ...pageSources(context) });
     closers.push(async () => {
       streams.close();
       // A request under way finishes; its connection must not then be kept alive.

@@ -2,7 +2,9 @@ import { resolve } from 'node:path';
 import { type InferType, object, string } from 'yup';
 
 function hasProtocol(value: string | undefined, protocols: string[]): boolean {
-  return value === undefined || (URL.canParse(value) && protocols.includes(new URL(value).protocol));
+  return (
+    value === undefined || (URL.canParse(value) && protocols.includes(new URL(value).protocol))
+  );
 }
 
 const port = string().test(

@@ -19,8 +19,14 @@ async function passDueDeadlines({ db, writer, now }: Context): Promise<void> {
 async function catchUp({ db, database, mirror }: Context, audiences: Audiences): Promise<void> {
   if (!database.shared) return;
   for (const venueIds of chunks(audiences.venueIds())) {
-    const counters = await db.selectFrom('counters').selectAll().where('venueId', 'in', venueIds).execute();
-    const behind = counters.filter(({ venueId, version }) => mirror.peek(venueId)?.counter.version !== version);
+    const counters = await db
+      .selectFrom('counters')
+      .selectAll()
+      .where('venueId', 'in', venueIds)
+      .execute();
+    const behind = counters.filter(
+      ({ venueId, version }) => mirror.peek(venueId)?.counter.version !== version,
+    );
     await Promise.all(behind.map(({ venueId }) => mirror.sync(venueId)));
   }
 }
@@ -30,7 +36,10 @@ async function cleanUp(context: Context): Promise<void> {
     for (const table of ['signInCodes', 'tokens', 'invites'] as const) {
       await trx.deleteFrom(table).where('expiresAt', '<=', now).execute();
     }
-    await trx.deleteFrom('actions').where('at', '<=', now - ACTION_IDS_KEPT_MS).execute();
+    await trx
+      .deleteFrom('actions')
+      .where('at', '<=', now - ACTION_IDS_KEPT_MS)
+      .execute();
     await trx
       .updateTable('tickets')
       .set({ customerId: null })
@@ -65,8 +74,13 @@ export function startUpkeep(context: Context, audiences: Audiences, streams: Str
   const timers = chores.map(([everyMs, chore]) =>
     setInterval(() => {
       if (running.has(chore)) return;
-      const run = chore().catch((error: Error) => context.log.warn({ reason: error.message }, 'Upkeep failed'));
-      running.set(chore, run.finally(() => running.delete(chore)));
+      const run = chore().catch((error: Error) =>
+        context.log.warn({ reason: error.message }, 'Upkeep failed'),
+      );
+      running.set(
+        chore,
+        run.finally(() => running.delete(chore)),
+      );
     }, everyMs),
   );
 

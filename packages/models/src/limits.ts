@@ -24,7 +24,14 @@ export const BOUNDS = {
   pressAgeMs: { min: 0, max: 3650 * DAY_MS },
 } as const satisfies Record<string, Bounds>;
 
-export const CODE_LENGTH = { signIn: 6, join: 6, invite: 8, boardKey: 20, token: 32, lastFour: 4 } as const;
+export const CODE_LENGTH = {
+  signIn: 6,
+  join: 6,
+  invite: 8,
+  boardKey: 20,
+  token: 32,
+  lastFour: 4,
+} as const;
 
 export const MAX_BATCH_PRESSES = 500;
 export const MAX_LINE_LENGTH = 50_000;

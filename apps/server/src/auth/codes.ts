@@ -23,7 +23,12 @@ export async function issueCode(trx: Db, email: string, now: number): Promise<st
 }
 
 /** Counts the guess before judging it, so that guesses sent together cannot pass the cap. */
-export async function spendCode(trx: Db, email: string, code: string, now: number): Promise<boolean> {
+export async function spendCode(
+  trx: Db,
+  email: string,
+  code: string,
+  now: number,
+): Promise<boolean> {
   const open = await trx
     .updateTable('signInCodes')
     .set((row) => ({ guesses: row('guesses', '+', 1) }))

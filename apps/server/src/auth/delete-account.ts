@@ -22,7 +22,10 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
       const member = requireMember(draft.state, userId, 'member');
       const alone = activeMembers(draft.state).length === 1;
       if (alone || !isLastAdmin(draft.state, member)) return { draft, member, alone };
-      throw refused('last_admin', `Make someone else an administrator of ${draft.venue.name} first`);
+      throw refused(
+        'last_admin',
+        `Make someone else an administrator of ${draft.venue.name} first`,
+      );
     });
     for (const { draft, member, alone } of places) {
       if (alone) await endLine(draft);

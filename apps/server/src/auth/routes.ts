@@ -19,7 +19,11 @@ export function authRoutes(
       const code = await writer.runAcross([], ({ trx, now }) => issueCode(trx, email, now));
       await context.sendCode(email, code).catch((error: Error) => {
         context.log.error({ reason: error.message }, 'Mail failed');
-        throw new Refusal(503, 'mail_failed', 'The mail with your code could not be sent. Try again.');
+        throw new Refusal(
+          503,
+          'mail_failed',
+          'The mail with your code could not be sent. Try again.',
+        );
       });
       return {};
     },
@@ -41,7 +45,9 @@ export function authRoutes(
     },
 
     async startGuest() {
-      return { token: await writer.runAcross([], ({ trx }) => tokens.issue(trx, 'guest', randomUUID())) };
+      return {
+        token: await writer.runAcross([], ({ trx }) => tokens.issue(trx, 'guest', randomUUID())),
+      };
     },
 
     async signOut({ input, caller }) {

@@ -25,7 +25,10 @@ export class Tokens {
   async issue(trx: Db, kind: TokenRow['kind'], ownerId: string): Promise<string> {
     const token = nanoid(43);
     const expiresAt = this.now() + LIFETIME_MS[kind];
-    await trx.insertInto('tokens').values({ hash: hashOf(token), kind, ownerId, expiresAt }).execute();
+    await trx
+      .insertInto('tokens')
+      .values({ hash: hashOf(token), kind, ownerId, expiresAt })
+      .execute();
     return token;
   }
 

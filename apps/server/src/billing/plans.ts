@@ -16,6 +16,10 @@ export async function planOf(db: Db, venue: VenueRow, now: number): Promise<Plan
 }
 
 export async function countVenuesHeld(db: Db, userId: string): Promise<number> {
-  const venues = await db.selectFrom('venues').select('id').where('holderId', '=', userId).execute();
+  const venues = await db
+    .selectFrom('venues')
+    .select('id')
+    .where('holderId', '=', userId)
+    .execute();
   return venues.length;
 }

@@ -20,7 +20,8 @@ async function redeem(draft: Draft, userId: string, purchase: Purchase): Promise
     .onConflict((same) => same.column('hash').doUpdateSet({ hash }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (ownerId !== userId) throw refused('receipt_taken', 'This purchase belongs to another account');
+  if (ownerId !== userId)
+    throw refused('receipt_taken', 'This purchase belongs to another account');
   if (expiresAt <= draft.now) throw refused('receipt_expired', 'This purchase has run out');
 
   await trx
@@ -54,7 +55,8 @@ export function billingRoutes(context: Context): Handlers<'getPlan' | 'verifyRec
     async verifyReceipt({ input, caller }) {
       const venueId = input.venueId.toLowerCase();
       requireMember(await context.mirror.read(venueId), caller.ownerId, 'admin');
-      if (!verifier) throw refused('purchases_not_set_up', 'Purchases are not set up on this server');
+      if (!verifier)
+        throw refused('purchases_not_set_up', 'Purchases are not set up on this server');
       const purchase = await verifier(input.receipt, context.now());
       if (!purchase) throw refused('receipt_refused', 'The store did not accept this receipt');
       await context.writer.run(venueId, (draft) => redeem(draft, caller.ownerId, purchase));

@@ -27,5 +27,7 @@ export async function grantPro(settings: Settings, typed: string, until?: string
     await close();
   }
   const place = settings.databaseUrl ? 'PostgreSQL' : settings.dataDir;
-  console.log(`${email} has Pro ${until ? `until ${iso(proUntil)}` : 'with no end date'} (saved in ${place})`);
+  console.log(
+    `${email} has Pro ${until ? `until ${iso(proUntil)}` : 'with no end date'} (saved in ${place})`,
+  );
 }

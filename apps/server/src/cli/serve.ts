@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { isLoopback } from '../address';
 import { STAND_IN_CODE } from '../auth/codes';
+import type { Context } from '../context';
+import { SAMPLE_EMAIL, seedSample } from '../sample/seed';
 import { type RunningServer, type ServerOptions, startServer } from '../server';
 import type { Settings } from '../settings';
 
@@ -9,20 +11,22 @@ const WEB_ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 function explain(error: NodeJS.ErrnoException & { port?: number }, { host }: Settings): never {
   if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
-  if (error.code === 'EADDRINUSE') throw new Error(`Port ${error.port} is already in use. Set PORT to another.`);
+  if (error.code === 'EADDRINUSE')
+    throw new Error(`Port ${error.port} is already in use. Set PORT to another.`);
   throw new Error(`Cannot listen on ${host} (${error.code}). Check HOST and PORT.`);
 }
 
 async function run(options: Omit<ServerOptions, 'webRoot'>, notes: string[]): Promise<void> {
   const { settings } = options;
-  const server: RunningServer = await startServer({ ...options, webRoot: WEB_ROOT }).catch((error) =>
-    explain(error, settings),
+  const server: RunningServer = await startServer({ ...options, webRoot: WEB_ROOT }).catch(
+    (error) => explain(error, settings),
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, server.close);
 
   const lines = [`Virtual Queue Counter is running. Open ${server.url}/app`, ...notes];
   if (settings.publicUrl) lines.push(`QR codes and invites lead to ${settings.publicUrl}`);
-  else if (isLoopback(settings.host)) lines.push('To let phones on this network in, start it with HOST=0.0.0.0');
+  else if (isLoopback(settings.host))
+    lines.push('To let phones on this network in, start it with HOST=0.0.0.0');
   console.log(lines.join('\n'));
 }
 
@@ -33,7 +37,9 @@ export function serve(settings: Settings): Promise<void> {
 }
 
 export function demo(settings: Settings): Promise<void> {
-  return run({ settings, standIn: true, inMemory: true }, [
+  const prepare = ({ db, now }: Context): Promise<unknown> => seedSample(db, now());
+  return run({ settings, standIn: true, inMemory: true, prepare }, [
     `Demo: nothing is saved, and any email signs in with the code ${STAND_IN_CODE}`,
+    `Sign in as ${SAMPLE_EMAIL} to see the sample venue`,
   ]);
 }

@@ -57,7 +57,10 @@ export function doorViews(state: VenueState, now: number): Door[] {
   return [...state.doors.values()]
     .filter(
       (door) =>
-        door.counting || door.entries || door.exits || now - door.lastContactAt < DOOR_SILENT_AFTER_MS,
+        door.counting ||
+        door.entries ||
+        door.exits ||
+        now - door.lastContactAt < DOOR_SILENT_AFTER_MS,
     )
     .sort((a, b) => (a.deviceId < b.deviceId ? -1 : 1))
     .map(doorView);
@@ -74,5 +77,8 @@ export async function pacedDoors(db: Db, state: VenueState, now: number): Promis
     .groupBy('deviceId')
     .execute();
   const recent = new Map(rows.map((row) => [row.deviceId, row.people]));
-  return doorViews(state, now).map((door) => ({ ...door, recentPeople: recent.get(door.deviceId) ?? 0 }));
+  return doorViews(state, now).map((door) => ({
+    ...door,
+    recentPeople: recent.get(door.deviceId) ?? 0,
+  }));
 }

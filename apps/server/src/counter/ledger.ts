@@ -59,7 +59,12 @@ function tallyOf(draft: Draft, ended: EndedSession | undefined): Tally {
 }
 
 /** Moves the live count and the door's share of it, or else amends an ended session. */
-function setTally(draft: Draft, ended: EndedSession | undefined, tally: Tally, deviceId: string): void {
+function setTally(
+  draft: Draft,
+  ended: EndedSession | undefined,
+  tally: Tally,
+  deviceId: string,
+): void {
   const { present, entries, exits } = tally;
   const live = draft.state.counter;
   if (ended) {
@@ -129,7 +134,11 @@ export async function recordUndo(
   const madeIn = await sessionAt(draft, at);
   const ended = await sessionAt(draft, press.at);
   const { tally, delta } = undoPress(tallyOf(draft, ended), press.delta, press.at);
-  await draft.commit.changeEvent(press, { undoneAt: at, curveDelta: press.delta + delta, refusedOpen: 0 });
+  await draft.commit.changeEvent(press, {
+    undoneAt: at,
+    curveDelta: press.delta + delta,
+    refusedOpen: 0,
+  });
   setTally(draft, ended, tally, press.deviceId);
   const event = logEvent(draft, { ...author, at }, { kind: 'undo', delta, sessionId: madeIn?.id });
   noteRewrite(draft, press.at, draft.now - press.at >= MINUTE_MS);

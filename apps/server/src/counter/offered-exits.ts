@@ -53,7 +53,8 @@ export async function settleOffer(draft: Draft, userId: string, apply: boolean):
   await draft.commit.loadEvents(offers.map((offer) => offer.id));
   for (const { id, at, deviceId, refusedOpen, people } of offers) {
     const refusal = draft.commit.findEvent(draft.venue.id, id);
-    if (refusal) await draft.commit.changeEvent(refusal, { refusedOpen: apply ? refusedOpen - people : 0 });
+    if (refusal)
+      await draft.commit.changeEvent(refusal, { refusedOpen: apply ? refusedOpen - people : 0 });
     if (apply) await recordPress(draft, { id: newId(), at, deviceId, userId }, 'out', -people);
   }
   draft.setVenue({ offeredExits: 0 });

@@ -86,7 +86,8 @@ export async function applyPresses(
   for (const press of presses) {
     let at = madeAt(draft, receivedAt, press.kind === 'bad' ? Infinity : press.ageMs);
     if (press.run && press.seq) at = advanceRun(runs, press.run, press.seq, Math.max(0, at));
-    if (press.kind === 'bad') results.push(withoutEffect(draft, press.id, ['bad_input', press.message]));
+    if (press.kind === 'bad')
+      results.push(withoutEffect(draft, press.id, ['bad_input', press.message]));
     else results.push(await applyOne(draft, press, { id: press.id, deviceId, userId, at }));
   }
 
@@ -94,7 +95,12 @@ export async function applyPresses(
   const door = doorOf(draft, deviceId);
   const marks = storeRuns(runs);
   if (pressed || marks !== door.marks) {
-    draft.putDoor({ ...door, marks, lastContactAt: draft.now, counting: pressed ? 1 : door.counting });
+    draft.putDoor({
+      ...door,
+      marks,
+      lastContactAt: draft.now,
+      counting: pressed ? 1 : door.counting,
+    });
   }
   return results;
 }

@@ -26,11 +26,19 @@ export async function recount(
   const at = await boundary(draft);
   const before = draft.state.counter;
   draft.setCounter(present, before.entries, before.exits);
-  logEvent(draft, { ...author, id: newId(), at }, { kind: 'recount', delta: present - before.present });
+  logEvent(
+    draft,
+    { ...author, id: newId(), at },
+    { kind: 'recount', delta: present - before.present },
+  );
   draft.setVenue({ recountedAt: at, lastRefusedAt: null, offeredExits: 0 });
 }
 
-export async function reset(draft: Draft, userId: string, sessionId?: string): Promise<EndedSession> {
+export async function reset(
+  draft: Draft,
+  userId: string,
+  sessionId?: string,
+): Promise<EndedSession> {
   const { venue, counter, doors, line } = draft.state;
   if (sessionId && sessionId.toLowerCase() !== venue.sessionId) {
     throw refused('session_ended', 'Another door has already reset this session');
@@ -57,7 +65,12 @@ export async function reset(draft: Draft, userId: string, sessionId?: string): P
   for (const door of [...doors.values()]) {
     if (!door.counting && !door.entries && !door.exits) continue;
     // A silent door may still be counting into the new session, so its notice stays.
-    draft.putDoor({ ...door, entries: 0, exits: 0, counting: isDoorSilent(door, draft.now) ? 1 : 0 });
+    draft.putDoor({
+      ...door,
+      entries: 0,
+      exits: 0,
+      counting: isDoorSilent(door, draft.now) ? 1 : 0,
+    });
   }
   return session;
 }

@@ -66,7 +66,9 @@ export function counterRoutes({
       write((draft) => {
         const door = doorOf(draft, params.deviceId);
         const name = input.name === undefined ? door.name : input.name.trim() || null;
-        return doorView(draft.putDoor({ ...door, name, counting: input.signOff ? 0 : door.counting }));
+        return doorView(
+          draft.putDoor({ ...door, name, counting: input.signOff ? 0 : door.counting }),
+        );
       }),
   };
 }

@@ -17,9 +17,24 @@ export async function startSession(trx: Db, venueId: string, at: number): Promis
   const id = randomUUID();
   await trx
     .insertInto('sessions')
-    .values({ id, venueId, startedAt: at, entries: 0, exits: 0, peak: 0, presentAtEnd: 0, amended: 0 })
+    .values({
+      id,
+      venueId,
+      startedAt: at,
+      entries: 0,
+      exits: 0,
+      peak: 0,
+      presentAtEnd: 0,
+      amended: 0,
+    })
     .execute();
-  return { sessionId: id, sessionStartedAt: at, recountedAt: null, lastRefusedAt: null, offeredExits: 0 };
+  return {
+    sessionId: id,
+    sessionStartedAt: at,
+    recountedAt: null,
+    lastRefusedAt: null,
+    offeredExits: 0,
+  };
 }
 
 /**
@@ -31,7 +46,11 @@ export async function endedSessionAt(draft: Draft, at: number): Promise<EndedSes
     if (session.startedAt <= at && at < session.endedAt) return session;
   }
   const { trx } = draft.commit;
-  const sessions = trx.selectFrom('sessions').selectAll().where('venueId', '=', draft.venue.id).limit(1);
+  const sessions = trx
+    .selectFrom('sessions')
+    .selectAll()
+    .where('venueId', '=', draft.venue.id)
+    .limit(1);
   const row =
     (await sessions.where('startedAt', '<=', at).orderBy('startedAt', 'desc').executeTakeFirst()) ??
     (await sessions.orderBy('startedAt').executeTakeFirstOrThrow());
@@ -53,7 +72,16 @@ export async function saveSession(
   session: Omit<Partial<SessionRow>, 'id'> & Pick<EndedSession, 'startedAt' | 'endedAt'>,
 ): Promise<EndedSession> {
   const trx = await draft.query();
-  const { startedAt: from, endedAt: to, entries, exits, presentAtEnd, recountedAt, resetBy, amended } = session;
+  const {
+    startedAt: from,
+    endedAt: to,
+    entries,
+    exits,
+    presentAtEnd,
+    recountedAt,
+    resetBy,
+    amended,
+  } = session;
   const peak = await peakOf(trx, draft.venue.id, { from, to });
   draft.setVenue({ historyVersion: draft.venue.historyVersion + 1 });
   const row = await trx

@@ -25,7 +25,9 @@ export async function* walkEvents<Column extends keyof EventRow>(
       .selectFrom('events')
       .select([...selection])
       .where('venueId', '=', venueId)
-      .where((event) => event(event.refTuple('at', 'version'), '>', event.tuple(last.at, last.version)))
+      .where((event) =>
+        event(event.refTuple('at', 'version'), '>', event.tuple(last.at, last.version)),
+      )
       .where('at', '<', range.to)
       .orderBy('at')
       .orderBy('version')

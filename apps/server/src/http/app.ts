@@ -1,5 +1,10 @@
 import { SERVER_TIME_HEADER } from '@vqc/models/routes';
-import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
+import Fastify, {
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  LogController,
+} from 'fastify';
 import { asRefusal, notFound, Refusal } from '../errors';
 import type { Settings } from '../settings';
 
@@ -30,7 +35,7 @@ export function createApp(settings: Settings, now: () => number): FastifyInstanc
   const app = Fastify({
     logger: { level: settings.logLevel, stream: process.stderr },
     // Fastify's own request lines hold the address and the full URL.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
@@ -42,8 +47,10 @@ export function createApp(settings: Settings, now: () => number): FastifyInstanc
 
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
   // Many clients send this header on calls that have no body.
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    parseJson(request, body || '{}', done),
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
   );
 
   app.addHook('onSend', (_, reply, payload, done) => {

@@ -19,7 +19,11 @@ export function signInRequired(): Refusal {
   return new Refusal(401, 'bad_token', 'Sign in again');
 }
 
-async function identify({ tokens }: Context, request: FastifyRequest, access: Access): Promise<TokenRow> {
+async function identify(
+  { tokens }: Context,
+  request: FastifyRequest,
+  access: Access,
+): Promise<TokenRow> {
   const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
   const caller = token && (await tokens.find(token));
   if (!caller) throw signInRequired();
@@ -31,7 +35,13 @@ async function identify({ tokens }: Context, request: FastifyRequest, access: Ac
   throw access === 'user' ? signInRequired() : notFound('Venue');
 }
 
-function venueCall(context: Context, name: CallName, caller: TokenRow, state: VenueState, rank: Rank): VenueCall {
+function venueCall(
+  context: Context,
+  name: CallName,
+  caller: TokenRow,
+  state: VenueState,
+  rank: Rank,
+): VenueCall {
   const write: VenueCall['write'] = (command, eventIds) =>
     context.writer.run(
       state.venue.id,
@@ -72,8 +82,10 @@ export function serveCalls(
     async function enterVenue(caller: TokenRow, venueId: string): Promise<VenueCall> {
       // A write is checked again under the lock, so a "yes" from memory is enough for now.
       let state = method === 'GET' ? undefined : context.mirror.peek(venueId);
-      if (!state || accessRefusal(state, caller.ownerId, rank)) state = await context.mirror.read(venueId);
-      if (caller.kind === 'user') noteSeen(context, requireMember(state, caller.ownerId, rank), context.now());
+      if (!state || accessRefusal(state, caller.ownerId, rank))
+        state = await context.mirror.read(venueId);
+      if (caller.kind === 'user')
+        noteSeen(context, requireMember(state, caller.ownerId, rank), context.now());
       return venueCall(context, name, caller, state, rank);
     }
 
@@ -83,7 +95,10 @@ export function serveCalls(
       const params = checkParams(request.params as Record<string, string>);
       const who = caller && isAboutVenue ? await enterVenue(caller, String(params.id)) : { caller };
       const input =
-        schema && (method === 'GET' ? checkQuery(schema, request.query) : checkBody(schema, request.body ?? {}));
+        schema &&
+        (method === 'GET'
+          ? checkQuery(schema, request.query)
+          : checkBody(schema, request.body ?? {}));
       if (throttle) await throttle(name, request, reply);
       return handle(Object.assign(who, { params, input, reply }));
     }

@@ -26,5 +26,5 @@ export function allHandlers(context: Context): Handlers<CallName> {
     ...memberRoutes(context),
     ...inviteRoutes(context),
     ...billingRoutes(context),
-  } as Handlers<CallName>;
+  };
 }

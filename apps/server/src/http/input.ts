@@ -2,7 +2,11 @@ import { deviceId, UUID_PATTERN } from '@vqc/models';
 import { type AnyObjectSchema, type InferType, ValidationError } from 'yup';
 import { badInput, notFound, Refusal } from '../errors';
 
-function check<Schema extends AnyObjectSchema>(schema: Schema, given: unknown, strict: boolean): InferType<Schema> {
+function check<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  given: unknown,
+  strict: boolean,
+): InferType<Schema> {
   if (typeof given !== 'object' || given === null || Array.isArray(given)) {
     throw new Refusal(400, 'bad_input', 'Expected a JSON object');
   }
@@ -23,11 +27,17 @@ function check<Schema extends AnyObjectSchema>(schema: Schema, given: unknown, s
 }
 
 /** JSON has types of its own, so "3" is not taken for 3. */
-export function checkBody<Schema extends AnyObjectSchema>(schema: Schema, body: unknown): InferType<Schema> {
+export function checkBody<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  body: unknown,
+): InferType<Schema> {
   return check(schema, body, true);
 }
 
-export function checkQuery<Schema extends AnyObjectSchema>(schema: Schema, query: unknown): InferType<Schema> {
+export function checkQuery<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  query: unknown,
+): InferType<Schema> {
   return check(schema, query, false);
 }
 

@@ -47,15 +47,21 @@ const KEY_GENERATORS = {
   address: {},
   caller: { keyGenerator: (request: FastifyRequest): string => String(request.caller?.ownerId) },
   email: {
-    keyGenerator: (request: FastifyRequest): string => cleanEmail((request.body as { email: string }).email),
+    keyGenerator: (request: FastifyRequest): string =>
+      cleanEmail((request.body as { email: string }).email),
   },
 };
 
-export type Throttle = (name: CallName, request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+export type Throttle = (
+  name: CallName,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) => Promise<void>;
 
 function limitsOf(name: CallName, caller: TokenRow | null): Limit[] {
   const access: Access = routes[name][2];
-  const general = access === 'anyone' ? PUBLIC : { guest: GUEST, user: USER }[caller?.kind ?? 'guest'];
+  const general =
+    access === 'anyone' ? PUBLIC : { guest: GUEST, user: USER }[caller?.kind ?? 'guest'];
   return [general, ...(EXTRA_LIMITS[name] ?? [])];
 }
 

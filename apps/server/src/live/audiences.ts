@@ -24,7 +24,11 @@ export class Audiences {
   }
 
   /** `subscribe` adds a socket to one feed. Returns what removes it again. */
-  join(context: Context, state: VenueState, subscribe: (audience: Audience) => () => void): () => void {
+  join(
+    context: Context,
+    state: VenueState,
+    subscribe: (audience: Audience) => () => void,
+  ): () => void {
     const venueId = state.venue.id;
     const audience = this.byVenue.get(venueId) ?? {
       members: new MemberFeed(context, state),

@@ -44,7 +44,15 @@ export class GuestFeed {
 
   /** Sends the guest's ticket now, and returns what ends the subscription. */
   add(socket: WebSocket, customerId: string, ticket: TicketRow | undefined): () => void {
-    const guest: Guest = { socket, ticket, opening: '', edition: -1, position: null, waitMin: null, sentAt: 0 };
+    const guest: Guest = {
+      socket,
+      ticket,
+      opening: '',
+      edition: -1,
+      position: null,
+      waitMin: null,
+      sentAt: 0,
+    };
     this.guests.set(customerId, [...(this.guests.get(customerId) ?? []), guest]);
     this.tell(guest);
     return () => {

@@ -42,7 +42,12 @@ export class MemberFeed {
     const device: Device = { socket, userId: member.userId, deviceId };
     this.devices.add(device);
     this.sendCount([device]);
-    for (const event of [this.settingsEvent(), this.doorsEvent(), accessEvent(member), this.lineEvent()]) {
+    for (const event of [
+      this.settingsEvent(),
+      this.doorsEvent(),
+      accessEvent(member),
+      this.lineEvent(),
+    ]) {
       this.send([device], event);
     }
     return () => this.devices.delete(device);
@@ -54,7 +59,10 @@ export class MemberFeed {
     for (const member of change.members) this.sendAccess(member);
     if (this.devices.size === 0) return;
 
-    if (venueBefore !== change.venue && this.settingsOf(venueBefore) !== this.settingsOf(change.venue)) {
+    if (
+      venueBefore !== change.venue &&
+      this.settingsOf(venueBefore) !== this.settingsOf(change.venue)
+    ) {
       this.send(this.devices, this.settingsEvent());
     }
     this.sendCount(this.devices);
@@ -85,7 +93,8 @@ export class MemberFeed {
     const count = countView(this.state);
     const figures = JSON.stringify({ ...count, version: 0 });
     for (const device of devices) {
-      const door = device.deviceId === undefined ? undefined : this.state.doors.get(device.deviceId);
+      const door =
+        device.deviceId === undefined ? undefined : this.state.doors.get(device.deviceId);
       const held = figures + door?.marks;
       if (held === device.lastCount) continue;
       device.lastCount = held;
@@ -109,7 +118,11 @@ export class MemberFeed {
 
   private settingsEvent(): MemberEvent {
     const { venue, counter } = this.state;
-    return { type: 'settings', version: counter.version, ...settingsView(venue, this.context.publicUrl()) };
+    return {
+      type: 'settings',
+      version: counter.version,
+      ...settingsView(venue, this.context.publicUrl()),
+    };
   }
 
   private doorsEvent(): MemberEvent {
@@ -118,7 +131,10 @@ export class MemberFeed {
   }
 
   private lineEvent(): MemberEvent {
-    const tickets = lineTicketViews(this.state, livePage(this.state.line, 0, DEFAULT_PAGE_SIZE).tickets);
+    const tickets = lineTicketViews(
+      this.state,
+      livePage(this.state.line, 0, DEFAULT_PAGE_SIZE).tickets,
+    );
     return { type: 'ticket', version: this.state.counter.version, tickets, restart: true };
   }
 }

@@ -5,11 +5,18 @@ import type { Refusal } from '../errors';
 /** A device this far behind is better served by connecting again and getting the current state. */
 const MAX_BUFFERED_BYTES = { staff: 1024 * 1024, guest: 8 * 1024 };
 
-export function send(socket: WebSocket, message: string, to: keyof typeof MAX_BUFFERED_BYTES): void {
+export function send(
+  socket: WebSocket,
+  message: string,
+  to: keyof typeof MAX_BUFFERED_BYTES,
+): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES[to]) socket.terminate();
   else socket.send(message);
 }
 
-export function refuse(socket: WebSocket, { status, code }: Pick<Refusal, 'status' | 'code'>): void {
+export function refuse(
+  socket: WebSocket,
+  { status, code }: Pick<Refusal, 'status' | 'code'>,
+): void {
   socket.close(STREAM_CLOSE_BASE + status, code);
 }

@@ -41,7 +41,11 @@ function parse(data: RawData): unknown {
 export class Streams {
   private readonly connections = new Map<WebSocket, Connection>();
   private readonly socketsByKey = new Map<string, number>();
-  private readonly sockets = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: MAX_MESSAGE_BYTES });
+  private readonly sockets = new WebSocketServer({
+    noServer: true,
+    clientTracking: false,
+    maxPayload: MAX_MESSAGE_BYTES,
+  });
 
   constructor(
     private readonly context: Context,
@@ -90,11 +94,16 @@ export class Streams {
   }
 
   private accept(socket: WebSocket, venueId: string): void {
-    const authTimer = setTimeout(refuse, AUTH_WITHIN_MS, socket, { status: 408, code: 'auth_timeout' });
+    const authTimer = setTimeout(refuse, AUTH_WITHIN_MS, socket, {
+      status: 408,
+      code: 'auth_timeout',
+    });
     const connection: Connection = { authTimer, messages: 0, pinged: false };
     this.connections.set(socket, connection);
     socket.on('message', (data) => {
-      this.receive(socket, connection, venueId, data).catch((error) => refuse(socket, asRefusal(error)));
+      this.receive(socket, connection, venueId, data).catch((error) =>
+        refuse(socket, asRefusal(error)),
+      );
     });
     socket.on('pong', () => {
       connection.pinged = false;
@@ -108,9 +117,15 @@ export class Streams {
     });
   }
 
-  private async receive(socket: WebSocket, connection: Connection, venueId: string, data: RawData): Promise<void> {
+  private async receive(
+    socket: WebSocket,
+    connection: Connection,
+    venueId: string,
+    data: RawData,
+  ): Promise<void> {
     connection.pinged = false;
-    if (++connection.messages > MAX_MESSAGES_A_SWEEP) throw new Refusal(429, 'too_fast', 'Too many messages');
+    if (++connection.messages > MAX_MESSAGES_A_SWEEP)
+      throw new Refusal(429, 'too_fast', 'Too many messages');
     const message = parse(data);
     if (!connection.ready) {
       clearTimeout(connection.authTimer);
@@ -125,14 +140,23 @@ export class Streams {
     send(socket, `{"type":"pong","now":${this.context.now()}}`, to);
   }
 
-  private async subscribe(socket: WebSocket, connection: Connection, venueId: string, message: unknown): Promise<void> {
+  private async subscribe(
+    socket: WebSocket,
+    connection: Connection,
+    venueId: string,
+    message: unknown,
+  ): Promise<void> {
     const subscription = await readSubscription(this.context, venueId, message);
     if (socket.readyState !== socket.OPEN) return;
     const { key, state, caller } = subscription;
-    if ((this.socketsByKey.get(key) ?? 0) >= MAX_SOCKETS[caller?.kind === 'guest' ? 'guest' : 'other']) {
+    if (
+      (this.socketsByKey.get(key) ?? 0) >= MAX_SOCKETS[caller?.kind === 'guest' ? 'guest' : 'other']
+    ) {
       throw new Refusal(429, 'too_many_sockets', 'Too many sockets');
     }
-    const leave = this.audiences.join(this.context, state, (audience) => subscription.addTo(audience, socket));
+    const leave = this.audiences.join(this.context, state, (audience) =>
+      subscription.addTo(audience, socket),
+    );
     this.countSocket(key, 1);
     connection.subscription = subscription;
     connection.leave = () => {

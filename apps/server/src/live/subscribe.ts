@@ -22,12 +22,18 @@ export interface Subscription {
   onPing?: () => void;
 }
 
-function memberSubscription(context: Context, state: VenueState, caller: TokenRow, { deviceId }: StreamAuth): Subscription {
+function memberSubscription(
+  context: Context,
+  state: VenueState,
+  caller: TokenRow,
+  { deviceId }: StreamAuth,
+): Subscription {
   return {
     state,
     caller,
     key: caller.hash,
-    addTo: ({ members }, socket) => members.add(socket, requireMember(state, caller.ownerId, 'member'), deviceId),
+    addTo: ({ members }, socket) =>
+      members.add(socket, requireMember(state, caller.ownerId, 'member'), deviceId),
     onPing: () => {
       const member = state.members.get(caller.ownerId);
       if (member?.status !== 'active') return;
@@ -37,7 +43,11 @@ function memberSubscription(context: Context, state: VenueState, caller: TokenRo
   };
 }
 
-export async function readSubscription(context: Context, venueId: string, message: unknown): Promise<Subscription> {
+export async function readSubscription(
+  context: Context,
+  venueId: string,
+  message: unknown,
+): Promise<Subscription> {
   const auth = checkBody(streamAuthSchema, message);
   const { id } = checkParams({ id: venueId });
   const caller = await context.tokens.find(auth.token);
@@ -54,6 +64,7 @@ export async function readSubscription(context: Context, venueId: string, messag
     state,
     caller,
     key: hash,
-    addTo: ({ guests }, socket) => guests.add(socket, ownerId, state.line.ofGuest(ownerId) ?? ticket),
+    addTo: ({ guests }, socket) =>
+      guests.add(socket, ownerId, state.line.ofGuest(ownerId) ?? ticket),
   };
 }

@@ -29,7 +29,11 @@ async function scanEventOf(draft: Draft, ticket: TicketRow): Promise<EventRow> {
 }
 
 /** The one place that decides who gets in. The ticket and the count change together. */
-export async function admit(draft: Draft, ticket: TicketRow | undefined, scan: Scan): Promise<ScanResult> {
+export async function admit(
+  draft: Draft,
+  ticket: TicketRow | undefined,
+  scan: Scan,
+): Promise<ScanResult> {
   if (ticket?.venueId !== draft.venue.id) {
     return { ...UNKNOWN_TICKET, present: draft.state.counter.present };
   }
@@ -37,7 +41,12 @@ export async function admit(draft: Draft, ticket: TicketRow | undefined, scan: S
   if (status === 'admitted') {
     const { at, deviceId } = await scanEventOf(draft, ticket);
     const usedDoor = draft.state.doors.get(deviceId)?.name ?? undefined;
-    return resultFor(draft, ticket, { result: 'invalid', reason: 'used', usedAt: iso(at), usedDoor });
+    return resultFor(draft, ticket, {
+      result: 'invalid',
+      reason: 'used',
+      usedAt: iso(at),
+      usedDoor,
+    });
   }
   if (status !== 'waiting' && status !== 'called') {
     return resultFor(draft, ticket, { result: 'invalid', reason: status });
@@ -62,7 +71,8 @@ export async function correctParty(
   userId: string,
   partySize: number,
 ): Promise<ScanResult> {
-  if (ticket.status !== 'admitted') throw refused('wrong_status', 'This ticket has not been admitted');
+  if (ticket.status !== 'admitted')
+    throw refused('wrong_status', 'This ticket has not been admitted');
   if (partySize > ticket.partySize) {
     throw badInput('partySize', `partySize can be at most ${ticket.partySize}, as on the ticket`);
   }

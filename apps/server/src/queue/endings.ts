@@ -8,11 +8,19 @@ type Ending =
   | { status: 'expired'; expiryCause: ExpiryCause };
 
 /** The one way for a ticket to end, so that none keeps its push target. */
-export function endTickets(draft: Draft, tickets: TicketRow[], ending: Ending): Promise<TicketRow[]> {
+export function endTickets(
+  draft: Draft,
+  tickets: TicketRow[],
+  ending: Ending,
+): Promise<TicketRow[]> {
   return draft.changeTickets(tickets, { ...ending, endedAt: draft.now, pushTarget: null });
 }
 
-export async function expire(draft: Draft, tickets: TicketRow[], expiryCause: ExpiryCause): Promise<number> {
+export async function expire(
+  draft: Draft,
+  tickets: TicketRow[],
+  expiryCause: ExpiryCause,
+): Promise<number> {
   await endTickets(draft, tickets, { status: 'expired', expiryCause });
   return tickets.length;
 }

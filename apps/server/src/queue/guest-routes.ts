@@ -45,7 +45,9 @@ export function guestRoutes({
       const { venueId } = await ownTicket(db, params.ticketId, caller.ownerId);
       return writer.run(venueId, async (draft) => {
         const ticket = await ownTicket(await draft.query(), params.ticketId, caller.ownerId);
-        const [left] = await endTickets(draft, isLive(ticket.status) ? [ticket] : [], { status: 'left' });
+        const [left] = await endTickets(draft, isLive(ticket.status) ? [ticket] : [], {
+          status: 'left',
+        });
         return ticketView(draft.state, left ?? ticket);
       });
     },

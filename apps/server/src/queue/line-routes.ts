@@ -32,7 +32,8 @@ export function lineRoutes({
   return {
     async listTickets({ state, params, input }) {
       const { cursor = '0', limit = DEFAULT_PAGE_SIZE, status, number } = input;
-      if (!/^\d{1,15}$/.test(cursor)) throw badInput('cursor', 'cursor must be the `next` of a page');
+      if (!/^\d{1,15}$/.test(cursor))
+        throw badInput('cursor', 'cursor must be the `next` of a page');
       const { version } = state.counter;
       const { tickets, next }: TicketPage = number
         ? { tickets: await ticketsNumbered(db, params.id, number) }
@@ -48,7 +49,9 @@ export function lineRoutes({
 
     markNoShow: ({ act, input }) =>
       act(input.id, async (draft) => {
-        const live = (await requireTickets(draft, input.ticketIds)).filter(({ status }) => isLive(status));
+        const live = (await requireTickets(draft, input.ticketIds)).filter(({ status }) =>
+          isLive(status),
+        );
         const marked = await endTickets(draft, live, { status: 'noshow' });
         return { tickets: lineTicketViews(draft.state, marked) };
       }),

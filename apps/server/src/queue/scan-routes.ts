@@ -14,7 +14,10 @@ async function ticketOfQr(db: Db, content: string): Promise<TicketRow | undefine
   return codeProblem(token, CODE_LENGTH.token) ? undefined : findTicket(db, 'token', token);
 }
 
-export function scanRoutes({ db, writer }: Context): Handlers<'scan' | 'scanManually' | 'correctParty'> {
+export function scanRoutes({
+  db,
+  writer,
+}: Context): Handlers<'scan' | 'scanManually' | 'correctParty'> {
   return {
     async scan({ input, caller: { ownerId: userId } }) {
       const venueId = input.venueId?.toLowerCase() ?? (await ticketOfQr(db, input.token))?.venueId;

@@ -8,7 +8,11 @@ import { callTickets } from './calling';
 /** How long an ended ticket stays linked to its guest, and so how long it can come back. */
 export const GUEST_LINK_MS = DAY_MS;
 
-async function hasSuccessor(draft: Draft, ticket: TicketRow, same: 'customerId' | 'number'): Promise<boolean> {
+async function hasSuccessor(
+  draft: Draft,
+  ticket: TicketRow,
+  same: 'customerId' | 'number',
+): Promise<boolean> {
   const trx = await draft.query();
   const newer = await trx
     .selectFrom('tickets')
@@ -21,7 +25,11 @@ async function hasSuccessor(draft: Draft, ticket: TicketRow, same: 'customerId' 
   return newer !== undefined;
 }
 
-async function requireReturnable(draft: Draft, tickets: TicketRow[], statuses: TicketStatus[]): Promise<void> {
+async function requireReturnable(
+  draft: Draft,
+  tickets: TicketRow[],
+  statuses: TicketStatus[],
+): Promise<void> {
   for (const ticket of tickets) {
     const name = `Ticket ${ticket.number}`;
     if (!statuses.includes(ticket.status)) {

@@ -6,7 +6,11 @@ import type { Line } from './line';
 
 const SAME_NUMBER_SHOWN = 10;
 
-export function findTicket(db: Db, column: 'id' | 'token', value: string): Promise<TicketRow | undefined> {
+export function findTicket(
+  db: Db,
+  column: 'id' | 'token',
+  value: string,
+): Promise<TicketRow | undefined> {
   return db.selectFrom('tickets').selectAll().where(column, '=', value).executeTakeFirst();
 }
 
@@ -23,7 +27,11 @@ export function ticketsNumbered(db: Db, venueId: string, number: number): Promis
 }
 
 /** A guest's live ticket at a venue, or else the last that they held. */
-export async function newestTicket(db: Db, state: VenueState, customerId: string): Promise<TicketRow | undefined> {
+export async function newestTicket(
+  db: Db,
+  state: VenueState,
+  customerId: string,
+): Promise<TicketRow | undefined> {
   const stored =
     state.line.ofGuest(customerId) ??
     (await db
@@ -53,7 +61,12 @@ export interface TicketPage {
 }
 
 /** Live tickets after `afterSeq`, in line order. */
-export function livePage(line: Line, afterSeq: number, limit: number, status?: 'waiting' | 'called'): TicketPage {
+export function livePage(
+  line: Line,
+  afterSeq: number,
+  limit: number,
+  status?: 'waiting' | 'called',
+): TicketPage {
   const start = line.aheadOf(afterSeq + 1);
   const waiting = status === 'called' ? [] : line.slice(start, start + limit + 1);
   const called = status === 'waiting' ? [] : line.called().filter(({ seq }) => seq > afterSeq);

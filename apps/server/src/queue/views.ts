@@ -76,7 +76,11 @@ export function boardView(state: VenueState, publicUrl: string): Board {
   const groups = new Map<number, Board['called'][number]>();
   for (const ticket of state.line.called().sort((a, b) => a.seq - b.seq)) {
     const groupNo = Number(ticket.groupNo);
-    const group = groups.get(groupNo) ?? { groupNo, expiresAt: iso(Number(ticket.expiresAt)), numbers: [] };
+    const group = groups.get(groupNo) ?? {
+      groupNo,
+      expiresAt: iso(Number(ticket.expiresAt)),
+      numbers: [],
+    };
     group.numbers.push(ticket.number);
     groups.set(groupNo, group);
   }

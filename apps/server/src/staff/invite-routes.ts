@@ -48,7 +48,15 @@ async function accept(draft: Draft, typed: string, userId: string): Promise<void
 
   await trx.updateTable('invites').set({ usedBy: userId }).where('code', '=', code).execute();
   const id = earlier?.id ?? randomUUID();
-  await draft.putMember({ id, venueId, userId, role, status: 'active', roleSince: now, lastSeenAt: now });
+  await draft.putMember({
+    id,
+    venueId,
+    userId,
+    role,
+    status: 'active',
+    roleSince: now,
+    lastSeenAt: now,
+  });
 }
 
 export function inviteRoutes(

@@ -37,7 +37,9 @@ async function changeMember(
   return { ...shown, ...changes };
 }
 
-export function memberRoutes({ db }: Context): Handlers<'listMembers' | 'changeRole' | 'removeMember'> {
+export function memberRoutes({
+  db,
+}: Context): Handlers<'listMembers' | 'changeRole' | 'removeMember'> {
   return {
     listMembers: async ({ params }) => ({ members: await readMembers(db, params.id) }),
     changeRole: ({ write, params, input }) =>

@@ -7,7 +7,12 @@ import { randomCode } from '../secrets';
 import { freeJoinCode } from './lookup';
 
 /** Stores a venue with its first session, and its creator as administrator and holder. */
-export async function insertVenue(trx: Db, userId: string, given: NewVenue, now: number): Promise<VenueRow> {
+export async function insertVenue(
+  trx: Db,
+  userId: string,
+  given: NewVenue,
+  now: number,
+): Promise<VenueRow> {
   const venueId = randomUUID();
   const { maxCapacity } = given;
   const venue: VenueRow = {
@@ -38,11 +43,23 @@ export async function insertVenue(trx: Db, userId: string, given: NewVenue, now:
     dueAt: null,
   };
   await trx.insertInto('venues').values(venue).execute();
-  await trx.insertInto('counters').values({ venueId, version: 0, present: 0, entries: 0, exits: 0 }).execute();
+  await trx
+    .insertInto('counters')
+    .values({ venueId, version: 0, present: 0, entries: 0, exits: 0 })
+    .execute();
   await trx.insertInto('capacities').values({ venueId, at: now, maxCapacity }).execute();
   await trx
     .insertInto('members')
-    .values({ id: randomUUID(), venueId, userId, role: 'admin', status: 'active', roleSince: now, lastSeenAt: now, version: 0 })
+    .values({
+      id: randomUUID(),
+      venueId,
+      userId,
+      role: 'admin',
+      status: 'active',
+      roleSince: now,
+      lastSeenAt: now,
+      version: 0,
+    })
     .execute();
   return venue;
 }

@@ -8,7 +8,11 @@ async function findVenueId(
   column: 'joinCode' | 'boardKey',
   value: string,
 ): Promise<string | undefined> {
-  const venue = await db.selectFrom('venues').select('id').where(column, '=', value).executeTakeFirst();
+  const venue = await db
+    .selectFrom('venues')
+    .select('id')
+    .where(column, '=', value)
+    .executeTakeFirst();
   return venue?.id;
 }
 

@@ -13,7 +13,7 @@ import { insertVenue } from './create';
 import { freeJoinCode, venueIdsOf } from './lookup';
 import { venueView } from './views';
 
-function stored(value: VenueChange[keyof VenueChange]): string | number | undefined {
+function stored(value: string | number | boolean | undefined): string | number | undefined {
   if (typeof value === 'boolean') return Number(value);
   return typeof value === 'string' ? value.trim() : value;
 }
@@ -82,7 +82,9 @@ export function venueRoutes(
     },
 
     async changeJoinCode({ write, params, caller }) {
-      await write(async (draft) => draft.setLine({ joinCode: await freeJoinCode(draft.commit.trx) }));
+      await write(async (draft) =>
+        draft.setLine({ joinCode: await freeJoinCode(draft.commit.trx) }),
+      );
       return show(params.id, caller.ownerId);
     },
   };

@@ -46,7 +46,11 @@ export function dropUnused(states: Map<string, VenueState>): void {
 }
 
 /** Reads what `known` lacks, or everything. `trx` must see the venue as it was at `counter`. */
-export async function readChange(trx: Db, counter: CounterRow, known?: VenueState): Promise<Change> {
+export async function readChange(
+  trx: Db,
+  counter: CounterRow,
+  known?: VenueState,
+): Promise<Change> {
   const { venueId } = counter;
   const since = known?.counter.version ?? -1;
   const members = trx.selectFrom('members').selectAll().where('venueId', '=', venueId);
@@ -58,7 +62,9 @@ export async function readChange(trx: Db, counter: CounterRow, known?: VenueStat
     .selectAll()
     .where('id', '=', venueId)
     .executeTakeFirstOrThrow();
-  const wanted = known ? tickets.where('version', '>', since) : tickets.where('endedAt', 'is', null);
+  const wanted = known
+    ? tickets.where('version', '>', since)
+    : tickets.where('endedAt', 'is', null);
 
   return {
     since,

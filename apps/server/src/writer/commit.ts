@@ -28,7 +28,11 @@ export class Commit {
 
   async loadEvents(ids: readonly string[]): Promise<void> {
     for (const chunk of chunks(ids)) {
-      const rows = await this.trx.selectFrom('events').selectAll().where('id', 'in', chunk).execute();
+      const rows = await this.trx
+        .selectFrom('events')
+        .selectAll()
+        .where('id', 'in', chunk)
+        .execute();
       for (const event of rows) this.rememberEvent(event);
     }
   }
