@@ -1,0 +1,71 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays, venueDay } from '@vqc/rules';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { newOwner, ok, openApp, tap, type } from './support/app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+async function openAnalytics(deltas) {
+  const { user, api, venue } = await newOwner({ timeZone: 'Asia/Kolkata' });
+  await ok(api.verifyReceipt({ venueId: venue.id, receipt: `stand-in:${venue.id}` }));
+  for (const delta of deltas) {
+    await ok(api.press(venue, { delta, kind: delta > 0 ? 'in' : 'out', deviceId: 'Tür, Süd' }));
+  }
+  openApp(`/venues/${venue.id}/analytics`, user);
+  return { api, venue, today: venueDay(Date.now(), venue) };
+}
+
+async function pickDate(day) {
+  const date = new Date(`${day}T12:00:00`);
+  if (Platform.OS === 'ios') return fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, date);
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  await tap(/^Date, /);
+  act(() => open.mock.calls[0][0].onValueChange({}, date));
+}
+
+test("Export CSV writes the day's table to a file and shares it, and an empty day writes none", async () => {
+  const { today } = await openAnalytics([15, -5]);
+  await screen.findByText('2 rows');
+  await waitFor(() => expect(screen.UNSAFE_getByType(LineChart).props.data).toContainEqual({ value: 15 }));
+
+  await tap('Export CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const file = new File(Paths.cache, `events-${today}.csv`);
+  expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'text/csv' }));
+  expect(Buffer.from(await file.bytes()).toString().split('\r\n')).toEqual([
+    '\uFEFFtimestamp,kind,delta,present_after,device',
+    expect.stringMatching(/\+05:30,in,15,15,"Tür, Süd"$/),
+    expect.stringMatching(/\+05:30,out,-5,10,"Tür, Süd"$/),
+    '',
+  ]);
+
+  const empty = addDays(today, -3);
+  await pickDate(empty);
+  await screen.findByText('Nothing counted');
+  await tap('Export CSV');
+  await screen.findByText('No data for this period');
+  expect(new File(Paths.cache, `events-${empty}.csv`).exists).toBe(false);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a reset elsewhere appears as a bar and a row, which opens and can be named', async () => {
+  const { api, venue } = await openAnalytics([15, -5]);
+  await tap('Sessions', 'tab');
+  await screen.findByText('No sessions here');
+  await ok(api.reset(venue));
+
+  const row = await screen.findByRole('row', { name: /Entries 15, Exits 5, Peak 15$/ });
+  await waitFor(() => expect(screen.UNSAFE_getByType(BarChart).props.data).toMatchObject([{ value: 15 }]));
+  fireEvent.press(row);
+  await screen.findByText('Within capacity');
+  expect(screen.queryByRole('button', { name: 'Print' })).toBeNull();
+
+  await tap('Name and note');
+  await type('Name', 'Halloween');
+  await tap('Save');
+  await screen.findByRole('heading', { name: 'Halloween' });
+});
