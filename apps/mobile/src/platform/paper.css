@@ -10,8 +10,8 @@
 
   #root .paper {
     /* At this zoom, the width that both A4 and Letter have room for. */
-    width: 900px;
-    zoom: 0.77;
+    width: 960px;
+zoom: 0.72;
     margin: auto;
     display: grid;
     grid-template-columns: repeat(3, minmax(0, 1fr));

@@ -54,7 +54,7 @@ function playSeason(ledger: Ledger, now: number, timeZone: string): void {
     ledger.reset(until - Math.floor(random() * 15 * MINUTE_MS), words);
   }
   const until = now - 3 * MINUTE_MS;
-  playNight(ledger, { opensAt: tonight, until, parties: 230, limit: CAPACITY.now - 4 }, random);
+  playNight(ledger, { opensAt: tonight, until, parties: 175, limit: CAPACITY.now - 4 }, random);
 }
 
 function raisedAt(now: number, timeZone: string): number {

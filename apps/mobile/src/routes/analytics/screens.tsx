@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
@@ -37,24 +38,21 @@ export function AnalyticsScreen(): ReactNode {
     else csv.run('sessions', { ...range, ...sorting });
   }
 
-  return (
-    <Screen
-      wide
+  const tabChoice = <Segmented tabs label="Analytics" options={tabs} value={tab} onChange={setTab} />;
+
+return (<Screen wide
       scroll={!panesScroll}
       title="Analytics"
       label={name}
-      actions={
-        <Button
+      actions={<>{panesScroll && <View className="min-w-72">{tabChoice}</View>}<Button
           variant="primary"
           icon="download"
           label="Export CSV"
           busy={csv.busy}
-          onPress={exportTable}
-        />
-      }
+          onPress={exportTable} /></>}
     >
       {plan === 'free' && <PlanRefusal error={csv.error} />}
-      <Segmented tabs label="Analytics" options={tabs} value={tab} onChange={setTab} />
+      {!panesScroll && tabChoice}
       {tab === 'today' && (
         <TodayTab
           day={day}

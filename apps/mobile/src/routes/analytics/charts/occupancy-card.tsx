@@ -16,7 +16,7 @@ import { CurveGraph, type CurveProps } from './curve-graph';
 import { capacityKeys, Legend } from './legend';
 
 /** Inside a card on the page that `paper.css` lays out. */
-const paperRoom = { width: 860, ...usualLetter };
+const paperRoom = { width: 920, ...usualLetter };
 const rowsPerPage = 16;
 
 interface OccupancyCardProps extends CurveProps {
