@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { DAY_MS, HOUR_MS } from '@vqc/models/limits';
-import { count, expect, expectAccessible, newPerson, newVenue, ok, screenOf, test } from './support';
+import {
+  count,
+  expect,
+  expectAccessible,
+  newPerson,
+  newVenue,
+  ok,
+  screenOf,
+  test,
+} from './support';
 
 const desktop = { viewport: { width: 1200, height: 900 }, hasTouch: false };
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -38,7 +47,10 @@ async function expectLabelsApart(page) {
   }
 }
 
-test('a reset on another device appears live, and Free says what it keeps', async ({ server, device }) => {
+test('a reset on another device appears live, and Free says what it keeps', async ({
+  server,
+  device,
+}) => {
   const { owner, venue } = await newVenue(server);
   const { page, context } = await openSessions(device, owner, venue);
   await expect(page.getByText('No sessions here')).toBeVisible();
@@ -62,7 +74,10 @@ test('a reset on another device appears live, and Free says what it keeps', asyn
   await expect(page.getByText(/These figures may be out of date/)).toBeHidden();
 });
 
-test("Today follows the venue's clock, and exports the rows that it lists", async ({ server, device }) => {
+test("Today follows the venue's clock, and exports the rows that it lists", async ({
+  server,
+  device,
+}) => {
   // Berlin's clocks go back on the last Sunday of October.
   const sunday = new Date(Date.UTC(new Date().getUTCFullYear() + 1, 9, 31));
   sunday.setUTCDate(31 - sunday.getUTCDay());
@@ -105,7 +120,9 @@ test('among 1,000 sessions, a bar finds its row and a row its bar', async ({ ser
     if (night % 100 === 0) await server.advance(DAY_MS / 2);
     await ok(owner.api.reset(venue));
   }
-  const { page } = await openSessions(device, owner, venue, { viewport: { width: 320, height: 640 } });
+  const { page } = await openSessions(device, owner, venue, {
+    viewport: { width: 320, height: 640 },
+  });
   await expect(stat(page, 'Total, 38, 1,000 sessions')).toBeVisible();
   await expect(page.getByText('Each bar is the highest of 25 sessions.')).toBeVisible();
   await expectLabelsApart(page);
@@ -143,7 +160,9 @@ test.describe('the sample venue', () => {
     await expect(page.getByText('Capacity 220–250')).toBeVisible();
     await button(page, 'Sort by Peak').click();
     const highest = Math.max(...sessions.map(({ peak }) => peak));
-    await expect(rowsOf(page, 'Sessions').first()).toHaveAccessibleName(new RegExp(`Peak ${highest}$`));
+    await expect(rowsOf(page, 'Sessions').first()).toHaveAccessibleName(
+      new RegExp(`Peak ${highest}$`),
+    );
     await expectAccessible(page);
 
     const [header, ...rows] = await exportedLines(page);
@@ -156,11 +175,17 @@ test.describe('the sample venue', () => {
     await expect(page.getByText('No sessions here')).toBeVisible();
   });
 
-  test('beside the list, a session is named, compared and printed on one page', async ({ server, device }) => {
+  test('beside the list, a session is named, compared and printed on one page', async ({
+    server,
+    device,
+  }) => {
     const { page } = await openSample(server, device, desktop);
     await page.getByRole('radio', { name: 'All' }).click();
     await button(page, 'Sort by Peak').click();
-    await page.getByRole('row', { name: /Birthday party/ }).first().click();
+    await page
+      .getByRole('row', { name: /Birthday party/ })
+      .first()
+      .click();
     await expect(page.getByText('Went over capacity')).toBeVisible();
     await expect(rowsOf(page, 'Entries per door')).toHaveCount(3);
     await expect(stat(page, 'Reset by, demo@example.com')).toBeVisible();
@@ -178,7 +203,12 @@ test.describe('the sample venue', () => {
     await page.getByRole('button', { name: `Compare with ${weekday}` }).click();
     await expect(page.getByTestId('curve-reading')).toContainText(/vs [1-9]/);
     await button(page, 'Show table').click();
-    await expect(rowsOf(page, 'Most inside per 15 minutes').first().getByRole('cell')).toHaveText([`${weekday} 21:00`, /\d/, /2[25]0/, /\d/]);
+    await expect(rowsOf(page, 'Most inside per 15 minutes').first().getByRole('cell')).toHaveText([
+      `${weekday} 21:00`,
+      /\d/,
+      /2[25]0/,
+      /\d/,
+    ]);
     await expectAccessible(page);
 
     for (const format of ['A4', 'Letter']) {
@@ -186,16 +216,29 @@ test.describe('the sample venue', () => {
       expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(1);
     }
     await page.emulateMedia({ media: 'print' });
-    await expect(page.getByRole('heading', { name: 'Halloween' })).toHaveCSS('color', 'rgb(42, 24, 64)');
+    await expect(page.getByRole('heading', { name: 'Halloween' })).toHaveCSS(
+      'color',
+      'rgb(42, 24, 64)',
+    );
     await expect(page.getByRole('img', { name: /^Graph of the most people/ })).toBeVisible();
     await expect(page.getByRole('button')).toHaveCount(0);
   });
 
-  test('on a phone a row opens its page, and charts load only with Analytics', async ({ server, device }) => {
+  test('on a phone a row opens its page, and charts load only with Analytics', async ({
+    server,
+    device,
+  }) => {
     const owner = await newPerson(server, 'demo@example.com');
     const [venue] = (await ok(owner.api.listVenues())).venues;
-    const { page } = await device({ user: owner, path: screenOf(venue, 'counter'), serviceWorkers: 'block' });
-    const chartsLoaded = () => page.evaluate(() => performance.getEntriesByType('resource').some(({ name }) => name.includes('/series-')));
+    const { page } = await device({
+      user: owner,
+      path: screenOf(venue, 'counter'),
+      serviceWorkers: 'block',
+    });
+    const chartsLoaded = () =>
+      page.evaluate(() =>
+        performance.getEntriesByType('resource').some(({ name }) => name.includes('/series-')),
+      );
     await expect(page.getByTestId('count')).toBeVisible();
     expect(await chartsLoaded()).toBe(false);
 
@@ -206,7 +249,11 @@ test.describe('the sample venue', () => {
     await rowsOf(page, 'Sessions').nth(2).click();
     await expect(page).toHaveURL(/\/sessions\/[\w-]{36}/);
     await button(page, 'Compare…').click();
-    await page.getByRole('dialog').getByRole('button', { name: /entries, peak/ }).first().click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /entries, peak/ })
+      .first()
+      .click();
     await expect(button(page, 'Stop comparing')).toBeVisible();
     await page.reload();
     await expect(rowsOf(page, 'Entries per hour').first()).toContainText('21:00');

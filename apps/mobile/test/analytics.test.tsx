@@ -21,7 +21,8 @@ async function openAnalytics(deltas) {
 
 async function pickDate(day) {
   const date = new Date(`${day}T12:00:00`);
-  if (Platform.OS === 'ios') return fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, date);
+  if (Platform.OS === 'ios')
+    return fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, date);
   const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   await tap(/^Date, /);
   act(() => open.mock.calls[0][0].onValueChange({}, date));
@@ -30,13 +31,22 @@ async function pickDate(day) {
 test("Export CSV writes the day's table to a file and shares it, and an empty day writes none", async () => {
   const { today } = await openAnalytics([15, -5]);
   await screen.findByText('2 rows');
-  await waitFor(() => expect(screen.UNSAFE_getByType(LineChart).props.data).toContainEqual({ value: 15 }));
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(LineChart).props.data).toContainEqual({ value: 15 }),
+  );
 
   await tap('Export CSV');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   const file = new File(Paths.cache, `events-${today}.csv`);
-  expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.objectContaining({ mimeType: 'text/csv' }));
-  expect(Buffer.from(await file.bytes()).toString().split('\r\n')).toEqual([
+  expect(shareAsync).toHaveBeenCalledWith(
+    file.uri,
+    expect.objectContaining({ mimeType: 'text/csv' }),
+  );
+  expect(
+    Buffer.from(await file.bytes())
+      .toString()
+      .split('\r\n'),
+  ).toEqual([
     '\uFEFFtimestamp,kind,delta,present_after,device',
     expect.stringMatching(/\+05:30,in,15,15,"Tür, Süd"$/),
     expect.stringMatching(/\+05:30,out,-5,10,"Tür, Süd"$/),
@@ -59,7 +69,9 @@ test('a reset elsewhere appears as a bar and a row, which opens and can be named
   await ok(api.reset(venue));
 
   const row = await screen.findByRole('row', { name: /Entries 15, Exits 5, Peak 15$/ });
-  await waitFor(() => expect(screen.UNSAFE_getByType(BarChart).props.data).toMatchObject([{ value: 15 }]));
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType(BarChart).props.data).toMatchObject([{ value: 15 }]),
+  );
   fireEvent.press(row);
   await screen.findByText('Within capacity');
   expect(screen.queryByRole('button', { name: 'Print' })).toBeNull();

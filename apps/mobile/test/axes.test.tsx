@@ -18,15 +18,22 @@ test('an axis has a few round whole numbers, and no more room than it needs', ()
 
 test('labels stay inside the graph and apart, at any text size', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 1, max: 1000 }), fc.integer({ min: 7, max: 20 }), (bars, letterWidth) => {
-      const labels = Array.from({ length: bars }, (_, bar) => ({ text: `${bar} Jan`, x: ((bar + 0.5) * 220) / bars }));
-      const placed = placeLabels(labels, { from: 0, to: 220, letterWidth });
-      expect(placed.length).toBeGreaterThan(0);
-      for (const [index, { left, width }] of placed.entries()) {
-        expect(left).toBeGreaterThanOrEqual(0);
-        expect(left + width).toBeLessThan(placed[index + 1]?.left ?? 220.001);
-      }
-    }),
+    fc.property(
+      fc.integer({ min: 1, max: 1000 }),
+      fc.integer({ min: 7, max: 20 }),
+      (bars, letterWidth) => {
+        const labels = Array.from({ length: bars }, (_, bar) => ({
+          text: `${bar} Jan`,
+          x: ((bar + 0.5) * 220) / bars,
+        }));
+        const placed = placeLabels(labels, { from: 0, to: 220, letterWidth });
+        expect(placed.length).toBeGreaterThan(0);
+        for (const [index, { left, width }] of placed.entries()) {
+          expect(left).toBeGreaterThanOrEqual(0);
+          expect(left + width).toBeLessThan(placed[index + 1]?.left ?? 220.001);
+        }
+      },
+    ),
     seeded,
   );
 });

@@ -31,13 +31,23 @@ const action = fc.oneof(
   fc.record({ does: fc.constant('reset') }),
   fc.record({ does: fc.constant('capacity'), maxCapacity: fc.integer({ min: 5, max: 50 }) }),
 );
-const pause = fc.oneof(fc.integer({ min: 1, max: 2 * HOUR_MS }), fc.constant(QUARTER_MS), fc.constant(1));
+const pause = fc.oneof(
+  fc.integer({ min: 1, max: 2 * HOUR_MS }),
+  fc.constant(QUARTER_MS),
+  fc.constant(1),
+);
 const story = fc.array(fc.tuple(pause, action), { minLength: 10, maxLength: 45, size: 'max' });
 
 /** Plays a story against the server, and notes only what the doors were told. */
 async function play(scene, openedAt, steps) {
   const { api, venue } = scene;
-  const log = { openedAt, now: openedAt, moves: [], resets: [], capacities: [[Number.NEGATIVE_INFINITY, 20]] };
+  const log = {
+    openedAt,
+    now: openedAt,
+    moves: [],
+    resets: [],
+    capacities: [[Number.NEGATIVE_INFINITY, 20]],
+  };
   for (const [wait, step] of steps) {
     log.now += wait;
     const { now, moves } = log;
@@ -45,7 +55,14 @@ async function play(scene, openedAt, steps) {
     if (step.does === 'press') {
       const { delta, ageMs, door } = step;
       const result = await scene.deliver({ kind: delta > 0 ? 'in' : 'out', delta, ageMs }, door);
-      moves.push({ id: result.id, at: now - ageMs, door, counted: result.delta, step: result.delta, refused: result.delta - delta });
+      moves.push({
+        id: result.id,
+        at: now - ageMs,
+        door,
+        counted: result.delta,
+        step: result.delta,
+        refused: result.delta - delta,
+      });
     } else if (step.does === 'undo') {
       const target = moves.filter(({ counted }) => counted).at(-1 - step.which);
       if (!target) continue;
@@ -69,32 +86,52 @@ async function play(scene, openedAt, steps) {
 /** Every figure again, the slow way: each is summed from the start of time. */
 function naive({ moves, capacities }) {
   const made = moves.toSorted((one, other) => one.at - other.at);
-  const levelAfter = (list) => Math.max(0, list.reduce((level, move) => move.setTo ?? level + move.step, 0));
+  const levelAfter = (list) =>
+    Math.max(
+      0,
+      list.reduce((level, move) => move.setTo ?? level + move.step, 0),
+    );
   const levelBefore = (at) => levelAfter(made.filter((move) => move.at < at));
   const within = (from, to) => made.filter(({ at }) => at >= from && at < to);
   const levelAt = (move) => levelAfter(made.slice(0, made.indexOf(move) + 1));
   const sum = (list, pick) => list.reduce((total, move) => total + Math.max(0, pick(move) || 0), 0);
-  const flow = (list) => ({ entries: sum(list, (move) => move.counted), exits: sum(list, (move) => -move.counted) });
+  const flow = (list) => ({
+    entries: sum(list, (move) => move.counted),
+    exits: sum(list, (move) => -move.counted),
+  });
 
   function session(from, to) {
     const own = within(from, to);
     const peak = Math.max(0, ...own.map(levelAt));
-    const turns = [...own.map(({ at }) => at), ...capacities.map(([at]) => at)].filter((at) => at >= from && at < to).sort((a, b) => a - b);
+    const turns = [...own.map(({ at }) => at), ...capacities.map(([at]) => at)]
+      .filter((at) => at >= from && at < to)
+      .sort((a, b) => a - b);
     const isOver = (at) => levelBefore(at + 1) > capacities.findLast(([since]) => since <= at)[1];
     return {
       totals: { ...flow(own), peak },
       peakAt: peak ? iso(own.find((move) => levelAt(move) === peak).at) : null,
-      overCapacityMs: turns.reduce((ms, at, index) => ms + (isOver(at) ? (turns[index + 1] ?? to) - at : 0), 0),
+      overCapacityMs: turns.reduce(
+        (ms, at, index) => ms + (isOver(at) ? (turns[index + 1] ?? to) - at : 0),
+        0,
+      ),
       refusedExits: sum(own, (move) => move.refused),
       doorOf: (deviceId) => flow(own.filter(({ door }) => door === deviceId)),
     };
   }
-  return { session, flowIn: (from, to) => flow(within(from, to)), peakIn: (from, to) => Math.max(levelBefore(from), ...within(from, to).map(levelAt)) };
+  return {
+    session,
+    flowIn: (from, to) => flow(within(from, to)),
+    peakIn: (from, to) => Math.max(levelBefore(from), ...within(from, to).map(levelAt)),
+  };
 }
 
 /** Every quarter around a story, with its day and hour read off the venue's wall clock. */
 function wallQuarters({ openedAt, now }, timeZone, dayStartHour) {
-  const format = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  const format = new Intl.DateTimeFormat('sv', {
+    timeZone,
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
   const quarters = [];
   let day = '';
   for (let at = openedAt - 36 * HOUR_MS; at <= now; at += QUARTER_MS) {
@@ -115,15 +152,26 @@ test('graphs, tables, session pages and files all equal a naive recomputation', 
     const quarters = wallQuarters(log, timeZone, dayStartHour);
     for (const date of new Set(quarters.map(({ day }) => day))) {
       const own = quarters.filter(({ day }) => day === date);
-      const hours = [...new Set(own.map(({ hour }) => hour))].map((name) => own.filter(({ hour }) => hour === name));
+      const hours = [...new Set(own.map(({ hour }) => hour))].map((name) =>
+        own.filter(({ hour }) => hour === name),
+      );
       expect(await scene.day(date)).toMatchObject({
-        occupancy: own.map(({ at }) => ({ at: iso(at), peak: expected.peakIn(at, at + QUARTER_MS) })),
-        hours: hours.map((hour) => ({ at: iso(hour[0].at), ...expected.flowIn(hour[0].at, hour.at(-1).at + QUARTER_MS) })),
+        occupancy: own.map(({ at }) => ({
+          at: iso(at),
+          peak: expected.peakIn(at, at + QUARTER_MS),
+        })),
+        hours: hours.map((hour) => ({
+          at: iso(hour[0].at),
+          ...expected.flowIn(hour[0].at, hour.at(-1).at + QUARTER_MS),
+        })),
       });
     }
 
     const { sessions } = await ok(scene.api.listSessions(scene.venue, { order: 'asc' }));
-    const ids = [...sessions.map(({ id }) => id), (await ok(scene.api.getVenue(scene.venue))).sessionId];
+    const ids = [
+      ...sessions.map(({ id }) => id),
+      (await ok(scene.api.getVenue(scene.venue))).sessionId,
+    ];
     const edges = [0, ...log.resets, log.now + 1];
     const totals = [];
     for (const [index, id] of ids.entries()) {
@@ -145,11 +193,16 @@ test('graphs, tables, session pages and files all equal a naive recomputation', 
     expect(bars.flatMap((bar) => bar.sessions)).toMatchObject(ended);
     const [, file] = await scene.api.exportSessions(scene.venue, { order: 'asc' });
     const rows = file?.trim().split('\r\n').slice(1) ?? [];
-    expect(rows.map((row) => row.split(',').slice(2).map(Number))).toEqual(ended.map(Object.values));
+    expect(rows.map((row) => row.split(',').slice(2).map(Number))).toEqual(
+      ended.map(Object.values),
+    );
   };
-  await fc.assert(fc.asyncProperty(fc.constantFrom(...places), fc.constantFrom(0, 1, 2, 6), story, check), {
-    seed: 4,
-    numRuns: Number(process.env.HISTORY_RUNS ?? 40),
-    endOnFailure: true,
-  });
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...places), fc.constantFrom(0, 1, 2, 6), story, check),
+    {
+      seed: 4,
+      numRuns: Number(process.env.HISTORY_RUNS ?? 40),
+      endOnFailure: true,
+    },
+  );
 }, 600_000);

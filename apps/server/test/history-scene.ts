@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, vi } from 'vitest';
-import { startTestServer } from './harness';
+import { startTestServer, type TestServer } from './harness';
 import { newVenue, ok } from './people';
 
 export const iso = (at) => new Date(at).toISOString();
 
 /** A server for this file, on a clock that stands still until a test sets it. */
 export function useHistoryServer() {
-  let server;
+  let server: TestServer;
   beforeAll(async () => {
     server = await startTestServer();
   });
@@ -20,7 +20,8 @@ export function useHistoryServer() {
     setTime(openedAt);
     const { owner, venue } = await newVenue(server, settings);
     const { api } = owner;
-    const upgrade = () => ok(api.verifyReceipt({ venueId: venue.id, receipt: `stand-in:${randomUUID()}` }));
+    const upgrade = () =>
+      ok(api.verifyReceipt({ venueId: venue.id, receipt: `stand-in:${randomUUID()}` }));
     if (plan === 'pro') await upgrade();
 
     async function deliver(press, deviceId = 'main') {

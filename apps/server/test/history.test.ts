@@ -118,13 +118,18 @@ describe('sessions', () => {
     expect(await scene.report(sessionId)).toMatchObject({
       session: { name: 'Halloween', note: null, amended: true, peak: 42, presentAtEnd: 42 },
       resetByEmail: email,
-      corrections: [{ kind: 'recount', presentAfter: 40, email }, { kind: 'undo', delta: -3, email }],
+      corrections: [
+        { kind: 'recount', presentAfter: 40, email },
+        { kind: 'undo', delta: -3, email },
+      ],
     });
 
     const stranger = await newVenue(scene.server);
     const elsewhere = { id: stranger.venue.id, sessionId };
     expect(await codeOf(stranger.owner.api.getSessionReport(elsewhere))).toBe('not_found');
-    expect(await codeOf(stranger.owner.api.changeSession(elsewhere, { name: 'Mine' }))).toBe('not_found');
+    expect(await codeOf(stranger.owner.api.changeSession(elsewhere, { name: 'Mine' }))).toBe(
+      'not_found',
+    );
   });
 
   test('a page tells what became of its line', async () => {
@@ -144,7 +149,13 @@ describe('sessions', () => {
     await ok(leaving.api.leaveLine({ ticketId: leaving.ticket.id }));
 
     expect((await scene.report(venue.sessionId)).line).toEqual({
-      joined: 5, admitted: 2, noShows: 1, left: 1, expired: 0, medianWaitMs: 10 * MINUTE_MS, longestWaitMs: 30 * MINUTE_MS,
+      joined: 5,
+      admitted: 2,
+      noShows: 1,
+      left: 1,
+      expired: 0,
+      medianWaitMs: 10 * MINUTE_MS,
+      longestWaitMs: 30 * MINUTE_MS,
     });
   });
 });
@@ -158,7 +169,9 @@ test('Free shows the last 7 days and exports nothing, and Pro opens what was kep
   const { sessions } = await ok(api.listSessions(venue));
   expect(pluck(sessions, 'entries')).toEqual([7, 8]);
   const straddling = await scene.report(sessions[1].id);
-  expect([straddling.shownFrom, straddling.curve[0].at]).toEqual(Array(2).fill(iso('2026-06-02T23:00Z')));
+  expect([straddling.shownFrom, straddling.curve[0].at]).toEqual(
+    Array(2).fill(iso('2026-06-02T23:00Z')),
+  );
   expect((await scene.day('2026-06-02')).hours).toHaveLength(1);
   const refused = [
     api.getAnalytics(venue, { from: '2026-06-01', to: '2026-06-01' }),
@@ -185,11 +198,18 @@ test('a file opens in a spreadsheet as it should', async () => {
   await ok(api.changeDoor({ id: venue.id, deviceId: 'a' }, { name: 'Tür, Süd' }));
   await ok(api.changeDoor({ id: venue.id, deviceId: 'b' }, { name: '=1+1' }));
 
-  const reply = await fetch(`${server.url}/venues/${venue.id}/export/events.csv?from=2026-06-01&to=2026-06-01`, {
-    headers: { authorization: `Bearer ${owner.token}` },
-  });
+  const reply = await fetch(
+    `${server.url}/venues/${venue.id}/export/events.csv?from=2026-06-01&to=2026-06-01`,
+    {
+      headers: { authorization: `Bearer ${owner.token}` },
+    },
+  );
   expect(reply.headers.get('content-type')).toBe('text/csv; charset=utf-8');
-  expect(Buffer.from(await reply.arrayBuffer()).toString().split('\r\n')).toEqual([
+  expect(
+    Buffer.from(await reply.arrayBuffer())
+      .toString()
+      .split('\r\n'),
+  ).toEqual([
     '\uFEFFtimestamp,kind,delta,present_after,device',
     '2026-06-01T10:31:00.000-02:30,in,5,5,"Tür, Süd"',
     "2026-06-01T10:32:00.000-02:30,out,-3,2,'=1+1",
@@ -197,7 +217,11 @@ test('a file opens in a spreadsheet as it should', async () => {
     '',
   ]);
   for (const empty of [api.exportEvents(venue, { to: '2026-05-31' }), api.exportSessions(venue)]) {
-    expect((await empty)[0]).toEqual({ status: 404, code: 'no_data', message: 'No data for this period' });
+    expect((await empty)[0]).toEqual({
+      status: 404,
+      code: 'no_data',
+      message: 'No data for this period',
+    });
   }
 });
 
@@ -205,7 +229,11 @@ test('a venue that never resets gets right answers from a long session', async (
   const scene = await openVenue('2026-06-01T00:00Z');
   const { api, venue } = scene;
   // Each batch of 500 shares one millisecond and lets 2 more in than out.
-  const batch = () => Array.from({ length: 500 }, (_, index) => ({ id: randomUUID(), ...(index < 251 ? { kind: 'in', delta: 1 } : { kind: 'out', delta: -1 }) }));
+  const batch = () =>
+    Array.from({ length: 500 }, (_, index) => ({
+      id: randomUUID(),
+      ...(index < 251 ? { kind: 'in', delta: 1 } : { kind: 'out', delta: -1 }),
+    }));
   for (let day = 0; day < 11; day += 1) {
     for (let hour = 8; hour < 18; hour += 1) {
       scene.setTime(Date.parse('2026-06-01') + day * DAY_MS + hour * HOUR_MS);

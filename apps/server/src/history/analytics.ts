@@ -1,12 +1,13 @@
 import type { Analytics, InputOf, RangeQuery, ReplyOf } from '@vqc/models';
 import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
+import { sessionView } from '../counter/sessions';
 import { iso } from '../time';
 import { readCapacities } from './capacities';
 import { periodStarts } from './clock';
-import { eventsIn, wasApplied } from './events';
+import { CORRECTIONS, eventsIn } from './events';
 import { levelBefore } from './level';
 import { endOfNow, readDay, readShortRange, type Scope, visiblePart } from './range';
-import { sessionsIn, sorted, toRecord } from './sessions';
+import { sessionsIn, sorted } from './sessions';
 import { periodsOf, startTimeline, walk } from './timeline';
 
 export async function readAnalytics(scope: Scope, query: RangeQuery): Promise<Analytics> {
@@ -34,7 +35,7 @@ export async function readAnalytics(scope: Scope, query: RangeQuery): Promise<An
       capacity,
     })),
     hours: periods('hour').map(({ from: at, entries, exits }) => ({ at: iso(at), entries, exits })),
-    sessions: sessions.map(toRecord),
+    sessions: sessions.map(sessionView),
     shownFrom: from > asked.from ? iso(from) : undefined,
   };
 }
@@ -55,7 +56,9 @@ export async function listEvents(
 ): Promise<ReplyOf<'listEvents'>> {
   const { date, offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
   const range = visiblePart(readDay(date, scope), scope);
-  const listed = eventsIn(scope.db, { venueId: scope.venue.id, ...range }).where(wasApplied);
+  const listed = eventsIn(scope.db, { venueId: scope.venue.id, ...range }).where((event) =>
+    event('delta', '<>', 0).or('kind', 'in', CORRECTIONS),
+  );
   const rows = await listed
     .select(['id', 'at', 'kind', 'delta', 'presentAfter', 'deviceId'])
     .orderBy('at')

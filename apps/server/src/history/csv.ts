@@ -2,11 +2,12 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { RangeQuery, SortedRangeQuery } from '@vqc/models';
 import { stringify } from 'csv-stringify/sync';
+import type { TimeRange } from '../counter/walk';
 import { planLimit, Refusal } from '../errors';
 import { readDoorNames } from './analytics';
 import { localTimes } from './clock';
-import { eventPages, wasApplied } from './events';
-import { endOfNow, type Range, readRange, type Scope } from './range';
+import { CORRECTIONS, eventPages } from './events';
+import { endOfNow, readRange, type Scope } from './range';
 import { sessionsIn, sorted } from './sessions';
 
 /** Numbers must stay numbers: as text, a negative one would be escaped like a formula. */
@@ -31,7 +32,7 @@ async function csvFile(columns: string[], pages: AsyncGenerator<Page>): Promise<
 }
 
 /** It ends at the moment of asking, or a busy door could keep a file growing. */
-function exportedRange(query: RangeQuery, scope: Scope): Range {
+function exportedRange(query: RangeQuery, scope: Scope): TimeRange {
   if (scope.plan !== 'pro') throw planLimit('export');
   const { from, to } = readRange(query, scope);
   return { from, to: Math.min(to, endOfNow(scope)) };
@@ -42,19 +43,22 @@ export async function exportEvents(scope: Scope, query: RangeQuery): Promise<Rea
   const names = await readDoorNames(scope);
   const local = localTimes(scope.venue.timeZone);
   async function* pages(): AsyncGenerator<Page> {
-    for await (const page of eventPages(
-      scope.db,
-      span,
-      ['kind', 'delta', 'presentAfter', 'deviceId'],
-      wasApplied,
-    )) {
-      yield page.map(({ at, kind, delta, presentAfter, deviceId }) => [
-        local(at),
-        kind,
-        delta,
-        presentAfter,
-        names.get(deviceId) ?? deviceId,
-      ]);
+    for await (const page of eventPages(scope.db, span, [
+      'kind',
+      'delta',
+      'presentAfter',
+      'deviceId',
+    ])) {
+      const rows = page
+        .filter(({ kind, delta }) => delta !== 0 || CORRECTIONS.includes(kind))
+        .map(({ at, kind, delta, presentAfter, deviceId }) => [
+          local(at),
+          kind,
+          delta,
+          presentAfter,
+          names.get(deviceId) ?? deviceId,
+        ]);
+      if (rows.length > 0) yield rows;
     }
   }
   return csvFile(['timestamp', 'kind', 'delta', 'present_after', 'device'], pages());

@@ -1,13 +1,14 @@
 import type { Resolution, SessionReport } from '@vqc/models';
 import { DAY_MS, HOUR_MS } from '@vqc/models/limits';
+import type { TimeRange } from '../counter/walk';
 import { iso } from '../time';
 import { daysLater, hourStart, periodStarts } from './clock';
-import { horizon, type Range, type Scope } from './range';
+import { horizon, type Scope } from './range';
 import { figuresBetween, periodsOf, type Timeline } from './timeline';
 import type { WalkedSession } from './walked-session';
 
 /** A session begins at the reset before it, which may be days before its doors open. */
-function activeSpan({ row, line }: WalkedSession, scope: Scope): Range {
+function activeSpan({ row, line }: WalkedSession, scope: Scope): TimeRange {
   const last = line.lastPressAt ?? row.startedAt;
   const earliest = horizon(scope);
   const from = Math.max(line.firstPressAt ?? row.startedAt, earliest);

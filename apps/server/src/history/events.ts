@@ -1,14 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
-import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
+import type { TimeRange } from '../counter/walk';
+import { walkEvents } from '../counter/walk';
 import type { Db, EventRow, Tables } from '../db/tables';
-import type { Range } from './range';
 
-export interface EventSpan extends Range {
+export interface EventSpan extends TimeRange {
   venueId: string;
 }
-
-/** SQLite reads on the event loop, and this many rows hold it for about a millisecond. */
-const PAGE_ROWS = 1000;
 
 export function eventsIn(
   db: Db,
@@ -21,32 +19,17 @@ export function eventsIn(
     .where('at', '<', to);
 }
 
-/** A press that was refused whole changed nothing, and is no row of a table or a file. */
-export const wasApplied = sql<SqlBool>`(delta <> 0 or kind in ('undo', 'recount'))`;
+/** These are rows of a table or a file even when they changed nothing. A press refused whole is not. */
+export const CORRECTIONS: readonly EventRow['kind'][] = ['undo', 'recount'];
 
-type Position = Pick<EventRow, 'at' | 'version'>;
-
-/** A span's events in the order in which they were made. Other work runs between pages. */
+/** SQLite reads on the event loop, so presses get their turn between pages. */
 export async function* eventPages<Column extends keyof EventRow>(
   db: Db,
   span: EventSpan,
   columns: readonly Column[],
-  only: Expression<SqlBool> = sql.lit(true),
-): AsyncGenerator<(Pick<EventRow, Column> & Position)[]> {
-  let last: Position = { at: span.from, version: -1 };
-  for (;;) {
-    const page = (await eventsIn(db, { ...span, from: last.at })
-      .select([...columns, 'at', 'version'])
-      .where(sql<SqlBool>`(at, version) > (${last.at}, ${last.version})`)
-      .where(only)
-      .orderBy('at')
-      .orderBy('version')
-      .limit(PAGE_ROWS)
-      .execute()) as (Pick<EventRow, Column> & Position)[];
+): AsyncGenerator<Pick<EventRow, Column | 'at'>[]> {
+  for await (const page of walkEvents(db, span.venueId, span, columns)) {
     yield page;
-    const next = page[PAGE_ROWS - 1];
-    if (!next) return;
-    last = next;
     await setImmediate();
   }
 }

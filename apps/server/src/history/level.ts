@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { nextLevel } from '@vqc/rules';
 import { sql } from 'kysely';
+import { CURVE_COLUMNS } from '../counter/walk';
 import type { Db, SessionRow } from '../db/tables';
 import { type EventSpan, eventPages, eventsIn } from './events';
 import { ALL_TIME, type Scope } from './range';
@@ -53,11 +54,7 @@ async function levelFromStart(db: Db, span: EventSpan): Promise<number> {
       .executeTakeFirstOrThrow();
     if (recountedAt !== null) {
       let level = 0;
-      const steps = eventPages(db, { ...span, from: recountedAt, to }, [
-        'kind',
-        'curveDelta',
-        'presentAfter',
-      ]);
+      const steps = eventPages(db, { ...span, from: recountedAt, to }, CURVE_COLUMNS);
       for await (const page of steps) level = page.reduce(nextLevel, level);
       return level + later;
     }

@@ -2,6 +2,7 @@ import type { Plan, RangeQuery } from '@vqc/models';
 import { DAY_MS, FREE_PLAN, HOUR_MS, MAX_ANALYTICS_DAYS } from '@vqc/models/limits';
 import { addDays, daysBetween, venueDay } from '@vqc/rules';
 import { DateTime } from 'luxon';
+import type { TimeRange } from '../counter/walk';
 import type { Db, VenueRow } from '../db/tables';
 import { badInput, planLimit } from '../errors';
 import { dayStart, daysLater, hourStart } from './clock';
@@ -14,18 +15,12 @@ export interface Scope {
   now: number;
 }
 
-/** `to` is excluded. */
-export interface Range {
-  from: number;
-  to: number;
-}
-
-export const ALL_TIME: Range = { from: -8.64e15, to: 8.64e15 };
+export const ALL_TIME: TimeRange = { from: -8.64e15, to: 8.64e15 };
 
 const DATE = /^\d{4}-\d\d-\d\d$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT/;
 
-function readEdge(field: string, typed: string, { venue }: Scope): Range {
+function readEdge(field: string, typed: string, { venue }: Scope): TimeRange {
   // The + of an offset arrives as a space unless it was escaped.
   const text = typed.trim().replace(/ (?=\d\d:?\d\d$)/, '+');
   const time = DateTime.fromISO(text, { zone: venue.timeZone });
@@ -40,13 +35,13 @@ function readEdge(field: string, typed: string, { venue }: Scope): Range {
   return { from: dayStart(text, venue), to: dayStart(addDays(text, 1), venue) };
 }
 
-export function readDay(date: string, scope: Scope): Range {
+export function readDay(date: string, scope: Scope): TimeRange {
   if (!DATE.test(date.trim())) throw badInput('date', 'date must be a date like 2027-01-31');
   return readEdge('date', date, scope);
 }
 
 /** An end that is left out is open. A date's whole day is included. */
-export function readRange({ from, to }: RangeQuery, scope: Scope): Range {
+export function readRange({ from, to }: RangeQuery, scope: Scope): TimeRange {
   const start = from ? readEdge('from', from, scope) : ALL_TIME;
   const end = to ? readEdge('to', to, scope) : ALL_TIME;
   const backwards = end.to < start.from || (end.to === start.from && end.from < end.to);
@@ -55,7 +50,7 @@ export function readRange({ from, to }: RangeQuery, scope: Scope): Range {
 }
 
 /** A range short enough to list by the quarter. With no ends it is today. */
-export function readShortRange(query: RangeQuery, scope: Scope): Range {
+export function readShortRange(query: RangeQuery, scope: Scope): TimeRange {
   const today = venueDay(scope.now, scope.venue);
   const to = query.to ?? today;
   const lastMoment = readEdge('to', to, scope).to - 1;
@@ -81,7 +76,7 @@ export function horizon({ plan, now, venue }: Scope): number {
 }
 
 /** The part of a range that the plan shows. A range that it hides altogether is refused. */
-export function visiblePart({ from, to }: Range, scope: Scope): Range {
+export function visiblePart({ from, to }: TimeRange, scope: Scope): TimeRange {
   const earliest = horizon(scope);
   if (to <= earliest) throw planLimit('history');
   return { from: Math.max(from, earliest), to };
@@ -90,7 +85,7 @@ export function visiblePart({ from, to }: Range, scope: Scope): Range {
 /** Moves a time back by the length of a range: in whole days of the venue's clock for dates. */
 export function periodEarlier(
   query: RangeQuery,
-  range: Range,
+  range: TimeRange,
   scope: Scope,
 ): (at: number) => number {
   const { from = '', to = '' } = query;

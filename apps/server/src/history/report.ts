@@ -4,6 +4,7 @@ import { iso, isoOrNull } from '../time';
 import { readDoorNames } from './analytics';
 import { readCapacities } from './capacities';
 import { drawCurve, listPeriods } from './curve';
+import { CORRECTIONS } from './events';
 import { reportLine } from './line-report';
 import { horizon, type Scope } from './range';
 import { firstEntryAt, sessionsIn, sorted, toListed } from './sessions';
@@ -36,7 +37,7 @@ async function listCorrections(scope: Scope, times: number[]): Promise<Correctio
     .select(['events.id', 'kind', 'at', 'delta', 'presentAfter', 'email'])
     .where('venueId', '=', scope.venue.id)
     .where('at', 'in', times)
-    .where('kind', 'in', ['undo', 'recount'])
+    .where('kind', 'in', CORRECTIONS)
     .$narrowType<{ kind: Correction['kind'] }>()
     .orderBy('at', 'desc')
     .orderBy('version', 'desc')

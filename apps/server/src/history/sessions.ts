@@ -1,23 +1,17 @@
-import type {
-  ListedSession,
-  SessionPage,
-  SessionQuery,
-  SessionRecord,
-  SortedRangeQuery,
-} from '@vqc/models';
+import type { ListedSession, SessionPage, SessionQuery, SortedRangeQuery } from '@vqc/models';
 import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import { venueDay } from '@vqc/rules';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { type EndedSession, sessionView } from '../counter/sessions';
+import type { TimeRange } from '../counter/walk';
 import type { SessionRow, Tables } from '../db/tables';
 import { badInput } from '../errors';
-import { iso } from '../time';
-import { ALL_TIME, type Range, readRange, type Scope, visiblePart } from './range';
+import { ALL_TIME, readRange, type Scope, visiblePart } from './range';
 
-export type EndedSession = SessionRow & { endedAt: number };
 type Sessions = SelectQueryBuilder<Tables, 'sessions', object>;
 
 /** The ended sessions that have a part in a range. */
-export function sessionsIn({ db, venue }: Scope, { from, to }: Range): Sessions {
+export function sessionsIn({ db, venue }: Scope, { from, to }: TimeRange): Sessions {
   return db
     .selectFrom('sessions')
     .where('venueId', '=', venue.id)
@@ -41,24 +35,6 @@ export function sorted(
   return ordered.selectAll().$castTo<EndedSession>();
 }
 
-export function toRecord(row: EndedSession): SessionRecord {
-  const { id, venueId, entries, exits, peak, presentAtEnd, name, note } = row;
-  const times = { startedAt: iso(row.startedAt), endedAt: iso(row.endedAt) };
-  return {
-    id,
-    venueId,
-    ...times,
-    entries,
-    exits,
-    peak,
-    resetBy: row.resetBy ?? '',
-    presentAtEnd,
-    amended: row.amended === 1,
-    name,
-    note,
-  };
-}
-
 /** When the first or the last person of each session came in. Without entries, its start. */
 function entryTime(order: 'asc' | 'desc') {
   return sql<number>`coalesce((
@@ -77,7 +53,7 @@ export function toListed(
   row: EndedSession & { firstEntryAt: number },
   { venue }: Scope,
 ): ListedSession {
-  return { ...toRecord(row), day: venueDay(row.firstEntryAt, venue) };
+  return { ...sessionView(row), day: venueDay(row.firstEntryAt, venue) };
 }
 
 async function countOf(sessions: Sessions): Promise<number> {

@@ -1,9 +1,10 @@
 import type { InputOf, Metric, SessionSummary, SessionSums } from '@vqc/models';
 import { sql } from 'kysely';
+import type { TimeRange } from '../counter/walk';
 import { chunks } from '../db/bulk';
 import { iso } from '../time';
 import { highestCapacity, readCapacities } from './capacities';
-import { horizon, periodEarlier, type Range, readRange, type Scope, visiblePart } from './range';
+import { horizon, periodEarlier, readRange, type Scope, visiblePart } from './range';
 import { firstEntryAt, lastEntryAt, sessionsIn, sorted, toListed } from './sessions';
 
 const METRICS: Metric[] = ['entries', 'exits', 'peak'];
@@ -11,7 +12,7 @@ const DEFAULT_BARS = 60;
 
 async function sumsIn(
   scope: Scope,
-  range: Range,
+  range: TimeRange,
   endedBy = Number.MAX_SAFE_INTEGER,
 ): Promise<SessionSums> {
   return sessionsIn(scope, range)

@@ -2,7 +2,7 @@ import { drawnLevel, nextLevel } from '@vqc/rules';
 import type { EventRow } from '../db/tables';
 import { type Capacities, capacityAt } from './capacities';
 import { floorTo, QUARTER_MS } from './clock';
-import { eventPages } from './events';
+import { CORRECTIONS, eventPages } from './events';
 import type { Scope } from './range';
 
 export interface Flow {
@@ -135,7 +135,7 @@ function takeStep(line: Timeline, step: Step): void {
   line.level = nextLevel(before, step);
   noteLevel(line, quarter);
 
-  const corrects = kind === 'undo' || kind === 'recount';
+  const corrects = CORRECTIONS.includes(kind);
   const counts = !corrects && delta !== 0 && step.undoneAt === null;
   if (counts || line.level !== before) {
     line.firstPressAt ??= at;

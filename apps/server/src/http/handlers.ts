@@ -3,6 +3,7 @@ import { authRoutes } from '../auth/routes';
 import { billingRoutes } from '../billing/routes';
 import type { Context } from '../context';
 import { counterRoutes } from '../counter/routes';
+import { historyRoutes } from '../history/routes';
 import { guestRoutes } from '../queue/guest-routes';
 import { lineRoutes } from '../queue/line-routes';
 import { scanRoutes } from '../queue/scan-routes';
@@ -20,6 +21,7 @@ export function allHandlers(context: Context): Handlers<CallName> {
     ...authRoutes(context),
     ...venueRoutes(context),
     ...counterRoutes(context),
+    ...historyRoutes(context),
     ...guestRoutes(context),
     ...lineRoutes(context),
     ...scanRoutes(context),

@@ -38,18 +38,28 @@ export function AnalyticsScreen(): ReactNode {
     else csv.run('sessions', { ...range, ...sorting });
   }
 
-  const tabChoice = <Segmented tabs label="Analytics" options={tabs} value={tab} onChange={setTab} />;
+  const tabChoice = (
+    <Segmented tabs label="Analytics" options={tabs} value={tab} onChange={setTab} />
+  );
 
-return (<Screen wide
+  return (
+    <Screen
+      wide
       scroll={!panesScroll}
       title="Analytics"
       label={name}
-      actions={<>{panesScroll && <View className="min-w-72">{tabChoice}</View>}<Button
-          variant="primary"
-          icon="download"
-          label="Export CSV"
-          busy={csv.busy}
-          onPress={exportTable} /></>}
+      actions={
+        <>
+          {panesScroll && <View className="min-w-72">{tabChoice}</View>}
+          <Button
+            variant="primary"
+            icon="download"
+            label="Export CSV"
+            busy={csv.busy}
+            onPress={exportTable}
+          />
+        </>
+      }
     >
       {plan === 'free' && <PlanRefusal error={csv.error} />}
       {!panesScroll && tabChoice}

@@ -48,7 +48,10 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
   const lines = rows.map((row) => ({ row, cells: columns.map(({ cell }) => cell(row)) }));
   const letters = columns.map(({ title, wrapAt }, index) =>
     Math.max(
-      Math.min(wrapAt ?? Number.POSITIVE_INFINITY, longestLine(lines.map(({ cells }) => cells[index] ?? ''))),
+      Math.min(
+        wrapAt ?? Number.POSITIVE_INFINITY,
+        longestLine(lines.map(({ cells }) => cells[index] ?? '')),
+      ),
       longestLine([title]),
     ),
   );
