@@ -32,10 +32,9 @@ Notifications.addNotificationResponseReceivedListener(({ notification }) => {
 });
 
 async function access(): Promise<AlertAccess> {
-  const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (granted) return { notifications: 'granted', sound: true };
-  const unasked = canAskAgain && status !== Notifications.PermissionStatus.DENIED;
-  return { notifications: unasked ? 'unasked' : 'denied', sound: true };
+  return { notifications: canAskAgain ? 'unasked' : 'denied', sound: true };
 }
 
 async function ask(): Promise<void> {
