@@ -1,0 +1,36 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { type GuestLink, openGuestLink } from '../../apps/server/test/guest-link';
+import { test as base } from './fixtures';
+import { readQr } from './read-qr';
+
+/** Adds `link`, a way to the server that the test can break and measure. */
+export const guestTest = base.extend<{ link: GuestLink }>({
+  link: async ({ server }, use) => {
+    const link = await openGuestLink(server.url);
+    await use(link);
+    link.close();
+  },
+});
+
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name });
+export const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
+export const ticketQr = (page: Page): Locator => page.getByRole('img', { name: 'Ticket QR code' });
+export const position = (page: Page, place: number): Locator =>
+  page.getByRole('img', { name: `Position ${place}`, exact: true });
+
+export async function joinLine(page: Page): Promise<void> {
+  await button(page, 'Join line').click();
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+}
+
+/** Waits until the page could open again with no network. */
+export function keptForOffline(page: Page): Promise<void> {
+  return expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+}
+
+/** The app draws its QR a moment after the rest of the ticket. */
+export async function readTicketQr(page: Page): Promise<string | undefined> {
+  await ticketQr(page).locator('path').waitFor({ state: 'attached' });
+  return readQr(ticketQr(page));
+}
