@@ -1,0 +1,151 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import * as Notifications from 'expo-notifications';
+import { Platform, Vibration } from 'react-native';
+import { launch } from '@/lib/guest';
+import { ticketStores } from '@/routes/customer/ticket-stores';
+import { apiWith, newOwner, ok, openApp, tap, type } from './support/app';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(),
+  useKeepAwake: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(async () => {}),
+}));
+
+const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+const [[tapNotification]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+const play = jest.fn();
+/** What the phone has shown or will show, by identifier. */
+const scheduled = new Map();
+const heading = (name) => screen.findByRole('heading', { name });
+
+function answerPromptWith(status) {
+  const permit = (now) =>
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      canAskAgain: now !== 'denied',
+      granted: now === 'granted',
+    });
+  permit('undetermined');
+  Notifications.requestPermissionsAsync.mockImplementation(async () => permit(status));
+}
+
+function quitApp() {
+  screen.unmount();
+  for (const store of ticketStores.values()) store.close();
+  ticketStores.clear();
+  launch.ticketShown = false;
+}
+
+async function lineOf(length) {
+  const { api, venue } = await newOwner({ queueOpen: true, queueBelowCapacity: true });
+  for (let place = 0; place < length; place++) {
+    const { token } = await ok(apiWith(null).startGuest());
+    await ok(apiWith(token).joinLine({ joinCode: venue.joinCode }));
+  }
+  return { api, venue };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  scheduled.clear();
+  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+  createAudioPlayer.mockReturnValue({ seekTo: async () => {}, play });
+  Notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
+    scheduled.set(request.identifier, request),
+  );
+  Notifications.cancelScheduledNotificationAsync.mockImplementation(async (id) =>
+    scheduled.delete(id),
+  );
+});
+
+afterEach(() => {
+  for (const store of ticketStores.values()) store.close();
+});
+
+test('a guest is reminded while locked, told to head back, and called', async () => {
+  const { api, venue } = await lineOf(3);
+  answerPromptWith('granted');
+  openApp('/');
+  await tap('Join a line');
+  await type('Venue code', ` ${venue.joinCode.toLowerCase()} `);
+  await tap('Find the line');
+  await tap('Join line');
+  await screen.findByLabelText('Position 4');
+  await screen.findByText('Keep this screen open');
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+
+  await waitFor(() => expect(scheduled.size).toBe(1));
+  const [reminder] = scheduled.values();
+  expect(reminder).toMatchObject({
+    content: { title: 'Your turn is near', sound: true },
+    trigger: { type: 'timeInterval', seconds: 120, channelId: 'turn' },
+  });
+  expect(await handleNotification({ request: reminder })).toMatchObject({
+    shouldShowBanner: false,
+  });
+
+  const titles = () => [...scheduled.values()].map(({ content }) => content.title);
+  await ok(api.callGroup(venue));
+  await heading('Head back now');
+  await waitFor(() => expect(titles()).toEqual(['Head back now']));
+
+  await tap('Back');
+  await screen.findByLabelText('Venue code');
+  await ok(api.callGroup(venue));
+  await waitFor(() => expect(titles()).toEqual(['It’s your turn']));
+  const [request] = scheduled.values();
+  expect(request.content.body).toMatch(
+    /^The Cellar, ticket #004\. Be at the entrance by \d\d:\d\d/,
+  );
+  expect(await handleNotification({ request })).toMatchObject({ shouldShowBanner: true });
+  expect(play).toHaveBeenCalledTimes(2);
+  expect(Vibration.vibrate).toHaveBeenLastCalledWith(
+    Platform.OS === 'ios' ? [0, 600, 600, 600] : [0, 500, 200, 500, 200, 500, 200, 500],
+  );
+
+  tapNotification({ notification: { request } });
+  await heading('It’s your turn');
+  await screen.findByText(/^(5:00|4:\d\d)$/);
+});
+
+test('with notifications denied the screen says so, and a call still sounds', async () => {
+  const { api, venue } = await lineOf(0);
+  answerPromptWith('denied');
+  openApp(`/j/${venue.joinCode}`);
+  await tap('Join line');
+  await screen.findByText('Notifications are off, so your call shows only here.');
+  await ok(api.callGroup(venue));
+  await screen.findByTestId('green');
+  await waitFor(() => expect(play).toHaveBeenCalledTimes(1));
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('a relaunch returns to the ticket, and leaving cancels its reminder', async () => {
+  const { venue } = await lineOf(3);
+  answerPromptWith('granted');
+  openApp(`/j/${venue.joinCode}`);
+  await tap('Join line');
+  await screen.findByLabelText('Position 4');
+  await waitFor(() => expect(scheduled.size).toBe(1));
+  quitApp();
+
+  openApp('/');
+  await tap('Leave line');
+  await tap('Yes, leave');
+  await heading('You left the line');
+  await waitFor(() => expect(scheduled.size).toBe(0));
+});
