@@ -31,6 +31,9 @@ export function openSqlite(dataDir?: string): Database {
   // On macOS a plain sync stops at the drive's cache.
   file.pragma('fullfsync = ON');
   file.pragma('secure_delete = FAST');
+  // An insert of many rows keeps a journal of its own, which would otherwise be a file.
+  file.pragma('temp_store = MEMORY');
+  file.pragma('wal_autocheckpoint = 4000');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 1000,

@@ -45,7 +45,8 @@ export function createApp(settings: Settings, now: () => number): FastifyInstanc
     frameworkErrors: (error, _, reply) => refuse(reply, refusalOf(error)),
   });
 
-  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  // Keys like __proto__ need no search here: only declared fields are ever copied from a body.
+  const parseJson = app.getDefaultJsonParser('ignore', 'ignore');
   // Many clients send this header on calls that have no body.
   app.addContentTypeParser<string>(
     'application/json',
