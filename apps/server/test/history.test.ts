@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { SAMPLE_EMAIL, seedSample } from '../src/sample/seed';
+import { startTestServer } from './harness';
 import { iso, useHistoryServer } from './history-scene';
-import { newGuest, newVenue, OPEN_LINE, ok } from './people';
+import { newGuest, newPerson, newVenue, OPEN_LINE, ok } from './people';
 
 const openVenue = useHistoryServer();
 const codeOf = async (call) => (await call)[0]?.code;
@@ -252,4 +254,26 @@ test('a venue that never resets gets right answers from a long session', async (
   await scene.deliver({ kind: 'in', delta: 7, ageMs: 5 * DAY_MS });
   expect(await totals()).toMatchObject({ entries: 27_622, presentAtEnd: 1212 });
   expect((await ok(api.exportEvents(venue))).trim().split('\r\n')).toHaveLength(55_004);
+});
+
+test("the sample venue's stored totals are what its events add up to", async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const { id } = await seedSample(server.running.context.db, Date.now());
+  const { api } = await newPerson(server, SAMPLE_EMAIL);
+  const venue = await ok(api.getVenue({ id }));
+  const { sessions } = await ok(api.listSessions(venue));
+  expect(sessions.length).toBeGreaterThan(50);
+
+  const running = {
+    id: venue.sessionId,
+    entries: venue.sessionEntries,
+    presentAtEnd: venue.present,
+  };
+  for (const { id: sessionId, ...stored } of [running, ...sessions]) {
+    const { session, curve, periods } = await ok(api.getSessionReport({ id, sessionId }));
+    expect(session).toMatchObject(stored);
+    expect(Math.max(...pluck(curve, 'peak'))).toBe(session.peak);
+    expect(pluck(periods, 'entries').reduce((sum, entries) => sum + entries)).toBe(stored.entries);
+  }
 });

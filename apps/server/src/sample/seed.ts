@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { CODE_LENGTH, DAY_MS, HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
 import { addDays, venueDay } from '@vqc/rules';
+import { FOREVER } from '../billing/plans';
 import { insertAll } from '../db/bulk';
 import type { Db, DoorRow, VenueRow } from '../db/tables';
 import { dayStart } from '../history/clock';
-import { randomCode } from '../secrets';
+import { insertVenue } from '../venues/create';
 import { Ledger } from './ledger';
 import {
   ARRIVAL_WINDOW_MIN,
@@ -21,6 +22,14 @@ const DAYS = 126;
 /** The venue's capacity was raised this many days ago. */
 const RAISED_DAYS_AGO = 45;
 const CAPACITY = { before: 220, now: 250 };
+const SETTINGS = {
+  name: 'Night club (sample data)',
+  maxCapacity: CAPACITY.before,
+  groupSize: 3,
+  arrivalWindowMin: ARRIVAL_WINDOW_MIN,
+  dayStartHour: 6,
+  maxPartySize: LARGEST_PARTY,
+};
 const OPENING_HOUR = 21;
 const TONIGHT_SO_FAR_MS = 3 * HOUR_MS;
 /** Parties on an ordinary night, by the weekday from Sunday. */
@@ -86,74 +95,54 @@ function doorsOf({ venueId, events, session }: Ledger, now: number): DoorRow[] {
   });
 }
 
-/** Writes the demo's venue: months of generated nights, and one in progress. Resolves to its row. */
-export async function seedSample(db: Db, now: number): Promise<VenueRow> {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const createdAt = now - (DAYS + 2) * DAY_MS;
-  const ledger = new Ledger(randomUUID(), randomUUID(), createdAt);
-  playSeason(ledger, now, timeZone);
-  const { venueId, userId, session, events, tickets } = ledger;
+async function saveLedger(trx: Db, ledger: Ledger, now: number): Promise<void> {
+  const { venueId, session, events, tickets, lastNumber } = ledger;
   const { recountedAt, ...count } = ledger.tally;
   const firstWaiting = tickets.find((ticket) => ticket.status === 'waiting');
+  await trx
+    .updateTable('venues')
+    .set({
+      maxCapacity: CAPACITY.now,
+      queueOpen: 1,
+      queueBelowCapacity: 1,
+      sessionId: session.id,
+      sessionStartedAt: session.startedAt,
+      recountedAt,
+      lastSeq: tickets.length,
+      lastNumber,
+      lastGroupNo: (firstWaiting?.number ?? lastNumber + 1) - 1,
+      dueAt: firstWaiting ? firstWaiting.joinedAt + DAY_MS : null,
+    })
+    .where('id', '=', venueId)
+    .execute();
+  await trx
+    .updateTable('counters')
+    .set({ version: events.length, ...count })
+    .where('venueId', '=', venueId)
+    .execute();
+  await trx.deleteFrom('sessions').where('venueId', '=', venueId).execute();
+  await insertAll(trx, 'sessions', ledger.sessions);
+  await insertAll(trx, 'doors', doorsOf(ledger, now));
+  await insertAll(trx, 'events', events);
+  await insertAll(trx, 'tickets', tickets);
+}
 
-  const venue: VenueRow = {
-    id: venueId,
-    name: 'Night club (sample data)',
-    maxCapacity: CAPACITY.now,
-    groupSize: 3,
-    arrivalWindowMin: ARRIVAL_WINDOW_MIN,
-    timeZone,
-    dayStartHour: 6,
-    maxPartySize: LARGEST_PARTY,
-    queueOpen: 1,
-    queueBelowCapacity: 1,
-    autoCall: 0,
-    joinCode: randomCode(CODE_LENGTH.join),
-    boardKey: randomCode(CODE_LENGTH.token),
-    holderId: userId,
-    createdAt,
-    sessionId: session.id,
-    sessionStartedAt: session.startedAt,
-    recountedAt,
-    lastRefusedAt: null,
-    offeredExits: 0,
-    historyVersion: 0,
-    lineVersion: 1,
-    lastSeq: tickets.length,
-    lastNumber: ledger.lastNumber,
-    lastGroupNo: (firstWaiting?.number ?? ledger.lastNumber + 1) - 1,
-    lineEndedSeq: 0,
-    callTimes: '[]',
-    autoCallPausedUntil: null,
-    dueAt: firstWaiting ? firstWaiting.joinedAt + DAY_MS : null,
-  };
-
-  await db.transaction().execute(async (trx) => {
-    await insertAll(trx, 'users', [
-      { id: userId, email: SAMPLE_EMAIL, proUntil: now + 365 * DAY_MS, createdAt },
-    ]);
-    await insertAll(trx, 'venues', [venue]);
-    await insertAll(trx, 'counters', [{ venueId, version: events.length, ...count }]);
-    await insertAll(trx, 'members', [
-      {
-        id: randomUUID(),
-        venueId,
-        userId,
-        role: 'admin',
-        status: 'active',
-        roleSince: createdAt,
-        lastSeenAt: now,
-        version: 0,
-      },
-    ]);
-    await insertAll(trx, 'capacities', [
-      { venueId, at: createdAt, maxCapacity: CAPACITY.before },
-      { venueId, at: raisedAt(now, timeZone), maxCapacity: CAPACITY.now },
-    ]);
-    await insertAll(trx, 'doors', doorsOf(ledger, now));
-    await insertAll(trx, 'sessions', ledger.sessions);
-    await insertAll(trx, 'events', events);
-    await insertAll(trx, 'tickets', tickets);
+/** Writes the demo's venue: months of generated nights, and one in progress. */
+export function seedSample(
+  db: Db,
+  now: number,
+): Promise<Pick<VenueRow, 'id' | 'name' | 'joinCode'>> {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const createdAt = now - (DAYS + 2) * DAY_MS;
+  const owner = { id: randomUUID(), email: SAMPLE_EMAIL, proUntil: FOREVER, createdAt };
+  return db.transaction().execute(async (trx) => {
+    await insertAll(trx, 'users', [owner]);
+    const venue = await insertVenue(trx, owner.id, { ...SETTINGS, timeZone }, createdAt);
+    const raise = { venueId: venue.id, at: raisedAt(now, timeZone), maxCapacity: CAPACITY.now };
+    await insertAll(trx, 'capacities', [raise]);
+    const ledger = new Ledger(venue.id, owner.id, createdAt);
+    playSeason(ledger, now, timeZone);
+    await saveLedger(trx, ledger, now);
+    return venue;
   });
-  return venue;
 }

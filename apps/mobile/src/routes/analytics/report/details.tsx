@@ -55,7 +55,11 @@ export function DoorsCard({ report: { doors } }: DetailProps): ReactNode {
         rows={doors}
         keyOf={({ deviceId }) => deviceId}
         columns={[
-          { title: 'Door', wrapAt: 16, cell: formatDoor },
+          {
+            title: 'Door',
+            wrapAt: 16,
+            cell: (door) => (door.deviceId ? formatDoor(door) : 'Scans at no door'),
+          },
           { title: 'Entries', figures: true, cell: ({ entries }) => formatCount(entries) },
           { title: 'Exits', figures: true, cell: ({ exits }) => formatCount(exits) },
         ]}
