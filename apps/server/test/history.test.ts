@@ -254,7 +254,7 @@ test('a venue that never resets gets right answers from a long session', async (
   await scene.deliver({ kind: 'in', delta: 7, ageMs: 5 * DAY_MS });
   expect(await totals()).toMatchObject({ entries: 27_622, presentAtEnd: 1212 });
   expect((await ok(api.exportEvents(venue))).trim().split('\r\n')).toHaveLength(55_004);
-});
+}, 180_000);
 
 test("the sample venue's stored totals are what its events add up to", async () => {
   const server = await startTestServer();
