@@ -47,6 +47,13 @@ test('over plain HTTP a guest is told what it cannot do, and is still called', a
   await ok(owner.api.callGroup(venue));
   await expect(page).toHaveTitle('It’s your turn · The Lantern');
   await expect.poll(() => vibrations).toHaveLength(1);
+
+  await server.program.stop();
+  await expect(page.getByText('Offline — updated')).toBeVisible();
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await expect(heading(page, 'It’s your turn')).toBeVisible();
 });
 
 test('a reload that hangs still shows the ticket', async ({ server, device, link }) => {

@@ -19,18 +19,21 @@ function listPageFiles(): Plugin {
   };
 }
 
-/** In a browser axios uses XMLHttpRequest, so its fetch adapter is a tenth of the page for nothing. */
-function dropFetchAdapter(): Plugin {
+/** The API client sends JSON by XMLHttpRequest. These parts of axios are a seventh of the page. */
+const UNUSED_AXIOS =
+  /\/axios\/lib\/\w+\/(fetch|formDataToJSON|formDataToBlob|HttpStatusCode|CancelToken)\.js$/;
+
+function trimAxios(): Plugin {
   return {
-    name: 'drop-fetch-adapter',
+    name: 'trim-axios',
     load: (id) =>
-      id.endsWith('/axios/lib/adapters/fetch.js') ? 'export const getFetch = () => false;' : null,
+      UNUSED_AXIOS.test(id) ? 'export default null; export const getFetch = () => null;' : null,
   };
 }
 
 export default defineConfig({
   base: BASE,
-  plugins: [tailwindcss(), dropFetchAdapter(), listPageFiles()],
+  plugins: [tailwindcss(), trimAxios(), listPageFiles()],
   resolve: { tsconfigPaths: true },
   build: {
     outDir: '../../dist/guest',

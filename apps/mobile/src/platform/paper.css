@@ -11,7 +11,7 @@
   #root .paper {
     /* At this zoom, the width that both A4 and Letter have room for. */
     width: 960px;
-zoom: 0.72;
+    zoom: 0.72;
     margin: auto;
     display: grid;
     grid-template-columns: repeat(3, minmax(0, 1fr));

@@ -10,7 +10,7 @@ import {
   screenshotAdvice,
 } from '@vqc/ui/ticket-wording';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Badge } from '@/components/badge';
@@ -21,6 +21,7 @@ import { Screen } from '@/components/screen';
 import { Heading } from '@/components/text';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useNow } from '@/hooks/use-now';
+import { keepOfflineCopy } from '@/platform/offline-copy';
 import { Call } from './call';
 import { Notice } from './notice';
 import { Place } from './place';
@@ -38,15 +39,20 @@ interface LiveTicketProps {
 }
 
 export function LiveTicket({ store, state, held }: LiveTicketProps): ReactNode {
-  const now = useNow(store.now, 1000);
+  const { ticket, clockOffsetMs } = held;
+  // A new clock is read at once, so that a correction does not wait for the next second.
+  const now = useNow(useCallback(() => Date.now() + clockOffsetMs, [clockOffsetMs]));
   const [confirming, setConfirming] = useState(false);
-  const { ticket } = held;
   const stage = ticketStage(ticket, now);
   const standing = describeTicket(ticket, now);
   const freshness = describeFreshness(state.contact, held.heardAt, now);
   const waiting = ticket.status === 'waiting';
   const green = stage === 'called';
   const keepOpen = mustStayOpen(state);
+
+  useEffect(() => {
+    keepOfflineCopy();
+  }, []);
 
   return (
     <Backdrop green={green}>
