@@ -16,6 +16,7 @@ for (const [name, [family, file]] of Object.entries(faces)) {
   const source = `node_modules/@expo-google-fonts/${family}`;
   const subset = await subsetFont(await readFile(`${source}/${file}`), characters, {
     targetFormat: 'woff2',
+    keepFeatures: [],
     noLayoutClosure: true,
     noHinting: true,
   });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Modal, Platform, Share } from 'react-native';
 import { account } from '@/lib/stores';
-import { newOwner, newUser, ok, openApp, serverUrl, tap, type } from './support/app';
+import { host, newOwner, ok, openApp, serverUrl, tap, type } from './support/app';
 
 const heading = (name) => screen.findByRole('heading', { name });
 
@@ -56,7 +56,7 @@ test.each([
 ])('%s invite link leads through Sign in to the venue', async (_kind, linkOf) => {
   const { api, venue } = await newOwner();
   openApp(linkOf(await ok(api.createInvite(venue, { role: 'staff' }))));
-  await signIn((await newUser()).user.email);
+  await signIn((await host.signIn()).email);
   await tap('Join venue');
   await screen.findByRole('tab', { name: 'Counter' });
   expect(screen.queryByRole('tab', { name: 'Staff' })).toBeNull();

@@ -1,35 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { createApi } from '@vqc/api';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { account } from '@/lib/stores';
+import { apiAt, newVenue, ok } from '../../../server/test/people';
 
 export const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 
-export const apiWith = (token) => createApi({ baseUrl: () => serverUrl, token: () => token });
+export { ok };
 
-/** The data of a call that must succeed. */
-export async function ok(call) {
-  const [error, data] = await call;
-  if (error) throw new Error(error.message);
-  return data;
-}
+export const apiWith = (token) => apiAt(serverUrl, token);
 
-/** A new account, with an `api` that acts as that person on another device. */
-export async function newUser() {
-  const email = `${randomUUID()}@example.com`;
-  await ok(apiWith(null).requestCode({ email }));
-  const user = await ok(apiWith(null).verifyCode({ email, code: '000000' }));
-  return { user, api: apiWith(user.token) };
-}
+/** For the helpers that make people and venues. */
+export const host = {
+  url: serverUrl,
+  async signIn(email = `${randomUUID()}@example.com`) {
+    await ok(apiWith(null).requestCode({ email }));
+    return ok(apiWith(null).verifyCode({ email, code: '000000' }));
+  },
+};
 
-/** A new account and its venue. */
+/** A new account and its venue, with an `api` that acts as that person on another device. */
 export async function newOwner(settings = {}) {
-  const { user, api } = await newUser();
-  const defaults = { name: 'The Cellar', maxCapacity: 20, groupSize: 3, arrivalWindowMin: 5 };
-  const { id } = await ok(api.createVenue(defaults));
-  return { user, api, venue: await ok(api.changeVenue({ id }, settings)) };
+  const { owner, venue } = await newVenue(host, {
+    name: 'The Cellar',
+    maxCapacity: 20,
+    ...settings,
+  });
+  const { api, ...user } = owner;
+  return { user, api, venue };
 }
 
 /** Launches the whole app as the system does for a link, signed in if a user is given. */

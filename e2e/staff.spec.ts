@@ -1,0 +1,162 @@
+import { expect, newMember, newVenue, ok, screenOf, test } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const tab = (page, name) => page.getByRole('tab', { name });
+const DAY_MS = 86_400_000;
+
+test('an invite is copied, survives sign-in and works once', async ({ server, device }) => {
+  const { owner, venue } = await newVenue(server);
+  const admin = await device({
+    user: owner,
+    path: screenOf(venue, 'staff'),
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await button(admin.page, 'Invite').click();
+  await button(admin.page, 'Create invite').click();
+  await expect(admin.page.getByText('Copied')).toBeVisible();
+  const [{ code, link }] = (await ok(owner.api.listInvites(venue))).invites;
+  expect(await admin.page.evaluate('navigator.clipboard.readText()')).toContain(link);
+  await button(admin.page, 'Done').click();
+
+  const { page } = await device({ path: '/app' });
+  await button(page, 'I have an invite').click();
+  await page.getByLabel('Invite code').fill(code.slice(1));
+  await button(page, 'Continue').click();
+  await expect(page.getByText('The code has 8 characters, not 7')).toBeVisible();
+  await page.getByLabel('Invite code').fill(code.toLowerCase().replace(/^..../, ' $&-'));
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Sign in to accept your invite')).toBeVisible();
+  await page.reload();
+  const signInCode = server.nextCode('sam@example.com');
+  await page.getByLabel('Email').fill('sam@example.com');
+  await button(page, 'Send code').click();
+  await page.getByLabel('One-time code').fill(await signInCode);
+  await button(page, 'Sign in').click();
+  await button(page, 'Join venue').click();
+  await expect(button(page, '+1 in')).toBeVisible();
+  await expect(button(admin.page, 'Remove sam@example.com')).toBeVisible();
+
+  const late = await device({ user: await server.signIn(), path: link });
+  await expect(late.page.getByText('This invite cannot be used')).toBeVisible();
+});
+
+test('a withdrawn invite is refused on the empty Venue list', async ({ server, device }) => {
+  const { owner, venue } = await newVenue(server);
+  const { code } = await ok(owner.api.createInvite(venue, { role: 'staff' }));
+  const admin = await device({ user: owner, path: screenOf(venue, 'staff') });
+  await button(admin.page, `Withdraw ${code}`).click();
+  await expect(admin.page.getByText(code)).toHaveCount(0);
+
+  const { page } = await device({ user: await server.signIn(), path: '/app' });
+  await page.getByLabel('Invite code').fill(code);
+  await button(page, 'Continue').click();
+  await expect(page.getByText('This invite cannot be used')).toBeVisible();
+});
+
+test('a role change shows at once, and staff reach no administrator screen', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  const member = await newMember(server, owner, venue);
+  const { page } = await device({ user: member });
+  for (const screen of ['staff', 'plan', 'edit']) {
+    await page.goto(screenOf(venue, screen));
+    await expect(page).toHaveURL(/\/counter$/);
+  }
+  await expect(tab(page, 'Staff')).toHaveCount(0);
+
+  const admin = await device({ user: owner, path: screenOf(venue, 'staff') });
+  await button(admin.page, `Change role of ${owner.email}`).click();
+  await button(admin.page, 'Make staff').click();
+  await expect(admin.page.getByRole('alert')).toContainText('administrator');
+  await button(admin.page, 'Cancel').click();
+
+  await button(admin.page, `Change role of ${member.email}`).click();
+  await button(admin.page, 'Make administrator').click();
+  await tab(page, 'Staff').click();
+  await button(page, `Change role of ${owner.email}`).click();
+  await button(page, 'Make staff').click();
+  await expect(admin.page).toHaveURL(/\/counter$/);
+  await expect(tab(admin.page, 'Staff')).toHaveCount(0);
+});
+
+test('a device that was away learns of its removal, and can be invited again', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  const member = await newMember(server, owner, venue);
+  const { page } = await device({ user: member, path: '/app/venues' });
+  await expect(page.getByRole('button', { name: venue.name })).toBeVisible();
+  await expect(button(page, '+ New venue')).toHaveCount(0);
+  await page.goto('about:blank');
+
+  const admin = await device({ user: owner, path: screenOf(venue, 'staff') });
+  await button(admin.page, `Remove ${member.email}`).click();
+  await button(admin.page, 'Remove').click();
+  await expect(admin.page.getByText(member.email)).toHaveCount(0);
+  await page.goto('/app/venues');
+  await expect(page.getByText(`Access removed: ${venue.name}`)).toBeVisible();
+  await expect(page.getByText('No venues yet')).toBeVisible();
+
+  await page
+    .getByLabel('Invite code')
+    .fill((await ok(owner.api.createInvite(venue, { role: 'staff' }))).link);
+  await button(page, 'Continue').click();
+  await button(page, 'Join venue').click();
+  await button(page, '+1 in').click();
+  await expect.poll(async () => (await ok(owner.api.getVenue(venue))).present).toBe(1);
+});
+
+test('a real server says that purchases are not set up, and shows a granted plan', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  await newMember(server, owner, venue);
+  const { page } = await device({ user: owner, path: screenOf(venue, 'staff') });
+  await button(page, 'Invite').click();
+  await button(page, 'Create invite').click();
+  await expect(page.getByText('The free plan has 2 members')).toBeVisible();
+  await button(page, 'See plans').click();
+  await expect(page.getByText('Purchases are not set up')).toBeVisible();
+  await expect(button(page, 'Upgrade to Pro')).toHaveCount(0);
+  await server.run('plan', 'grant', owner.email);
+  await page.reload();
+  await expect(page.getByText('2 of unlimited')).toBeVisible();
+});
+
+test.describe('on the stand-in', () => {
+  test.use({ command: 'demo' });
+
+  test('the venue limit leads to Plan, which upgrades, restores and runs out', async ({
+    server,
+    device,
+  }) => {
+    const { owner, venue } = await newVenue(server);
+    const { page } = await device({ user: owner, path: '/app/venues' });
+    await button(page, '+ New venue').click();
+    await page.getByLabel('Name').fill('Annex');
+    await page.getByLabel('Max capacity').fill('40');
+    await button(page, 'Create venue').click();
+    await expect(page.getByText('The free plan has 1 venue')).toBeVisible();
+    await button(page, 'See plans').click();
+    await button(page, 'Restore purchases').click();
+    await expect(page.getByText('No earlier purchase was found')).toBeVisible();
+    await button(page, 'Upgrade to Pro').click();
+    await expect(page.getByText('Full history', { exact: true })).toBeVisible();
+    const restored = page.waitForResponse('**/billing/verify');
+    await button(page, 'Restore purchases').click();
+    expect(await (await restored).json()).toEqual({ plan: 'pro' });
+
+    await button(page, 'Back').click();
+    await button(page, 'Create venue').click();
+    await expect(page.getByText('40 free')).toBeVisible();
+
+    await server.advance(31 * DAY_MS);
+    await page.goto(screenOf(venue, 'plan'));
+    await expect(page.getByText(/Pro ended on/)).toBeVisible();
+    await expect(page.getByText('2 of 1')).toBeVisible();
+  });
+});
