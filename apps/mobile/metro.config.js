@@ -6,8 +6,8 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm', 'woff2');
 
 // The default cache is shared by every checkout on the machine, and mixes their routes up.
-config.cacheStores = ({ FileStore }) => [
-  new FileStore({ root: path.join(__dirname, 'node_modules/.cache/metro') }),
-];
+// Expo's kind of store is kept, because Metro's own would cache the style sheet and miss new classes.
+const root = path.join(__dirname, 'node_modules/.cache/expo-metro');
+config.cacheStores = config.cacheStores.map((store) => new store.constructor({ root }));
 
 module.exports = withNativewind(config);
