@@ -1,3 +1,4 @@
+import { isIP, isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
 import { type InferType, object, string } from 'yup';
 
@@ -5,6 +6,11 @@ function hasProtocol(value: string | undefined, protocols: string[]): boolean {
   return (
     value === undefined || (URL.canParse(value) && protocols.includes(new URL(value).protocol))
   );
+}
+
+function isAddressOrRange(entry: string): boolean {
+  const [, address = '', bits = '1'] = /^\s*([^/\s]+)(?:\/([1-9]\d*))?\s*$/.exec(entry) ?? [];
+  return Number(bits) <= (isIPv4(address) ? 32 : 128) && isIP(address) > 0;
 }
 
 const port = string().test(
@@ -32,7 +38,11 @@ const environmentSchema = object({
     'MAIL_FROM must hold the address that mail comes from when SMTP_URL is set',
     (value, { parent }) => !parent.SMTP_URL || Boolean(value?.includes('@')),
   ),
-  TRUST_PROXY: string(),
+  TRUST_PROXY: string().test(
+    'proxies',
+    'TRUST_PROXY must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
+    (value) => value === undefined || value.split(',').every(isAddressOrRange),
+  ),
   RATE_LIMITS: string()
     .lowercase()
     .oneOf(['on', 'off'], 'RATE_LIMITS must be on or off')
