@@ -10,7 +10,6 @@ import { buildParts } from './lib/parts.js';
 
 const SETTLE_MS = 200;
 
-/** @type {() => Promise<unknown>} */
 let stopServer = async () => {};
 
 /** @returns {Promise<void>} */
@@ -24,9 +23,9 @@ async function rebuildAndRestart() {
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(server, 'exit');
-  stopServer = () => {
+  stopServer = async () => {
     server.kill();
-    return exited;
+    await exited;
   };
 }
 
