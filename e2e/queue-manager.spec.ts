@@ -1,0 +1,285 @@
+import type { Page } from '@playwright/test';
+import { openLine, read } from '../apps/server/test/queue-scene';
+import { expect, expectAccessible, newMember, ok, readQr, screenOf, test } from './support';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const place = (page: Page, position: number) => page.getByTestId(`place-${position}`);
+const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+const sheet = (page: Page, name: string) => page.getByRole('dialog', { name, exact: true });
+
+test('a door opens the queue, sees guests join, and calls with and without room', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server, { queueOpen: false, maxCapacity: 10, maxPartySize: 4 });
+  const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+  await expect(page.getByText('Nobody is waiting')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Open queue').click();
+  await expect(page.getByText('The queue is closed')).toBeHidden();
+
+  await line.count(6);
+  await line.parties(1, 2, 3, 1, 1, 1);
+  await expect(place(page, 3)).toHaveText(/#003 ×3\d\d:\d\d/);
+  await expect(page.getByText('Next group is 6 people, room for 4')).toBeVisible();
+
+  await button(page, 'Call those who fit').click();
+  await expect(figure(page, 'Group 1')).toContainText('#001#002×2');
+  await expect(page.getByRole('timer')).toHaveText(/^(5:00|4:\d\d)$/);
+  await expect(figure(page, 'Room 1')).toBeVisible();
+  await expect(page.getByText('10 capacity − 6 inside − 3 called')).toBeVisible();
+  await expect(button(page, 'Call those who fit')).toBeHidden();
+
+  await button(page, 'Call next group').click();
+  await expect(figure(page, 'Group 2')).toContainText('#003×3#004#005');
+  await expect(figure(page, 'Room −4')).toBeVisible();
+  await expect(place(page, 1)).toContainText('#006');
+  await expectAccessible(page);
+});
+
+test('calling more than a group asks first', async ({ server, device }) => {
+  const line = await openLine(server, { maxCapacity: 7 });
+  await line.fill(9);
+  const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+  await button(page, 'Call those who fit').click();
+  await expect(page.getByText('This calls up to 7 people at once')).toBeVisible();
+  await button(page, 'Call them').click();
+  await expect(place(page, 1)).toContainText('#008');
+});
+
+test('a call with no connection says so, and its retry calls one group', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server);
+  await line.fill(9);
+  const { page } = await device({
+    user: line.owner,
+    path: screenOf(line.venue, 'queue'),
+    serviceWorkers: 'block',
+  });
+  await page.route('**/queue/call', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await button(page, 'Call next group').click();
+  await expect(page.getByText('No connection', { exact: true })).toBeVisible();
+  await button(page, 'Call next group').click();
+  await expect(page.getByText('Called group 1: 3 tickets')).toBeVisible();
+  expect(await line.numbers('called')).toEqual([1, 2, 3]);
+});
+
+test('with the stream blocked, the list still follows an action', async ({ server, device }) => {
+  const line = await openLine(server);
+  await line.fill(5);
+  const { page } = await device({ user: line.owner });
+  await page.routeWebSocket(/stream/, (socket) => socket.close());
+  await page.goto(screenOf(line.venue, 'queue'));
+  await button(page, 'Call next group').click();
+  await expect(place(page, 1)).toContainText('#004');
+});
+
+test('no-shows are undone or called again, until their guest rejoins', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server);
+  const [first, second, third, fourth] = await line.parties(1, 1, 1, 1, 1);
+  await line.call();
+  await line.scan(first);
+  const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+
+  await place(page, 1).click();
+  await button(page, 'Mark no-show').click();
+  await expect(place(page, 1)).toContainText('#005');
+  await button(page, /^Undo$/).click();
+  await expect(place(page, 1)).toContainText('#004');
+  expect((await read(fourth)).position).toBe(1);
+
+  await button(page, 'No-show for the rest of group 1').click();
+  await expect(page.getByText('No-show: 2 tickets')).toBeVisible();
+  await figure(page, 'Just missed').getByText('#002').click();
+  await button(page, 'Call again').click();
+  await expect(figure(page, 'Group 2')).toContainText('#002');
+
+  await ok(third.api.joinLine({ joinCode: line.venue.joinCode }));
+  await figure(page, 'Just missed').getByText('#003').click();
+  await button(page, 'Undo no-show').click();
+  await expect(sheet(page, 'Ticket')).toContainText('its guest has joined again');
+  await expectAccessible(page);
+  await button(page, 'Close').click();
+
+  await server.advance(5 * 60_000);
+  await figure(page, 'Just missed').getByText('#002').click();
+  await expect(sheet(page, 'Ticket')).toContainText('Did not arrive in time');
+  await button(page, 'Call again').click();
+  await expect.poll(async () => (await read(second)).groupNo).toBe(3);
+});
+
+test('a line of 10,000 is paged, drawn a screenful at a time, live and searchable', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server);
+  await line.fill(10_000);
+  const { page } = await device({ user: line.owner, viewport: { width: 1024, height: 768 } });
+  const pages: string[] = [];
+  page.on('request', (request) => request.url().includes('cursor=') && pages.push(request.url()));
+  await page.goto(screenOf(line.venue, 'queue'));
+  await expect(figure(page, 'Waiting 10,000')).toBeVisible();
+  await expect(place(page, 1)).toBeVisible();
+  expect(pages).toEqual([]);
+
+  const list = page.getByRole('region', { name: 'The line' });
+  const rowHeight =
+    Number((await place(page, 2).boundingBox())?.y) -
+    Number((await place(page, 1).boundingBox())?.y);
+  await expect(async () => {
+    await list.evaluate((element, top) => {
+      element.scrollTop = top;
+    }, 700 * rowHeight);
+    await expect(place(page, 705)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await page.getByTestId(/^place-/).count()).toBeLessThan(150);
+  await line.call();
+  await expect(place(page, 705)).toContainText('#708');
+
+  await button(page, 'Find a ticket').click();
+  await page.getByLabel('Ticket number').fill('#9,876');
+  await expect(sheet(page, 'Find a ticket')).toContainText('Position 9,873');
+  await page.getByLabel('Ticket number').fill('10001');
+  await expect(page.getByText('There is no ticket #10001.')).toBeVisible();
+});
+
+test('an administrator is pointed to joining below capacity, and sets the line up', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server, { maxCapacity: 5, queueBelowCapacity: false });
+  await line.count(5);
+  await line.parties(1, 1, 1, 1);
+  const staff = await newMember(server, line.owner, line.venue);
+  const path = screenOf(line.venue, 'queue');
+  const { page } = await device({ user: line.owner, path });
+  const { page: door } = await device({ user: staff, path });
+
+  await line.count(-1);
+  await expect(page.getByText('Allow joining below capacity to keep it fair')).toBeVisible();
+  await expect(figure(door, 'Room 1')).toBeVisible();
+  await expect(button(door, /Line settings|Change this/)).toHaveCount(0);
+
+  await button(page, 'Change this').click();
+  await page.getByRole('switch', { name: 'Automatic calling' }).click();
+  await expect(page.getByRole('switch', { name: 'Allow joining below capacity' })).toBeChecked();
+  await button(page, 'Increase largest party').click({ clickCount: 2 });
+  await page.getByRole('switch', { name: 'Queue open' }).click();
+  await expect.poll(line.now).toMatchObject({ maxPartySize: 3, queueOpen: false });
+  await expectAccessible(page);
+
+  await expect(door.getByText('Calling automatically')).toBeVisible();
+  await line.count(-2);
+  await expect(figure(door, 'Group 1')).toContainText('#001#002#003');
+  await server.advance(61_000);
+  await expect(door.getByText('Automatic calling waits while a door is silent')).toBeVisible();
+});
+
+test('an administrator clears a flood, changes the code and ends the line', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server);
+  const guest = await line.join();
+  await line.fill(700);
+  const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+
+  await button(page, 'Line settings').click();
+  await button(page, 'Remove a range of places').click();
+  await page.getByLabel('From place').fill('20');
+  await page.getByLabel('To place').fill('2');
+  await button(page, 'Remove tickets').click();
+  await expect(page.getByText('Enter 20 or more')).toBeVisible();
+  await page.getByLabel('From place').fill('2');
+  await page.getByLabel('To place').fill('700');
+  await button(page, 'Remove 699 tickets').click();
+  await expect(place(page, 2)).toContainText('#701');
+
+  await button(page, 'Line settings').click();
+  await button(page, 'Change the join code').click();
+  await button(page, 'Change code').click();
+  await button(page, 'Venue QR').click();
+  const { joinUrl, joinCode } = await line.now();
+  expect(joinCode).not.toBe(line.venue.joinCode);
+  await expect
+    .poll(() => readQr(page.getByRole('img', { name: 'QR to join the line' })))
+    .toBe(joinUrl);
+  await button(page, 'Close').click();
+
+  await button(page, 'Line settings').click();
+  await button(page, 'End line').click();
+  await button(page, 'End line now').click();
+  await expect(page.getByText('Nobody is waiting')).toBeVisible();
+  expect((await read(guest)).expiryCause).toBe('line_ended');
+});
+
+test('the venue QR leads on to the poster and the board', async ({ server, device }) => {
+  const line = await openLine(server);
+  const { page, context } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+  await button(page, 'Venue QR').click();
+  await expectAccessible(page);
+  for (const [name, url] of [
+    ['Poster', line.venue.posterUrl],
+    ['Now-calling board', line.venue.boardUrl],
+  ] as const) {
+    const [opened] = await Promise.all([context.waitForEvent('page'), button(page, name).click()]);
+    await expect(opened).toHaveURL(url);
+    await opened.close();
+  }
+});
+
+test('a paper ticket shows what to write down, and its slip holds a QR that admits', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server, { name: '<b>Fish</b> & Chips', maxPartySize: 4 });
+  const { page, context } = await device({ user: line.owner });
+  await context.addInitScript(
+    'window.print = () => (top.printed = document.documentElement.outerHTML)',
+  );
+  await page.goto(screenOf(line.venue, 'queue'));
+  await button(page, 'Paper ticket').click();
+  await button(page, 'Increase party size').click();
+  await button(page, 'Issue ticket').click();
+  await button(page, 'Print slip').click();
+
+  const slip = await context.newPage();
+  await slip.setContent(String(await (await page.waitForFunction('window.printed')).jsonValue()));
+  const token = String(await readQr(slip));
+  await expect(slip.locator('body')).toContainText(
+    `<b>Fish</b> & Chips #001 Party of 2 ${token.slice(-4)}`,
+  );
+  await expect(sheet(page, 'Paper ticket')).toContainText(`#001${token.slice(-4)}`);
+  expect(await ok(line.api.scan({ token, early: true }))).toMatchObject({
+    result: 'admit',
+    present: 2,
+  });
+});
+
+test('at 320 points with text at 200%, the line and the main actions stay in reach', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server, { maxCapacity: 2 });
+  await line.fill(5);
+  const { page } = await device({
+    user: line.owner,
+    path: screenOf(line.venue, 'queue'),
+    viewport: { width: 320, height: 640 },
+    colorScheme: 'light',
+  });
+  await page.evaluate("document.documentElement.style.fontSize = '200%'");
+  for (const name of [/^Call next group/, /^Scan$/]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await expectAccessible(page);
+  await place(page, 2).click();
+  await expect(sheet(page, 'Ticket')).toContainText('#002');
+});
