@@ -1,0 +1,78 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { printAsync } from 'expo-print';
+import { Linking } from 'react-native';
+import { newOwner, ok, openApp, tap, type } from './support/app';
+
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock('expo-camera', () => {
+  const { View } = require('react-native');
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn() },
+    CameraView: (props) => <View testID="camera" {...props} />,
+  };
+});
+
+async function openDoor(page, waiting) {
+  const { user, api, venue } = await newOwner();
+  const tickets = [];
+  while (tickets.length < waiting) tickets.push(await ok(api.issueTicket(venue)));
+  openApp(`/venues/${venue.id}/${page}`, user);
+  return { api, venue, tickets };
+}
+
+const front = (number) =>
+  waitFor(() => expect(screen.getByTestId('place-1')).toHaveTextContent(number, { exact: false }));
+
+test('a door calls a group, marks a no-show and takes it back', async () => {
+  await openDoor('queue', 5);
+  await front('#001');
+  await tap(/^Call next group/);
+  await front('#004');
+  await screen.findByRole('heading', { name: 'Group 1' });
+
+  fireEvent.press(screen.getByTestId('place-1'));
+  await tap('Mark no-show');
+  await front('#005');
+  await tap('Undo');
+  await front('#004');
+});
+
+test("a paper ticket's slip goes to the system's print dialog", async () => {
+  await openDoor('queue', 0);
+  await tap('Paper ticket');
+  await tap('Issue ticket');
+  await tap('Print slip');
+  expect(printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(/<h1>#001<\/h1>\s*<svg/) });
+});
+
+test('the camera reads QRs only, and one held in view admits once', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  const { api, venue, tickets } = await openDoor('scan', 1);
+  await ok(api.callGroup(venue));
+  const camera = await screen.findByTestId('camera');
+  expect(camera.props.barcodeScannerSettings).toEqual({ barcodeTypes: ['qr'] });
+
+  const see = () => fireEvent(camera, 'barcodeScanned', { data: tickets[0].token });
+  see();
+  await screen.findByText('Admit #001');
+  see();
+  expect(screen.getByText('Admit #001')).toBeOnTheScreen();
+  expect((await ok(api.getVenue(venue))).present).toBe(1);
+});
+
+test('with the camera denied, Scan offers the settings and manual entry', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const { tickets } = await openDoor('scan', 2);
+  await tap('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(screen.queryByTestId('camera')).toBeNull();
+
+  await type('Ticket number', '2');
+  await type('Last four', tickets[1].token.slice(-4).toLowerCase());
+  await tap('Check ticket');
+  await screen.findByText('Not called yet, position 2');
+  await tap('Admit early');
+  await screen.findByText('Admit #002');
+});
