@@ -12,7 +12,11 @@ const LIFETIME_MS = { user: 90 * DAY_MS, guest: 7 * DAY_MS };
 const CACHE_MS = 5 * SECOND_MS;
 
 export class Tokens {
-  private readonly cache = new LRUCache<string, TokenRow>({ max: 20_000, ttl: CACHE_MS });
+  private readonly cache = new LRUCache<string, TokenRow>({
+    max: 20_000,
+    ttl: CACHE_MS,
+    ttlResolution: 100,
+  });
   private signOuts = 0;
 
   constructor(

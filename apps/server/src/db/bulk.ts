@@ -16,26 +16,43 @@ export async function insertAll<Table extends keyof Tables>(
   for (const chunk of chunks(rows)) await db.insertInto(table).values(chunk).execute();
 }
 
+/** The columns that identify a row, for the tables whose rows a commit overwrites. */
 const KEYS = {
+  events: [],
+  tickets: [],
   venues: ['id'],
   counters: ['venueId'],
   doors: ['venueId', 'deviceId'],
 } as const;
 
-/** Inserts whole rows, or overwrites those that are there, however many venues they belong to. */
-export async function upsertAll<Table extends keyof typeof KEYS>(
+export type SavedTable = keyof typeof KEYS;
+/** Whole rows, of any number of venues. */
+export type Rows = { [Table in SavedTable]?: readonly Tables[Table][] };
+
+export function filledTables(rows: Rows): [SavedTable, readonly object[]][] {
+  const tables = Object.entries(rows) as [SavedTable, readonly object[]][];
+  return tables.filter(([, ofTable]) => ofTable.length > 0);
+}
+
+/**
+ * The statement that saves the rows of `source`. Building it costs more than running it, so each
+ * database does so once, with the source that it reads fastest.
+ */
+export function saveStatement(
   db: Db,
-  table: Table,
-  rows: readonly Tables[Table][],
-): Promise<void> {
+  table: SavedTable,
+  columns: string[],
+  source: string,
+): string {
   const keys: readonly string[] = KEYS[table];
-  const columns = Object.keys(rows[0] ?? {}).filter((column) => !keys.includes(column));
-  const changes = Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
-  for (const chunk of chunks<Tables[keyof typeof KEYS]>(rows)) {
-    await db
-      .insertInto<keyof typeof KEYS>(table)
-      .values(chunk)
-      .onConflict((conflict) => conflict.columns(KEYS[table]).doUpdateSet(changes))
-      .execute();
-  }
+  const changed = columns.filter((column) => !keys.includes(column));
+  const changes = Object.fromEntries(changed.map((name) => [name, sql.ref(`excluded.${name}`)]));
+  return db
+    .insertInto(table)
+    .columns(columns as never[])
+    .expression(sql.raw(source))
+    .$if(keys.length > 0, (insert) =>
+      insert.onConflict((same) => same.columns(KEYS[table]).doUpdateSet(changes)),
+    )
+    .compile().sql;
 }

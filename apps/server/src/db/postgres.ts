@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { filledTables, type Rows, saveStatement } from './bulk';
 import type { Database, Notice } from './database';
-import type { Tables } from './tables';
+import type { Db, Tables } from './tables';
 
 const CHANNEL = 'virtual_queue_counter';
 const RELISTEN_MS = 1000;
@@ -51,8 +52,29 @@ export function openPostgres(url: string, onTrouble: (error: Error) => void): Da
       .catch(replace);
   }
 
+  const saveStatements = new Map<string, string>();
+  /** One statement and one round trip, however many tables and rows. */
+  async function save(trx: Db, rows: Rows): Promise<void> {
+    const tables = filledTables(rows);
+    if (tables.length === 0) return;
+    const key = String(tables.map(([table]) => table));
+    let statement = saveStatements.get(key);
+    if (!statement) {
+      const parts = tables.map(([table, [example = {}]], index) => {
+        const columns = Object.keys(example);
+        const source = `select "${columns.join('", "')}" from json_populate_recordset(null::${table}, $${index + 1})`;
+        return `saved_${table} as (${saveStatement(db, table, columns, source)})`;
+      });
+      statement = `with ${parts} select`;
+      saveStatements.set(key, statement);
+    }
+    const parameters = tables.map(([, ofTable]) => JSON.stringify(ofTable));
+    await trx.executeQuery(CompiledQuery.raw(statement, parameters));
+  }
+
   return {
     db,
+    save,
     shared: true,
     locking: (query) => query.forUpdate(),
     announce: (notice) => {

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { type DialectAdapter, Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { filledTables, type SavedTable, saveStatement } from './bulk';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
@@ -31,7 +32,7 @@ export function openSqlite(dataDir?: string): Database {
   // On macOS a plain sync stops at the drive's cache.
   file.pragma('fullfsync = ON');
   file.pragma('secure_delete = FAST');
-  // An insert of many rows keeps a journal of its own, which would otherwise be a file.
+  // A statement that changes many rows keeps a journal, which would otherwise be a file.
   file.pragma('temp_store = MEMORY');
   file.pragma('wal_autocheckpoint = 4000');
 
@@ -48,10 +49,27 @@ export function openSqlite(dataDir?: string): Database {
     }),
   });
 
+  const savers = new Map<SavedTable, (row: object) => void>();
+  function saverOf(table: SavedTable, example: object): (row: object) => void {
+    const columns = Object.keys(example);
+    const places = `values (${columns.map(() => '?')})`;
+    const statement = file.prepare(saveStatement(db, table, columns, places));
+    const saver = (row: object): void =>
+      void statement.run(columns.map((name) => Reflect.get(row, name)));
+    savers.set(table, saver);
+    return saver;
+  }
+
   return {
     db,
     shared: false,
     locking: (query) => query,
+    // There is one connection, so these run in the caller's transaction.
+    save: async (_, rows) => {
+      for (const [table, ofTable] of filledTables(rows)) {
+        for (const row of ofTable) (savers.get(table) ?? saverOf(table, row))(row);
+      }
+    },
     announce: () => {},
     listen: () => {},
     close: () => db.destroy(),

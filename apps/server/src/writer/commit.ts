@@ -1,4 +1,5 @@
-import { chunks, insertAll, upsertAll } from '../db/bulk';
+import { chunks, type Rows } from '../db/bulk';
+import type { Database } from '../db/database';
 import type { Db, EventRow, TicketRow } from '../db/tables';
 import { notFound } from '../errors';
 import type { Change, VenueState } from '../venues/state';
@@ -9,10 +10,11 @@ export class Commit {
   readonly drafts = new Map<string, Draft>();
   /** By id and venue: the events that commands asked for up front, and those added since. */
   private readonly events = new Map<string, EventRow>();
-  private newEvents: EventRow[] = [];
-  private newTickets: TicketRow[] = [];
+  private readonly newEvents: EventRow[] = [];
+  private readonly newTickets: TicketRow[] = [];
 
   constructor(
+    private readonly database: Database,
     readonly trx: Db,
     readonly now: number,
     states: VenueState[],
@@ -62,26 +64,21 @@ export class Commit {
   }
 
   /** Writes the rows added so far, so that queries see them. */
-  async flush(): Promise<Db> {
-    const { newEvents, newTickets } = this;
-    this.newEvents = [];
-    this.newTickets = [];
-    await insertAll(this.trx, 'events', newEvents);
-    await insertAll(this.trx, 'tickets', newTickets);
+  async flush(others: Rows = {}): Promise<Db> {
+    const added = { events: this.newEvents.splice(0), tickets: this.newTickets.splice(0) };
+    await this.database.save(this.trx, { ...added, ...others });
     return this.trx;
   }
 
-  /** Writes everything that is left, with one statement a table. */
+  /** Writes everything that is left. */
   async save(): Promise<Change[]> {
-    const trx = await this.flush();
     const drafts = [...this.drafts.values()];
     const changes = drafts.flatMap((draft) => draft.toChange() ?? []);
-    const venues = drafts.filter((draft) => draft.venueChanged).map((draft) => draft.venue);
-    const counters = changes.map((change) => change.counter);
-    const doors = changes.flatMap((change) => change.doors);
-    await upsertAll(trx, 'venues', venues);
-    await upsertAll(trx, 'counters', counters);
-    await upsertAll(trx, 'doors', doors);
+    await this.flush({
+      venues: drafts.filter((draft) => draft.venueChanged).map((draft) => draft.venue),
+      counters: changes.map((change) => change.counter),
+      doors: changes.flatMap((change) => change.doors),
+    });
     return changes;
   }
 

@@ -105,7 +105,7 @@ export class Writer {
     try {
       changes = await this.database.db.transaction().execute(async (trx) => {
         const states = await this.lock(trx, venueIds);
-        const commit = new Commit(trx, this.hooks.now(), states);
+        const commit = new Commit(this.database, trx, this.hooks.now(), states);
         inCommands = true;
         await commit.loadEvents(jobs.flatMap((job) => job.eventIds));
         for (const draft of commit.drafts.values()) await this.hooks.beforeCommands(draft);
