@@ -1,4 +1,5 @@
 import { SAMPLE_EMAIL } from '../apps/server/src/sample/seed';
+import { palettes } from '../packages/ui/src/palette';
 import { expect, expectAccessible, newPerson, newVenue, ok, screenOf, test } from './support';
 
 test.use({ command: 'demo' });
@@ -119,3 +120,11 @@ for (const [look, { textScale, ...options }] of Object.entries(looks)) {
     });
   });
 }
+
+test('drawings follow a change of theme while the app is open', async ({ device }) => {
+  const { page } = await device({ path: '/app' });
+  const icon = page.getByRole('button', { name: 'Join a line' }).locator('path');
+  await expect(icon).toHaveAttribute('stroke', palettes.dark.ink);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expect(icon).toHaveAttribute('stroke', palettes.light.ink);
+});

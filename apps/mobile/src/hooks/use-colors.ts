@@ -1,7 +1,18 @@
 import { type Palette, palettes } from '@vqc/ui/palette';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
+
+function watchTheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function currentPalette(): Palette {
+  return Appearance.getColorScheme() === 'dark' ? palettes.dark : palettes.light;
+}
 
 /** The current theme's colours, for drawings and props that take no class. */
 export function useColors(): Palette {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  // In a browser, useColorScheme subscribes anew on each render and can miss a change.
+  return useSyncExternalStore(watchTheme, currentPalette);
 }
