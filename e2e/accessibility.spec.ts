@@ -113,7 +113,8 @@ for (const [look, { textScale, ...options }] of Object.entries(looks)) {
       for (const name of ['Invite', 'Change role']) await sheet(name);
       await tab('Settings', page.getByLabel('Door name'));
       await sheet('Delete my account');
-      await visit('Session', screenOf(venue, `sessions/${session.id}`), 'Name and note');
+      await page.goto(screenOf(venue, `sessions/${session.id}`));
+      await check('Session', find('Name and note'));
       await visit('Edit venue', screenOf(venue, 'edit'), 'Max capacity');
       await visit('Plan', screenOf(venue, 'plan'), 'Current plan');
       await visit('Scan', screenOf(venue, 'scan'), 'Scan');
