@@ -100,6 +100,7 @@ for (const [look, { textScale, ...options }] of Object.entries(looks)) {
       const tab = async (name, sign) => {
         await find(name, 'tab').click();
         await check(name, sign);
+        await expect(page.getByTestId('count')).toBeHidden();
       };
 
       await visit('Venues', '/app/venues', 'Live');

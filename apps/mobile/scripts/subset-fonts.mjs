@@ -9,7 +9,7 @@ const characters = `${range(0x20, 0x7e)}${range(0xc0, 0xff)}\u00a0·±−–—�
 const faces = {
   copy: ['jetbrains-mono', '400Regular/JetBrainsMono_400Regular.ttf'],
   strong: ['jetbrains-mono', '700Bold/JetBrainsMono_700Bold.ttf'],
-  display: ['pixelify-sans', '600SemiBold/PixelifySans_600SemiBold.ttf'],
+  display: ['pixelify-sans', '500Medium/PixelifySans_500Medium.ttf'],
 };
 
 for (const [name, [family, file]] of Object.entries(faces)) {

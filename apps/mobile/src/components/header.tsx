@@ -20,7 +20,7 @@ export function goBack(fallback: Href): void {
 
 export function Header({ title, label, back, actions }: HeaderProps): ReactNode {
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center gap-3">
+    <View className="min-h-12 flex-row flex-wrap content-center items-center gap-3">
       {back && <IconButton icon="back" label="Back" onPress={() => goBack(back)} />}
       <View className="web:min-w-[7rem] shrink grow basis-28">
         {label && <Label numberOfLines={1}>{label}</Label>}
