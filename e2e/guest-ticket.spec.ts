@@ -21,21 +21,25 @@ import {
   ticketQr,
 } from './support/guests';
 
-/** Counts the notes played and the wake locks held, and is as strict as Chrome on Android. */
+/** Counts notes, notifications and wake locks, and is as strict as Chrome on Android. */
 const WATCH_DEVICE = `
   window.notes = 0;
   window.locks = 0;
   const start = OscillatorNode.prototype.start;
   OscillatorNode.prototype.start = function (at) { notes++; start.call(this, at); };
   navigator.wakeLock.request = async () => (locks++, { release: async () => locks-- });
+  // Asking Chromium for its notifications while one is being shown can lose it, so they are noted.
+  window.notices = [];
+  const { showNotification } = ServiceWorkerRegistration.prototype;
+  ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+    await showNotification.call(this, title, options);
+    notices.push(title);
+  };
   window.Notification = new Proxy(Notification, { construct() { throw new TypeError('Illegal constructor'); } });
 `;
 
-const notifications = (page) =>
-  page.evaluate(async () => {
-    const shown = await (await navigator.serviceWorker.ready).getNotifications();
-    return shown.map(({ title }) => title);
-  });
+const NOTIFICATIONS_SHOWING = `navigator.serviceWorker.ready
+  .then((worker) => worker.getNotifications()).then(({ length }) => length)`;
 
 async function isGreen(page) {
   const { data } = PNG.sync.read(
@@ -79,7 +83,7 @@ for (const [where, prefix] of [
 
       await ok(owner.api.callGroup(venue));
       await expect(heading(page, 'Head back now')).toBeVisible();
-      await expect.poll(() => notifications(page)).toEqual(['Head back now']);
+      await expect.poll(() => page.evaluate('notices')).toEqual(['Head back now']);
       await expect.poll(() => page.evaluate('notes')).toBe(2);
       await expectAccessible(page);
       expect(await isGreen(page)).toBe(false);
@@ -87,9 +91,12 @@ for (const [where, prefix] of [
       await ok(owner.api.callGroup(venue));
       await expect(page.getByRole('timer')).toHaveText(/^(5:00|4:\d\d)$/);
       await expect(page.getByText('Group 2')).toBeVisible();
-      await expect.poll(() => notifications(page)).toEqual(['It’s your turn']);
+      await expect
+        .poll(() => page.evaluate('notices'))
+        .toEqual(['Head back now', 'It’s your turn']);
       await expect.poll(() => page.evaluate('notes')).toBeGreaterThan(2);
-      expect(vibrations).toHaveLength(2);
+      expect(await page.evaluate(NOTIFICATIONS_SHOWING)).toBe(1);
+      await expect.poll(() => vibrations).toHaveLength(2);
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         expect([await isGreen(page), await readQr(page)]).toEqual([true, token]);
@@ -98,7 +105,7 @@ for (const [where, prefix] of [
 
       await ok(owner.api.scan({ token, venueId: venue.id }));
       await expect(heading(page, 'You’re in')).toBeVisible();
-      await expect.poll(() => notifications(page)).toEqual([]);
+      await expect.poll(() => page.evaluate(NOTIFICATIONS_SHOWING)).toBe(0);
       await expect.poll(() => page.evaluate('locks')).toBe(0);
       await expectAccessible(page);
     });
@@ -148,6 +155,11 @@ for (const [where, prefix] of [
       link.set('good');
       await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
       await expect(heading(page, 'It’s your turn')).toBeVisible();
+
+      link.set('dead');
+      await page.clock.fastForward(6 * MINUTE_MS);
+      await expect(page.getByText('Time is up')).toBeVisible();
+      expect(await isGreen(page)).toBe(false);
     });
 
     test('leaving asks first, and every ending says what happened', async ({ server, device }) => {

@@ -20,8 +20,7 @@ function listPageFiles(): Plugin {
 }
 
 /** The API client sends JSON by XMLHttpRequest. These parts of axios are a seventh of the page. */
-const UNUSED_AXIOS =
-  /\/axios\/lib\/\w+\/(fetch|formDataToJSON|formDataToBlob|HttpStatusCode|CancelToken)\.js$/;
+const UNUSED_AXIOS = /\/axios\/lib\/\w+\/(fetch|formDataToJSON|HttpStatusCode|CancelToken)\.js$/;
 
 function trimAxios(): Plugin {
   return {

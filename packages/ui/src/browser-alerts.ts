@@ -8,6 +8,7 @@ const LATEST_CHIME_MS = 2000;
 
 let speaker: AudioContext | undefined;
 let tapped = false;
+let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** Plain HTTP has no service workers, and Safari on iOS no notifications in a tab. */
 function notificationAccess(): AlertAccess['notifications'] {
@@ -33,9 +34,20 @@ async function chime(notesHz: number[]): Promise<void> {
   }
 }
 
-/** Through the service worker, because `new Notification` throws in Chrome on Android. */
-async function notify(ticket: Ticket, now: number): Promise<void> {
+/**
+ * Notifications go through the service worker, because `new Notification` throws in Chrome on
+ * Android. They take turns, so that withdrawing an old one cannot close its successor.
+ */
+async function withWorker(
+  step: (worker: ServiceWorkerRegistration) => Promise<void>,
+): Promise<void> {
   if (notificationAccess() !== 'granted') return;
+  const turn = lastTurn.then(() => navigator.serviceWorker.ready).then(step);
+  lastTurn = Promise.allSettled([turn]);
+  await turn;
+}
+
+function notify(ticket: Ticket, now: number): Promise<void> {
   const { title, body } = alertNotice(ticket, now);
   const options = {
     body,
@@ -45,7 +57,7 @@ async function notify(ticket: Ticket, now: number): Promise<void> {
     vibrate: vibrationFor(ticket),
     data: { url: location.href },
   };
-  await (await navigator.serviceWorker.ready).showNotification(title, options);
+  return withWorker((worker) => worker.showNotification(title, options));
 }
 
 async function unlockSound(): Promise<void> {
@@ -65,9 +77,8 @@ export const browserAlerts: TicketAlerts = {
     const notes = ticket.status === 'called' ? CALL_NOTES_HZ : NUDGE_NOTES_HZ;
     await Promise.all([chime(notes), notify(ticket, now)]);
   },
-  withdraw: async (ticket) => {
-    if (notificationAccess() !== 'granted') return;
-    const worker = await navigator.serviceWorker.ready;
-    for (const shown of await worker.getNotifications({ tag: ticket.venueId })) shown.close();
-  },
+  withdraw: (ticket) =>
+    withWorker(async (worker) => {
+      for (const shown of await worker.getNotifications({ tag: ticket.venueId })) shown.close();
+    }),
 };

@@ -15,6 +15,7 @@ interface ButtonProps {
   look?: keyof typeof LOOKS;
   icon?: IconName;
   busy?: boolean;
+  autofocus?: boolean;
   /** Without it, the button submits its form. */
   onClick?: () => void;
 }
@@ -24,11 +25,13 @@ export function Button({
   look = 'plain',
   icon,
   busy,
+  autofocus,
   onClick,
 }: ButtonProps): JSX.Element {
   return (
     <button
       aria-busy={busy}
+      autofocus={autofocus}
       class={clsx(
         'rounded-control flex w-full cursor-pointer touch-manipulation items-center justify-center gap-2 border px-4 py-2 font-bold transition-transform active:scale-97',
         LOOKS[look],

@@ -35,9 +35,12 @@ export function LeaveLine({ busy, problem, onLeave }: LeaveLineProps): JSX.Eleme
             tone="stop"
           />
         )}
-        <Button onClick={() => sheet.current?.close()}>{guestWords.stay}</Button>
         <Button busy={busy} icon="leave" look="danger" onClick={onLeave}>
           {guestWords.leaveConfirm}
+        </Button>
+        {/* Last, where “Leave line” was, so that a double tap gives up nothing. */}
+        <Button autofocus onClick={() => sheet.current?.close()}>
+          {guestWords.stay}
         </Button>
       </dialog>
     </>

@@ -10,6 +10,7 @@ import {
   screenshotAdvice,
 } from '@vqc/ui/ticket-wording';
 import type { JSX } from 'preact';
+import { useEffect } from 'preact/hooks';
 import { Button } from '@/components/button';
 import { Freshness } from '@/components/freshness';
 import { Notice } from '@/components/notice';
@@ -36,6 +37,9 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): JSX.Element
   const waiting = ticket.status === 'waiting';
   const keepOpen = mustStayOpen(state);
   const opensOffline = state.stored && 'serviceWorker' in navigator;
+  useEffect(() => {
+    if (stage !== 'overdue') scrollTo(0, 0);
+  }, [stage]);
   useWakeLock(keepOpen || !waiting);
   useTitle(
     `${stage === 'waiting' ? `Position ${ticket.position}` : standing.title} · ${ticket.venueName}`,
@@ -44,7 +48,10 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): JSX.Element
   return (
     <Page green={stage === 'called'}>
       <header class="flex flex-wrap items-center justify-between gap-2 px-1">
-        <h1 class="font-display min-w-0 flex-1 basis-[8rem] text-xl leading-tight" dir="auto">
+        <h1
+          class="font-display line-clamp-2 min-w-0 flex-1 basis-[8rem] text-xl leading-tight"
+          dir="auto"
+        >
           {ticket.venueName}
         </h1>
         <Freshness {...describeFreshness(state.contact, held.heardAt, now)} />

@@ -63,6 +63,7 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): ReactNode {
           <IconButton icon="back" label="Back" onPress={() => goBack('/')} />
           <Heading
             level={1}
+            numberOfLines={2}
             size="xl"
             tone={green ? 'on-fill' : 'ink'}
             className="shrink grow basis-32"
