@@ -19,6 +19,8 @@ interface BannerProps {
   message: string;
   tone?: Hue;
   icon?: IconName;
+  /** No taller than its button, for a screen with little room. */
+  compact?: boolean;
   /** Buttons, which sit beside the message or wrap below it. */
   children?: ReactNode;
 }
@@ -28,6 +30,7 @@ export function Banner({
   message,
   tone = 'quiet',
   icon = icons[tone],
+  compact = false,
   children,
 }: BannerProps): ReactNode {
   return (
@@ -35,13 +38,16 @@ export function Banner({
       role={tone === 'stop' ? 'alert' : 'status'}
       aria-live="polite"
       className={clsx(
-        'rounded-control min-h-11 flex-row flex-wrap content-center items-center justify-end gap-2 border px-3 py-2',
+        'rounded-control min-h-11 flex-row flex-wrap content-center items-center justify-end gap-2 border',
+        compact ? 'pl-3' : 'px-3 py-2',
         tintTones[tone],
       )}
     >
       <View className="shrink grow basis-44 flex-row items-center gap-2.5">
         <Icon name={icon} tone={tone} />
-        <Copy className="flex-1">{message}</Copy>
+        <Copy size={compact ? 'xs' : 'sm'} className="flex-1">
+          {message}
+        </Copy>
       </View>
       {children}
     </View>

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { handOverToast } from '@/lib/toast';
 import { Banner } from './banner';
 import type { Hue } from './tone';
 
@@ -23,6 +24,7 @@ const config: ToastConfig = {
 /** Toasts never take a touch, so that none can swallow a press at the door. */
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
+  useEffect(() => handOverToast, []);
   return (
     <View pointerEvents="none" className="absolute inset-0">
       <Toast config={config} topOffset={top + 12} visibilityTime={3500} swipeable={false} />

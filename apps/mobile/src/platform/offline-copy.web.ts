@@ -1,3 +1,5 @@
+const OUTLIVES_UNLOAD_MS = 5000;
+
 let isStarted = false;
 let isTouched = false;
 
@@ -47,7 +49,8 @@ export async function keepOfflineCopy(): Promise<void> {
     moveOn();
   });
   document.addEventListener('visibilitychange', () => {
-    if (document.hidden) moveOn();
+    // A page is also hidden as it unloads, when the next is already coming from the old release.
+    if (document.hidden) setTimeout(moveOn, OUTLIVES_UNLOAD_MS);
     else registration.update().catch(() => {});
   });
   watchInstall();

@@ -7,7 +7,7 @@ import { keepOfflineCopy } from '@/platform/offline-copy';
 import { CounterHeader } from './components/counter-header';
 import { DoorsSheet } from './components/doors-sheet';
 import { type CounterTask, Face } from './components/face';
-import { Notices, OfflineBanner } from './components/notices';
+import { Notices } from './components/notices';
 import { OfferSheet } from './components/offer-sheet';
 import { Pad } from './components/pad';
 import { RecountSheet } from './components/recount-sheet';
@@ -30,7 +30,6 @@ export function CounterRoute(): ReactNode {
       <View className={clsx('flex-1', width > height ? 'flex-row gap-4' : 'gap-3')}>
         <ScrollView className="grow-[11] basis-0" contentContainerClassName="grow gap-2">
           <CounterHeader />
-          <OfflineBanner />
           <Face onTask={setTask} />
           <Notices onReviewOffer={() => setTask('offer')} />
         </ScrollView>

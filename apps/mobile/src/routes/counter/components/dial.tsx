@@ -20,13 +20,20 @@ const looks: Record<Fullness | 'stale', { disc: string; hue: Tone; ink: Tone; qu
 };
 
 const TICKS = 60;
+
 /** The ring's marks, clockwise from the top of a 100 by 100 box. */
-const ticks = Array.from({ length: TICKS }, (_, index) => {
-  const angle = ((index + 0.5) / TICKS) * 2 * Math.PI;
-  const point = (radius: number): string =>
-    `${(50 + radius * Math.sin(angle)).toFixed(2)} ${(50 - radius * Math.cos(angle)).toFixed(2)}`;
-  return `M${point(42)}L${point(47)}`;
-});
+function ticksFrom(innerRadius: number): string[] {
+  return Array.from({ length: TICKS }, (_, index) => {
+    const angle = ((index + 0.5) / TICKS) * 2 * Math.PI;
+    const point = (radius: number): string =>
+      `${(50 + radius * Math.sin(angle)).toFixed(2)} ${(50 - radius * Math.cos(angle)).toFixed(2)}`;
+    return `M${point(innerRadius)}L${point(47.5)}`;
+  });
+}
+
+/** Text stops shrinking before the circle does, so a small one has a thinner ring. */
+const SMALL_SIZE = 160;
+const rings = { small: ticksFrom(45), large: ticksFrom(42.5) };
 
 /** The first person lights a mark, and only the last one closes the ring. */
 function litTicks(present: number, maxCapacity: number): number {
@@ -50,6 +57,8 @@ export function Dial({ size }: DialProps): ReactNode {
 
   const state = fullness(present, maxCapacity);
   const look = looks[state === 'free' && !isCurrent ? 'stale' : state];
+  const isSmall = size < SMALL_SIZE;
+  const ticks = isSmall ? rings.small : rings.large;
   const lit = litTicks(present, maxCapacity);
   const figure = formatCount(present);
   const figureSize = Math.min(size * 0.32, (size * 0.7) / (figure.length * DIGIT_WIDTH_EM));
@@ -84,7 +93,7 @@ export function Dial({ size }: DialProps): ReactNode {
           {formatRoom(present, maxCapacity)}
         </Line>
       </View>
-      <Line size={noteSize} spacing={size > 160 ? 1.8 : 1.3} tone={look.quiet} testID="entries">
+      <Line size={noteSize} spacing={isSmall ? 1.2 : 1.8} tone={look.quiet} testID="entries">
         {formatQuantity(entries, 'entry', 'entries')}
       </Line>
     </View>

@@ -8,7 +8,7 @@ import { showToast } from '@/lib/toast';
 import { useSilentDoors } from '../hooks/use-silent-doors';
 import { useIsCurrent, useSync } from '../hooks/use-sync';
 
-export function OfflineBanner(): ReactNode {
+function OfflineBanner(): ReactNode {
   const isOffline = useSync() === 'offline';
   const count = usePresses(({ pending }) => (isOffline ? pending.length : null));
   if (count === null) return null;
@@ -37,29 +37,42 @@ export function Notices({ onReviewOffer }: NoticesProps): ReactNode {
 
   return (
     <>
+      <OfflineBanner />
       {atRisk && (
         <Banner tone="stop" message="Storage is full. Keep the app open until it is online." />
       )}
       {isCurrent &&
         silentDoors.map(([deviceId, warning]) => (
-          <Banner key={deviceId} tone="wait" message={warning}>
-            <IconButton icon="cross" label="Dismiss" onPress={() => dismissSilence(deviceId)} />
+          <Banner compact key={deviceId} tone="wait" message={warning}>
+            <IconButton
+              variant="plain"
+              icon="cross"
+              label="Dismiss"
+              onPress={() => dismissSilence(deviceId)}
+            />
           </Banner>
         ))}
       {isCurrent && offeredExits > 0 && (
         <Banner
+          compact
           tone="live"
           message={`${formatQuantity(offeredExits, 'refused exit')} can now be applied`}
         >
-          <IconButton icon="forward" label="Review exits" onPress={onReviewOffer} />
+          <IconButton variant="plain" icon="forward" label="Review exits" onPress={onReviewOffer} />
         </Banner>
       )}
       {refused > 0 && (
         <Banner
+          compact
           tone="wait"
           message={`${formatQuantity(refused, 'press', 'presses')} refused: already at 0`}
         >
-          <IconButton icon="cross" label="Dismiss refusals" onPress={presses.acknowledgeRefused} />
+          <IconButton
+            variant="plain"
+            icon="cross"
+            label="Dismiss refusals"
+            onPress={presses.acknowledgeRefused}
+          />
         </Banner>
       )}
     </>

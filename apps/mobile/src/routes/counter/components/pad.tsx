@@ -90,7 +90,14 @@ function Key({ delta, fontSize, held }: KeyProps): ReactNode {
       >
         {formatDelta(delta)}
       </Copy>
-      <Copy strong size="xs" tone={tone} className="tracking-widest uppercase">
+      <Copy
+        strong
+        size="none"
+        tone={tone}
+        allowFontScaling={false}
+        style={{ fontSize: Math.max(12, fontSize * 0.22) }}
+        className="tracking-widest uppercase"
+      >
         {way}
       </Copy>
     </Pressable>
