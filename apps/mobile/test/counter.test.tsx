@@ -1,0 +1,85 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+import { newOwner, ok, openApp, tap, type } from './support/app';
+
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: {},
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+async function openCounter(present) {
+  const { user, api, venue } = await newOwner();
+  const count = (delta) =>
+    ok(api.press(venue, { delta, kind: delta > 0 ? 'in' : 'out', deviceId: 'side' }));
+  await count(present);
+  openApp(`/venues/${venue.id}/counter`, user);
+  await screen.findByText('Live');
+  const reaches = (figures) =>
+    waitFor(async () => expect(await ok(api.getVenue(venue))).toMatchObject(figures));
+  return { count, reaches };
+}
+
+test('vibrates once for each crossing while the Counter shows, and speaks the count', async () => {
+  const { count, reaches } = await openCounter(20);
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  await tap('+1 in');
+  await tap('+1 in');
+  await reaches({ present: 22 });
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('22 inside, Over by 2'),
+  );
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+
+  await count(-2);
+  await screen.findByText('Full');
+  await count(1);
+  await screen.findByText('Over by 1');
+  expect(notificationAsync).toHaveBeenCalledTimes(2);
+
+  await tap('Settings', 'tab');
+  await screen.findByLabelText('Door name');
+  await count(-1);
+  await count(5);
+  await screen.findByText('Over by 5', { includeHiddenElements: true });
+  expect(notificationAsync).toHaveBeenCalledTimes(2);
+});
+
+test('two thumbs each count once, on the key under them', async () => {
+  const { reaches } = await openCounter(5);
+  const layout = { x: 0, y: 0, width: 300, height: 300 };
+  fireEvent(screen.getByTestId('pad'), 'layout', { nativeEvent: { layout } });
+  const land = (...changedTouches) =>
+    fireEvent(screen.getByTestId('touch-layer'), 'touchStart', { nativeEvent: { changedTouches } });
+  const thumb = (identifier, timestamp, locationY) => ({
+    identifier,
+    timestamp,
+    locationX: 50,
+    locationY,
+  });
+
+  land(thumb(0, 1, 20), thumb(1, 1, 280));
+  land(thumb(1, 1, 280));
+  land(thumb(1, 2, 100), thumb(2, 2, -40));
+  await reaches({ present: 6, sessionEntries: 7, sessionExits: 1 });
+});
+
+test('undoes, recounts and resets', async () => {
+  const { reaches } = await openCounter(5);
+  await tap('−1 out');
+  await tap('Undo −1');
+  await tap('Recount');
+  await type('People inside', '12');
+  await tap('Set the count');
+  await reaches({ present: 12, sessionEntries: 5, sessionExits: 0 });
+  await tap('Reset');
+  await tap('Reset to 0');
+  await screen.findByText('20 free');
+  await tap('−1 out');
+  await screen.findByText('Already at 0');
+});

@@ -1,0 +1,114 @@
+import { NO_CONNECTION } from '@vqc/api';
+import { createVenueHub } from '@vqc/stores/venue-hub';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { memoryStorage } from '../../../packages/stores/test/memory-storage';
+import { startTestServer } from './harness';
+import { count, newMember, newVenue, ok } from './people';
+
+const server = await startTestServer();
+afterAll(server.close);
+
+const failing = (error) => async () => [{ ...NO_CONNECTION, ...error }, null];
+const offline = { pressBatch: failing(), getVenue: failing(), health: failing() };
+
+/** Starts the app's stores on a device's storage. `link` may replace any of its calls. */
+async function launch(person, venue, items = new Map(), link = {}) {
+  const api = { ...person.api, ...link };
+  const storage = memoryStorage(items);
+  const hub = createVenueHub({ api, storage, userId: person.userId, deviceId: 'main' });
+  onTestFinished(hub.close);
+  const open = hub.open(venue.id, venue);
+  await open.presses.opened;
+  return { ...open, hub, api, items };
+}
+
+const presentAt = async ({ api }, venue) => (await ok(api.getVenue(venue))).present;
+
+test('a press is stored before it is sent, and retried through every kind of failure', async () => {
+  const { owner, venue } = await newVenue(server);
+  const { presses, api, items } = await launch(owner, venue);
+  const stored = [];
+  const statuses = [0, 503, 429];
+  api.pressBatch = async (...args) => {
+    stored.push([...items.keys()].some((key) => key.endsWith(args[1].presses[0].id)));
+    const reply = await owner.api.pressBatch(...args);
+    return statuses.length > 0 ? failing({ status: statuses.shift() })() : reply;
+  };
+  presses.press(3);
+  await expect.poll(() => presses.getState().pending).toEqual([]);
+  expect(stored).toEqual([true, true, true, true]);
+  expect(await presentAt(owner, venue)).toBe(3);
+});
+
+test('a slow poll does not take the number back', async () => {
+  const { owner, venue } = await newVenue(server);
+  const device = await launch(owner, venue);
+  device.api.getVenue = async (...args) => {
+    const stale = await owner.api.getVenue(...args);
+    device.presses.press(2);
+    await device.presses.flush();
+    return stale;
+  };
+  await device.venue.refresh();
+  expect(device.presses.getState().present).toBe(2);
+});
+
+test('a server restored from a backup is believed', async () => {
+  const { owner, venue } = await newVenue(server);
+  const device = await launch(owner, { ...venue, version: venue.version + 50, present: 50 });
+  await device.venue.refresh();
+  expect(device.presses.getState().present).toBe(0);
+});
+
+test('an offline start shows the last count plus what is pending, and replays in batches', async () => {
+  const { owner, venue } = await newVenue(server);
+  await ok(count(owner.api, venue, 5));
+  const first = await launch(owner, venue);
+  await first.venue.refresh();
+  Object.assign(first.api, offline);
+  for (let made = 0; made < 1100; made += 1) first.presses.press(1);
+  await first.presses.flush();
+  first.hub.close();
+
+  const second = await launch(owner, venue, first.items, offline);
+  expect(second.presses.getState()).toMatchObject({ present: 1105, last: { delta: 1 } });
+  const pressBatch = vi.fn(owner.api.pressBatch);
+  Object.assign(second.api, owner.api, { pressBatch });
+  await second.hub.wake();
+  expect(pressBatch.mock.calls.map(([, { presses }]) => presses.length)).toEqual([500, 500, 100]);
+  expect(await presentAt(owner, venue)).toBe(1105);
+});
+
+test('pending presses wait for the same person, and never go with another account', async () => {
+  const { owner, venue } = await newVenue(server);
+  const staff = await newMember(server, owner, venue);
+  const { presses, hub, items } = await launch(staff, venue, new Map(), offline);
+  presses.press(4);
+  await presses.flush();
+  await hub.signOut();
+
+  await (await launch(owner, venue, items)).hub.wake();
+  expect(await presentAt(owner, venue)).toBe(0);
+  await (await launch(staff, venue, items)).hub.wake();
+  expect(await presentAt(owner, venue)).toBe(4);
+});
+
+test('only a removal drops the venue and its presses, at the next contact', async () => {
+  const { owner, venue } = await newVenue(server);
+  const staff = await newMember(server, owner, venue);
+  const pressBatch = failing({ status: 403, code: 'plan_limit' });
+  const device = await launch(staff, venue, new Map(), { pressBatch });
+  await device.venue.refresh();
+  device.presses.press(1);
+  await device.presses.flush();
+  expect(device.hub.getState().pending).toBe(1);
+
+  const { members } = await ok(owner.api.listMembers(venue));
+  const member = members.find(({ userId }) => userId === staff.userId);
+  await ok(owner.api.removeMember({ id: venue.id, memberId: member.id }));
+  device.api.pressBatch = staff.api.pressBatch;
+  await device.hub.wake();
+  expect(device.venue.getState().removed).toBe(true);
+  expect(device.hub.getState().pending).toBe(0);
+  await expect.poll(() => [...device.items.keys()]).toEqual([]);
+});

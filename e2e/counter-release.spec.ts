@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { createServer, request } from 'node:http';
+import { expect, newVenue, screenOf, test } from './support';
+import { counterOn } from './support/counter';
+
+const built = (file) => readFile(new URL(`../dist/app/${file}`, import.meta.url), 'utf8');
+
+test('moves to a new release, but never under a counting thumb', async ({ server, device }) => {
+  const { owner, venue } = await newVenue(server);
+  const [html, worker] = [await built('index.html'), await built('sw.js')];
+  const revision = createHash('sha256').update(html).digest('hex').slice(0, 16);
+  const next = {
+    '/app/index.html': ['text/html', html.replace('<html', '<html data-release="next"')],
+    '/app/sw.js': ['text/javascript', worker.replace(revision, 'next')],
+  };
+
+  // Playwright cannot replace a worker's script, so a proxy plays the upgraded server.
+  let isReleased = false;
+  const proxy = createServer((asked, reply) => {
+    const [type, body] = (isReleased && next[asked.url]) || [];
+    if (body)
+      return reply
+        .writeHead(200, { 'content-type': type, 'service-worker-allowed': '/' })
+        .end(body);
+    const { method, headers } = asked;
+    const onward = request(server.url + asked.url, { method, headers }, (answer) =>
+      answer.pipe(reply.writeHead(answer.statusCode, answer.headers)),
+    );
+    asked.pipe(onward.on('error', () => reply.destroy()));
+  }).listen(0, '127.0.0.1');
+  await once(proxy, 'listening');
+
+  try {
+    const { page, context, press, figure } = counterOn(await device());
+    const account = JSON.stringify({ state: { user: { ...owner, api: undefined } }, version: 1 });
+    await context.addInitScript((value) => localStorage.setItem('vqc.account', value), account);
+    await page.goto(`http://127.0.0.1:${proxy.address().port}${screenOf(venue, 'counter')}`);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await press(1);
+
+    isReleased = true;
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+      .toBe('installed');
+    await press(1);
+    await expect(page.locator('html')).not.toHaveAttribute('data-release');
+
+    await page.reload();
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
+    await expect(figure).toHaveText('2');
+  } finally {
+    proxy.close();
+    proxy.closeAllConnections();
+  }
+});
