@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { globalAgent } from 'node:http';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from './harness';
 import { count, newVenue, ok } from './people';
@@ -101,6 +102,8 @@ describe('a press', () => {
     const last = press(7);
     await send('main', last);
     await server.restart();
+    // Connections kept alive to the old server are dead.
+    globalAgent.destroy();
     await send('main', last);
     expect(await tally()).toEqual([7, 7, 0]);
   });

@@ -245,6 +245,7 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
     takeCount: (count) => {
       change((current) => withCount(current, count));
       heard();
+      if (store.getState().connection === 'offline') stream?.wake();
     },
     takeSettings: (venue) => change((current) => withSettings(current, venue)),
     takeDoor: (door) =>
