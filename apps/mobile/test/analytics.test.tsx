@@ -1,5 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import androidDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, venueDay } from '@vqc/rules';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -8,6 +8,25 @@ import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { newOwner, ok, openApp, tap, type } from './support/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+
+// The charts never cancel their timers, which would fire in the next test file.
+const timers = jest.spyOn(globalThis, 'setTimeout');
+afterAll(() => {
+  for (const { value } of timers.mock.results) clearTimeout(value);
+});
 
 async function openAnalytics(deltas) {
   const { user, api, venue } = await newOwner({ timeZone: 'Asia/Kolkata' });
@@ -23,9 +42,8 @@ async function pickDate(day) {
   const date = new Date(`${day}T12:00:00`);
   if (Platform.OS === 'ios')
     return fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, date);
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  androidDialog.open.mockResolvedValue({ action: 'dateSetAction', timestamp: date.getTime() });
   await tap(/^Date, /);
-  act(() => open.mock.calls[0][0].onValueChange({}, date));
 }
 
 test("Export CSV writes the day's table to a file and shares it, and an empty day writes none", async () => {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { ErrorState, LoadingState } from '@/components/states';
-import type { History } from '../hooks/use-history';
+import type { Loaded } from '@/hooks/use-focus-load';
 import { PlanRefusal } from './plan-notice';
 
 interface AnswerProps<Data> {
-  to: History<Data>;
+  to: Loaded<Data>;
   /** For a part of a screen whose main answer already says that it is out of date. */
   secondary?: boolean;
   children: (data: Data) => ReactNode;

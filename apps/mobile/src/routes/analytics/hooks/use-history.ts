@@ -1,13 +1,15 @@
-import type { ApiError, Result } from '@vqc/api';
+import type { Result } from '@vqc/api';
 import { MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
 import type { VenueState } from '@vqc/stores/venue-store';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { type Loaded, useFocusLoad } from '@/hooks/use-focus-load';
 import { useOpenVenue } from '@/hooks/use-venue';
 
 /** A busy door changes the count many times a second, and a graph need not follow each one. */
 const pressDelayMs = 2 * SECOND_MS;
+/** For this long the last answer stands in for the next, so that a table does not jump as it turns. */
+const handOverMs = 600;
 
 /** Changes whenever an answer about ended sessions may have. */
 function revision({ venue, connection }: VenueState): string {
@@ -15,35 +17,35 @@ function revision({ venue, connection }: VenueState): string {
   return [historyVersion, plan, timeZone, dayStartHour, connection === 'offline'].join();
 }
 
-export interface History<Data> extends Loaded<Data> {
-  /** `data` still answers the question before this one. */
-  stale: boolean;
-}
-
-/**
- * `useFocusLoad` that also loads again when the venue's history changes and, if `live`, as people
- * come and go. The last answer stays up while the next loads, so that a table does not jump.
- */
-export function useHistory<Data>(load: () => Promise<Result<Data>>, live = false): History<Data> {
+/** `useFocusLoad` that loads again when the history changes and, if `live`, as people come and go. */
+export function useHistory<Data>(load: () => Promise<Result<Data>>, live = false): Loaded<Data> {
   const { venue } = useOpenVenue();
-  const { data, error, reload } = useFocusLoad(load);
-  const [last, setLast] = useState(data);
-  if (data && data !== last) setLast(data);
+  const underWay = useRef(0);
+  const { data, error, reload } = useFocusLoad(
+    useCallback(() => {
+      underWay.current += 1;
+      return load().finally(() => {
+        underWay.current -= 1;
+      });
+    }, [load]),
+  );
 
   useFocusEffect(
     useCallback(() => {
       let soon: ReturnType<typeof setTimeout> | undefined;
-      function catchUp(): void {
-        soon = undefined;
-        reload();
+      function catchUpSoon(): void {
+        soon ??= setTimeout(() => {
+          soon = undefined;
+          // A reload discards the answer still on its way, so a slow one would never be shown.
+          if (underWay.current > 0) catchUpSoon();
+          else reload();
+        }, pressDelayMs);
       }
       const stopListening = venue.subscribe((state, before) => {
         if (revision(state) !== revision(before)) reload();
-        else if (live && state.venue?.version !== before.venue?.version) {
-          soon ??= setTimeout(catchUp, pressDelayMs);
-        }
+        else if (live && state.venue?.version !== before.venue?.version) catchUpSoon();
       });
-      const clock = live ? setInterval(reload, MINUTE_MS) : undefined;
+      const clock = live ? setInterval(catchUpSoon, MINUTE_MS) : undefined;
       return () => {
         stopListening();
         clearTimeout(soon);
@@ -52,11 +54,16 @@ export function useHistory<Data>(load: () => Promise<Result<Data>>, live = false
     }, [venue, reload, live]),
   );
 
-  if (isRefusal(error)) return { data: null, error, reload, stale: false };
-  if (data || error) return { data, error, reload, stale: false };
-  return { data: last, error, reload, stale: true };
-}
+  const [last, setLast] = useState(data);
+  if (data && data !== last) setLast(data);
+  useEffect(() => {
+    if (data) return;
+    const timer = setTimeout(() => setLast(null), handOverMs);
+    return () => clearTimeout(timer);
+  }, [data]);
 
-function isRefusal(error: ApiError | null): boolean {
-  return error?.status === 403 || error?.status === 404;
+  // Old figures outlive a lost connection, but not a refusal.
+  const refused = error?.status === 403 || error?.status === 404;
+  if (error) return { data: refused ? null : data, error, reload };
+  return { data: data ?? last, error, reload };
 }

@@ -1,9 +1,10 @@
 import type { ListedSession, RangeQuery, SessionPage, SessionSummary } from '@vqc/models';
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import type { Loaded } from '@/hooks/use-focus-load';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
-import { type History, useHistory } from '../hooks/use-history';
+import { useHistory } from '../hooks/use-history';
 import type { Sorting } from './ranges';
 
 export const sessionsPerPage = 10;
@@ -22,8 +23,8 @@ function useScoped<Value>(scope: string): [Value | undefined, (value: Value) => 
 }
 
 export interface Sessions {
-  summary: History<SessionSummary>;
-  page: History<SessionPage>;
+  summary: Loaded<SessionSummary>;
+  page: Loaded<SessionPage>;
   turnTo: (offset: number) => void;
   /** The table's first row, until one is chosen. */
   chosen: ListedSession | undefined;
