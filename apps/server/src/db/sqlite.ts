@@ -1,10 +1,17 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { type DialectAdapter, Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import {
+  type DialectAdapter,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  type SqliteStatement,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { filledTables, type SavedTable, saveStatement } from './bulk';
 import type { Database } from './database';
+import { withQuickRows } from './sqlite-statement';
 import type { Tables } from './tables';
 
 const DATA_FILE = 'counter.sqlite';
@@ -36,12 +43,12 @@ export function openSqlite(dataDir?: string): Database {
   file.pragma('temp_store = MEMORY');
   file.pragma('wal_autocheckpoint = 4000');
 
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 1000,
     maxSize: 1_000_000,
     sizeCalculation: (_, sql) => sql.length,
     // Taking the write lock up front makes a commit wait for `plan grant` instead of failing.
-    memoMethod: (sql) => file.prepare(sql === 'begin' ? 'begin immediate' : sql),
+    memoMethod: (sql) => withQuickRows(file.prepare(sql === 'begin' ? 'begin immediate' : sql)),
   });
   const db = new Kysely<Tables>({
     dialect: new Dialect({
