@@ -187,6 +187,7 @@ test.describe('the sample venue', () => {
       .first()
       .click();
     await expect(page.getByText('Went over capacity')).toBeVisible();
+    await expect(stat(page, /^Over capacity, \d+ min, by up to \d+$/)).toBeVisible();
     await expect(rowsOf(page, 'Entries per door')).toHaveCount(3);
     await expect(stat(page, 'Reset by, demo@example.com')).toBeVisible();
     await expect(stat(page, /^Median wait, \d/)).toBeVisible();

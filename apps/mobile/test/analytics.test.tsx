@@ -23,10 +23,13 @@ jest.mock(
 );
 
 // The charts never cancel their timers, which would fire in the next test file.
-const timers = jest.spyOn(globalThis, 'setTimeout');
-afterAll(() => {
-  for (const { value } of timers.mock.results) clearTimeout(value);
-});
+const timers = [];
+const startTimer = setTimeout;
+globalThis.setTimeout = (...args) => {
+  timers.push(startTimer(...args));
+  return timers.at(-1);
+};
+afterAll(() => timers.forEach(clearTimeout));
 
 async function openAnalytics(deltas) {
   const { user, api, venue } = await newOwner({ timeZone: 'Asia/Kolkata' });

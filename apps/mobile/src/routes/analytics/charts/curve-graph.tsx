@@ -6,6 +6,7 @@ import { Circle, Path } from 'react-native-svg';
 import type { Room } from '../components/measured';
 import { formatShortDay, resolutionNames } from '../wording';
 import { marksPerLabel } from './axes';
+import { Excess, isOver } from './excess';
 import { CapacityLine, Frame, heightOf, plotFor, Series } from './frame';
 
 interface TimeAxis {
@@ -58,24 +59,10 @@ export function CurveGraph(props: CurveGraphProps): ReactNode {
 
   // A point stands at the start of its period, and the last one holds to the end of its own.
   const drawn = [...points, ...points.slice(-1)];
+  const own = drawn.filter(({ at }) => !until || at <= until);
   const comparing = points.some(({ compared }) => compared !== undefined);
   const peak = Math.max(...points.map((point) => point.peak));
-  const dot = (index: number, radius: number): ReactNode => {
-    const point = points[index];
-    if (!point) return null;
-    const fill = point.peak > point.capacity ? colors.stop : colors.live;
-    return (
-      <Circle
-        key={point.at}
-        cx={index * gap}
-        cy={heightOf(point.peak, plot)}
-        r={radius}
-        fill={fill}
-        stroke={colors.card}
-        strokeWidth={radius / 3}
-      />
-    );
-  };
+  const mark = points[marked];
 
   return (
     <Frame
@@ -91,16 +78,25 @@ export function CurveGraph(props: CurveGraphProps): ReactNode {
       behind={<Path d={`M${marked * gap} 0V${plot.height}`} stroke={colors.outline} />}
       over={
         <>
+          <Excess plot={plot} points={own} gap={gap} />
           <CapacityLine plot={plot} capacities={points.map(({ capacity }) => capacity)} />
-          {points.map((point, index) => point.peak > point.capacity && dot(index, 3.5))}
-          {dot(marked, 5.5)}
+          {mark && (
+            <Circle
+              cx={marked * gap}
+              cy={heightOf(mark.peak, plot)}
+              r={5.5}
+              fill={isOver(mark) ? colors.stop : colors.live}
+              stroke={colors.card}
+              strokeWidth={2}
+            />
+          )}
         </>
       }
     >
       <Series
         plot={plot}
         gap={gap}
-        line={drawn.filter(({ at }) => !until || at <= until).map((point) => point.peak)}
+        line={own.map((point) => point.peak)}
         secondLine={comparing ? drawn.map(({ compared = 0 }) => compared) : undefined}
       />
     </Frame>

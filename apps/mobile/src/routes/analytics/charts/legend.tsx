@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Copy } from '@/components/text';
+import { isOver } from './excess';
 import { capacityDashes } from './frame';
 
 export interface Key {
@@ -19,7 +20,7 @@ export function capacityKeys(points: { peak: number; capacity: number }[], color
   const ends = new Set([Math.min(...capacities), Math.max(...capacities)]);
   const label = `Capacity ${[...ends].map(formatCount).join('–')}`;
   const line = { label, color: colors.wait, dashes: capacityDashes };
-  if (points.every(({ peak, capacity }) => peak <= capacity)) return [line];
+  if (!points.some(isOver)) return [line];
   return [line, { label: 'Over', color: colors.stop, dot: true }];
 }
 

@@ -13,6 +13,7 @@ import { PagedTable } from '../components/pager';
 import type { Column } from '../components/table';
 import { formatPeriod, resolutionNames } from '../wording';
 import { CurveGraph, type CurveProps } from './curve-graph';
+import { isOver } from './excess';
 import { capacityKeys, Legend } from './legend';
 
 /** Inside a card on the page that `paper.css` lays out. */
@@ -56,7 +57,7 @@ export function OccupancyCard({
       title: 'Inside',
       figures: true,
       cell: ({ peak }) => formatCount(peak),
-      tone: ({ peak, capacity }) => (peak > capacity ? 'stop' : 'ink'),
+      tone: (row) => (isOver(row) ? 'stop' : 'ink'),
     },
     { title: 'Capacity', figures: true, cell: ({ capacity }) => formatCount(capacity) },
   ];
@@ -73,9 +74,7 @@ export function OccupancyCard({
     <Card label={label}>
       <View className={clsx('gap-3', printable && 'screen-only')}>
         <View testID="curve-reading" className="flex-row flex-wrap items-baseline gap-x-2">
-          <Figure tone={point.peak > point.capacity ? 'stop' : 'live'}>
-            {formatCount(point.peak)}
-          </Figure>
+          <Figure tone={isOver(point) ? 'stop' : 'live'}>{formatCount(point.peak)}</Figure>
           {comparedName && (
             <Copy strong tone="action">
               {`vs ${formatCount(point.compared ?? 0)}`}

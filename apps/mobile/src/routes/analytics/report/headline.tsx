@@ -1,4 +1,5 @@
 import type { Metric, SessionReport } from '@vqc/models';
+import { MINUTE_MS } from '@vqc/models/limits';
 import { formatCount, formatDay } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -21,6 +22,10 @@ function headlineStats(report: SessionReport, timeZone: string): Stat[] {
     const hint = other && change && `${change} on ${formatShortDay(other.day, 'UTC')}`;
     return { label: metricNames[metric], value: formatCount(session[metric]), hint };
   }
+  const timeOver =
+    overCapacityMs < MINUTE_MS
+      ? formatLength(overCapacityMs)
+      : `${formatCount(Math.ceil(overCapacityMs / MINUTE_MS))} min`;
   const capacity = `of ${formatCount(capacityAtPeak)}`;
   return [
     against('entries'),
@@ -33,7 +38,7 @@ function headlineStats(report: SessionReport, timeZone: string): Stat[] {
     mostOver > 0
       ? {
           label: 'Over capacity',
-          value: formatLength(overCapacityMs),
+          value: timeOver,
           hint: `by up to ${formatCount(mostOver)}`,
           tone: 'stop',
         }

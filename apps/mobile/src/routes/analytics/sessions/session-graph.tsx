@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 import { useColors } from '@/hooks/use-colors';
 import { marksPerLabel } from '../charts/axes';
+import { isOver } from '../charts/excess';
 import { CapacityLine, Frame, plotFor, Series } from '../charts/frame';
 import type { Room } from '../components/measured';
 import { formatShortDay, metricNames, mostDaysWithoutYear } from '../wording';
@@ -50,7 +51,7 @@ export function SessionGraph({
   );
 
   const bars = sessions.map((session, index) => {
-    const hue = withCapacity && session.peak > session.capacity ? colors.stop : colors.live;
+    const hue = withCapacity && isOver(session) ? colors.stop : colors.live;
     return { value: session[metric], color: index === chosen ? hue : hue + faded };
   });
   const bandWidth = Math.max(8, Math.min(slot, 52));

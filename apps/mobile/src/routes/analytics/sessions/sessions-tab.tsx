@@ -30,6 +30,7 @@ export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): R
   }));
   const { summary, page, turnTo, chosen, choose } = useSessions(rangeQuery(choice, today), sorting);
   const [watching, setWatching] = useState(false);
+  const cutShort = plan === 'free' && choice.span !== 'week';
   const besideId = watching || !chosen ? runningId : chosen.id;
 
   const open = (sessionId: string): void => router.push(sessionPath(id, sessionId));
@@ -52,6 +53,7 @@ export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): R
       <Answer to={summary}>
         {(data) => (
           <>
+            {cutShort && <HistoryLimit />}
             {data.bars.length === 0 && (
               <EmptyState
                 icon="chart"
@@ -94,7 +96,7 @@ export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): R
                 </Card>
               </>
             )}
-            {plan === 'free' && <HistoryLimit />}
+            {plan === 'free' && !cutShort && <HistoryLimit />}
           </>
         )}
       </Answer>
