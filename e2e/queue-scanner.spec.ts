@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 import { OUT_OF_VIEW_MS } from '@vqc/stores/sightings';
 import { leave, openLine } from '../apps/server/test/queue-scene';
 import { expect, expectAccessible, ok, screenOf, test } from './support';
+import { button } from './support/queue-locators';
 
 const [GREEN, AMBER, RED] = ['rgb(61, 220, 132)', 'rgb(255, 190, 46)', 'rgb(255, 82, 51)'];
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 
 async function expectResult(page: Page, title: string | RegExp, colour?: string) {
   const verdict = page.getByTestId('verdict');

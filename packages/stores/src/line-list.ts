@@ -20,7 +20,7 @@ export interface CalledGroup {
 export const EMPTY_LINE: LineList = { called: [], waiting: [], heldThrough: 0, missed: [] };
 const MISSED_KEPT = 6;
 
-export function isMissed({ status, expiryCause }: LineTicket): boolean {
+function isMissed({ status, expiryCause }: LineTicket): boolean {
   return status === 'noshow' || expiryCause === 'window';
 }
 

@@ -2,6 +2,7 @@ import type { Result } from '@vqc/api';
 import type { Group, LineTicket } from '@vqc/models';
 import { peopleOn } from '@vqc/stores/line-list';
 import { formatQuantity, formatTicketNumber } from '@vqc/ui/format';
+import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 
 export function formatPeople(people: number): string {
@@ -22,7 +23,15 @@ export function sizeUp(tickets: LineTicket[]): string {
   return people === tickets.length ? count : `${count} · ${formatPeople(people)}`;
 }
 
+/** Longer than a request may take, so the group is from an earlier press whose reply was lost. */
+const REPLAYED_AFTER_MS = 20_000;
+
 export function announceCall({ groupNo, tickets }: Group): void {
+  const ageMs = api.serverNow() - Date.parse(tickets[0]?.calledAt ?? '');
+  if (ageMs > REPLAYED_AFTER_MS) {
+    showToast(`Your last try did call group ${groupNo}. Press again for another.`);
+    return;
+  }
   showToast(`Called group ${groupNo}: ${nameTickets(tickets)}`, 'success');
 }
 

@@ -1,6 +1,6 @@
 import { createScanner, type Scanner } from '@vqc/stores/scanner';
 import type { OpenVenue } from '@vqc/stores/venue-hub';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { api, device } from '@/lib/stores';
 
@@ -17,6 +17,7 @@ export function useScanner(): Scanner {
   const open = useOpenVenue();
   const venueId = useVenue(({ id }) => id);
   const [scanner] = useState(() => scannerOf(open, venueId));
-  useEffect(() => scanner.getState().dismiss, [scanner]);
+  // A result from the last visit must not stand for the guest who is here now.
+  useLayoutEffect(() => scanner.getState().dismiss(), [scanner]);
   return scanner;
 }

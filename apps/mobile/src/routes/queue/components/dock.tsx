@@ -105,7 +105,12 @@ export function Dock({ children }: DockProps): ReactNode {
             <ActivityIndicator aria-hidden size={16} color={colors['on-fill']} />
           )}
           {!(calling.busy && !onlyFitting) && group.length > 0 && (
-            <Copy tone="on-fill" size="xs" numberOfLines={1} className="max-w-full">
+            <Copy
+              tone="on-fill"
+              size="xs"
+              maxFontSizeMultiplier={1.3}
+              className="web:text-[min(0.75rem,4vw)] text-center"
+            >
               {sizeUp(group)}
             </Copy>
           )}

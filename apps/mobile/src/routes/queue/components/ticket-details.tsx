@@ -1,6 +1,5 @@
 import type { ExpiryCause, LineTicket, TicketStatus } from '@vqc/models';
 import { isLive } from '@vqc/rules';
-import { isMissed } from '@vqc/stores/line-list';
 import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
 import type { ReactNode } from 'react';
@@ -58,6 +57,9 @@ export function TicketDetails({ ticket, onDone }: TicketDetailsProps): ReactNode
   const noShow = useAction(actions.markNoShow);
   const undo = useAction(actions.undoNoShow);
   const again = useAction(actions.callAgain);
+  const mayCallAgain = ticket.expiryCause
+    ? ticket.expiryCause !== 'line_ended'
+    : ticket.status === 'noshow';
   const error = noShow.error ?? undo.error ?? again.error;
 
   async function markNoShow(): Promise<void> {
@@ -102,7 +104,7 @@ export function TicketDetails({ ticket, onDone }: TicketDetailsProps): ReactNode
       {isLive(ticket.status) && (
         <Button label="Mark no-show" variant="danger" busy={noShow.busy} onPress={markNoShow} />
       )}
-      {isMissed(ticket) && (
+      {mayCallAgain && (
         <Button
           label="Call again"
           icon="call"
