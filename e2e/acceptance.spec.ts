@@ -12,6 +12,7 @@ import {
   screenOf,
   test,
 } from './support';
+import { readTicketQr } from './support/guests';
 
 const RED = 'rgb(255, 82, 51)';
 const GREEN = 'rgb(61, 220, 132)';
@@ -129,7 +130,7 @@ for (const { client, green, base } of GUEST_CLIENTS) {
     const guest = await joinLine(device, venue);
     await ok(owner.api.callGroup(venue));
     await expect(heading(guest, 'It’s your turn')).toBeVisible();
-    const qr = await readQr(guest.getByRole('img', { name: 'Ticket QR code' }));
+    const qr = await readTicketQr(guest);
     const { page: door } = await openCounter(device, owner, venue);
     await tab(door, 'Queue').click();
     return { guest, door, qr };

@@ -1,4 +1,4 @@
-import headingFontUrl from '@fontsource/pixelify-sans/files/pixelify-sans-latin-600-normal.woff2';
+import headingFontUrl from '@fontsource/pixelify-sans/files/pixelify-sans-latin-500-normal.woff2';
 import type { PageData } from '@vqc/models';
 import { type JSX, render } from 'preact';
 import { openLine } from '@/lib/open-line';
