@@ -1,7 +1,7 @@
 import { formatCount } from '@vqc/ui/format';
 import type { Palette } from '@vqc/ui/palette';
 import { lazy, type ReactNode, Suspense } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Copy } from '@/components/text';
 import type { Room } from '../components/measured';
@@ -108,7 +108,13 @@ export function Frame(props: FrameProps): ReactNode {
             {text}
           </Copy>
         ))}
-        <Suspense>{children}</Suspense>
+        <Suspense
+          fallback={
+            <ActivityIndicator size="large" color={colors.live} className="absolute inset-0" />
+          }
+        >
+          {children}
+        </Suspense>
         {layer(over)}
         <View
           testID="plot"
