@@ -38,7 +38,7 @@ test('pictures', async ({ server, device }) => {
   const ticket = await picture(guest, guest.getByRole('img', { name: 'Ticket QR code' }));
 
   await page.getByRole('tab', { name: 'Queue' }).click();
-  const queue = await picture(page, page.getByRole('button', { name: /position 1,/ }));
+  const queue = await picture(page, page.getByTestId('place-1'));
 
   await page.getByRole('tab', { name: 'Analytics' }).click();
   await page.getByRole('tab', { name: 'Sessions' }).click();
