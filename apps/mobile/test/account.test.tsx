@@ -1,9 +1,28 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Modal, Platform, Share } from 'react-native';
+import { BackHandler, Linking, Modal, Platform, Share } from 'react-native';
 import { account } from '@/lib/stores';
 import { host, newOwner, ok, openApp, serverUrl, tap, type } from './support/app';
 
+let mockLaunchUrl = null;
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `queuecounter://${path}`,
+  getLinkingURL: () => mockLaunchUrl,
+}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+}));
+
 const heading = (name) => screen.findByRole('heading', { name });
+
+/** Each system has its own way to hand over the link that launched the app. */
+function launchByLink(url) {
+  mockLaunchUrl = url;
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+  openApp(undefined);
+}
 
 async function signIn(email) {
   await type('Email', email);
@@ -55,7 +74,7 @@ test.each([
   ["the app's own", ({ code }) => `queuecounter://invite/${code}`],
 ])('%s invite link leads through Sign in to the venue', async (_kind, linkOf) => {
   const { api, venue } = await newOwner();
-  openApp(linkOf(await ok(api.createInvite(venue, { role: 'staff' }))));
+  launchByLink(linkOf(await ok(api.createInvite(venue, { role: 'staff' }))));
   await signIn((await host.signIn()).email);
   await tap('Join venue');
   await screen.findByRole('tab', { name: 'Counter' });
@@ -67,7 +86,7 @@ test.each([
   ["the app's own", ({ joinCode }) => `queuecounter://j/${joinCode}`],
 ])('%s join link opens Customer Join', async (_kind, linkOf) => {
   const { venue } = await newOwner({ queueOpen: true, queueBelowCapacity: true });
-  openApp(linkOf(venue));
+  launchByLink(linkOf(venue));
   expect(await screen.findByRole('button', { name: 'Join line' })).toBeOnTheScreen();
 });
 
