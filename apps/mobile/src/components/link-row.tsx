@@ -1,8 +1,8 @@
 import type { IconName } from '@vqc/ui/icons';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon } from './icon';
-import { Copy } from './text';
+import { RowText } from './row-text';
 
 interface LinkRowProps {
   label: string;
@@ -20,14 +20,7 @@ export function LinkRow({ label, hint, icon, onPress }: LinkRowProps): ReactNode
       className="min-h-12 flex-row items-center gap-3 active:opacity-70"
     >
       {icon && <Icon name={icon} tone="quiet" size={22} />}
-      <View className="flex-1 gap-0.5">
-        <Copy strong>{label}</Copy>
-        {hint && (
-          <Copy tone="quiet" size="xs">
-            {hint}
-          </Copy>
-        )}
-      </View>
+      <RowText label={label} hint={hint} />
       <Icon name="forward" tone="live" size={16} />
     </Pressable>
   );

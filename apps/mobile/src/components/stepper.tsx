@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { Copy, Figure } from './text';
+import { RowText } from './row-text';
+import { Figure } from './text';
 
 interface StepperProps {
   label: string;
@@ -17,14 +18,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
   const name = label.toLowerCase();
   return (
     <View role="group" aria-label={label} className="flex-row flex-wrap items-center gap-3">
-      <View className="shrink grow basis-24 gap-0.5">
-        <Copy strong>{label}</Copy>
-        {hint && (
-          <Copy tone="quiet" size="xs">
-            {hint}
-          </Copy>
-        )}
-      </View>
+      <RowText label={label} hint={hint} />
       <View className="flex-row items-center gap-1">
         <IconButton
           icon="minus"

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { pressOnSpace } from '@/platform/space-key';
-import { Copy } from './text';
+import { RowText } from './row-text';
 
 interface ToggleProps {
   label: string;
@@ -31,14 +31,7 @@ export function Toggle({ label, hint, value, onChange, disabled = false }: Toggl
         disabled && 'opacity-45',
       )}
     >
-      <View className="flex-1 gap-0.5">
-        <Copy strong>{label}</Copy>
-        {hint && (
-          <Copy tone="quiet" size="xs">
-            {hint}
-          </Copy>
-        )}
-      </View>
+      <RowText label={label} hint={hint} />
       <View
         className={clsx(
           'h-8 w-14 justify-center rounded-full border px-1',
