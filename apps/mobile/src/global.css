@@ -3,10 +3,3 @@
 @import "tailwindcss/utilities.css" source(".");
 @import "nativewind/theme";
 @import "@vqc/ui/theme.css";
-
-/* Phones would otherwise take 1rem as 14 points. Browsers keep the reader's own size. */
-@media native {
-  :root {
-    font-size: 16px;
-  }
-}
