@@ -8,9 +8,9 @@ import { send } from './send';
 interface Guest {
   socket: WebSocket;
   ticket: TicketRow | undefined;
-  /** The start of this ticket's message, which a change of position leaves as it is. */
-  opening: string;
-  /** The edition of the venue's details that `opening` holds, or -1 if the ticket has changed. */
+  /** This ticket's message. A move overwrites only its end, once the socket has taken the last. */
+  message: Buffer;
+  /** The edition of the venue's details that `message` holds, or -1 if the ticket has changed. */
   edition: number;
   position: number | null;
   waitMin: number | null;
@@ -21,6 +21,9 @@ interface Guest {
 const SLICE = 100;
 const QUIET_MS = 1000;
 const RETRY_MS = 50;
+const NO_MESSAGE = Buffer.alloc(0);
+/** Room for the longest figures. Spaces fill the rest, which JSON allows. */
+const END_BYTES = 90;
 
 /** Tells a venue's guests of their own tickets: changes of status first, then the line in order. */
 export class GuestFeed {
@@ -47,7 +50,7 @@ export class GuestFeed {
     const guest: Guest = {
       socket,
       ticket,
-      opening: '',
+      message: NO_MESSAGE,
       edition: -1,
       position: null,
       waitMin: null,
@@ -166,13 +169,16 @@ export class GuestFeed {
     if (guest.edition !== this.edition) {
       const moving = { position: undefined, estimatedWaitMin: undefined, version: undefined };
       const ticket = { ...ticketView(this.state, guest.ticket), ...moving };
-      guest.opening = JSON.stringify({ type: 'ticket', ticket }).slice(0, -2);
+      const opening = JSON.stringify({ type: 'ticket', ticket }).slice(0, -2);
+      guest.message = Buffer.from(opening + ' '.repeat(END_BYTES));
       guest.edition = this.edition;
     }
     guest.position = position;
     guest.waitMin = this.waitMinAt(position);
     guest.sentAt = now;
     const figures = `"position":${position},"estimatedWaitMin":${guest.waitMin},"version":${version}`;
-    send(guest.socket, `${guest.opening},${figures}},"version":${version}}`, 'guest');
+    const end = `,${figures}},"version":${version}}`.padEnd(END_BYTES);
+    guest.message.write(end, guest.message.length - END_BYTES, 'latin1');
+    send(guest.socket, guest.message, 'guest');
   }
 }

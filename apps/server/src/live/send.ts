@@ -5,13 +5,15 @@ import type { Refusal } from '../errors';
 /** A device this far behind is better served by connecting again and getting the current state. */
 const MAX_BUFFERED_BYTES = { staff: 1024 * 1024, guest: 8 * 1024 };
 
+const AS_TEXT = { binary: false };
+
 export function send(
   socket: WebSocket,
-  message: string,
+  message: string | Buffer,
   to: keyof typeof MAX_BUFFERED_BYTES,
 ): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES[to]) socket.terminate();
-  else socket.send(message);
+  else socket.send(message, AS_TEXT);
 }
 
 export function refuse(

@@ -5,6 +5,14 @@ import { notFound } from '../errors';
 import type { Change, VenueState } from '../venues/state';
 import { Draft } from './draft';
 
+export async function readEvents(db: Db, ids: readonly string[]): Promise<EventRow[]> {
+  const events: EventRow[] = [];
+  for (const chunk of chunks(ids)) {
+    events.push(...(await db.selectFrom('events').selectAll().where('id', 'in', chunk).execute()));
+  }
+  return events;
+}
+
 /** One transaction, shared by every command that was waiting, whatever its venue. */
 export class Commit {
   readonly drafts = new Map<string, Draft>();
@@ -29,14 +37,11 @@ export class Commit {
   }
 
   async loadEvents(ids: readonly string[]): Promise<void> {
-    for (const chunk of chunks(ids)) {
-      const rows = await this.trx
-        .selectFrom('events')
-        .selectAll()
-        .where('id', 'in', chunk)
-        .execute();
-      for (const event of rows) this.rememberEvent(event);
-    }
+    this.rememberEvents(await readEvents(this.trx, ids));
+  }
+
+  rememberEvents(events: readonly EventRow[]): void {
+    for (const event of events) this.events.set(event.id + event.venueId, event);
   }
 
   findEvent(venueId: string, id: string): EventRow | undefined {
@@ -45,7 +50,7 @@ export class Commit {
 
   addEvent(event: EventRow): void {
     this.newEvents.push(event);
-    this.rememberEvent(event);
+    this.rememberEvents([event]);
   }
 
   async changeEvent(event: EventRow, changes: Partial<EventRow>): Promise<void> {
@@ -56,7 +61,7 @@ export class Commit {
       .where('id', '=', event.id)
       .where('venueId', '=', event.venueId)
       .execute();
-    this.rememberEvent({ ...event, ...changes });
+    this.rememberEvents([{ ...event, ...changes }]);
   }
 
   addTicket(ticket: TicketRow): void {
@@ -80,9 +85,5 @@ export class Commit {
       doors: changes.flatMap((change) => change.doors),
     });
     return changes;
-  }
-
-  private rememberEvent(event: EventRow): void {
-    this.events.set(event.id + event.venueId, event);
   }
 }

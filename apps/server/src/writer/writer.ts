@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { type Change, dropUnused, readChange, VenueState } from '../venues/state';
-import { Commit } from './commit';
+import { Commit, readEvents } from './commit';
 import type { Draft } from './draft';
 
 export interface WriterHooks {
@@ -20,6 +20,12 @@ interface Job {
   /** Runs the command, and returns what answers it once the commit is safe. */
   run: (commit: Commit) => Promise<() => void>;
   fail: (error: unknown) => void;
+}
+
+interface Locked {
+  states: VenueState[];
+  /** The writer's copies needed no catching up. */
+  wereCurrent: boolean;
 }
 
 /** Bounds how long one commit holds the event loop, and the venues named in one notice. */
@@ -99,15 +105,20 @@ export class Writer {
   private async commit(jobs: Job[]): Promise<void> {
     const startedAt = performance.now();
     const venueIds = [...new Set(jobs.flatMap((job) => job.venueIds))];
+    const eventIds = jobs.flatMap((job) => job.eventIds);
+    // A second connection looks for repeats while the first takes the locks. Its answer holds if no
+    // other process turns out to have written to these venues.
+    const { db, shared } = this.database;
+    const early = shared ? readEvents(db, eventIds).catch(() => null) : null;
     const answers: (() => void)[] = [];
     let changes: Change[];
     let inCommands = false;
     try {
-      changes = await this.database.db.transaction().execute(async (trx) => {
-        const states = await this.lock(trx, venueIds);
+      changes = await db.transaction().execute(async (trx) => {
+        const { states, wereCurrent } = await this.lock(trx, venueIds);
         const commit = new Commit(this.database, trx, this.hooks.now(), states);
         inCommands = true;
-        await commit.loadEvents(jobs.flatMap((job) => job.eventIds));
+        commit.rememberEvents((wereCurrent && (await early)) || (await readEvents(trx, eventIds)));
         for (const draft of commit.drafts.values()) await this.hooks.beforeCommands(draft);
         for (const job of jobs) answers.push(await job.run(commit));
         for (const draft of commit.drafts.values()) await this.hooks.afterCommands(draft);
@@ -128,20 +139,21 @@ export class Writer {
   }
 
   /** Locks in id order, so that processes never deadlock, and catches up on their commits. */
-  private async lock(trx: Db, venueIds: string[]): Promise<VenueState[]> {
-    if (venueIds.length === 0) return [];
+  private async lock(trx: Db, venueIds: string[]): Promise<Locked> {
+    const locked: Locked = { states: [], wereCurrent: true };
+    if (venueIds.length === 0) return locked;
     const query = trx.selectFrom('counters').selectAll().where('venueId', 'in', venueIds);
-    const states: VenueState[] = [];
     for (const counter of await this.database.locking(query.orderBy('venueId')).execute()) {
       let state = this.states.get(counter.venueId);
+      locked.wereCurrent &&= state?.counter.version === counter.version;
       if (!state) state = new VenueState(await readChange(trx, counter));
       if (state.counter.version !== counter.version) {
         state.apply(await readChange(trx, counter, state));
       }
       state.used = true;
       this.states.set(counter.venueId, state);
-      states.push(state);
+      locked.states.push(state);
     }
-    return states;
+    return locked;
   }
 }
