@@ -26,13 +26,15 @@ export function openPostgres(url: string, onTrouble: (error: Error) => void): Da
   // A borrowed connection that breaks fails its next query, which is where it is handled.
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({
       pool,
       // The default assumes a spinning disk, and scans a young table of events at every commit.
       onCreateConnection: async (connection) => {
         await connection.executeQuery(CompiledQuery.raw('set random_page_cost = 1'));
       },
-    }) });
+    }),
+  });
   const sender = randomUUID();
   let listener: pg.Client | undefined;
   let relisten: NodeJS.Timeout | undefined;
