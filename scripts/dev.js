@@ -19,7 +19,7 @@ async function rebuildAndRestart() {
   const command = ['bin/virtual-queue-counter.js', ...process.argv.slice(2)];
   const server = spawn(process.execPath, command, {
     cwd: root,
-    env: { DATA_DIR: 'data/dev', ...process.env },
+    env: { DATA_DIR: 'data/dev', CORS_ORIGIN: 'http://localhost:8081', ...process.env },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(server, 'exit');

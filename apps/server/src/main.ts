@@ -22,6 +22,7 @@ Settings come from the environment:
   DATABASE_URL         PostgreSQL instead of SQLite
   SMTP_URL, MAIL_FROM  Mail for sign-in codes; without it they are printed
   TRUST_PROXY          Addresses of proxies whose forwarded address is believed
+  CORS_ORIGIN          Another site whose pages may call the API
   RATE_LIMITS          on or off (on)
   METRICS_PORT         Serve /metrics on this port
   LOG_LEVEL            silent, error, warn or info (warn)`;

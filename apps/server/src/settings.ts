@@ -43,6 +43,10 @@ const environmentSchema = object({
     'TRUST_PROXY must list addresses or ranges, like 127.0.0.1,10.0.0.0/8',
     (value) => value === undefined || value.split(',').every(isAddressOrRange),
   ),
+  CORS_ORIGIN: string().matches(
+    /^https?:\/\/[^/*]+$/,
+    'CORS_ORIGIN must be an address with no path, like http://localhost:8081',
+  ),
   RATE_LIMITS: string()
     .lowercase()
     .oneOf(['on', 'off'], 'RATE_LIMITS must be on or off')
@@ -63,6 +67,7 @@ export interface Settings {
   smtpUrl?: string;
   mailFrom?: string;
   trustProxy?: string;
+  corsOrigin?: string;
   rateLimits: boolean;
   metricsPort?: number;
   logLevel: string;
@@ -86,6 +91,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     trustProxy: env.TRUST_PROXY,
+    corsOrigin: env.CORS_ORIGIN,
     rateLimits: env.RATE_LIMITS === 'on',
     metricsPort: env.METRICS_PORT === undefined ? undefined : Number(env.METRICS_PORT),
     logLevel: env.LOG_LEVEL,

@@ -1,5 +1,5 @@
 import { venueSchema } from '@vqc/models';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from './harness';
 import { count, newVenue, ok } from './people';
 
@@ -41,6 +41,19 @@ test('bad input names its field and changes nothing, and stray fields are not st
     owner.api.changeVenue(venue, { plan: 'pro', present: 9, joinCode: '222222' }),
   );
   expect(stray).toEqual({ ...venue, version: stray.version });
+});
+
+test('pages of another site may call the API only if CORS_ORIGIN names it', async () => {
+  const origin = 'http://localhost:8081';
+  const open = await startTestServer({ env: { CORS_ORIGIN: origin } });
+  onTestFinished(open.close);
+  const headersOf = async ({ url }) =>
+    (await fetch(`${url}/venues`, { headers: { origin } })).headers;
+  expect((await headersOf(server)).has('access-control-allow-origin')).toBe(false);
+  expect(Object.fromEntries(await headersOf(open))).toMatchObject({
+    'access-control-allow-origin': origin,
+    'access-control-expose-headers': 'x-server-time',
+  });
 });
 
 test('a command that breaks fails alone, and leaves nothing behind', async () => {

@@ -47,6 +47,7 @@ export type LineTicket = InferType<typeof lineTicketSchema>;
 export const ticketSchema = lineTicketSchema.shape({
   token: words,
   customerId: words.nullable(),
+  pushTarget: words.nullable(),
   venueName: words,
   groupSize: integer,
   estimatedWaitMin: integer.nullable(),

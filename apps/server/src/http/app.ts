@@ -1,4 +1,5 @@
-import { SERVER_TIME_HEADER } from '@vqc/models/routes';
+import cors from '@fastify/cors';
+import { type Method, SERVER_TIME_HEADER } from '@vqc/models/routes';
 import Fastify, {
   type FastifyError,
   type FastifyInstance,
@@ -44,6 +45,15 @@ export function createApp(settings: Settings, now: () => number): FastifyInstanc
     routerOptions: { maxParamLength: 1200 },
     frameworkErrors: (error, _, reply) => refuse(reply, refusalOf(error)),
   });
+
+  if (settings.corsOrigin) {
+    const methods: Method[] = ['GET', 'POST', 'PATCH', 'DELETE'];
+    app.register(cors, {
+      origin: settings.corsOrigin,
+      methods,
+      exposedHeaders: SERVER_TIME_HEADER,
+    });
+  }
 
   // Keys like __proto__ need no search here: only declared fields are ever copied from a body.
   const parseJson = app.getDefaultJsonParser('ignore', 'ignore');

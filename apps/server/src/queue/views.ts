@@ -45,6 +45,7 @@ export function ticketView(state: VenueState, ticket: TicketRow): Ticket {
     ...shared,
     token: ticket.token,
     customerId: ticket.customerId,
+    pushTarget: ticket.pushTarget,
     venueName: venue.name,
     groupSize: venue.groupSize,
     estimatedWaitMin:
