@@ -44,9 +44,9 @@ export function TodayTab({ day, today, onPick }: TodayTabProps): ReactNode {
 
   return (
     <>
-      <View className="w-full max-w-[528px] flex-row items-center gap-2 self-center">
+      <View className="w-full max-w-[528px] flex-row flex-wrap items-center gap-2 self-center">
         <IconButton icon="back" label="Day before" onPress={() => onPick(addDays(day, -1))} />
-        <View className="flex-1">
+        <View className="min-w-[8.5rem] flex-1">
           <DatePicker label="Date" day={day} latest={today} onChange={onPick} />
         </View>
         <IconButton
