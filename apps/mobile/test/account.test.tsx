@@ -27,6 +27,7 @@ function launchByLink(url) {
 async function signIn(email) {
   await type('Email', email);
   await tap('Send code');
+  await screen.findByText(/Type 000000/);
   await type('One-time code', '000 000');
   await tap('Sign in');
 }

@@ -21,5 +21,7 @@ export interface Context {
   /** The stand-in signs anyone in with 000000. */
   standIn: boolean;
   sendCode: CodeSender;
+  /** Without mail, `sendCode` prints. */
+  mailsCodes: boolean;
   verifier: ReceiptVerifier | null;
 }

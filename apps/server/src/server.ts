@@ -71,6 +71,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       standIn,
       publicUrl: () => settings.publicUrl ?? url,
       sendCode: options.sendCode ?? createCodeSender(settings),
+      mailsCodes: settings.smtpUrl !== undefined,
       verifier: options.verifier ?? (standIn ? standInVerifier : null),
     };
     const { context, audiences, streams } = assemble(app, surroundings, metrics);

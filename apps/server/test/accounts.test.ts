@@ -111,7 +111,7 @@ test('with SMTP_URL the code arrives by mail, and a failure is shown', async () 
   onTestFinished(() => mailing.close().then(() => smtp.close()));
   const api = apiAt(mailing.url);
 
-  await ok(api.requestCode({ email: 'Owner@Example.com' }));
+  expect(await ok(api.requestCode({ email: 'Owner@Example.com' }))).toEqual({ delivery: 'mail' });
   expect(mails).toEqual([
     { to: 'owner@example.com', text: expect.stringContaining('From: door@example.com') },
   ]);

@@ -27,7 +27,11 @@ const endedTickets = object({ ended: integer });
 export const calls = {
   health: { summary: 'Answer once the server can serve', reply: nothing },
 
-  requestCode: { summary: 'Send a sign-in code', input: account.codeRequestSchema, reply: nothing },
+  requestCode: {
+    summary: 'Send a sign-in code',
+    input: account.codeRequestSchema,
+    reply: account.codeSentSchema,
+  },
   verifyCode: {
     summary: 'Trade a sign-in code for a token',
     input: account.verifyRequestSchema,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { CODE_LENGTH } from '@vqc/models/limits';
+import { CODE_LENGTH, STAND_IN_CODE } from '@vqc/models/limits';
 import { cleanEmail, cleanTyped } from '@vqc/rules';
 import type { Context } from '../context';
 import { badInput, Refusal } from '../errors';
 import type { Handlers } from '../http/call';
-import { issueCode, STAND_IN_CODE, spendCode } from './codes';
+import { issueCode, spendCode } from './codes';
 import { deleteAccount } from './delete-account';
 import { ensureUser } from './users';
 
@@ -14,7 +14,7 @@ export function authRoutes(
   const { writer, tokens, standIn } = context;
   return {
     async requestCode({ input }) {
-      if (standIn) return {};
+      if (standIn) return { delivery: 'demo' };
       const email = cleanEmail(input.email);
       const code = await writer.runAcross([], ({ trx, now }) => issueCode(trx, email, now));
       await context.sendCode(email, code).catch((error: Error) => {
@@ -25,7 +25,7 @@ export function authRoutes(
           'The mail with your code could not be sent. Try again.',
         );
       });
-      return {};
+      return { delivery: context.mailsCodes ? 'mail' : 'printed' };
     },
 
     verifyCode({ input }) {

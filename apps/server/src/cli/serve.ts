@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
+import { STAND_IN_CODE } from '@vqc/models/limits';
 import { isLoopback } from '../address';
-import { STAND_IN_CODE } from '../auth/codes';
 import type { Context } from '../context';
 import { SAMPLE_EMAIL, seedSample } from '../sample/seed';
 import { type RunningServer, type ServerOptions, startServer } from '../server';

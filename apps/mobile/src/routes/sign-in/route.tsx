@@ -1,3 +1,4 @@
+import type { CodeDelivery } from '@vqc/models';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
@@ -11,7 +12,7 @@ export function SignInRoute(): ReactNode {
   const { invite } = useLocalSearchParams<{ invite?: string }>();
   const { user, expired } = useStore(account);
   const [email, setEmail] = useState('');
-  const [sent, setSent] = useState(false);
+  const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
 
   if (user) return <Redirect href={invite ? `/invite/${encodeURIComponent(invite)}` : '/venues'} />;
   return (
@@ -23,8 +24,10 @@ export function SignInRoute(): ReactNode {
         />
       )}
       {invite && <Banner tone="live" icon="mail" message="Sign in to accept your invite." />}
-      {!sent && <EmailStep email={email} onChange={setEmail} onSent={() => setSent(true)} />}
-      {sent && <CodeStep email={email} onChangeEmail={() => setSent(false)} />}
+      {!delivery && <EmailStep email={email} onChange={setEmail} onSent={setDelivery} />}
+      {delivery && (
+        <CodeStep email={email} delivery={delivery} onChangeEmail={() => setDelivery(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { isUnanswered } from '@vqc/api';
+import type { CodeDelivery } from '@vqc/models';
 import { cleanEmail } from '@vqc/rules';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -12,7 +13,7 @@ import { api } from '@/lib/stores';
 interface EmailStepProps {
   email: string;
   onChange: (email: string) => void;
-  onSent: () => void;
+  onSent: (delivery: CodeDelivery) => void;
 }
 
 export function EmailStep({ email, onChange, onSent }: EmailStepProps): ReactNode {
@@ -20,7 +21,8 @@ export function EmailStep({ email, onChange, onSent }: EmailStepProps): ReactNod
   const mistyped = error?.status === 400;
 
   async function send(): Promise<void> {
-    if (await run({ email: cleanEmail(email) })) onSent();
+    const sent = await run({ email: cleanEmail(email) });
+    if (sent) onSent(sent.delivery);
   }
 
   return (
