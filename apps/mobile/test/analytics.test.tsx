@@ -7,8 +7,6 @@ import { Platform } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { newOwner, ok, openApp, tap, type } from './support/app';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
   open: jest.fn(),
 }));
@@ -73,6 +71,12 @@ test("Export CSV writes the day's table to a file and shares it, and an empty da
     expect.stringMatching(/\+05:30,out,-5,10,"Tür, Süd"$/),
     '',
   ]);
+
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await tap('Export CSV');
+  await screen.findByText(/^The file could not be saved/);
 
   const empty = addDays(today, -3);
   await pickDate(empty);

@@ -1,17 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform, Vibration } from 'react-native';
 import { newOwner, ok, openApp, tap, type } from './support/app';
-
-jest.mock('expo-haptics', () => ({
-  NotificationFeedbackType: {},
-  notificationAsync: jest.fn(async () => {}),
-}));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
-}));
 
 async function openCounter(present) {
   const { user, api, venue } = await newOwner();
@@ -26,6 +17,7 @@ async function openCounter(present) {
 }
 
 test('vibrates once for each crossing while the Counter shows, and speaks the count', async () => {
+  const buzz = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
   const { count, reaches } = await openCounter(20);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   await tap('+1 in');
@@ -34,7 +26,8 @@ test('vibrates once for each crossing while the Counter shows, and speaks the co
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('22 inside, Over by 2'),
   );
-  expect(notificationAsync).toHaveBeenCalledTimes(1);
+  expect(notificationAsync.mock.calls).toEqual([['error']]);
+  expect(buzz.mock.calls).toEqual(Platform.OS === 'android' ? [[400]] : []);
 
   await count(-2);
   await screen.findByText('Full');

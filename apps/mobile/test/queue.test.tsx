@@ -4,15 +4,6 @@ import { printAsync } from 'expo-print';
 import { Linking } from 'react-native';
 import { newOwner, ok, openApp, tap, type } from './support/app';
 
-jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
-jest.mock('expo-camera', () => {
-  const { View } = require('react-native');
-  return {
-    Camera: { requestCameraPermissionsAsync: jest.fn() },
-    CameraView: (props) => <View testID="camera" {...props} />,
-  };
-});
-
 async function openDoor(page, waiting) {
   const { user, api, venue } = await newOwner();
   const tickets = [];
@@ -47,7 +38,6 @@ test("a paper ticket's slip goes to the system's print dialog", async () => {
 });
 
 test('the camera reads QRs only, and one held in view admits once', async () => {
-  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   const { api, venue, tickets } = await openDoor('scan', 1);
   await ok(api.callGroup(venue));
   const camera = await screen.findByTestId('camera');
@@ -62,7 +52,7 @@ test('the camera reads QRs only, and one held in view admits once', async () => 
 });
 
 test('with the camera denied, Scan offers the settings and manual entry', async () => {
-  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   const { tickets } = await openDoor('scan', 2);
   await tap('Open settings');

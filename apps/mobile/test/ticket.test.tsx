@@ -1,36 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
 import { Platform, Vibration } from 'react-native';
+import '@/platform/system-links';
 import { launch } from '@/lib/guest';
 import { ticketStores } from '@/routes/customer/ticket-stores';
-import { apiWith, newOwner, ok, openApp, tap, type } from './support/app';
-
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(),
-  useKeepAwake: jest.fn(),
-}));
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications/build/Notifications.types'),
-  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
-  setNotificationHandler: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(async () => {}),
-}));
+import { apiWith, heading, host, newOwner, ok, openApp, tap, type } from './support/app';
 
 const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
 const [[tapNotification]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
 const play = jest.fn();
 /** What the phone has shown or will show, by identifier. */
 const scheduled = new Map();
-const heading = (name) => screen.findByRole('heading', { name });
 
 function answerPromptWith(status) {
   const permit = (now) =>
@@ -112,6 +94,9 @@ test('a guest is reminded while locked, told to head back, and called', async ()
   );
   expect(await handleNotification({ request })).toMatchObject({ shouldShowBanner: true });
   expect(play).toHaveBeenCalledTimes(2);
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: true }),
+  );
   expect(Vibration.vibrate).toHaveBeenLastCalledWith(
     Platform.OS === 'ios' ? [0, 600, 600, 600] : [0, 500, 200, 500, 200, 500, 200, 500],
   );
@@ -134,7 +119,7 @@ test('with notifications denied the screen says so, and a call still sounds', as
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
-test('a relaunch returns to the ticket, and leaving cancels its reminder', async () => {
+test('a relaunch or a tapped reminder returns to the ticket, and leaving cancels the reminder', async () => {
   const { venue } = await lineOf(3);
   answerPromptWith('granted');
   openApp(`/j/${venue.joinCode}`);
@@ -143,7 +128,15 @@ test('a relaunch returns to the ticket, and leaving cancels its reminder', async
   await waitFor(() => expect(scheduled.size).toBe(1));
   quitApp();
 
-  openApp('/');
+  // Someone who is signed in would otherwise start at their venues.
+  const [request] = scheduled.values();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification: { request } });
+  openApp(null, await host.signIn());
+  await screen.findByLabelText('Position 4');
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  quitApp();
+
+  openApp(null);
   await tap('Leave line');
   await tap('Yes, leave');
   await heading('You left the line');

@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '@/lib/system-links';
+export { redirectSystemPath } from '@/platform/system-links';

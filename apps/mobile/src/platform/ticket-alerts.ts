@@ -1,10 +1,8 @@
 import type { AlertAccess, Ticket, TicketAlerts } from '@vqc/models';
 import { alertNotice, type Notice, reminderNotice, vibrationFor } from '@vqc/ui/ticket-wording';
-import { type AudioPlayer, createAudioPlayer } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
-import { router } from 'expo-router';
 import { Platform, Vibration } from 'react-native';
-import { ticketPath } from '@/lib/guest';
 import chimeSound from '../../assets/sounds/chime.wav';
 
 const CHANNEL = 'turn';
@@ -25,10 +23,6 @@ Notifications.setNotificationHandler({
       shouldSetBadge: false,
     };
   },
-});
-
-Notifications.addNotificationResponseReceivedListener(({ notification }) => {
-  router.navigate(ticketPath(String(notification.request.content.data?.venueId)));
 });
 
 async function access(): Promise<AlertAccess> {
@@ -58,6 +52,8 @@ async function notify(
 }
 
 async function chime(): Promise<void> {
+  // Until a mode is set, iOS mutes the chime with the ring switch and stops the guest's music.
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
   player ??= createAudioPlayer(chimeSound);
   await player.seekTo(0);
   player.play();

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 import { account } from '@/lib/stores';
 import { apiAt, newVenue, ok } from '../../../server/test/people';
 
@@ -31,12 +33,18 @@ export async function newOwner(settings = {}) {
   return { user, api, venue };
 }
 
-/** Launches the whole app as the system does for a link, signed in if a user is given. */
+/** Launches the whole app by a link, or by its icon given null. Signed in if a user is given. */
 export function openApp(link, user = null) {
   account.setState({ user });
+  const url = link?.startsWith('/') ? `queuecounter://${link}` : link;
+  // Each system has its own way to hand the link over.
+  getLinkingURL.mockReturnValue(url);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   // Not renderRouter, whose fake timers would stall real sockets.
-  return render(<ExpoRoot context={getMockContext('src/app')} location={link} />);
+  return render(<ExpoRoot context={getMockContext('src/app')} />);
 }
+
+export const heading = (name) => screen.findByRole('heading', { name });
 
 export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -44,4 +52,12 @@ export async function tap(name, role = 'button') {
 
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function signIn(email) {
+  await type('Email', email);
+  await tap('Send code');
+  await screen.findByText(/Type 000000/);
+  await type('One-time code', '000 000');
+  await tap('Sign in');
 }

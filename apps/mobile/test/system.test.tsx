@@ -1,0 +1,84 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
+import { heading, newOwner, openApp, tap, type } from './support/app';
+
+const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
+const mockInsets = { top: 59, right: 3, bottom: 34, left: 5 };
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaInsets: () => mockInsets,
+}));
+
+/** The margins and paddings on one side of every native view around an element. */
+function clearance(element, side) {
+  if (!element) return 0;
+  const style = typeof element.type === 'string' && StyleSheet.flatten(element.props.style);
+  const own = (style?.[`margin${side}`] ?? 0) + (style?.[`padding${side}`] ?? 0);
+  return own + clearance(element.parent, side);
+}
+
+/** Jest lays nothing out, so the views around the field are told that they fill the screen. */
+async function openKeyboard(field, height) {
+  const layout = { persist() {}, nativeEvent: { layout: SCREEN } };
+  for (let view = field; view; view = view.parent) {
+    if (view.props.behavior) await act(() => view.children[0].props.onLayout(layout));
+  }
+  const endCoordinates = { screenX: 0, screenY: SCREEN.height - height, width: 390, height };
+  const event = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  await act(async () => DeviceEventEmitter.emit(event, { endCoordinates }));
+}
+
+test('screens and the tab bar keep clear of the notch and the home bar, once', async () => {
+  const { user, venue } = await newOwner();
+  openApp(`/venues/${venue.id}/settings`, user);
+  const sides = (element) =>
+    ['Top', 'Right', 'Bottom', 'Left'].map((side) => clearance(element, side));
+  expect(sides(await heading('Settings'))).toEqual(Object.values(mockInsets));
+  expect(sides(screen.getByRole('tab', { name: 'Queue' }))).toEqual(Object.values(mockInsets));
+  await tap(/^Edit venue/);
+  expect(sides(await heading('Edit venue'))).toEqual(Object.values(mockInsets));
+});
+
+test("a form's button and a sheet rise above the keyboard", async () => {
+  const { user, venue } = await newOwner();
+  openApp(`/venues/${venue.id}/edit`, user);
+  const save = await screen.findByRole('button', { name: /^Save/ });
+  await openKeyboard(save, 300);
+  await waitFor(() => expect(clearance(save, 'Bottom')).toBeGreaterThanOrEqual(300));
+  screen.unmount();
+
+  openApp(`/venues/${venue.id}/counter`, user);
+  await screen.findByText('Live');
+  await tap('Recount');
+  const field = await screen.findByLabelText('People inside');
+  const inSheet = () =>
+    clearance(field, 'Bottom') - clearance(screen.UNSAFE_getByType(Modal), 'Bottom');
+  expect(inSheet()).toBe(mockInsets.bottom);
+  await openKeyboard(field, 300);
+  await waitFor(() => expect(inSheet()).toBeGreaterThanOrEqual(300));
+});
+
+test('the back button closes a sheet, asks before dropping a form, and ends at the Counter', async () => {
+  const handlers = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  const back = () => act(async () => [...handlers].reverse().some((handler) => handler()));
+  const { user, venue } = await newOwner();
+  openApp(`/venues/${venue.id}/settings`, user);
+  await tap(/^Edit venue/);
+  await type('Name', 'Half typed');
+
+  await back();
+  await heading('Discard your changes?');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Half typed');
+
+  await back();
+  await tap('Discard');
+  await heading('Settings');
+  await back();
+  await screen.findByRole('tab', { name: 'Counter', selected: true });
+});
