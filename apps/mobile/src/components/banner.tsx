@@ -15,6 +15,9 @@ const icons: Record<Hue, IconName> = {
   stop: 'warning',
 };
 
+/** A longer message takes the whole width, and its buttons go below. */
+const SHORT_MESSAGE = 36;
+
 interface BannerProps {
   message: string;
   tone?: Hue;
@@ -39,11 +42,19 @@ export function Banner({
       aria-live="polite"
       className={clsx(
         'rounded-control min-h-11 flex-row flex-wrap content-center items-center justify-end gap-2 border',
-        compact ? 'pl-3' : 'px-3 py-2',
+        compact && 'pl-3',
+        compact && !children && 'pr-3',
+        !compact && 'px-3 py-2',
         tintTones[tone],
       )}
     >
-      <View className="shrink grow basis-44 flex-row items-center gap-2.5">
+      <View
+        className={clsx(
+          'shrink grow flex-row items-center gap-2.5',
+          compact && 'basis-0 py-1',
+          !compact && (message.length > SHORT_MESSAGE ? 'basis-full' : 'basis-auto'),
+        )}
+      >
         <Icon name={icon} tone={tone} />
         <Copy size={compact ? 'xs' : 'sm'} className="flex-1">
           {message}

@@ -22,7 +22,7 @@ export function Header({ title, label, back, actions }: HeaderProps): ReactNode 
   return (
     <View className="min-h-12 flex-row flex-wrap content-center items-center gap-3">
       {back && <IconButton icon="back" label="Back" onPress={() => goBack(back)} />}
-      <View className="web:min-w-[7rem] shrink grow basis-28">
+      <View className="web:min-w-[min(7rem,168px)] shrink grow basis-28">
         {label && <Label numberOfLines={1}>{label}</Label>}
         <Heading level={1} size="2xl" numberOfLines={2}>
           {title}

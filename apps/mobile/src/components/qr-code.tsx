@@ -1,7 +1,16 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import { NO_CONNECTION, type Result } from '@vqc/api';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFocusLoad } from '@/hooks/use-focus-load';
+import { ErrorState } from './states';
 
-const QrDrawing = lazy(() => import('react-native-qrcode-svg'));
+/** A browser fetches this on first use, which a bad signal can fail. */
+function loadDrawing(): Promise<Result<typeof import('react-native-qrcode-svg')>> {
+  return import('react-native-qrcode-svg').then(
+    (drawing) => [null, drawing],
+    () => [NO_CONNECTION, null],
+  );
+}
 
 /** Four modules of the smallest QR, which has 21 across: no larger one gets fewer. */
 const marginShare = 4 / 21;
@@ -16,6 +25,8 @@ interface QrCodeProps {
 
 /** Black on white in every theme, because scanners expect that. */
 export function QrCode({ value, size, label }: QrCodeProps): ReactNode {
+  const { data: drawing, error, reload } = useFocusLoad(loadDrawing);
+  if (error) return <ErrorState error={error} onRetry={reload} />;
   return (
     <View
       accessible
@@ -24,9 +35,7 @@ export function QrCode({ value, size, label }: QrCodeProps): ReactNode {
       className="rounded-control self-center overflow-hidden bg-white"
       style={{ width: size, height: size }}
     >
-      <Suspense>
-        <QrDrawing value={value} size={size} quietZone={size * marginShare} />
-      </Suspense>
+      {drawing && <drawing.default value={value} size={size} quietZone={size * marginShare} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { setPageTitle } from '@/platform/page-title';
 import { Backdrop } from './backdrop';
 import { Header, type HeaderProps } from './header';
+import { BAR_GROWTH, TextGrowth } from './text';
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -45,7 +46,11 @@ export function Screen({
           </ScrollView>
         )}
         {!scroll && content}
-        {footer && <View className={clsx(column, 'gap-2 pt-2 pb-3')}>{footer}</View>}
+        {footer && (
+          <View className={clsx(column, 'gap-2 pt-2 pb-3')}>
+            <TextGrowth value={BAR_GROWTH}>{footer}</TextGrowth>
+          </View>
+        )}
       </View>
     </Backdrop>
   );

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTwoPanes } from '@/hooks/use-two-panes';
 import { IconButton } from './button';
+import { Overlay } from './overlay';
 import { Heading } from './text';
 import { ToastHost } from './toast-host';
 
@@ -21,14 +22,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactN
   const centred = useTwoPanes();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="bg-scrim flex-1">
         <View
           className={clsx('flex-1 items-center', centred ? 'justify-center' : 'justify-end')}
@@ -61,6 +55,6 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactN
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toasts. The library uses the host that mounted last. */}
       <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,23 +1,36 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { growAtMost } from '@/platform/text-scale';
 import { type Tone, textTones } from './tone';
 
+/** Each size's class, and its points at the usual text setting. */
 const sizes = {
-  xs: 'text-xs',
-  sm: 'text-sm',
-  base: 'text-base',
-  lg: 'text-lg',
-  xl: 'text-xl',
-  '2xl': 'text-2xl',
-  '3xl': 'text-3xl',
-  '4xl': 'text-4xl',
-  '5xl': 'text-5xl',
-  '6xl': 'text-6xl',
-  '7xl': 'text-7xl',
+  xs: ['text-xs', 12],
+  sm: ['text-sm', 14],
+  base: ['text-base', 16],
+  lg: ['text-lg', 18],
+  xl: ['text-xl', 20],
+  '2xl': ['text-2xl', 24],
+  '3xl': ['text-3xl', 30],
+  '4xl': ['text-4xl', 36],
+  '5xl': ['text-5xl', 48],
+  '6xl': ['text-6xl', 60],
+  '7xl': ['text-7xl', 72],
   /** For a size that is measured, and given in `style`. */
-  none: '',
-};
+  none: ['', 0],
+} as const;
+
+/** Of every character in the plain face, in ems. */
+export const CHARACTER_WIDTH = 0.6;
+
+/** For text in a bar that never scrolls away, which would otherwise crowd out the screen. */
+export const BAR_GROWTH = 1.3;
+/** Headings and figures start large, so they grow less than the copy around them. */
+const DISPLAY_GROWTH = 1.5;
+
+/** How many times the text inside may grow with the reader's setting. Null is no limit. */
+export const TextGrowth = createContext<number | null>(null);
 
 /** Colour and size are props, so `className` is left for layout and never has to override. */
 interface StyledTextProps extends TextProps {
@@ -25,24 +38,40 @@ interface StyledTextProps extends TextProps {
   size?: keyof typeof sizes;
 }
 
+function StyledText({
+  tone = 'ink',
+  size = 'sm',
+  maxFontSizeMultiplier,
+  className,
+  style,
+  ...props
+}: StyledTextProps): ReactNode {
+  const [sizeClass, points] = sizes[size];
+  const times = Math.min(use(TextGrowth) ?? Infinity, maxFontSizeMultiplier ?? Infinity);
+  const limit = points > 0 && times < Infinity ? growAtMost(points, times) : {};
+  return (
+    <Text
+      className={clsx(sizeClass, textTones[tone], className)}
+      {...limit}
+      {...props}
+      style={limit.style ? [limit.style, style] : style}
+    />
+  );
+}
+
 interface CopyProps extends StyledTextProps {
   strong?: boolean;
 }
 
-export function Copy({
-  tone = 'ink',
-  size = 'sm',
-  strong = false,
-  className,
-  ...props
-}: CopyProps): ReactNode {
-  const font = strong ? 'font-strong' : 'font-copy';
-  return <Text className={clsx(font, sizes[size], textTones[tone], className)} {...props} />;
+export function Copy({ strong = false, className, ...props }: CopyProps): ReactNode {
+  return (
+    <StyledText className={clsx(strong ? 'font-strong' : 'font-copy', className)} {...props} />
+  );
 }
 
 /** A number or a code. */
 export function Figure({ size = '2xl', ...props }: StyledTextProps): ReactNode {
-  return <Copy strong size={size} {...props} />;
+  return <Copy strong size={size} maxFontSizeMultiplier={DISPLAY_GROWTH} {...props} />;
 }
 
 /** Small capitals, above a heading or a figure. */
@@ -67,7 +96,6 @@ const headingSizes = { 1: '3xl', 2: 'xl', 3: 'lg' } as const;
 export function Heading({
   children,
   level = 2,
-  tone = 'ink',
   size = headingSizes[level],
   className,
   ...props
@@ -82,14 +110,15 @@ export function Heading({
     );
   });
   return (
-    <Text
+    <StyledText
       role="heading"
       aria-level={level}
-      maxFontSizeMultiplier={1.5}
-      className={clsx('font-display', sizes[size], textTones[tone], className)}
+      size={size}
+      maxFontSizeMultiplier={DISPLAY_GROWTH}
+      className={clsx('font-display', className)}
       {...props}
     >
       {runs}
-    </Text>
+    </StyledText>
   );
 }

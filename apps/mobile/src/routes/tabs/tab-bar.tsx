@@ -2,10 +2,12 @@ import type { IconName } from '@vqc/ui/icons';
 import { clsx } from 'clsx';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
+import { CHARACTER_WIDTH, Copy } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { pressOnSpace } from '@/platform/space-key';
+import { useTextScale } from '@/platform/text-scale';
 
 const tabs: { name: string; label: string; icon: IconName; adminOnly?: boolean }[] = [
   { name: 'counter', label: 'Counter', icon: 'counter' },
@@ -15,43 +17,59 @@ const tabs: { name: string; label: string; icon: IconName; adminOnly?: boolean }
   { name: 'settings', label: 'Settings', icon: 'settings' },
 ];
 
+const LABEL_SIZE = 10;
+const PILL_WIDTH = 480;
+/** The margins, border and padding of the pill, and the least space around each label. */
+const [PILL_EDGES, TAB_EDGES] = [26, 10];
+
+/** Labels follow the reader's text size for as long as all of them fit. */
+function useLabelSize(labels: string[]): number {
+  const scale = useTextScale();
+  const width = Math.min(useWindowDimensions().width, PILL_WIDTH * scale);
+  const room = width - PILL_EDGES - labels.length * TAB_EDGES;
+  return Math.min(LABEL_SIZE * scale, room / (labels.join('').length * CHARACTER_WIDTH));
+}
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const [id, isAdmin] = useVenue((venue) => [venue.id, venue.role === 'admin'] as const);
   const current = state.routes[state.index]?.name;
+  const shown = tabs.filter(({ adminOnly }) => isAdmin || !adminOnly);
+  const fontSize = useLabelSize(shown.map(({ label }) => label));
   return (
     <View role="navigation" className="items-center px-2 pt-1 pb-2">
       <View
         role="tablist"
-        className="border-edge bg-card w-full max-w-[480px] flex-row rounded-full border p-1"
+        className="border-edge bg-card w-full flex-row rounded-full border p-1"
+        style={{ maxWidth: (PILL_WIDTH * fontSize) / LABEL_SIZE }}
       >
-        {tabs
-          .filter(({ adminOnly }) => isAdmin || !adminOnly)
-          .map(({ name, label, icon }) => {
-            const chosen = name === current;
-            const open = (): void => navigation.navigate(name, { id });
-            return (
-              <Pressable
-                key={name}
-                role="tab"
-                aria-selected={chosen}
-                onPress={open}
-                {...pressOnSpace(open)}
-                className={clsx(
-                  'h-13 min-w-12 grow items-center justify-center gap-0.5 rounded-full px-1 active:opacity-70',
-                  chosen && 'bg-chosen',
-                )}
+        {shown.map(({ name, label, icon }) => {
+          const chosen = name === current;
+          const open = (): void => navigation.navigate(name, { id });
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={chosen}
+              onPress={open}
+              {...pressOnSpace(open)}
+              className={clsx(
+                'min-h-13 min-w-12 grow items-center justify-center gap-0.5 rounded-full px-1 active:opacity-70',
+                chosen && 'bg-chosen',
+              )}
+            >
+              <Icon name={icon} tone={chosen ? 'action' : 'quiet'} size={22} />
+              <Copy
+                strong
+                size="none"
+                tone={chosen ? 'ink' : 'quiet'}
+                allowFontScaling={false}
+                style={{ fontSize }}
               >
-                <Icon name={icon} tone={chosen ? 'action' : 'quiet'} size={22} />
-                {/* As in the systems' own tab bars, five labels keep their size so that they fit. */}
-                <Text
-                  allowFontScaling={false}
-                  className={clsx('font-strong text-[10px]', chosen ? 'text-ink' : 'text-quiet')}
-                >
-                  {label}
-                </Text>
-              </Pressable>
-            );
-          })}
+                {label}
+              </Copy>
+            </Pressable>
+          );
+        })}
       </View>
     </View>
   );
