@@ -8,6 +8,8 @@ function project(platform) {
   const babel = {
     presets: [require.resolve('expo/internal/babel-preset')],
     plugins: ['dynamic-import-node'],
+    // As in Metro, the app's components are those that turn classes into styles.
+    overrides: [{ test: './src', presets: [require.resolve('react-native-css/babel')] }],
     caller: { name: 'metro', bundler: 'jest', platform },
   };
   return {
@@ -31,7 +33,7 @@ function project(platform) {
       pattern.replace('(?!(', '(?!(gifted-charts-core|uuid|'),
     ),
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/support/empty.js',
+      '\\.css$': '<rootDir>/test/support/styles.js',
       ...preset.moduleNameMapper,
       // Node's builds, so that screens reach a real server.
       '^axios$': packageFile('axios', '../../packages/api', 'dist/node/axios.cjs'),
@@ -41,8 +43,8 @@ function project(platform) {
 }
 
 module.exports = {
-  globalSetup: '<rootDir>/test/support/start-server.mjs',
-  globalTeardown: '<rootDir>/test/support/stop-server.mjs',
+  globalSetup: '<rootDir>/test/support/set-up.mjs',
+  globalTeardown: '<rootDir>/test/support/tear-down.mjs',
   testTimeout: 120_000,
   projects: [
     project('ios'),

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { palettes } from '@vqc/ui/palette';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { AccessibilityInfo, Platform, Vibration } from 'react-native';
@@ -26,6 +27,7 @@ test('vibrates once for each crossing while the Counter shows, and speaks the co
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('22 inside, Over by 2'),
   );
+  expect(screen.getByTestId('count-circle')).toHaveStyle({ backgroundColor: palettes.light.stop });
   expect(notificationAsync.mock.calls).toEqual([['error']]);
   expect(buzz.mock.calls).toEqual(Platform.OS === 'android' ? [[400]] : []);
 

@@ -1,1 +1,0 @@
-// Stands in for style sheets: classes become styles only in a real build.

@@ -1,3 +1,0 @@
-export default async function stopServer() {
-  await globalThis.server.stop();
-}
