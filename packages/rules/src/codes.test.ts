@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { CODE_ALPHABET, cleanCode, cleanEmail, cleanTyped, codeProblem } from './codes';
+import {
+  CODE_ALPHABET,
+  cleanCode,
+  cleanEmail,
+  cleanTyped,
+  codeProblem,
+  readWholeNumber,
+} from './codes';
 
 test.each([
   'K70M1X',
@@ -43,4 +50,13 @@ test('a code that cannot exist is refused with the cause', () => {
 
 test('an email is the same in any case and with stray spaces', () => {
   expect(cleanEmail(' Owner@Example.COM ')).toBe('owner@example.com');
+});
+
+test('a whole number is read as people type it, and nothing else is', () => {
+  expect([' 1200', '1 200', '1,200', '١٢٠٠', '１２００'].map(readWholeNumber)).toEqual(
+    Array(5).fill(1200),
+  );
+  for (const typed of ['', '-5', '–5', '10-20', '2.5', '1,20', '1e3']) {
+    expect(readWholeNumber(typed), typed).toBeNull();
+  }
 });

@@ -39,3 +39,11 @@ export function codeProblem(code: string, length: number): string | null {
 export function cleanEmail(typed: string): string {
   return typed.normalize('NFKC').trim().toLowerCase();
 }
+
+/** Reads `1200`, `1 200`, `1,200` and `١٢٠٠`. Anything else, such as `-5` or `2.5`, is null. */
+export function readWholeNumber(typed: string): number | null {
+  // Cleaning drops dashes, which would turn -5 into 5 and 10-20 into 1020.
+  if (/[\p{Pd}−]/u.test(typed)) return null;
+  const digits = cleanTyped(typed);
+  return /^(\d+|\d{1,3}(,\d{3})+)$/.test(digits) ? Number(digits.replaceAll(',', '')) : null;
+}
