@@ -1,11 +1,9 @@
-import { useEffect, useReducer } from 'preact/hooks';
+import { followClock } from '@vqc/ui/clock';
+import { useEffect, useState } from 'preact/hooks';
 
-/** Reads a clock, and draws again every second. */
+/** Draws again each second. The clock is read on every draw, so a correction shows at once. */
 export function useNow(clock: () => number): number {
-  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
-  useEffect(() => {
-    const ticking = setInterval(tick, 1000);
-    return () => clearInterval(ticking);
-  }, []);
+  const [, redraw] = useState(0);
+  useEffect(() => followClock(clock, redraw), [clock]);
   return clock();
 }
