@@ -39,6 +39,7 @@ test('over plain HTTP a guest is told what it cannot do, and is still called', a
   await joinLine(page);
   await expect(page.getByText('leave the screen on')).toBeVisible();
   await expect(page.getByText('Take a screenshot')).toBeVisible();
+  await expectAccessible(page);
   await page.reload();
   // After a reload, sound needs a tap.
   await button(page, 'Turn on alerts').click();
@@ -88,6 +89,7 @@ test('the board follows the line, a new join code and a restart', async ({ serve
   const called = page.getByRole('list', { name: 'Called numbers' }).getByRole('listitem');
   await expect(heading(page, AWKWARD_NAME)).toBeVisible();
   await expect(heading(page, 'Nobody is called yet')).toBeVisible();
+  await expectAccessible(page);
   expect(await readQr(page)).toBe(venue.joinUrl);
 
   const guests = [];
@@ -100,6 +102,7 @@ test('the board follows the line, a new join code and a restart', async ({ serve
 
   await server.program.stop();
   await expect(page.getByText('Offline — updated')).toBeVisible();
+  await expectAccessible(page);
   await server.start();
   await ok(owner.api.callGroup(venue));
   const { joinUrl } = await ok(owner.api.changeJoinCode(venue));
@@ -108,6 +111,21 @@ test('the board follows the line, a new join code and a restart', async ({ serve
   await expect.poll(() => readQr(page)).toBe(joinUrl);
   expect(await page.evaluate('document.documentElement.scrollHeight')).toBe(720);
   await expectAccessible(page);
+});
+
+test('a board or poster that is unknown or does not load says so', async ({ server, device }) => {
+  const { venue } = await newVenue(server);
+  const { page } = await device();
+  await page.route('**/assets/route-*.js', (route) => route.abort(), { times: 1 });
+  for (const [path, title] of [
+    [venue.boardUrl, 'No connection'],
+    ['/board/none', 'No board has this address'],
+    ['/poster/ZZZZZZ', 'No poster has this code'],
+  ]) {
+    await page.goto(path);
+    await expect(heading(page, title)).toBeVisible();
+    await expectAccessible(page);
+  }
 });
 
 test('files are cached by their hash, and a missing one is not answered with the app', async ({

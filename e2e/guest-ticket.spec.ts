@@ -8,7 +8,10 @@ import {
   newVenue,
   OPEN_LINE,
   ok,
+  pressByKeyboard,
   readQr,
+  tabTo,
+  typeByKeyboard,
 } from './support';
 import {
   button,
@@ -40,6 +43,19 @@ const WATCH_DEVICE = `
 
 const NOTIFICATIONS_SHOWING = `navigator.serviceWorker.ready
   .then((worker) => worker.getNotifications()).then(({ length }) => length)`;
+
+/** No test can tap a real notification, and only a real tap may move a window, so moves are noted. */
+async function tapNotification(context) {
+  return context.serviceWorkers()[0].evaluate(async () => {
+    const moves = [];
+    WindowClient.prototype.focus = async () => moves.push('focus');
+    clients.openWindow = async (url) => moves.push(url);
+    const [notification] = await registration.getNotifications();
+    const tap = new NotificationEvent('notificationclick', { notification });
+    await new Promise((resolve) => dispatchEvent(Object.assign(tap, { waitUntil: resolve })));
+    return moves;
+  });
+}
 
 async function isGreen(page) {
   const { data } = PNG.sync.read(
@@ -110,6 +126,62 @@ for (const [where, prefix] of [
       await expectAccessible(page);
     });
 
+    test('a tap on a notification brings the ticket forward, or opens it again', async ({
+      server,
+      device,
+    }) => {
+      const { owner, venue } = await newVenue(server, OPEN_LINE);
+      for (let ahead = 0; ahead < 3; ahead++) await newGuest(server, venue);
+      const { page, context } = await device({ permissions: ['notifications'] });
+      await context.addInitScript(WATCH_DEVICE);
+      await page.goto(pathOf(venue));
+      await joinLine(page);
+      const ticketUrl = page.url();
+      // The app hears a call on any screen, and must still lead to the ticket.
+      if (prefix) await button(page, /^Back$/).click();
+      await ok(owner.api.callGroup(venue));
+      await expect.poll(() => page.evaluate('notices')).toHaveLength(1);
+      expect(await tapNotification(context)).toEqual(['focus']);
+      await expect(heading(page, 'Head back now')).toBeVisible();
+      await expect.poll(() => page.evaluate(NOTIFICATIONS_SHOWING)).toBe(0);
+
+      await ok(owner.api.callGroup(venue));
+      await expect.poll(() => page.evaluate('notices')).toHaveLength(2);
+      await page.close();
+      expect(await tapNotification(context)).toEqual([ticketUrl]);
+    });
+
+    test('by keyboard alone, a guest finds the line, joins as a party and leaves', async ({
+      server,
+      device,
+    }) => {
+      const { owner, venue } = await newVenue(server, { ...OPEN_LINE, maxPartySize: 4 });
+      const { page, context } = await device({ path: prefix ? '/app/join' : '/j' });
+      await typeByKeyboard(page.getByLabel('Venue code'), venue.joinCode);
+      await pressByKeyboard(button(page, /More people|Increase people/));
+      await expectAccessible(page);
+      await pressByKeyboard(button(page, 'Join line'));
+      await expect(page.getByText('Party of 2')).toBeVisible();
+
+      await pressByKeyboard(button(page, 'Leave line'));
+      await tabTo(button(page, 'Keep my place'));
+      await page.keyboard.press('Escape');
+      await expect(button(page, 'Leave line')).toBeFocused();
+      await context.route('**/leave', (route) => route.abort(), { times: 1 });
+      await page.keyboard.press('Enter');
+      await pressByKeyboard(button(page, 'Yes, leave'));
+      await expect(page.getByRole('alert')).toContainText('No connection');
+      await expectAccessible(page);
+      await page.keyboard.press('Enter');
+      await expect(heading(page, 'You left the line')).toBeVisible();
+      expect((await ok(owner.api.getVenue(venue))).waiting).toBe(0);
+
+      await context.setOffline(true);
+      await pressByKeyboard(button(page, 'See the line'));
+      await expect(page.getByText('No connection')).toBeVisible();
+      await expectAccessible(page);
+    });
+
     test('one ticket outlasts five taps, a closed tab and a new code', async ({
       server,
       device,
@@ -148,6 +220,7 @@ for (const [where, prefix] of [
       await page.reload();
       await expect(page.getByText('Offline — updated')).toBeVisible();
       expect(await readTicketQr(page)).toBe(token);
+      await expectAccessible(page);
       await page.clock.pauseAt(Date.now() + 10 * MINUTE_MS);
       await expect(page.getByText(/Offline — updated 1\d min ago/)).toBeVisible();
 
@@ -159,6 +232,8 @@ for (const [where, prefix] of [
       link.set('dead');
       await page.clock.fastForward(6 * MINUTE_MS);
       await expect(page.getByText('Time is up')).toBeVisible();
+      await page.clock.resume();
+      await expectAccessible(page);
       expect(await isGreen(page)).toBe(false);
     });
 
@@ -168,6 +243,7 @@ for (const [where, prefix] of [
       const endsWith = async (title) => {
         await expect(heading(page, title)).toBeVisible();
         await expect(ticketQr(page)).toHaveCount(0);
+        await expectAccessible(page);
       };
       const rejoin = async () => {
         await button(page, 'See the line').click();
@@ -211,6 +287,7 @@ for (const [where, prefix] of [
       await expect(heading(page, name)).toBeVisible();
       await expect(page.getByText('Queue not open — walk up to the entrance')).toBeVisible();
       await expect(button(page, 'Join line')).toHaveCount(0);
+      await expectAccessible(page);
 
       await ok(count(owner.api, venue, 2));
       const more = button(page, /More people|Increase people/);
@@ -240,6 +317,7 @@ for (const [where, prefix] of [
       }
       await find('AB12');
       await expect(page.getByText('The code has 6 characters, not 4')).toBeVisible();
+      await expectAccessible(page);
       await find('ZZZZZZ');
       await expect(heading(page, 'No line has this code')).toBeVisible();
       await expectAccessible(page);
@@ -248,6 +326,21 @@ for (const [where, prefix] of [
     });
   });
 }
+
+test('someone who is signed in finds their ticket on the Venue list', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server, OPEN_LINE);
+  const { page } = await device({ user: owner, path: '/app/ticket' });
+  await expect(heading(page, 'No ticket yet')).toBeVisible();
+  await expectAccessible(page);
+  await page.goto(`/app/j/${venue.joinCode}`);
+  await joinLine(page);
+  await page.goto('/app/venues');
+  await button(page, 'Your ticket #001').click();
+  await expect(position(page, 1)).toBeVisible();
+});
 
 test('the app scans a poster, and returns to the ticket when reopened', async ({
   server,

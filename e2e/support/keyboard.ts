@@ -44,3 +44,9 @@ export async function expectSheetByKeyboard(opener: Locator, title: string): Pro
   await expect(sheet).toBeHidden();
   await expect(opener).toBeFocused();
 }
+
+/** Reaches a field by Tab alone, types, and presses Enter. */
+export async function typeByKeyboard(field: Locator, text: string): Promise<void> {
+  await tabTo(field);
+  await field.page().keyboard.type(`${text}\n`);
+}

@@ -1,6 +1,7 @@
 import headingFontUrl from '@fontsource/pixelify-sans/files/pixelify-sans-latin-500-normal.woff2';
 import type { PageData } from '@vqc/models';
 import { type JSX, render } from 'preact';
+import { Unreachable } from '@/components/unreachable';
 import { openLine } from '@/lib/open-line';
 import { CodeEntry } from '@/routes/line/components/code-entry';
 import { LineRoute } from '@/routes/line/route';
@@ -25,10 +26,14 @@ async function routeFor(data: PageData | null, key: string): Promise<JSX.Element
 
 const root = document.getElementById('page') as HTMLElement;
 const data = JSON.parse(document.getElementById('page-data')?.textContent ?? 'null');
-routeFor(data, decodeURIComponent(location.pathname.split('/')[2] ?? '')).then((route) => {
-  root.replaceChildren();
-  render(route, root);
-});
+routeFor(data, decodeURIComponent(location.pathname.split('/')[2] ?? ''))
+  .catch(() => (
+    <Unreachable advice="Part of this page did not load." onRetry={() => location.reload()} />
+  ))
+  .then((route) => {
+    root.replaceChildren();
+    render(route, root);
+  });
 
 // Declared only now, so that it does not share a thin connection with the page itself.
 document.fonts.add(

@@ -1,4 +1,6 @@
 // Lets a ticket open with no network, and brings it forward when its notification is tapped.
+import { openTicketOnClick } from '@vqc/ui/notification-click';
+
 declare const self: ServiceWorkerGlobalScope;
 /** The page's script and styles, filled in by the build. */
 declare const PAGE_FILES: string[];
@@ -35,11 +37,6 @@ async function freshOrBarePage(request: Request): Promise<Response> {
   return fresh && (fresh.ok || fresh.status === 404) ? fresh : keptOrFetched(BARE_PAGE);
 }
 
-async function showPage(url: string): Promise<void> {
-  const pages = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
-  await (pages.find((page) => page.url === url)?.focus() ?? self.clients.openWindow(url));
-}
-
 self.addEventListener('install', (event) => event.waitUntil(keepFiles()));
 self.addEventListener('activate', (event) => event.waitUntil(dropOlderFiles()));
 
@@ -51,9 +48,4 @@ self.addEventListener('fetch', (event) => {
   }
 });
 
-self.addEventListener('notificationclick', (event) => {
-  event.notification.close();
-  event.waitUntil(showPage(event.notification.data.url));
-});
-
-export {};
+openTicketOnClick(self);

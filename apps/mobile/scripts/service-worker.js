@@ -1,4 +1,5 @@
 // Serves the app from the device, so that it opens with no network. Calls and guest pages pass by.
+import { openTicketOnClick } from '@vqc/ui/notification-click';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
@@ -16,14 +17,4 @@ self.addEventListener('message', ({ data }) => {
   if (data === 'take-over') self.skipWaiting();
 });
 
-// A called guest's notification leads back to their ticket.
-self.addEventListener('notificationclick', (event) => {
-  event.notification.close();
-  event.waitUntil(showPage(event.notification.data.url));
-});
-
-async function showPage(url) {
-  const pages = await self.clients.matchAll({ type: 'window' });
-  const page = pages.find((open) => open.url === url);
-  await (page ? page.focus() : self.clients.openWindow(url));
-}
+openTicketOnClick(self);

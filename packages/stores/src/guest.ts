@@ -36,7 +36,7 @@ export interface Guest {
   forget: (ticketId: string) => Promise<boolean>;
 }
 
-export const GUEST_STORAGE_KEY = 'vqc.guest';
+const GUEST_STORAGE_KEY = 'vqc.guest';
 
 function isCurrent({ ticket, clockOffsetMs }: HeldTicket): boolean {
   return !isBygone(ticket, Date.now() + clockOffsetMs);

@@ -1,5 +1,6 @@
 import type { AlertAccess, Ticket, TicketAlerts } from '@vqc/models';
-import { alertNotice, vibrationFor } from './ticket-wording';
+import { alertNotice, vibrationFor } from './alert-wording';
+import type { TicketLink } from './notification-click';
 
 const CALL_NOTES_HZ = [784, 988, 1319, 0, 784, 988, 1319, 0, 784, 988, 1319];
 const NUDGE_NOTES_HZ = [988, 784];
@@ -47,15 +48,20 @@ async function withWorker(
   await turn;
 }
 
-function notify(ticket: Ticket, now: number): Promise<void> {
+function notify(ticket: Ticket, now: number, path: string): Promise<void> {
   const { title, body } = alertNotice(ticket, now);
+  const data: TicketLink = {
+    venueId: ticket.venueId,
+    url: new URL(path, location.href).href,
+    openedAt: performance.getEntriesByType('navigation')[0]?.name,
+  };
   const options = {
     body,
     tag: ticket.venueId,
     renotify: true,
     requireInteraction: ticket.status === 'called',
     vibrate: vibrationFor(ticket),
-    data: { url: location.href },
+    data,
   };
   return withWorker((worker) => worker.showNotification(title, options));
 }
@@ -65,20 +71,23 @@ async function unlockSound(): Promise<void> {
   chime([]).catch(console.warn);
 }
 
-export const browserAlerts: TicketAlerts = {
-  access: async () => ({ notifications: notificationAccess(), sound: tapped }),
-  prepare: unlockSound,
-  ask: async () => {
-    unlockSound();
-    if (notificationAccess() === 'unasked') await Notification.requestPermission();
-  },
-  raise: async (ticket, now) => {
-    navigator.vibrate?.(vibrationFor(ticket));
-    const notes = ticket.status === 'called' ? CALL_NOTES_HZ : NUDGE_NOTES_HZ;
-    await Promise.all([chime(notes), notify(ticket, now)]);
-  },
-  withdraw: (ticket) =>
-    withWorker(async (worker) => {
-      for (const shown of await worker.getNotifications({ tag: ticket.venueId })) shown.close();
-    }),
-};
+/** `pathOf` names the page that a tap on a notification leads to. */
+export function createBrowserAlerts(pathOf: (ticket: Ticket) => string): TicketAlerts {
+  return {
+    access: async () => ({ notifications: notificationAccess(), sound: tapped }),
+    prepare: unlockSound,
+    ask: async () => {
+      unlockSound();
+      if (notificationAccess() === 'unasked') await Notification.requestPermission();
+    },
+    raise: async (ticket, now) => {
+      navigator.vibrate?.(vibrationFor(ticket));
+      const notes = ticket.status === 'called' ? CALL_NOTES_HZ : NUDGE_NOTES_HZ;
+      await Promise.all([chime(notes), notify(ticket, now, pathOf(ticket))]);
+    },
+    withdraw: (ticket) =>
+      withWorker(async (worker) => {
+        for (const shown of await worker.getNotifications({ tag: ticket.venueId })) shown.close();
+      }),
+  };
+}

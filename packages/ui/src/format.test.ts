@@ -26,3 +26,7 @@ test('durations', () => {
     '1 day ago',
   ]);
 });
+
+test('runs of numbers are joined, also across a restart at 1', () => {
+  expect(format.formatNumberRuns([7, 8, 9, 11, 1, 2])).toBe('#007–#009, #011, #001–#002');
+});

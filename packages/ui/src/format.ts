@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@vqc/models/limits';
+
 type Instant = string | number | Date;
 
-const minuteMs = 60_000;
 const counts = new Intl.NumberFormat('en-US');
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -29,6 +30,17 @@ export function formatQuantity(count: number, one: string, many = `${one}s`): st
 /** `#042` */
 export function formatTicketNumber(number: number): string {
   return `#${String(number).padStart(3, '0')}`;
+}
+
+/** `#012–#020, #022` */
+export function formatNumberRuns(numbers: number[]): string {
+  return numbers
+    .map((number, index) => {
+      const label = formatTicketNumber(number);
+      if (numbers[index - 1] !== number - 1) return index === 0 ? label : `, ${label}`;
+      return numbers[index + 1] === number + 1 ? '' : `–${label}`;
+    })
+    .join('');
 }
 
 /** `23:05`, in the device's time zone unless one is given. */
@@ -68,7 +80,7 @@ export function formatCountdown(remainingMs: number): string {
 
 /** `just now`, `5 min ago`, `3 h ago`, `2 days ago` */
 export function formatAgo(at: Instant, now: number): string {
-  const minutes = Math.floor((now - new Date(at).getTime()) / minuteMs);
+  const minutes = Math.floor((now - new Date(at).getTime()) / MINUTE_MS);
   if (minutes < 1) return 'just now';
   if (minutes < 60) return `${minutes} min ago`;
   if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;

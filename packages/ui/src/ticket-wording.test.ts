@@ -1,11 +1,5 @@
 import { expect, test } from 'vitest';
-import {
-  describeEnding,
-  describeFreshness,
-  describeTicket,
-  formatNumberRuns,
-  waitingFacts,
-} from './ticket-wording';
+import { describeEnding, describeFreshness, describeTicket, waitingFacts } from './ticket-wording';
 
 const called = {
   status: 'called',
@@ -44,8 +38,4 @@ test('figures are live only while heartbeats arrive', () => {
   expect(describeFreshness('streaming', 0, 26_000).text).toBe('Live');
   expect(describeFreshness('streaming', 0, 180_000).text).toBe('Updated 3 min ago');
   expect(describeFreshness('offline', 0, 1000).text).toBe('Offline — updated just now');
-});
-
-test('runs of numbers are joined, also across a restart at 1', () => {
-  expect(formatNumberRuns([7, 8, 9, 11, 1, 2])).toBe('#007–#009, #011, #001–#002');
 });

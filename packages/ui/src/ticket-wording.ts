@@ -1,7 +1,7 @@
 import type { AlertAccess, Contact, ExpiryCause, LineFigures, Ticket } from '@vqc/models';
 import { CODE_LENGTH } from '@vqc/models/limits';
 import { groupsAhead, type TicketStage, ticketStage } from '@vqc/rules';
-import { formatAgo, formatCount, formatMinutes, formatTicketNumber, formatTime } from './format';
+import { formatAgo, formatCount, formatMinutes, formatTicketNumber } from './format';
 import type { IconName } from './icons';
 
 export interface Standing {
@@ -159,17 +159,6 @@ export function joinNotices({ line, contact, busy, problem }: JoinSituation): St
   return notices;
 }
 
-/** `#012–#020, #022` */
-export function formatNumberRuns(numbers: number[]): string {
-  return numbers
-    .map((number, index) => {
-      const label = formatTicketNumber(number);
-      if (numbers[index - 1] !== number - 1) return index === 0 ? label : `, ${label}`;
-      return numbers[index + 1] === number + 1 ? '' : `–${label}`;
-    })
-    .join('');
-}
-
 function waitFact(minutes: number | null): Fact {
   return { label: 'Estimated wait', value: formatMinutes(Math.max(1, minutes ?? 0)) };
 }
@@ -224,30 +213,4 @@ const WHY_KEEP_OPEN: Record<AlertAccess['notifications'], string> = {
 export function describeKeepOpen({ notifications }: AlertAccess): Standing {
   const advice = WHY_KEEP_OPEN[notifications];
   return { tone: 'live', icon: 'info', title: 'Keep this screen open', advice };
-}
-
-export interface Notice {
-  title: string;
-  body: string;
-}
-
-function noticeBody(ticket: Ticket, advice: string): string {
-  return `${ticket.venueName}, ticket ${formatTicketNumber(ticket.number)}. ${advice}`;
-}
-
-export function alertNotice(ticket: Ticket, now: number): Notice {
-  const { title, advice } = describeTicket(ticket, now);
-  const deadline = ticketStage(ticket, now) === 'called' && ticket.expiresAt;
-  const action = deadline ? `Be at the entrance by ${formatTime(deadline)}.` : advice;
-  return { title, body: noticeBody(ticket, action) };
-}
-
-export function reminderNotice(ticket: Ticket): Notice {
-  const advice = 'Going by the estimate, it is time to head back. Open your ticket to check.';
-  return { title: 'Your turn is near', body: noticeBody(ticket, advice) };
-}
-
-/** Milliseconds on and off. A call is unmistakable; other news is a nudge. */
-export function vibrationFor({ status }: Ticket): number[] {
-  return status === 'called' ? [500, 200, 500, 200, 500, 200, 500] : [250, 150, 250];
 }

@@ -1,9 +1,9 @@
 import type { LineFigures } from '@vqc/models';
-import { cleanCode } from '@vqc/rules';
+import { cleanCode, isLive } from '@vqc/rules';
 import { createGuest } from '@vqc/stores/guest';
 import { localPush } from '@vqc/stores/push';
 import { createTicketStore, type TicketStore } from '@vqc/stores/ticket';
-import { browserAlerts } from '@vqc/ui/browser-alerts';
+import { createBrowserAlerts } from '@vqc/ui/browser-alerts';
 import { onReturn } from './on-return';
 
 /** Connects this page's line to the browser, for as long as the page lives. */
@@ -22,7 +22,7 @@ export function openLine(typedCode: string, line?: LineFigures | null): TicketSt
     joinCode,
     line,
     push: localPush,
-    alerts: browserAlerts,
+    alerts: createBrowserAlerts(() => location.href),
   });
   onReturn(store.wake);
 
@@ -30,8 +30,8 @@ export function openLine(typedCode: string, line?: LineFigures | null): TicketSt
   addEventListener('beforeunload', (event) => {
     const { held, contact } = store.getState();
     // Plain HTTP has no service worker, so a reload now would leave an error page at the door.
-    const stranded = held && contact === 'offline' && !navigator.serviceWorker?.controller;
-    if (stranded) event.preventDefault();
+    const stranded = contact === 'offline' && !navigator.serviceWorker?.controller;
+    if (stranded && held && isLive(held.ticket.status)) event.preventDefault();
   });
   return store;
 }

@@ -1,5 +1,5 @@
 import type { AlertAccess, Ticket, TicketAlerts } from '@vqc/models';
-import { alertNotice, type Notice, reminderNotice, vibrationFor } from '@vqc/ui/ticket-wording';
+import { alertNotice, type Notice, reminderNotice, vibrationFor } from '@vqc/ui/alert-wording';
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
 import { Platform, Vibration } from 'react-native';

@@ -1,6 +1,5 @@
 import type { Board } from '@vqc/models';
-import { formatCountdown, formatTicketNumber } from '@vqc/ui/format';
-import { formatNumberRuns } from '@vqc/ui/ticket-wording';
+import { formatCountdown, formatNumberRuns, formatTicketNumber } from '@vqc/ui/format';
 import type { JSX } from 'preact';
 import { Icon } from '@/components/icon';
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Facts } from '@/components/facts';
 import { Notice } from '@/components/notice';
 import { Masthead, Page } from '@/components/page';
+import { Unreachable } from '@/components/unreachable';
 import { useTitle } from '@/hooks/use-title';
 import { CodeEntry } from './code-entry';
 import { PartySize } from './party-size';
@@ -25,13 +26,13 @@ export function Join({ store, state }: JoinProps): JSX.Element {
   if (codeUnknown) {
     return <CodeEntry advice={guestWords.unknownAdvice} title={guestWords.unknownTitle} />;
   }
+  if (!line && contact === 'offline') {
+    return <Unreachable advice={guestWords.offlineAdvice} onRetry={store.wake} />;
+  }
   if (!line) {
-    const offline = contact === 'offline';
     return (
       <Page>
-        {!offline && <Masthead title={guestWords.finding} />}
-        {offline && <Masthead advice={guestWords.offlineAdvice} title="No connection" />}
-        {offline && <Button onClick={store.wake}>Try again</Button>}
+        <Masthead title={guestWords.finding} />
       </Page>
     );
   }

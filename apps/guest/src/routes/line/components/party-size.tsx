@@ -9,17 +9,21 @@ interface PartySizeProps {
 }
 
 export function PartySize({ size, max, onChange }: PartySizeProps): JSX.Element {
-  const step = (to: number, icon: 'minus' | 'plus', label: string): JSX.Element => (
-    <button
-      aria-label={label}
-      class="rounded-control border-outline bg-raised active:bg-chosen grid size-14 cursor-pointer touch-manipulation place-items-center border disabled:opacity-40"
-      disabled={to < 1 || to > max}
-      onClick={() => onChange(to)}
-      type="button"
-    >
-      <Icon name={icon} />
-    </button>
-  );
+  function step(to: number, icon: 'minus' | 'plus', label: string): JSX.Element {
+    const allowed = to >= 1 && to <= max;
+    return (
+      <button
+        // Not `disabled`, which would drop the keyboard's focus at either end.
+        aria-disabled={!allowed}
+        aria-label={label}
+        class="rounded-control border-outline bg-raised active:bg-chosen grid size-14 cursor-pointer touch-manipulation place-items-center border aria-disabled:opacity-40"
+        onClick={() => allowed && onChange(to)}
+        type="button"
+      >
+        <Icon name={icon} />
+      </button>
+    );
+  }
 
   return (
     <fieldset aria-labelledby="party" class="panel flex min-w-0 flex-col gap-3 p-4 text-center">
