@@ -8,8 +8,10 @@ import {
   newPerson,
   newVenue,
   ok,
+  pressByKeyboard,
   screenOf,
   test,
+  typeByKeyboard,
 } from './support';
 
 const desktop = { viewport: { width: 1200, height: 900 }, hasTouch: false };
@@ -20,13 +22,13 @@ const stat = (page, name) => page.getByRole('group', { name });
 
 async function openSessions(device, user, venue, options = {}) {
   const { page, context } = await device({ user, path: screenOf(venue, 'analytics'), ...options });
-  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await pressByKeyboard(page.getByRole('tab', { name: 'Sessions' }));
   return { page, context };
 }
 
 async function exportedLines(page) {
   const downloading = page.waitForEvent('download');
-  await button(page, 'Export CSV').click();
+  await pressByKeyboard(button(page, 'Export CSV'));
   return (await readFile(await (await downloading).path(), 'utf8')).split('\r\n').slice(0, -1);
 }
 
@@ -54,7 +56,8 @@ test('a reset on another device appears live, and Free says what it keeps', asyn
   const { owner, venue } = await newVenue(server);
   const { page, context } = await openSessions(device, owner, venue);
   await expect(page.getByText('No sessions here')).toBeVisible();
-  await expect(page.getByText(/Older sessions are kept/)).toBeVisible();
+  await expect(page.getByText(/Older sessions are kept/)).toHaveCount(0);
+  await expectAccessible(page);
 
   await ok(count(owner.api, venue, 15));
   await ok(count(owner.api, venue, -5));
@@ -70,8 +73,41 @@ test('a reset on another device appears live, and Free says what it keeps', asyn
   await context.setOffline(true);
   await expect(page.getByText(/These figures may be out of date/)).toBeVisible();
   await expect(rowsOf(page, 'Sessions')).toHaveCount(1);
+  await expectAccessible(page);
   await context.setOffline(false);
   await expect(page.getByText(/These figures may be out of date/)).toBeHidden();
+
+  await server.advance(DAY_MS);
+  await page.reload();
+  await expect(page.getByText('Nothing counted')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: '15 entries, peak 15' }).click();
+  await expect(stat(page, 'Exits, 5')).toBeVisible();
+
+  await server.advance(7 * DAY_MS);
+  await page.reload();
+  await expect(page.getByText(/Older sessions are kept/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await expect(page.getByText('No sessions here')).toBeVisible();
+  await expect(page.getByText(/Older sessions are kept/)).toBeVisible();
+});
+
+test('without its charts Analytics keeps its tables, and fetches them again', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  await ok(count(owner.api, venue, 3));
+  const { page } = await device({ user: owner, serviceWorkers: 'block' });
+  await page.route('**/series-*.js', (route) => route.abort(), { times: 1 });
+  await page.goto(screenOf(venue, 'analytics'));
+  await expect(page.getByText('The graph did not load')).toBeVisible();
+  await expect(rowsOf(page, 'Events')).toHaveCount(1);
+  await expectAccessible(page);
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('img', { name: /^Graph/ }).locator('linearGradient')).toBeAttached();
 });
 
 test("Today follows the venue's clock, and exports the rows that it lists", async ({
@@ -147,18 +183,21 @@ test.describe('the sample venue', () => {
     return { owner, venue, ...(await openSessions(device, owner, venue, options)) };
   }
 
-  test('ranges, sorting, the graph and the sessions file agree', async ({ server, device }) => {
+  test('by keyboard alone, ranges, sorting, the graph and the file agree', async ({
+    server,
+    device,
+  }) => {
     const { page, owner, venue } = await openSample(server, device, { colorScheme: 'light' });
     await expect(stat(page, /^Change, [+−±]\d+%/)).toBeVisible();
-    await page.getByRole('radio', { name: 'All' }).click();
+    await pressByKeyboard(page.getByRole('radio', { name: 'All' }));
     const { sessions } = await ok(owner.api.listSessions(venue));
     const total = sessions.reduce((sum, { entries }) => sum + entries, 0).toLocaleString('en');
     await expect(stat(page, `Total, ${total}, ${sessions.length} sessions`)).toBeVisible();
 
-    await page.getByRole('radio', { name: 'Peak' }).click();
+    await pressByKeyboard(page.getByRole('radio', { name: 'Peak' }));
     await expect(page.getByTestId('capacity-line')).toBeVisible();
     await expect(page.getByText('Capacity 220–250')).toBeVisible();
-    await button(page, 'Sort by Peak').click();
+    await pressByKeyboard(button(page, 'Sort by Peak'));
     const highest = Math.max(...sessions.map(({ peak }) => peak));
     await expect(rowsOf(page, 'Sessions').first()).toHaveAccessibleName(
       new RegExp(`Peak ${highest}$`),
@@ -170,9 +209,18 @@ test.describe('the sample venue', () => {
     expect(rows).toHaveLength(sessions.length);
     expect(rows[0]).toMatch(new RegExp(`,${highest}$`));
 
-    await page.getByRole('radio', { name: 'Dates' }).click();
-    await page.getByLabel('To', { exact: true }).fill('2020-01-01');
+    await pressByKeyboard(button(page, 'Next page of Sessions'));
+    await expect(page.getByText(/^11–/)).toBeVisible();
+    await pressByKeyboard(rowsOf(page, 'Sessions').nth(1));
+    await page.keyboard.press('Enter');
+    await pressByKeyboard(button(page, 'Show table'));
+    await expect(rowsOf(page, 'Most inside per 15 minutes').first()).toBeVisible();
+    await pressByKeyboard(button(page, 'Back'));
+
+    await pressByKeyboard(page.getByRole('radio', { name: 'Dates' }));
+    await typeByKeyboard(page.getByLabel('To', { exact: true }), '01012020');
     await expect(page.getByText('No sessions here')).toBeVisible();
+    await expectAccessible(page);
   });
 
   test('beside the list, a session is named, compared and printed on one page', async ({
@@ -197,6 +245,10 @@ test.describe('the sample venue', () => {
     await page.getByLabel('Note', { exact: true }).fill('Rain. '.repeat(80));
     await button(page, 'Close').click();
     await expect(page.getByText('Your changes are not saved.')).toBeVisible();
+    await expectAccessible(page);
+    const asked = page.waitForEvent('dialog');
+    await page.close({ runBeforeUnload: true });
+    await (await asked).dismiss();
     await button(page, 'Save').click();
     await expect(page.getByRole('row', { name: /Halloween/ })).toBeVisible();
 
@@ -250,11 +302,13 @@ test.describe('the sample venue', () => {
     await rowsOf(page, 'Sessions').nth(2).click();
     await expect(page).toHaveURL(/\/sessions\/[\w-]{36}/);
     await button(page, 'Compare…').click();
-    await page
+    const other = page
       .getByRole('dialog')
       .getByRole('button', { name: /entries, peak/ })
-      .first()
-      .click();
+      .first();
+    await other.waitFor();
+    await expectAccessible(page);
+    await other.click();
     await expect(button(page, 'Stop comparing')).toBeVisible();
     await page.reload();
     await expect(rowsOf(page, 'Entries per hour').first()).toContainText('21:00');

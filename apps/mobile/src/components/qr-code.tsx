@@ -1,15 +1,12 @@
-import { NO_CONNECTION, type Result } from '@vqc/api';
+import type { Result } from '@vqc/api';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFocusLoad } from '@/hooks/use-focus-load';
+import { fetchCode } from '@/lib/fetch-code';
 import { ErrorState } from './states';
 
-/** A browser fetches this on first use, which a bad signal can fail. */
 function loadDrawing(): Promise<Result<typeof import('react-native-qrcode-svg')>> {
-  return import('react-native-qrcode-svg').then(
-    (drawing) => [null, drawing],
-    () => [NO_CONNECTION, null],
-  );
+  return fetchCode(import('react-native-qrcode-svg'));
 }
 
 /** Four modules of the smallest QR, which has 21 across: no larger one gets fewer. */

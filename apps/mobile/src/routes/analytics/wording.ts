@@ -1,7 +1,14 @@
 import type { Metric, Resolution } from '@vqc/models';
 import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
 import { daysBetween } from '@vqc/rules';
-import { formatDate, formatDay, formatMinutes, formatQuantity, formatTime } from '@vqc/ui/format';
+import {
+  formatCount,
+  formatDate,
+  formatDay,
+  formatMinutes,
+  formatQuantity,
+  formatTime,
+} from '@vqc/ui/format';
 
 /** Over a longer time, a day and a month would not say which year. */
 export const mostDaysWithoutYear = 300;
@@ -35,6 +42,11 @@ export function formatSession(
   today: string,
 ): string {
   return [formatVenueDay(session.day, today), session.name].filter(Boolean).join(' · ');
+}
+
+/** `463 entries, peak 250` */
+export function formatTurnout({ entries, peak }: Record<Metric, number>): string {
+  return `${formatQuantity(entries, 'entry', 'entries')}, peak ${formatCount(peak)}`;
 }
 
 /** `23:05`. When clocks go back, a time comes twice: `02:30 (1st)` and `02:30 (2nd)`. */
@@ -72,5 +84,5 @@ export function formatChange(value: number, before: number): string | null {
   if (!before) return null;
   const percent = Math.round((100 * (value - before)) / before);
   if (percent === 0) return '±0%';
-  return `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%`;
+  return `${percent > 0 ? '+' : '−'}${formatCount(Math.abs(percent))}%`;
 }

@@ -1,27 +1,21 @@
-import { lazy, type ReactNode, Suspense } from 'react';
-import { Backdrop } from '@/components/backdrop';
-import { LoadingState } from '@/components/states';
+import { lazy, type ReactNode } from 'react';
+import { DeferredScreen } from '@/components/deferred-screen';
 
 // One chunk for both routes. Imported by each, it would join what every staff device loads.
 const CustomerScreen = lazy(() => import('./screen'));
 
-function customerRoute(show: 'join' | 'ticket'): ReactNode {
-  const loading = (
-    <Backdrop>
-      <LoadingState />
-    </Backdrop>
-  );
-  return (
-    <Suspense fallback={loading}>
-      <CustomerScreen show={show} />
-    </Suspense>
-  );
-}
-
 export function JoinRoute(): ReactNode {
-  return customerRoute('join');
+  return (
+    <DeferredScreen>
+      <CustomerScreen show="join" />
+    </DeferredScreen>
+  );
 }
 
 export function TicketRoute(): ReactNode {
-  return customerRoute('ticket');
+  return (
+    <DeferredScreen>
+      <CustomerScreen show="ticket" />
+    </DeferredScreen>
+  );
 }

@@ -6,8 +6,10 @@ import { Circle, Path } from 'react-native-svg';
 import type { Room } from '../components/measured';
 import { formatShortDay, resolutionNames } from '../wording';
 import { marksPerLabel } from './axes';
+import { CapacityLine } from './capacity-line';
 import { Excess, isOver } from './excess';
-import { CapacityLine, Frame, heightOf, plotFor, Series } from './frame';
+import { Frame } from './frame';
+import { heightOf, plotFor } from './plot';
 
 interface TimeAxis {
   letters: number;
@@ -92,13 +94,11 @@ export function CurveGraph(props: CurveGraphProps): ReactNode {
           )}
         </>
       }
-    >
-      <Series
-        plot={plot}
-        gap={gap}
-        line={own.map((point) => point.peak)}
-        secondLine={comparing ? drawn.map(({ compared = 0 }) => compared) : undefined}
-      />
-    </Frame>
+      series={{
+        gap,
+        line: own.map((point) => point.peak),
+        secondLine: comparing ? drawn.map(({ compared = 0 }) => compared) : undefined,
+      }}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import type { CurvePoint } from '@vqc/models';
 import { type ReactNode, useId } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
-import { heightOf } from './frame';
-import type { Plot } from './series';
+import { heightOf, type Plot } from './plot';
 
 interface ExcessProps {
   plot: Plot;

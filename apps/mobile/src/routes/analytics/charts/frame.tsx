@@ -1,27 +1,20 @@
+import type { Result } from '@vqc/api';
 import { formatCount } from '@vqc/ui/format';
-import type { Palette } from '@vqc/ui/palette';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { Copy } from '@/components/text';
+import { useFocusLoad } from '@/hooks/use-focus-load';
+import { fetchCode } from '@/lib/fetch-code';
 import type { Room } from '../components/measured';
 import { type AxisLabel, placeLabels, roundTicks } from './axes';
-import type { Plot } from './series';
+import { heightOf, overhang, type Plot } from './plot';
+import type { SeriesProps } from './series';
 
-export const Series = lazy(() => import('./series'));
-
-/** Marks may reach this far outside the plot. */
-const overhang = 8;
-
-export function plotFor(room: Room, highest: number, colors: Palette): Plot {
-  const top = roundTicks(highest).at(-1) ?? 1;
-  const axisWidth = Math.ceil(formatCount(top).length * room.letterWidth) + overhang;
-  const height = Math.max(room.width > 400 ? 210 : 170, 6 * room.lineHeight);
-  return { width: room.width - axisWidth, height, top, colors };
-}
-
-export function heightOf(value: number, { height, top }: Plot): number {
-  return height * (1 - value / top);
+function fetchLibrary(): Promise<Result<typeof import('./series')>> {
+  return fetchCode(import('./series'));
 }
 
 interface FrameProps {
@@ -33,7 +26,7 @@ interface FrameProps {
   /** SVG shapes in the plot's coordinates, behind the series and over it. */
   behind?: ReactNode;
   over?: ReactNode;
-  children: ReactNode;
+  series: Omit<SeriesProps, 'plot'>;
   /** Each is told the share of the plot's width that is left of the finger or the mouse. */
   onTap?: (share: number) => void;
   onPoint?: (share: number | null) => void;
@@ -41,7 +34,8 @@ interface FrameProps {
 
 /** The rules, axes and touch surface of a graph. */
 export function Frame(props: FrameProps): ReactNode {
-  const { description, room, plot, labels, behind, over, children, onTap, onPoint } = props;
+  const { description, room, plot, labels, behind, over, series, onTap, onPoint } = props;
+  const { data: library, error, reload } = useFocusLoad(fetchLibrary);
   const { width, height, colors } = plot;
   const { letterWidth, lineHeight } = room;
   const axisWidth = room.width - width;
@@ -61,6 +55,13 @@ export function Frame(props: FrameProps): ReactNode {
     </View>
   );
 
+  if (error) {
+    return (
+      <Banner icon="offline" message="The graph did not load. The table has its figures.">
+        <Button label="Try again" onPress={reload} />
+      </Banner>
+    );
+  }
   return (
     <View
       accessible
@@ -108,13 +109,10 @@ export function Frame(props: FrameProps): ReactNode {
             {text}
           </Copy>
         ))}
-        <Suspense
-          fallback={
-            <ActivityIndicator size="large" color={colors.live} className="absolute inset-0" />
-          }
-        >
-          {children}
-        </Suspense>
+        {library && <library.Series plot={plot} {...series} />}
+        {!library && (
+          <ActivityIndicator size="large" color={colors.live} className="absolute inset-0" />
+        )}
         {layer(over)}
         <View
           testID="plot"
@@ -130,31 +128,5 @@ export function Frame(props: FrameProps): ReactNode {
         />
       </View>
     </View>
-  );
-}
-
-interface CapacityLineProps {
-  plot: Plot;
-  /** One for each equal slice of the width. */
-  capacities: number[];
-}
-
-export const capacityDashes = [6, 4];
-
-export function CapacityLine({ plot, capacities }: CapacityLineProps): ReactNode {
-  const slice = plot.width / capacities.length;
-  const steps = capacities.map((capacity, index) => {
-    const y = heightOf(capacity, plot);
-    return `${index === 0 ? `M0 ${y}` : `V${y}`}H${(index + 1) * slice}`;
-  });
-  return (
-    <Path
-      testID="capacity-line"
-      d={steps.join('')}
-      fill="none"
-      stroke={plot.colors.wait}
-      strokeWidth={1.5}
-      strokeDasharray={capacityDashes}
-    />
   );
 }

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Copy } from '@/components/text';
+import { capacityDashes } from './capacity-line';
 import { isOver } from './excess';
-import { capacityDashes } from './frame';
 
-export interface Key {
+interface Key {
   label: string;
   color: string;
   dashes?: number[];

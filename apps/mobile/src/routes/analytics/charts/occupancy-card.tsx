@@ -9,7 +9,7 @@ import { Card } from '@/components/card';
 import { Copy, Figure } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
 import { Measured, usualLetter } from '../components/measured';
-import { PagedTable } from '../components/pager';
+import { PagedTable } from '../components/paged-table';
 import type { Column } from '../components/table';
 import { formatPeriod, resolutionNames } from '../wording';
 import { CurveGraph, type CurveProps } from './curve-graph';

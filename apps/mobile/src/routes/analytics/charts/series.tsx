@@ -1,18 +1,10 @@
-import type { Palette } from '@vqc/ui/palette';
 import { type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
+import type { Plot } from './plot';
 
-export interface Plot {
-  width: number;
-  height: number;
-  /** The value at the top edge. */
-  top: number;
-  colors: Palette;
-}
-
-export interface Bar {
+interface Bar {
   value: number;
   color: string;
 }
@@ -38,7 +30,7 @@ function bare({ width, height, top }: Plot) {
   };
 }
 
-interface SeriesProps {
+export interface SeriesProps {
   plot: Plot;
   bars?: Bar[];
   /** Between the points of a line. */
@@ -53,7 +45,7 @@ function toPoints(values: number[]): { value: number }[] {
   return values.map((value) => ({ value }));
 }
 
-export default function Series({ plot, bars, gap, line, secondLine }: SeriesProps): ReactNode {
+export function Series({ plot, bars, gap, line, secondLine }: SeriesProps): ReactNode {
   const { width, colors } = plot;
   // The library gives every graph the same id, and a hidden one would then blank the rest.
   const gradientId = useId();

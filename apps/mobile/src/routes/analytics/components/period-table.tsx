@@ -2,7 +2,7 @@ import type { Period } from '@vqc/models';
 import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/card';
-import { PagedTable } from './pager';
+import { PagedTable } from './paged-table';
 
 const longestDayHours = 25;
 

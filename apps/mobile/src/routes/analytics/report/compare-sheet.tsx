@@ -1,14 +1,13 @@
-import { formatCount, formatQuantity } from '@vqc/ui/format';
 import { type ReactNode, useCallback, useState } from 'react';
 import { LinkRow } from '@/components/link-row';
+import { Pager } from '@/components/pager';
 import { Sheet } from '@/components/sheet';
 import { Copy } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { Answer } from '../components/answer';
-import { Pager } from '../components/pager';
 import { useHistory } from '../hooks/use-history';
-import { formatSession } from '../wording';
+import { formatSession, formatTurnout } from '../wording';
 
 const limit = 8;
 
@@ -45,7 +44,7 @@ export function CompareSheet({
                 <LinkRow
                   key={session.id}
                   label={formatSession(session, today)}
-                  hint={`${formatQuantity(session.entries, 'entry', 'entries')}, peak ${formatCount(session.peak)}`}
+                  hint={formatTurnout(session)}
                   onPress={() => onChoose(session.id)}
                 />
               ))}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/card';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
-import { PagedTable } from '../components/pager';
+import { PagedTable } from '../components/paged-table';
 import { Facts, type Stat } from '../components/stats';
 import { formatLength, formatMoment, formatPeriod } from '../wording';
 

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { useAction } from '@/hooks/use-action';
 import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
+import { useUnloadGuard } from '@/platform/unload-guard';
 
 interface NameSheetProps {
   session: Pick<SessionRecord, 'id' | 'venueId' | 'name' | 'note'>;
@@ -25,14 +26,17 @@ export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
 
   // Only what was edited is sent, so that a colleague's change to the other field stays.
   const edits = { ...(name !== opened.name && { name }), ...(note !== opened.note && { note }) };
+  const unsaved = Object.keys(edits).length > 0;
+  useUnloadGuard(unsaved);
+
   async function save(): Promise<void> {
     if (!(await change.run({ id: session.venueId, sessionId: session.id }, edits))) return;
     venue.refresh();
     onClose();
   }
   function close(): void {
-    if (Object.keys(edits).length === 0) onClose();
-    else setLeaving(true);
+    if (unsaved) setLeaving(true);
+    else onClose();
   }
   const errorIn = (field: string): string | undefined =>
     change.error?.field === field ? change.error.message : undefined;

@@ -5,8 +5,10 @@ import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 import { useColors } from '@/hooks/use-colors';
 import { marksPerLabel } from '../charts/axes';
+import { CapacityLine } from '../charts/capacity-line';
 import { isOver } from '../charts/excess';
-import { CapacityLine, Frame, plotFor, Series } from '../charts/frame';
+import { Frame } from '../charts/frame';
+import { plotFor } from '../charts/plot';
 import type { Room } from '../components/measured';
 import { formatShortDay, metricNames, mostDaysWithoutYear } from '../wording';
 
@@ -82,8 +84,7 @@ export function SessionGraph({
         )
       }
       over={withCapacity && <CapacityLine plot={plot} capacities={capacities} />}
-    >
-      <Series plot={plot} bars={bars} />
-    </Frame>
+      series={{ bars }}
+    />
   );
 }

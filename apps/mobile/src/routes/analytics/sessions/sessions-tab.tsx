@@ -1,14 +1,16 @@
 import type { ListedSession } from '@vqc/models';
+import { FREE_PLAN } from '@vqc/models/limits';
+import { daysBetween, venueDay } from '@vqc/rules';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Card } from '@/components/card';
+import { Pager } from '@/components/pager';
 import { EmptyState } from '@/components/states';
 import { useTwoPanes } from '@/hooks/use-two-panes';
 import { useVenue } from '@/hooks/use-venue';
 import { sessionPath } from '@/lib/paths';
 import { Answer } from '../components/answer';
 import { Columns } from '../components/columns';
-import { Pager } from '../components/pager';
 import { HistoryLimit } from '../components/plan-notice';
 import { Report } from '../report/report';
 import { OverviewCard } from './overview-card';
@@ -23,14 +25,16 @@ interface SessionsTabProps extends RangePickerProps, SortingProps {}
 export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): ReactNode {
   const { today, choice } = picker;
   const twoPanes = useTwoPanes();
-  const { id, runningId, plan } = useVenue(({ id, sessionId, plan }) => ({
-    id,
-    runningId: sessionId,
-    plan,
+  const { id, runningId, hidesOlder } = useVenue((venue) => ({
+    id: venue.id,
+    runningId: venue.sessionId,
+    hidesOlder:
+      venue.plan === 'free' &&
+      daysBetween(venueDay(Date.parse(venue.createdAt), venue), today) >= FREE_PLAN.historyDays,
   }));
   const { summary, page, turnTo, chosen, choose } = useSessions(rangeQuery(choice, today), sorting);
   const [watching, setWatching] = useState(false);
-  const cutShort = plan === 'free' && choice.span !== 'week';
+  const cutShort = hidesOlder && choice.span !== 'week';
   const besideId = watching || !chosen ? runningId : chosen.id;
 
   const open = (sessionId: string): void => router.push(sessionPath(id, sessionId));
@@ -96,7 +100,7 @@ export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): R
                 </Card>
               </>
             )}
-            {plan === 'free' && !cutShort && <HistoryLimit />}
+            {hidesOlder && !cutShort && <HistoryLimit />}
           </>
         )}
       </Answer>

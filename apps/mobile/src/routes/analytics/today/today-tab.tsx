@@ -17,6 +17,7 @@ import { Stats } from '../components/stats';
 import { useHistory } from '../hooks/use-history';
 import { formatClock } from '../wording';
 import { EventTable } from './event-table';
+import { LastSession } from './last-session';
 
 function hoursWithPeaks({ hours, occupancy }: Analytics): Period[] {
   return hours.map((hour, index) => {
@@ -59,18 +60,19 @@ export function TodayTab({ day, today, onPick }: TodayTabProps): ReactNode {
       <Answer to={analytics}>
         {(data) => {
           const hours = hoursWithPeaks(data);
-          const total = (field: 'entries' | 'exits'): string =>
-            formatCount(hours.reduce((sum, hour) => sum + hour[field], 0));
+          const total = (field: 'entries' | 'exits'): number =>
+            hours.reduce((sum, hour) => sum + hour[field], 0);
           return (
             <Columns
               first={
                 <>
                   {data.shownFrom && <HistoryLimit />}
+                  {day === today && total('entries') === 0 && <LastSession today={today} />}
                   <Card label={dayName}>
                     <Stats
                       stats={[
-                        { label: 'Entries', value: total('entries') },
-                        { label: 'Exits', value: total('exits') },
+                        { label: 'Entries', value: formatCount(total('entries')) },
+                        { label: 'Exits', value: formatCount(total('exits')) },
                       ]}
                     />
                   </Card>

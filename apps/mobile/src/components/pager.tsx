@@ -1,9 +1,8 @@
 import { formatCount } from '@vqc/ui/format';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/button';
-import { Copy } from '@/components/text';
-import { Table, type TableProps } from './table';
+import { IconButton } from './button';
+import { Copy } from './text';
 
 interface PagerProps {
   /** What the rows are, for screen readers. */
@@ -39,27 +38,5 @@ export function Pager({ of, offset, size, total, onTurn }: PagerProps): ReactNod
         />
       </View>
     </View>
-  );
-}
-
-interface PagedTableProps<Row> extends TableProps<Row> {
-  size: number;
-}
-
-/** For rows that are all at hand. */
-export function PagedTable<Row>({ rows, size, ...table }: PagedTableProps<Row>): ReactNode {
-  const [turnedTo, setTurnedTo] = useState(0);
-  const offset = turnedTo < rows.length ? turnedTo : 0;
-  return (
-    <>
-      <Table {...table} rows={rows.slice(offset, offset + size)} />
-      <Pager
-        of={table.label}
-        offset={offset}
-        size={size}
-        total={rows.length}
-        onTurn={setTurnedTo}
-      />
-    </>
   );
 }
