@@ -1,4 +1,16 @@
-import { count, expect, newMember, newVenue, ok, screenOf, test } from './support';
+import {
+  count,
+  expect,
+  expectAccessible,
+  newMember,
+  newVenue,
+  ok,
+  pressByKeyboard,
+  screenOf,
+  tabTo,
+  test,
+  typeByKeyboard,
+} from './support';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -9,20 +21,8 @@ test('an owner signs in, creates a venue and edits it, by keyboard alone', async
 }) => {
   const { page } = await device({ path: '/app' });
   const { keyboard } = page;
-  async function reach(target) {
-    await target.waitFor();
-    await expect(async () => {
-      await keyboard.press('Tab');
-      await expect(target).toBeFocused({ timeout: 50 });
-    }).toPass({ intervals: [0], timeout: 30_000 });
-  }
-  async function enter(target, text = '') {
-    await reach(target);
-    await keyboard.type(text);
-    await keyboard.press('Enter');
-  }
 
-  await enter(button(page, 'I run a venue'));
+  await pressByKeyboard(button(page, 'I run a venue'));
   await expect(page.getByLabel('Email')).toBeFocused();
   const code = server.nextCode('ada@example.com');
   await keyboard.type(' Ada@Example.com \n');
@@ -31,19 +31,24 @@ test('an owner signs in, creates a venue and edits it, by keyboard alone', async
   await keyboard.type(`${(await code).replace(/^.../, '$& ')}\n`);
   await expect(heading(page, 'No venues yet')).toBeVisible();
 
-  await enter(button(page, 'Create a venue'));
-  await enter(page.getByLabel('Name'), 'Dock 21');
+  await pressByKeyboard(button(page, 'Create a venue'));
+  await typeByKeyboard(page.getByLabel('Name'), 'Dock 21');
   await expect(
     page.getByText('Max capacity must be a whole number from 1 to 100000'),
   ).toBeVisible();
-  await enter(page.getByLabel('Max capacity'), '١٢٠');
+  await typeByKeyboard(page.getByLabel('Time zone'), 'muni');
+  await expectAccessible(page);
+  await pressByKeyboard(page.getByRole('button', { name: /^Munich, Germany/ }));
+  await expect(page.getByLabel('Time zone')).toBeFocused();
+  await expect(page.getByText(/^It is \d\d:\d\d in Europe\/Berlin/)).toBeVisible();
+  await typeByKeyboard(page.getByLabel('Max capacity'), '١٢٠');
   await expect(page.getByText('120 free')).toBeVisible();
 
-  await enter(page.getByRole('tab', { name: 'Settings' }));
-  await reach(page.getByRole('radio', { name: '+ only' }));
+  await pressByKeyboard(page.getByRole('tab', { name: 'Settings' }));
+  await tabTo(page.getByRole('radio', { name: '+ only' }));
   await keyboard.press('Space');
-  await enter(page.getByRole('button', { name: 'Edit venue' }));
-  await enter(page.getByLabel('Max capacity'), '90');
+  await pressByKeyboard(page.getByRole('button', { name: 'Edit venue' }));
+  await typeByKeyboard(page.getByLabel('Max capacity'), '90');
   await expect(page.getByText('90 free')).toBeVisible();
   await page.goto('/app');
   await expect(button(page, '+1 in')).toBeVisible();
@@ -58,16 +63,19 @@ test('Sign in shows progress, a time-out, no connection and a refusal', async ({
   await page.getByLabel('Email').fill('ada');
   await button(page, 'Send code').click();
   await expect(page.getByText('Type an address like name@example.com')).toBeVisible();
+  await expectAccessible(page);
 
   await page.getByLabel('Email').fill('ada@example.com');
   await page.route('**/auth/request-code', () => {}, { times: 1 });
   await button(page, 'Send code').click();
   await expect(button(page, 'Send code')).toHaveAttribute('aria-busy', 'true');
+  await expectAccessible(page);
   await expect(page.getByText('The server took too long')).toBeVisible({ timeout: 30_000 });
 
   await context.setOffline(true);
   await button(page, 'Try again').click();
   await expect(page.getByText('No connection')).toBeVisible();
+  await expectAccessible(page);
 
   await context.setOffline(false);
   const code = server.nextCode('ada@example.com');
@@ -76,6 +84,7 @@ test('Sign in shows progress, a time-out, no connection and a refusal', async ({
   const refusal = page.waitForResponse('**/auth/verify');
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText((await (await refusal).json()).message);
+  await expectAccessible(page);
 });
 
 test('the Venue list is live, and offline shows the last known figures as such', async ({
@@ -90,6 +99,73 @@ test('the Venue list is live, and offline shows the last known figures as such',
   await expect(card).toContainText('Over by 2');
   await server.program.stop();
   await expect(card).toContainText(/7inside.*Not live/);
+  await expectAccessible(page);
+});
+
+test('a list of 200 venues takes one call, and a socket only for each card showing', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  await server.run('plan', 'grant', owner.email);
+  const { maxCapacity, groupSize, arrivalWindowMin } = venue;
+  const create = (name) =>
+    ok(owner.api.createVenue({ name, maxCapacity, groupSize, arrivalWindowMin }));
+  await Promise.all(Array.from({ length: 198 }, (_, index) => create(`Bar ${index}`)));
+  const last = await create('Café Noir');
+
+  const { page } = await device({ user: owner });
+  const sockets = [];
+  const calls = [];
+  page.on('websocket', (socket) => sockets.push(socket));
+  page.on('request', (request) => request.url() === `${server.url}/venues` && calls.push(request));
+  const openSockets = () => sockets.filter((socket) => !socket.isClosed()).length;
+  await page.goto('/app/venues');
+  await expect(page.getByText('Live', { exact: true })).toHaveCount(8);
+  await expectAccessible(page);
+  expect([sockets.length, calls.length]).toEqual([8, 1]);
+
+  await button(page, 'Next page of venues').click();
+  await expect(page.getByText('9–16 of 200')).toBeVisible();
+  await page.getByLabel('Find a venue').fill(' CAFE noir');
+  await ok(count(owner.api, last, 7));
+  await expect(page.getByRole('button', { name: last.name })).toContainText(/7inside.*Live/);
+  await expect.poll(openSockets).toBe(1);
+  await ok(count(owner.api, last, 2));
+  await expect(page.getByRole('button', { name: last.name })).toContainText('9inside');
+  await page.getByLabel('Find a venue').fill('nowhere');
+  await expect(page.getByText('No venue of yours')).toBeVisible();
+  expect(await page.evaluate("localStorage['vqc.venues']")).toContain('"present":9');
+});
+
+test('a screen says when its figures are loading or cannot be had, and tries again', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  const other = await newVenue(server);
+  const { code } = await ok(other.owner.api.createInvite(other.venue, { role: 'staff' }));
+  const { page } = await device({ user: owner, serviceWorkers: 'block' });
+  for (const [path, call, sign] of [
+    ['/app/venues', /:\d+\/venues$/, 'in line'],
+    [`/app/invite/${code}`, /\/invites\//, 'You are invited to'],
+    [screenOf(venue, 'staff'), /\/members$/, 'Open invites'],
+    [screenOf(venue, 'plan'), /:\d+\/venues\/.*\/plan$/, 'Current plan'],
+    [screenOf(venue, 'analytics'), /\/analytics\?/, 'Nothing counted'],
+  ]) {
+    const held = [];
+    await page.route(call, (route) => held.push(route));
+    await page.goto(path);
+    await expect.poll(() => held.length).toBeGreaterThan(0);
+    await expect(page.getByText('Loading')).toBeVisible();
+    await page.route(call, (route) => route.abort());
+    await Promise.all(held.map((route) => route.abort()));
+    await expect(heading(page, 'No connection')).toBeVisible();
+    await expectAccessible(page);
+    await page.unroute(call);
+    await button(page, 'Try again').dispatchEvent('click');
+    await expect(page.getByText(sign)).toBeVisible();
+  }
 });
 
 test('a form asks before losing what was typed, and saves only what changed', async ({
@@ -100,11 +176,24 @@ test('a form asks before losing what was typed, and saves only what changed', as
   const { page } = await device({ user: owner, path: screenOf(venue, 'edit') });
   await page.getByLabel('Name').fill('Renamed');
   await button(page, 'Back').click();
+  await expectAccessible(page);
   await button(page, 'Keep editing').click();
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await page.getByLabel('Time zone').fill(' america / new york');
   await ok(owner.api.changeVenue(venue, { maxCapacity: 7 }));
   await button(page, 'Save').click();
   await expect(page.getByText('7 free')).toBeVisible();
-  expect(await ok(owner.api.getVenue(venue))).toMatchObject({ name: 'Renamed', maxCapacity: 7 });
+  expect(await ok(owner.api.getVenue(venue))).toMatchObject({
+    name: 'Renamed',
+    maxCapacity: 7,
+    timeZone: 'America/New_York',
+  });
+  page.on('dialog', () => {
+    throw new Error('Nothing is unsaved');
+  });
+  await page.reload();
 });
 
 test('signing out everywhere returns the lost phone to Sign in', async ({ server, device }) => {
@@ -116,9 +205,11 @@ test('signing out everywhere returns the lost phone to Sign in', async ({ server
   await expect(lost.page.getByText('Live', { exact: true })).toBeVisible();
   const { page } = await device({ user: owner, path: screenOf(venue, 'settings') });
   await button(page, 'Sign out everywhere').click();
+  await expectAccessible(page);
   await button(page.getByRole('dialog'), 'Sign out everywhere').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
   await expect(lost.page.getByText('You were signed out')).toBeVisible();
+  await expectAccessible(lost.page);
   expect(await page.evaluate('JSON.stringify(localStorage)')).not.toContain(venue.name);
 });
 
@@ -134,6 +225,7 @@ test('signing out with pending presses asks first', async ({ server, device }) =
   await page.getByRole('tab', { name: 'Settings' }).click();
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('1 press not sent yet');
+  await expectAccessible(page);
   await button(page, 'Sign out anyway').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
   await expect.poll(async () => (await owner.api.listVenues())[0]?.status).toBe(401);
@@ -150,6 +242,7 @@ test('an account is deleted only once that leaves nobody without an administrato
   const confirm = button(page.getByRole('dialog'), 'Delete my account');
   await confirm.click();
   await expect(page.getByRole('alert')).toContainText('administrator');
+  await expectAccessible(page);
   await ok(member.api.deleteAccount());
   await confirm.click();
   await expect(heading(page, 'Sign in')).toBeVisible();
@@ -163,6 +256,8 @@ test('a wrong address, and a screen that cannot be fetched, each offer a way on'
   await button(page, 'Go to the start').click();
   await page.route('**/sign-in-*.js', (route) => route.abort(), { times: 1 });
   await button(page, 'I run a venue').click();
+  await expect(heading(page, 'This screen did not open')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Try again').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(/Sign in|Virtual Queue Counter/);
 });

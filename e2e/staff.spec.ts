@@ -1,43 +1,62 @@
-import { expect, newMember, newVenue, ok, screenOf, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  newMember,
+  newVenue,
+  ok,
+  pressByKeyboard,
+  readQr,
+  screenOf,
+  tabTo,
+  test,
+  typeByKeyboard,
+} from './support';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name });
 const DAY_MS = 86_400_000;
 
-test('an invite is copied, survives sign-in and works once', async ({ server, device }) => {
+test('an invite is made and used by keyboard alone, survives sign-in and works once', async ({
+  server,
+  device,
+}) => {
   const { owner, venue } = await newVenue(server);
   const admin = await device({
     user: owner,
     path: screenOf(venue, 'staff'),
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await button(admin.page, 'Invite').click();
-  await button(admin.page, 'Create invite').click();
+  await pressByKeyboard(button(admin.page, 'Invite'));
+  await tabTo(admin.page.getByRole('radio', { name: 'Staff' }));
+  await pressByKeyboard(button(admin.page, 'Create invite'));
   await expect(admin.page.getByText('Copied')).toBeVisible();
   const [{ code, link }] = (await ok(owner.api.listInvites(venue))).invites;
   expect(await admin.page.evaluate('navigator.clipboard.readText()')).toContain(link);
-  await button(admin.page, 'Done').click();
+  const qr = admin.page.getByRole('img', { name: 'QR code of the invite' });
+  await expect.poll(() => readQr(qr)).toBe(link);
+  await expectAccessible(admin.page);
+  await pressByKeyboard(button(admin.page, 'Done'));
+  await expect(button(admin.page, 'Invite')).toBeFocused();
 
   const { page } = await device({ path: '/app' });
-  await button(page, 'I have an invite').click();
-  await page.getByLabel('Invite code').fill(code.slice(1));
-  await button(page, 'Continue').click();
+  await pressByKeyboard(button(page, 'I have an invite'));
+  await typeByKeyboard(page.getByLabel('Invite code'), code.slice(1));
   await expect(page.getByText('The code has 8 characters, not 7')).toBeVisible();
-  await page.getByLabel('Invite code').fill(code.toLowerCase().replace(/^..../, ' $&-'));
-  await button(page, 'Continue').click();
+  await expectAccessible(page);
+  await page.keyboard.press('ControlOrMeta+a');
+  await typeByKeyboard(page.getByLabel('Invite code'), code.toLowerCase().replace(/^..../, ' $&-'));
   await expect(page.getByText('Sign in to accept your invite')).toBeVisible();
   await page.reload();
   const signInCode = server.nextCode('sam@example.com');
-  await page.getByLabel('Email').fill('sam@example.com');
-  await button(page, 'Send code').click();
-  await page.getByLabel('One-time code').fill(await signInCode);
-  await button(page, 'Sign in').click();
-  await button(page, 'Join venue').click();
+  await typeByKeyboard(page.getByLabel('Email'), 'sam@example.com');
+  await typeByKeyboard(page.getByLabel('One-time code'), await signInCode);
+  await pressByKeyboard(button(page, 'Join venue'));
   await expect(button(page, '+1 in')).toBeVisible();
   await expect(button(admin.page, 'Remove sam@example.com')).toBeVisible();
 
   const late = await device({ user: await server.signIn(), path: link });
   await expect(late.page.getByText('This invite cannot be used')).toBeVisible();
+  await expectAccessible(late.page);
 });
 
 test('a withdrawn invite is refused on the empty Venue list', async ({ server, device }) => {
@@ -70,6 +89,7 @@ test('a role change shows at once, and staff reach no administrator screen', asy
   await button(admin.page, `Change role of ${owner.email}`).click();
   await button(admin.page, 'Make staff').click();
   await expect(admin.page.getByRole('alert')).toContainText('administrator');
+  await expectAccessible(admin.page);
   await button(admin.page, 'Cancel').click();
 
   await button(admin.page, `Change role of ${member.email}`).click();
@@ -94,11 +114,13 @@ test('a device that was away learns of its removal, and can be invited again', a
 
   const admin = await device({ user: owner, path: screenOf(venue, 'staff') });
   await button(admin.page, `Remove ${member.email}`).click();
+  await expectAccessible(admin.page);
   await button(admin.page, 'Remove').click();
   await expect(admin.page.getByText(member.email)).toHaveCount(0);
   await page.goto('/app/venues');
   await expect(page.getByText(`Access removed: ${venue.name}`)).toBeVisible();
   await expect(page.getByText('No venues yet')).toBeVisible();
+  await expectAccessible(page);
 
   await page
     .getByLabel('Invite code')
@@ -119,9 +141,11 @@ test('a real server says that purchases are not set up, and shows a granted plan
   await button(page, 'Invite').click();
   await button(page, 'Create invite').click();
   await expect(page.getByText('The free plan has 2 members')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'See plans').click();
   await expect(page.getByText('Purchases are not set up')).toBeVisible();
   await expect(button(page, 'Upgrade to Pro')).toHaveCount(0);
+  await expectAccessible(page);
   await server.run('plan', 'grant', owner.email);
   await page.reload();
   await expect(page.getByText('2 of unlimited')).toBeVisible();
@@ -141,9 +165,11 @@ test.describe('on the stand-in', () => {
     await page.getByLabel('Max capacity').fill('40');
     await button(page, 'Create venue').click();
     await expect(page.getByText('The free plan has 1 venue')).toBeVisible();
+    await expectAccessible(page);
     await button(page, 'See plans').click();
     await button(page, 'Restore purchases').click();
     await expect(page.getByText('No earlier purchase was found')).toBeVisible();
+    await expectAccessible(page);
     await button(page, 'Upgrade to Pro').click();
     await expect(page.getByText('Full history', { exact: true })).toBeVisible();
     const restored = page.waitForResponse('**/billing/verify');
@@ -158,5 +184,6 @@ test.describe('on the stand-in', () => {
     await page.goto(screenOf(venue, 'plan'));
     await expect(page.getByText(/Pro ended on/)).toBeVisible();
     await expect(page.getByText('2 of 1')).toBeVisible();
+    await expectAccessible(page);
   });
 });

@@ -12,14 +12,22 @@ export interface VenueListState {
   removed: string[];
 }
 
+interface VenueListener {
+  onChange: (venue: Venue) => void;
+  onContact: (connected: boolean) => void;
+}
+
 export interface VenueListStore extends SavedStore<VenueListState> {
   refresh: () => Promise<Result<Venue[]>>;
   /** Adds or updates a venue, such as one just created or joined. */
   remember: (venue: Venue) => void;
   /** Drops a venue whose removal another screen has already shown. */
   forget: (venueId: string) => void;
-  /** Keeps one listed venue's figures live until the returned function is called. */
-  watch: (venueId: string, onContact: (connected: boolean) => void) => () => void;
+  /**
+   * Opens a socket for one listed venue, until the returned function is called. Its figures are
+   * saved only then: a busy door would otherwise rewrite the whole list many times a second.
+   */
+  watch: (venueId: string, listener: VenueListener) => () => void;
 }
 
 interface VenueListNeeds {
@@ -32,9 +40,15 @@ interface VenueListNeeds {
 
 const empty: VenueListState = { venues: null, lastVenueId: null, removed: [] };
 
+/** Of two copies of a venue, the one with the later count. Of equals, `offered`. */
+export function newerVenue(offered: Venue, held: Venue | undefined): Venue {
+  return held && held.version > offered.version ? held : offered;
+}
+
 export function createVenueListStore(needs: VenueListNeeds): VenueListStore {
   const { api, account } = needs;
   const store = createSavedStore('vqc.venues', needs.storage, empty);
+  let polling = false;
   const listed = (): Venue[] => store.getState().venues ?? [];
   const find = (venueId: string): Venue | undefined => listed().find(({ id }) => id === venueId);
 
@@ -43,17 +57,12 @@ export function createVenueListStore(needs: VenueListNeeds): VenueListStore {
     if (before.user && now.user?.userId !== before.user.userId) store.setState(empty);
   });
 
-  function newer(venue: Venue): Venue {
-    const held = find(venue.id);
-    return held && held.version > venue.version ? held : venue;
-  }
-
   function remember(venue: Venue): void {
-    if (!find(venue.id)) store.setState({ venues: [...listed(), venue] });
-    else
-      store.setState({
-        venues: listed().map((held) => (held.id === venue.id ? newer(venue) : held)),
-      });
+    const held = find(venue.id);
+    const venues = held
+      ? listed().map((each) => (each === held ? newerVenue(venue, held) : each))
+      : [...listed(), venue];
+    store.setState({ venues });
   }
 
   function forget(venueId: string): void {
@@ -71,10 +80,13 @@ export function createVenueListStore(needs: VenueListNeeds): VenueListStore {
     if (error) return [error, null];
     if (account.getState().user !== user) return [null, []];
 
-    store.setState({ venues: listed() });
-    for (const venue of reply.venues) remember(venue);
+    const held = new Map(listed().map((venue) => [venue.id, venue]));
+    for (const venue of reply.venues) held.set(venue.id, newerVenue(venue, held.get(venue.id)));
+    store.setState({ venues: [...held.values()] });
+
+    const stillListed = new Set(reply.venues.map(({ id }) => id));
     for (const { id, name } of known) {
-      if (!find(id) || reply.venues.some((venue) => venue.id === id)) continue;
+      if (stillListed.has(id) || !held.has(id)) continue;
       forget(id);
       store.setState(({ removed }) => ({ removed: [...removed, name] }));
       needs.onRemoved?.(id);
@@ -82,14 +94,38 @@ export function createVenueListStore(needs: VenueListNeeds): VenueListStore {
     return [null, listed()];
   }
 
-  function watch(venueId: string, onContact: (connected: boolean) => void): () => void {
-    function onEvent(event: MemberEvent): void {
-      const venue = find(venueId);
-      if (!venue) return;
-      if (event.type === 'count' || event.type === 'settings') remember({ ...venue, ...event });
-      if (event.type === 'access') refresh();
+  /** Sockets are lost together, and one call answers for them all. */
+  async function poll(): Promise<void> {
+    if (polling) return;
+    polling = true;
+    await refresh();
+    polling = false;
+  }
+
+  function watch(venueId: string, { onChange, onContact }: VenueListener): () => void {
+    let heard: Venue | undefined;
+    function latest(): Venue | undefined {
+      const saved = find(venueId);
+      return saved && { ...newerVenue(saved, heard), role: saved.role };
     }
-    return api.openStream({ venueId, onEvent, onContact, poll: refresh }).close;
+    function onEvent(event: MemberEvent): void {
+      const venue = latest();
+      if (!venue) return;
+      if (event.type === 'count' || event.type === 'settings') {
+        heard = newerVenue({ ...venue, ...event }, venue);
+        onChange(heard);
+      }
+      // Every socket begins with an access event, which is rarely news.
+      if (event.type === 'access' && (event.status !== 'active' || event.role !== venue.role)) {
+        refresh();
+      }
+    }
+    const stream = api.openStream({ venueId, onEvent, onContact, poll });
+    return () => {
+      stream.close();
+      const venue = heard && latest();
+      if (venue) remember(venue);
+    };
   }
 
   return { ...store, refresh, remember, forget, watch };

@@ -9,19 +9,21 @@ import { Copy } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { account, venueHub } from '@/lib/stores';
 
+const PRESSES_WAIT = 'They stay on this device, and count only once you sign in here again.';
+
 const questions = {
   here: {
     title: 'Sign out?',
     message: undefined,
     confirmLabel: 'Sign out anyway',
-    pendingFate: 'They stay on this device, and count only once you sign in here again.',
+    pendingFate: PRESSES_WAIT,
   },
   everywhere: {
     title: 'Sign out everywhere?',
     message:
       'Every phone and browser with your account is signed out, this one too. Use it for a lost phone.',
     confirmLabel: 'Sign out everywhere',
-    pendingFate: 'They stay on this device, and count only once you sign in here again.',
+    pendingFate: PRESSES_WAIT,
   },
   delete: {
     title: 'Delete your account?',

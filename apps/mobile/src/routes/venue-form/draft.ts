@@ -1,11 +1,12 @@
 import { type NewVenue, newVenueSchema } from '@vqc/models';
-import { cleanTyped } from '@vqc/rules';
+import { readWholeNumber } from '@vqc/rules';
 import { ValidationError } from 'yup';
+import { readZone } from './time-zones';
 
 export type FieldName = keyof NewVenue;
 /** The form's fields as typed. */
-export type Draft = Record<FieldName, string>;
-export type Problems = Partial<Draft>;
+type Draft = Record<FieldName, string>;
+type Problems = Partial<Draft>;
 
 export const fieldLabels: Draft = {
   name: 'Name',
@@ -29,10 +30,9 @@ export function draftOf(venue?: NewVenue): Draft {
   };
 }
 
-/** Reads `1200`, `1 200`, `1,200` and `١٢٠٠`. Anything else, such as `-5` or `2.5`, is NaN. */
+/** NaN for anything else, which the schema then refuses in its own words. */
 function wholeNumberOf(typed: string): number {
-  const digits = /[-−]/.test(typed) ? '' : cleanTyped(typed);
-  return /^(\d+|\d{1,3}(,\d{3})+)$/.test(digits) ? Number(digits.replaceAll(',', '')) : Number.NaN;
+  return readWholeNumber(typed) ?? Number.NaN;
 }
 
 /** Checks a draft by the schema that the server uses. */
@@ -43,7 +43,7 @@ export function readDraft(draft: Draft): [Problems, null] | [null, NewVenue] {
     groupSize: wholeNumberOf(draft.groupSize),
     arrivalWindowMin: wholeNumberOf(draft.arrivalWindowMin),
     maxPartySize: wholeNumberOf(draft.maxPartySize),
-    timeZone: draft.timeZone.trim().replaceAll(' ', '_'),
+    timeZone: readZone(draft.timeZone),
     dayStartHour: wholeNumberOf(draft.dayStartHour.replace(/:00\s*$/, '')),
   };
   try {

@@ -1,10 +1,10 @@
 import type { Venue } from '@vqc/models';
 import { router } from 'expo-router';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AdminOnly } from '@/components/admin-only';
+import { DeferredScreen } from '@/components/deferred-screen';
 import { SignedIn } from '@/components/signed-in';
-import { LoadingState } from '@/components/states';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { api, venueList } from '@/lib/stores';
@@ -27,7 +27,7 @@ export function NewVenueRoute(): ReactNode {
 
   return (
     <SignedIn>
-      <Suspense fallback={<LoadingState />}>
+      <DeferredScreen>
         <VenueForm
           title="New venue"
           back="/venues"
@@ -36,7 +36,7 @@ export function NewVenueRoute(): ReactNode {
           save={(settings) => api.createVenue(settings)}
           onSaved={open}
         />
-      </Suspense>
+      </DeferredScreen>
     </SignedIn>
   );
 }
@@ -52,7 +52,7 @@ export function EditVenueRoute(): ReactNode {
 
   return (
     <AdminOnly>
-      <Suspense fallback={<LoadingState />}>
+      <DeferredScreen>
         <VenueForm
           title="Edit venue"
           back={venuePath(venue.id, 'settings')}
@@ -61,7 +61,7 @@ export function EditVenueRoute(): ReactNode {
           save={(_settings, changed) => api.changeVenue({ id: venue.id }, changed)}
           onSaved={showCounter}
         />
-      </Suspense>
+      </DeferredScreen>
     </AdminOnly>
   );
 }

@@ -8,13 +8,14 @@ import { InviteCodeForm } from '@/components/invite-code-form';
 import { LinkRow } from '@/components/link-row';
 import { Panes } from '@/components/panes';
 import { Screen } from '@/components/screen';
-import { Sheet } from '@/components/sheet';
 import { SignedIn } from '@/components/signed-in';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { venueList } from '@/lib/stores';
 import { AccountCard } from '@/routes/account/account-card';
-import { VenueCard } from './components/venue-card';
+import { InviteCodeSheet } from '@/routes/invite/code-sheet';
+import { HeldTickets } from '@/routes/welcome/components/held-tickets';
+import { VenuePages } from './components/venue-pages';
 
 const createVenue = (): void => router.push('/venues/new');
 
@@ -40,9 +41,7 @@ function VenueCards(): ReactNode {
           <Button label="Dismiss" onPress={() => venueList.setState({ removed: [] })} />
         </Banner>
       )}
-      {venues.map((venue) => (
-        <VenueCard key={venue.id} venue={venue} />
-      ))}
+      <VenuePages venues={venues} />
       {venues.some(({ role }) => role === 'admin') && (
         <Button label="+ New venue" variant="primary" onPress={createVenue} />
       )}
@@ -66,7 +65,6 @@ function VenueCards(): ReactNode {
 function OtherWays(): ReactNode {
   const venues = useStore(venueList, (list) => list.venues) ?? [];
   const [hasInvite, setHasInvite] = useState(false);
-  const closeInvite = (): void => setHasInvite(false);
   const onlyStaff = venues.length > 0 && venues.every(({ role }) => role === 'staff');
   return (
     <>
@@ -75,12 +73,11 @@ function OtherWays(): ReactNode {
           <LinkRow icon="mail" label="I have an invite" onPress={() => setHasInvite(true)} />
         )}
         {onlyStaff && <LinkRow icon="venue" label="I run a venue" onPress={createVenue} />}
+        <HeldTickets />
         <LinkRow icon="qr" label="Join a line" onPress={() => router.push('/join')} />
       </Card>
       <AccountCard />
-      <Sheet visible={hasInvite} title="Your invite" onClose={closeInvite}>
-        <InviteCodeForm autoFocus variant="primary" onLeave={closeInvite} />
-      </Sheet>
+      {hasInvite && <InviteCodeSheet onClose={() => setHasInvite(false)} />}
     </>
   );
 }

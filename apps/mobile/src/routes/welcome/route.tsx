@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { InviteCodeForm } from '@/components/invite-code-form';
 import { Mark } from '@/components/mark';
 import { Screen } from '@/components/screen';
-import { Sheet } from '@/components/sheet';
 import { Copy, Heading } from '@/components/text';
 import { venuePath } from '@/lib/paths';
 import { account, venueList } from '@/lib/stores';
 import { serverUrlIsEditable } from '@/platform/server-url';
+import { InviteCodeSheet } from '@/routes/invite/code-sheet';
 import { HeldTickets } from './components/held-tickets';
 import { ServerAddress } from './components/server-address';
 
@@ -20,7 +19,6 @@ export function WelcomeRoute(): ReactNode {
   const signedIn = useStore(account, ({ user }) => user !== null);
   const lastVenueId = useStore(venueList, (list) => list.lastVenueId);
   const [hasInvite, setHasInvite] = useState(false);
-  const closeInvite = (): void => setHasInvite(false);
 
   if (signedIn)
     return <Redirect href={lastVenueId ? venuePath(lastVenueId, 'counter') : '/venues'} />;
@@ -47,14 +45,12 @@ export function WelcomeRoute(): ReactNode {
         </Card>
         <Card label="Outside" title="Waiting to get in?">
           <Copy tone="quiet">No name, number or account needed.</Copy>
-          <HeldTickets />
+          <HeldTickets reopen />
           <Button label="Join a line" icon="qr" onPress={() => router.push('/join')} />
         </Card>
         {serverUrlIsEditable && <ServerAddress />}
       </View>
-      <Sheet visible={hasInvite} title="Your invite" onClose={closeInvite}>
-        <InviteCodeForm autoFocus variant="primary" onLeave={closeInvite} />
-      </Sheet>
+      {hasInvite && <InviteCodeSheet onClose={() => setHasInvite(false)} />}
     </Screen>
   );
 }

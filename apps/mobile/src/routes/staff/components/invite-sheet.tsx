@@ -3,6 +3,7 @@ import { formatDay } from '@vqc/ui/format';
 import { roleAbilities, roleNames } from '@vqc/ui/roles';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
+import { QrCode } from '@/components/qr-code';
 import { Refusal } from '@/components/refusal';
 import { Segmented } from '@/components/segmented';
 import { Sheet } from '@/components/sheet';
@@ -13,6 +14,7 @@ import { share } from '@/lib/share';
 import { api } from '@/lib/stores';
 import { inviteMessage } from '../invite-message';
 
+const QR_SIZE = 176;
 const roleOptions = (['staff', 'admin'] as const).map((value) => ({
   value,
   label: roleNames[value],
@@ -50,6 +52,7 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
       )}
       {invite && (
         <>
+          <QrCode value={invite.link} size={QR_SIZE} label="QR code of the invite" />
           <Figure selectable size="3xl" tone="live" className="text-center tracking-widest">
             {invite.code}
           </Figure>
@@ -57,7 +60,7 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
             {invite.link}
           </Copy>
           <Copy tone="quiet" className="text-center">
-            It works once, until {formatDay(invite.expiresAt)}.
+            Scan it, or send the link. It works once, until {formatDay(invite.expiresAt)}.
           </Copy>
           <Button
             label="Share invite"

@@ -12,7 +12,9 @@ import { Field } from '@/components/field';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
 import { useAction } from '@/hooks/use-action';
+import { useUnloadGuard } from '@/platform/unload-guard';
 import { draftOf, type FieldName, fieldLabels, readDraft } from '../draft';
+import { ZoneField } from './zone-field';
 
 interface VenueFormProps {
   title: string;
@@ -51,8 +53,10 @@ export function VenueForm({
   );
   const faulty = submitted ? (Object.keys(problems ?? {}) as FieldName[]) : [];
 
-  usePreventRemove(edited.length > 0 && !saved, ({ data }) => setLeaving(data.action));
-  // Leaves in an effect, once the guard above has been lifted.
+  const unsaved = edited.length > 0 && !saved;
+  useUnloadGuard(unsaved);
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  // Leaves in an effect, once the guards above have been lifted.
   const leave = useEffectEvent(onSaved);
   useEffect(() => {
     if (saved) leave(saved);
@@ -65,7 +69,7 @@ export function VenueForm({
     setSaved(await saving.run(settings, changed));
   }
 
-  function field(name: FieldName, hint: string): ComponentProps<typeof Field> {
+  function field(name: FieldName, hint: string): ComponentProps<typeof ZoneField> {
     return {
       label: fieldLabels[name],
       hint,
@@ -107,11 +111,7 @@ export function VenueForm({
         <Field {...field('maxPartySize', `People on one ticket, ${range(BOUNDS.partySize)}.`)} />
       </Card>
       <Card label="The clock">
-        <Field
-          {...field('timeZone', 'Like Europe/Oslo or America/New_York.')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <ZoneField {...field('timeZone', 'Type a city or a country, and choose its zone.')} />
         <Field
           {...field(
             'dayStartHour',

@@ -1,31 +1,26 @@
 import type { Venue } from '@vqc/models';
+import { fullness } from '@vqc/rules';
+import { formatRoom } from '@vqc/ui/counter-words';
 import { formatCount } from '@vqc/ui/format';
 import { roleNames } from '@vqc/ui/roles';
-import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { Copy, Figure, Heading, Label } from '@/components/text';
 import { venuePath } from '@/lib/paths';
-import { venueList } from '@/lib/stores';
+import { useLiveVenue } from '../use-live-venue';
 
 interface VenueCardProps {
-  venue: Venue;
+  listed: Venue;
 }
 
-export function VenueCard({ venue }: VenueCardProps): ReactNode {
+export function VenueCard({ listed }: VenueCardProps): ReactNode {
+  const { venue, connected } = useLiveVenue(listed);
   const { id, present, maxCapacity } = venue;
-  const [connected, setConnected] = useState<boolean | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      setConnected(null);
-      return venueList.watch(id, setConnected);
-    }, [id]),
-  );
-
-  const over = present > maxCapacity;
-  const liveTone = over ? 'stop' : 'live';
+  const room = fullness(present, maxCapacity);
+  const liveTone = room === 'over' ? 'stop' : 'live';
   return (
     <Pressable
       role="button"
@@ -34,7 +29,7 @@ export function VenueCard({ venue }: VenueCardProps): ReactNode {
     >
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
-          <Label>{roleNames[venue.role]}</Label>
+          <Label>{roleNames[listed.role]}</Label>
           <Heading>{venue.name}</Heading>
         </View>
         <Icon name="forward" tone="live" />
@@ -61,11 +56,10 @@ export function VenueCard({ venue }: VenueCardProps): ReactNode {
         {connected === null && <Badge label="Connecting" />}
         {connected === true && <Badge label="Live" tone="live" />}
         {connected === false && <Badge label="Not live: last known" icon="offline" />}
-        {present === maxCapacity && <Badge label="Full" tone="wait" icon="warning" />}
-        {over && (
+        {room !== 'free' && (
           <Badge
-            label={`Over by ${formatCount(present - maxCapacity)}`}
-            tone="stop"
+            label={formatRoom(present, maxCapacity)}
+            tone={room === 'over' ? 'stop' : 'wait'}
             icon="warning"
           />
         )}

@@ -6,13 +6,18 @@ import { LinkRow } from '@/components/link-row';
 import { useHeldTickets } from '@/hooks/use-held-tickets';
 import { launch, ticketPath } from '@/lib/guest';
 
-export function HeldTickets(): ReactNode {
+interface HeldTicketsProps {
+  /** Goes straight to a live ticket, once per launch. */
+  reopen?: boolean;
+}
+
+export function HeldTickets({ reopen = false }: HeldTicketsProps): ReactNode {
   const held = useHeldTickets();
   const liveAt = held?.find(({ ticket }) => isLive(ticket.status))?.ticket.venueId;
 
   useEffect(() => {
-    if (liveAt && !launch.ticketShown) router.push(ticketPath(liveAt));
-  }, [liveAt]);
+    if (reopen && liveAt && !launch.ticketShown) router.push(ticketPath(liveAt));
+  }, [reopen, liveAt]);
 
   return held?.map(({ ticket }) => (
     <LinkRow
