@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
 import type { Context } from './context';
 import { chunks } from './db/bulk';
+import { countersNamed } from './db/opening';
 import type { Audiences } from './live/audiences';
 import { type Streams, SWEEP_EVERY_MS } from './live/streams';
 import { GUEST_LINK_MS } from './queue/second-chance';
@@ -19,11 +20,7 @@ async function passDueDeadlines({ db, writer, now }: Context): Promise<void> {
 async function catchUp({ db, database, mirror }: Context, audiences: Audiences): Promise<void> {
   if (!database.shared) return;
   for (const venueIds of chunks(audiences.venueIds())) {
-    const counters = await db
-      .selectFrom('counters')
-      .selectAll()
-      .where('venueId', 'in', venueIds)
-      .execute();
+    const counters = await countersNamed(db, venueIds).execute();
     const behind = counters.filter(
       ({ venueId, version }) => mirror.peek(venueId)?.counter.version !== version,
     );

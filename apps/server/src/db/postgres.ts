@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { filledTables, type Rows, saveStatement } from './bulk';
 import type { Database, Notice } from './database';
-import type { Db, Tables } from './tables';
+import { openWriting } from './postgres-writing';
+import type { Tables } from './tables';
 
 const CHANNEL = 'virtual_queue_counter';
 const RELISTEN_MS = 1000;
+/** The default assumes a spinning disk, and scans a young table of events at every commit. */
+const SET_UP = 'set random_page_cost = 1';
 
 // Times, counts and sums all fit a double, and SQLite returns them as numbers too.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -21,7 +23,7 @@ export function openPostgres(url: string, onTrouble: (error: Error) => void): Da
     // A process that stalls while it holds a venue must not stop the others for long.
     idle_in_transaction_session_timeout: 10_000,
   };
-  const pool = new pg.Pool({ ...config, max: 10 });
+  const pool = new pg.Pool({ ...config, max: 9 });
   pool.on('error', onTrouble);
   // A borrowed connection that breaks fails its next query, which is where it is handled.
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -29,12 +31,12 @@ export function openPostgres(url: string, onTrouble: (error: Error) => void): Da
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool,
-      // The default assumes a spinning disk, and scans a young table of events at every commit.
       onCreateConnection: async (connection) => {
-        await connection.executeQuery(CompiledQuery.raw('set random_page_cost = 1'));
+        await connection.executeQuery(CompiledQuery.raw(SET_UP));
       },
     }),
   });
+  const writing = openWriting(config, SET_UP, onTrouble);
   const sender = randomUUID();
   let listener: pg.Client | undefined;
   let relisten: NodeJS.Timeout | undefined;
@@ -60,29 +62,9 @@ export function openPostgres(url: string, onTrouble: (error: Error) => void): Da
       .catch(replace);
   }
 
-  const saveStatements = new Map<string, string>();
-  /** One statement and one round trip, however many tables and rows. */
-  async function save(trx: Db, rows: Rows): Promise<void> {
-    const tables = filledTables(rows);
-    if (tables.length === 0) return;
-    const key = String(tables.map(([table]) => table));
-    let statement = saveStatements.get(key);
-    if (!statement) {
-      const parts = tables.map(([table, [example = {}]], index) => {
-        const columns = Object.keys(example);
-        const source = `select "${columns.join('", "')}" from json_populate_recordset(null::${table}, $${index + 1})`;
-        return `saved_${table} as (${saveStatement(db, table, columns, source)})`;
-      });
-      statement = `with ${parts} select`;
-      saveStatements.set(key, statement);
-    }
-    const parameters = tables.map(([, ofTable]) => JSON.stringify(ofTable));
-    await trx.executeQuery(CompiledQuery.raw(statement, parameters));
-  }
-
   return {
+    ...writing,
     db,
-    save,
     shared: true,
     locking: (query) => query.forUpdate(),
     announce: (notice) => {
@@ -94,7 +76,7 @@ export function openPostgres(url: string, onTrouble: (error: Error) => void): Da
       const last = listener;
       listener = undefined;
       clearTimeout(relisten);
-      await Promise.all([last?.end(), db.destroy()]);
+      await Promise.all([last?.end(), writing.close(), db.destroy()]);
     },
   };
 }

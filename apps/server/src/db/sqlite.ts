@@ -9,8 +9,9 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { filledTables, type SavedTable, saveStatement } from './bulk';
-import type { Database } from './database';
+import { filledTables, type Rows, type SavedTable, saveStatement } from './bulk';
+import { type Database, RolledBack } from './database';
+import { countersNamed, eventsNamed } from './opening';
 import { withQuickRows } from './sqlite-statement';
 import type { Tables } from './tables';
 
@@ -67,16 +68,24 @@ export function openSqlite(dataDir?: string): Database {
     return saver;
   }
 
+  /** There is one connection, so these run in the transaction that is under way. */
+  async function save(rows: Rows): Promise<void> {
+    for (const [table, ofTable] of filledTables(rows)) {
+      for (const row of ofTable) (savers.get(table) ?? saverOf(table, row))(row);
+    }
+  }
+
   return {
     db,
     shared: false,
     locking: (query) => query,
-    // There is one connection, so these run in the caller's transaction.
-    save: async (_, rows) => {
-      for (const [table, ofTable] of filledTables(rows)) {
-        for (const row of ofTable) (savers.get(table) ?? saverOf(table, row))(row);
-      }
-    },
+    transact: ({ venueIds, eventIds }, work) =>
+      db.transaction().execute(async (trx) => {
+        const counters = await countersNamed(trx, venueIds).execute();
+        const events = await eventsNamed(trx, eventIds).execute();
+        await work(trx, { counters, events }).then(save).catch(RolledBack.by);
+      }),
+    save,
     announce: () => {},
     listen: () => {},
     close: () => db.destroy(),

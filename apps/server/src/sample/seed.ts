@@ -89,7 +89,7 @@ function doorsOf({ venueId, events, session }: Ledger, now: number): DoorRow[] {
       exits,
       lastContactAt: now,
       counting: 0,
-      marks: '{}',
+      marks: '[]',
       version: 0,
     };
   });

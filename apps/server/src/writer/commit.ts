@@ -1,17 +1,10 @@
 import { chunks, type Rows } from '../db/bulk';
 import type { Database } from '../db/database';
+import { eventsNamed } from '../db/opening';
 import type { Db, EventRow, TicketRow } from '../db/tables';
 import { notFound } from '../errors';
 import type { Change, VenueState } from '../venues/state';
 import { Draft } from './draft';
-
-export async function readEvents(db: Db, ids: readonly string[]): Promise<EventRow[]> {
-  const events: EventRow[] = [];
-  for (const chunk of chunks(ids)) {
-    events.push(...(await db.selectFrom('events').selectAll().where('id', 'in', chunk).execute()));
-  }
-  return events;
-}
 
 /** One transaction, shared by every command that was waiting, whatever its venue. */
 export class Commit {
@@ -37,7 +30,8 @@ export class Commit {
   }
 
   async loadEvents(ids: readonly string[]): Promise<void> {
-    this.rememberEvents(await readEvents(this.trx, ids));
+    for (const chunk of chunks(ids))
+      this.rememberEvents(await eventsNamed(this.trx, chunk).execute());
   }
 
   rememberEvents(events: readonly EventRow[]): void {
@@ -69,21 +63,25 @@ export class Commit {
   }
 
   /** Writes the rows added so far, so that queries see them. */
-  async flush(others: Rows = {}): Promise<Db> {
-    const added = { events: this.newEvents.splice(0), tickets: this.newTickets.splice(0) };
-    await this.database.save(this.trx, { ...added, ...others });
+  async flush(): Promise<Db> {
+    await this.database.save(this.takeAdded());
     return this.trx;
   }
 
-  /** Writes everything that is left. */
-  async save(): Promise<Change[]> {
+  /** What the commands have changed, and the rows of it that are still to be saved. */
+  finish(): { changes: Change[]; rows: Rows } {
     const drafts = [...this.drafts.values()];
     const changes = drafts.flatMap((draft) => draft.toChange() ?? []);
-    await this.flush({
+    const rows = {
+      ...this.takeAdded(),
       venues: drafts.filter((draft) => draft.venueChanged).map((draft) => draft.venue),
       counters: changes.map((change) => change.counter),
       doors: changes.flatMap((change) => change.doors),
-    });
-    return changes;
+    };
+    return { changes, rows };
+  }
+
+  private takeAdded(): Rows {
+    return { events: this.newEvents.splice(0), tickets: this.newTickets.splice(0) };
   }
 }

@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Database } from '../db/database';
-import type { Db } from '../db/tables';
+import { type Database, RolledBack } from '../db/database';
+import type { CounterRow, Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { type Change, dropUnused, readChange, VenueState } from '../venues/state';
-import { Commit, readEvents } from './commit';
+import { Commit } from './commit';
 import type { Draft } from './draft';
 
 export interface WriterHooks {
@@ -20,12 +20,6 @@ interface Job {
   /** Runs the command, and returns what answers it once the commit is safe. */
   run: (commit: Commit) => Promise<() => void>;
   fail: (error: unknown) => void;
-}
-
-interface Locked {
-  states: VenueState[];
-  /** The writer's copies needed no catching up. */
-  wereCurrent: boolean;
 }
 
 /** Bounds how long one commit holds the event loop, and the venues named in one notice. */
@@ -88,7 +82,9 @@ export class Writer {
     while (this.waiting.length > 0) {
       // Lets the requests that have already arrived join in.
       await setImmediate();
-      await this.commit(this.takeJobs());
+      // A database that works elsewhere starts on the next commit while the last is answered here.
+      do await this.commit(this.takeJobs());
+      while (this.database.shared && this.waiting.length > 0);
     }
     this.draining = undefined;
   }
@@ -106,54 +102,46 @@ export class Writer {
     const startedAt = performance.now();
     const venueIds = [...new Set(jobs.flatMap((job) => job.venueIds))];
     const eventIds = jobs.flatMap((job) => job.eventIds);
-    // A second connection looks for repeats while the first takes the locks. Its answer holds if no
-    // other process turns out to have written to these venues.
-    const { db, shared } = this.database;
-    const early = shared ? readEvents(db, eventIds).catch(() => null) : null;
     const answers: (() => void)[] = [];
-    let changes: Change[];
-    let inCommands = false;
+    let changes: Change[] = [];
     try {
-      changes = await db.transaction().execute(async (trx) => {
-        const { states, wereCurrent } = await this.lock(trx, venueIds);
+      await this.database.transact({ venueIds, eventIds }, async (trx, { counters, events }) => {
+        const states = await this.catchUp(trx, counters);
         const commit = new Commit(this.database, trx, this.hooks.now(), states);
-        inCommands = true;
-        commit.rememberEvents((wereCurrent && (await early)) || (await readEvents(trx, eventIds)));
+        commit.rememberEvents(events);
         for (const draft of commit.drafts.values()) await this.hooks.beforeCommands(draft);
         for (const job of jobs) answers.push(await job.run(commit));
         for (const draft of commit.drafts.values()) await this.hooks.afterCommands(draft);
-        const saved = await commit.save();
-        inCommands = false;
-        return saved;
+        const finished = commit.finish();
+        changes = finished.changes;
+        return finished.rows;
       });
     } catch (error) {
       for (const venueId of venueIds) this.states.delete(venueId);
       // One command may have spoilt it for the rest. A failed COMMIT is never tried again here:
       // it may have gone through, and only the sender's id makes a repeat harmless.
-      if (inCommands && jobs.length > 1) for (const job of jobs) await this.commit([job]);
-      else for (const job of jobs) job.fail(error);
+      const isUndone = error instanceof RolledBack;
+      if (isUndone && jobs.length > 1) for (const job of jobs) await this.commit([job]);
+      else for (const job of jobs) job.fail(isUndone ? error.cause : error);
       return;
     }
     this.hooks.onCommit(changes, jobs.length, (performance.now() - startedAt) / 1000);
     for (const answer of answers) answer();
   }
 
-  /** Locks in id order, so that processes never deadlock, and catches up on their commits. */
-  private async lock(trx: Db, venueIds: string[]): Promise<Locked> {
-    const locked: Locked = { states: [], wereCurrent: true };
-    if (venueIds.length === 0) return locked;
-    const query = trx.selectFrom('counters').selectAll().where('venueId', 'in', venueIds);
-    for (const counter of await this.database.locking(query.orderBy('venueId')).execute()) {
-      let state = this.states.get(counter.venueId);
-      locked.wereCurrent &&= state?.counter.version === counter.version;
-      if (!state) state = new VenueState(await readChange(trx, counter));
+  /** Brings the writer's copies of the locked venues up to other processes' commits. */
+  private async catchUp(trx: Db, counters: CounterRow[]): Promise<VenueState[]> {
+    const states: VenueState[] = [];
+    for (const counter of counters) {
+      const state =
+        this.states.get(counter.venueId) ?? new VenueState(await readChange(trx, counter));
       if (state.counter.version !== counter.version) {
         state.apply(await readChange(trx, counter, state));
       }
       state.used = true;
       this.states.set(counter.venueId, state);
-      locked.states.push(state);
+      states.push(state);
     }
-    return locked;
+    return states;
   }
 }
