@@ -97,6 +97,18 @@ describe('a press', () => {
     expect(await sessions()).toMatchObject([{ entries: 14, exits: 1, peak: 14, amended: true }]);
   });
 
+  test('that is undone after a reset takes an early peak with it, among later presses', async () => {
+    const { api, venue, send, sessions } = await openVenue();
+    const slip = press(20, { ageMs: 9 * MINUTE });
+    await send('main', press(5, { ageMs: 10 * MINUTE }), slip, press(-3, { ageMs: 8 * MINUTE }));
+    await ok(api.reset(venue));
+    await server.advance(10 * MINUTE);
+    await send('basement', press(-2, { ageMs: 12 * MINUTE }));
+    expect(await sessions()).toMatchObject([{ peak: 25, presentAtEnd: 20 }]);
+    await send('main', press(4, { ageMs: 11 * MINUTE }), undo(slip));
+    expect(await sessions()).toMatchObject([{ peak: 5, presentAtEnd: 4 }]);
+  });
+
   test('survives a restart, and is still counted once', async () => {
     const { send, tally } = await openVenue();
     const last = press(7);

@@ -1,5 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { startBusyNight } from './busy-night';
@@ -38,7 +39,7 @@ test('a failed write is a 503 that is neither published nor kept, and its retry 
   const { owner, venue } = await newVenue(server);
   const stream = await rawStream(server.url, venue, owner.token);
   await outcomeOf(stream);
-  // Refuses the row as a full disk would: part-way through the transaction.
+  // Refuses the row part-way through the transaction.
   const [breakWrites, mendWrites] = clusterUrl
     ? [
         'alter table events add constraint refuse check (false) not valid',
@@ -61,6 +62,49 @@ test('a failed write is a 503 that is neither published nor kept, and its retry 
     stream.events.filter(({ type }) => type === 'count').map(({ present }) => present);
   await expect.poll(published).toContain(6);
   expect(published()).not.toContain(5);
+});
+
+test.runIf(!clusterUrl && process.platform === 'linux')(
+  'with no room on the disk, presses get a 503 and reads go on, until there is room again',
+  async () => {
+    const server = await realServer();
+    const { owner, venue } = await newVenue(server);
+    await ok(count(owner.api, venue, 2));
+    // The system then refuses to let the log grow, as it does on a full disk.
+    const limitFiles = (bytes) =>
+      execFileSync('prlimit', [`--pid=${server.program.child.pid}`, `--fsize=${bytes}:`]);
+    limitFiles(statSync(join(server.env.DATA_DIR, 'counter.sqlite-wal')).size + 5000);
+
+    const ids = [randomUUID(), randomUUID(), randomUUID()];
+    const pressAll = () => Promise.all(ids.map((id) => count(owner.api, venue, 5, id)));
+    expect((await pressAll()).map(([error]) => error?.status)).toEqual([503, 503, 503]);
+    expect((await ok(owner.api.getVenue(venue))).present).toBe(2);
+
+    limitFiles('unlimited');
+    await pressAll();
+    await server.program.stop('SIGKILL');
+    await server.start();
+    expect((await ok(owner.api.getVenue(venue))).present).toBe(17);
+    expect(await query(server.env, 'pragma integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  },
+);
+
+test('a write that the database refuses fails alone among those that share its commit', async () => {
+  const server = await realServer();
+  const { owner, venue } = await newVenue(server);
+  await query(
+    server.env,
+    clusterUrl
+      ? 'alter table events add constraint refuse check (delta <> 13)'
+      : `create trigger refuse before insert on events when new.delta = 13
+         begin select raise(abort, 'no'); end`,
+  );
+  const deltas = [...Array(20).fill(1), 13, ...Array(20).fill(1)];
+  const replies = await Promise.all(deltas.map((delta) => count(owner.api, venue, delta)));
+  expect(replies.map(([error]) => error?.status)).toEqual(
+    deltas.map((delta) => (delta === 13 ? 503 : undefined)),
+  );
+  expect((await ok(owner.api.getVenue(venue))).present).toBe(40);
 });
 
 test.skipIf(clusterUrl)('a backup of a busy server opens whole', async () => {

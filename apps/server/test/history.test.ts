@@ -259,7 +259,7 @@ test('a venue that never resets gets right answers from a long session', async (
 test("the sample venue's stored totals are what its events add up to", async () => {
   const server = await startTestServer();
   onTestFinished(server.close);
-  const { id } = await seedSample(server.running.context.db, Date.now());
+  const { id } = await seedSample(server.running.context);
   const { api } = await newPerson(server, SAMPLE_EMAIL);
   const venue = await ok(api.getVenue({ id }));
   const { sessions } = await ok(api.listSessions(venue));

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { STAND_IN_CODE } from '@vqc/models/limits';
 import { isLoopback } from '../address';
-import type { Context } from '../context';
 import { SAMPLE_EMAIL, seedSample } from '../sample/seed';
 import { type RunningServer, type ServerOptions, startServer } from '../server';
 import type { Settings } from '../settings';
@@ -37,8 +36,7 @@ export function serve(settings: Settings): Promise<void> {
 }
 
 export function demo(settings: Settings): Promise<void> {
-  const prepare = ({ db, now }: Context): Promise<unknown> => seedSample(db, now());
-  return run({ settings, standIn: true, inMemory: true, prepare }, [
+  return run({ settings, standIn: true, inMemory: true, prepare: seedSample }, [
     `Demo: nothing is saved, and any email signs in with the code ${STAND_IN_CODE}`,
     `Sign in as ${SAMPLE_EMAIL} to see the sample venue`,
   ]);

@@ -86,6 +86,7 @@ function setTally(
 function noteRewrite(draft: Draft, at: number, deep: boolean): void {
   const { lastRefusedAt, historyVersion } = draft.venue;
   if (lastRefusedAt !== null && at <= lastRefusedAt) draft.offerInDoubt = true;
+  if (draft.headStart && at < draft.headStart.to) draft.headStart = undefined;
   if (deep) draft.setVenue({ historyVersion: historyVersion + 1 });
 }
 

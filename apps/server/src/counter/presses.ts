@@ -44,6 +44,10 @@ export function eventIdsOf(presses: ReadPress[]): string[] {
   });
 }
 
+export function oldestAge(presses: ReadPress[]): number {
+  return Math.max(0, ...presses.map((press) => (press.kind === 'bad' ? 0 : (press.ageMs ?? 0))));
+}
+
 export function isRefused(event: EventRow): boolean {
   return event.kind === 'out' && event.delta === 0;
 }

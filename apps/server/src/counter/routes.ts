@@ -3,44 +3,68 @@ import { v7 as newId } from 'uuid';
 import type { Context } from '../context';
 import type { EventRow } from '../db/tables';
 import { refused } from '../errors';
-import type { Handlers } from '../http/call';
+import type { Command, Handlers, VenueCall } from '../http/call';
 import { countView } from '../venues/views';
 import { doorOf, doorView, pacedDoors } from './doors';
+import { withHeadStart } from './head-start';
 import { refreshOffer, settleOffer } from './offered-exits';
-import { applyPresses, eventIdsOf, isRefused, readPress } from './presses';
+import {
+  applyPresses,
+  eventIdsOf,
+  isRefused,
+  oldestAge,
+  type ReadPress,
+  readPress,
+  type Sender,
+} from './presses';
 import { recount, reset } from './restart';
 import { sessionView } from './sessions';
 
-export function counterRoutes({
-  db,
-  now,
-}: Context): Handlers<
+export function counterRoutes(
+  context: Context,
+): Handlers<
   'press' | 'pressBatch' | 'recount' | 'settleExits' | 'reset' | 'listDoors' | 'changeDoor'
 > {
+  const { db, now } = context;
+
+  /** A press from before a reset, or before a refused exit, puts a session's curve in doubt. */
+  function writePresses<T>(
+    { state, write }: VenueCall,
+    { receivedAt }: Sender,
+    presses: ReadPress[],
+    command: Command<T>,
+  ): Promise<T> {
+    const { id, sessionStartedAt, lastRefusedAt } = state.venue;
+    const oldest = receivedAt - oldestAge(presses);
+    const eventIds = eventIdsOf(presses);
+    if (oldest >= Math.max(sessionStartedAt, lastRefusedAt ?? 0)) return write(command, eventIds);
+    return withHeadStart(context, id, oldest, command).then((ready) => write(ready, eventIds));
+  }
+
   return {
-    async press({ write, params, input, caller }) {
+    async press(call) {
+      const { params, input, caller } = call;
       const { delta, kind, ageMs, deviceId } = input;
       const sender = { deviceId, userId: caller.ownerId, receivedAt: now() };
       const id = input.id?.toLowerCase() ?? newId();
-      const event = await write(
-        async (draft) => {
-          await applyPresses(draft, sender, [{ id, delta, kind, ageMs }]);
-          return draft.commit.findEvent(params.id, id) as EventRow;
-        },
-        [id],
-      );
+      const presses = [{ id, delta, kind, ageMs }];
+      const event = await writePresses(call, sender, presses, async (draft) => {
+        await applyPresses(draft, sender, presses);
+        return draft.commit.findEvent(params.id, id) as EventRow;
+      });
       if (isRefused(event)) throw refused(ALREADY_AT_ZERO.code, ALREADY_AT_ZERO.message);
       return { present: event.presentAfter, version: event.version };
     },
 
-    pressBatch({ write, input: { deviceId, presses: items }, caller }) {
-      const sender = { deviceId, userId: caller.ownerId, receivedAt: now() };
+    pressBatch(call) {
+      const { deviceId, presses: items } = call.input;
+      const sender = { deviceId, userId: call.caller.ownerId, receivedAt: now() };
       const presses = items.map(readPress);
-      return write(async (draft) => {
+      return writePresses(call, sender, presses, async (draft) => {
         const results = await applyPresses(draft, sender, presses);
         await refreshOffer(draft);
         return { ...countView(draft.state, deviceId), results };
-      }, eventIdsOf(presses));
+      });
     },
 
     recount: ({ act, input: { id, deviceId, present }, caller }) =>
@@ -49,16 +73,20 @@ export function counterRoutes({
         return countView(draft.state, deviceId);
       }),
 
-    settleExits: ({ act, input, caller }) =>
-      act(input.id, async (draft) => {
+    async settleExits({ act, params, input, caller }) {
+      const command = await withHeadStart(context, params.id, now(), async (draft) => {
         await settleOffer(draft, caller.ownerId, input.apply);
         return countView(draft.state, input.deviceId);
-      }),
+      });
+      return act(input.id, command);
+    },
 
-    reset: ({ act, input, caller }) =>
-      act(input.id, async (draft) => ({
+    async reset({ act, params, input, caller }) {
+      const command = await withHeadStart(context, params.id, now(), async (draft) => ({
         session: sessionView(await reset(draft, caller.ownerId, input.sessionId)),
-      })),
+      }));
+      return act(input.id, command);
+    },
 
     listDoors: async ({ state }) => ({ doors: await pacedDoors(db, state, now()) }),
 

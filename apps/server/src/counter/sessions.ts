@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { SessionRecord } from '@vqc/models';
-import type { Db, SessionRow, VenueRow } from '../db/tables';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, SessionRow, Tables, VenueRow } from '../db/tables';
 import { iso } from '../time';
 import type { Draft } from '../writer/draft';
-import { peakOf } from './walk';
+import { curveStartingAt, followCurve } from './curve';
 
 export type EndedSession = SessionRow & { endedAt: number };
 
@@ -37,6 +38,20 @@ export async function startSession(trx: Db, venueId: string, at: number): Promis
   };
 }
 
+function sessionsOf(db: Db, venueId: string): SelectQueryBuilder<Tables, 'sessions', SessionRow> {
+  return db.selectFrom('sessions').selectAll().where('venueId', '=', venueId).limit(1);
+}
+
+/** The last session to have started at or before a time. */
+export function sessionStartedBy(
+  db: Db,
+  venueId: string,
+  at: number,
+): Promise<SessionRow | undefined> {
+  const earlier = sessionsOf(db, venueId).where('startedAt', '<=', at);
+  return earlier.orderBy('startedAt', 'desc').executeTakeFirst();
+}
+
 /**
  * The ended session that a time before the running one falls in. The first session stretches back
  * to take in anything earlier; if that is the running one, there is nothing to return.
@@ -46,14 +61,9 @@ export async function endedSessionAt(draft: Draft, at: number): Promise<EndedSes
     if (session.startedAt <= at && at < session.endedAt) return session;
   }
   const { trx } = draft.commit;
-  const sessions = trx
-    .selectFrom('sessions')
-    .selectAll()
-    .where('venueId', '=', draft.venue.id)
-    .limit(1);
   const row =
-    (await sessions.where('startedAt', '<=', at).orderBy('startedAt', 'desc').executeTakeFirst()) ??
-    (await sessions.orderBy('startedAt').executeTakeFirstOrThrow());
+    (await sessionStartedBy(trx, draft.venue.id, at)) ??
+    (await sessionsOf(trx, draft.venue.id).orderBy('startedAt').executeTakeFirstOrThrow());
 
   const startedAt = Math.min(row.startedAt, at);
   if (startedAt < row.startedAt) {
@@ -72,25 +82,18 @@ export async function saveSession(
   session: Omit<Partial<SessionRow>, 'id'> & Pick<EndedSession, 'startedAt' | 'endedAt'>,
 ): Promise<EndedSession> {
   const trx = await draft.query();
-  const {
-    startedAt: from,
-    endedAt: to,
-    entries,
-    exits,
-    presentAtEnd,
-    recountedAt,
-    resetBy,
-    amended,
-  } = session;
-  const peak = await peakOf(trx, draft.venue.id, { from, to });
+  const { startedAt, endedAt, entries, exits, presentAtEnd, recountedAt, resetBy, amended } =
+    session;
+  const known = draft.headStart?.from === startedAt ? draft.headStart : curveStartingAt(startedAt);
+  const { peak } = await followCurve(trx, draft.venue.id, known, endedAt);
   draft.setVenue({ historyVersion: draft.venue.historyVersion + 1 });
   const row = await trx
     .updateTable('sessions')
-    .set({ endedAt: to, entries, exits, peak, presentAtEnd, recountedAt, resetBy, amended })
+    .set({ endedAt, entries, exits, peak, presentAtEnd, recountedAt, resetBy, amended })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...row, endedAt: to };
+  return { ...row, endedAt };
 }
 
 export async function saveAmendments(draft: Draft): Promise<void> {

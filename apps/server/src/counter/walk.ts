@@ -1,4 +1,4 @@
-import { drawnLevel, nextLevel } from '@vqc/rules';
+import { setImmediate } from 'node:timers/promises';
 import type { Db, EventRow } from '../db/tables';
 
 const PAGE_SIZE = 1000;
@@ -9,18 +9,23 @@ export interface TimeRange {
   to: number;
 }
 
+export interface EventSpan extends TimeRange {
+  venueId: string;
+}
+
 type Ordered<Column extends keyof EventRow> = Pick<EventRow, Column | 'at' | 'version'>;
 
-/** A venue's events in the order in which they were made, a page and a query at a time. */
-export async function* walkEvents<Column extends keyof EventRow>(
+/**
+ * A venue's events in the order in which they were made. SQLite reads on the event loop, so other
+ * work gets its turn between pages.
+ */
+export async function* eventPages<Column extends keyof EventRow>(
   db: Db,
-  venueId: string,
-  range: TimeRange,
+  { venueId, from, to }: EventSpan,
   columns: readonly Column[],
 ): AsyncGenerator<Ordered<Column>[]> {
   const selection = new Set<keyof EventRow>([...columns, 'at', 'version']);
-  let last = { at: range.from, version: -1 };
-  for (;;) {
+  for (let last = { at: from, version: -1 }; ; await setImmediate()) {
     const page: Ordered<Column>[] = await db
       .selectFrom('events')
       .select([...selection])
@@ -28,7 +33,7 @@ export async function* walkEvents<Column extends keyof EventRow>(
       .where((event) =>
         event(event.refTuple('at', 'version'), '>', event.tuple(last.at, last.version)),
       )
-      .where('at', '<', range.to)
+      .where('at', '<', to)
       .orderBy('at')
       .orderBy('version')
       .limit(PAGE_SIZE)
@@ -38,19 +43,4 @@ export async function* walkEvents<Column extends keyof EventRow>(
     if (!end) return;
     last = end;
   }
-}
-
-export const CURVE_COLUMNS = ['kind', 'curveDelta', 'presentAfter'] as const;
-
-/** The highest point of the curve over a whole session. */
-export async function peakOf(db: Db, venueId: string, session: TimeRange): Promise<number> {
-  let level = 0;
-  let peak = 0;
-  for await (const page of walkEvents(db, venueId, session, CURVE_COLUMNS)) {
-    for (const event of page) {
-      level = nextLevel(level, event);
-      peak = Math.max(peak, drawnLevel(level));
-    }
-  }
-  return peak;
 }

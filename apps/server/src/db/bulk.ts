@@ -1,25 +1,18 @@
-import { type Insertable, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Db, Tables } from './tables';
 
-/** Keeps the widest table's statement under both databases' limits on parameters. */
+/** Well under both databases' limits on parameters. */
 const ROWS_PER_STATEMENT = 500;
 
 export function* chunks<Item>(items: readonly Item[], size = ROWS_PER_STATEMENT): Iterable<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
-export async function insertAll<Table extends keyof Tables>(
-  db: Db,
-  table: Table,
-  rows: readonly Insertable<Tables[Table]>[],
-): Promise<void> {
-  for (const chunk of chunks(rows)) await db.insertInto(table).values(chunk).execute();
-}
-
 /** The columns that identify a row, for the tables whose rows a commit overwrites. */
 const KEYS = {
   events: [],
   tickets: [],
+  sessions: [],
   venues: ['id'],
   counters: ['venueId'],
   doors: ['venueId', 'deviceId'],

@@ -2,11 +2,11 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { RangeQuery, SortedRangeQuery } from '@vqc/models';
 import { stringify } from 'csv-stringify/sync';
-import type { TimeRange } from '../counter/walk';
+import { eventPages, type TimeRange } from '../counter/walk';
 import { planLimit, Refusal } from '../errors';
 import { readDoorNames } from './analytics';
 import { localTimes } from './clock';
-import { CORRECTIONS, eventPages } from './events';
+import { CORRECTIONS } from './events';
 import { endOfNow, readRange, type Scope } from './range';
 import { sessionsIn, sorted } from './sessions';
 

@@ -1,12 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import type { SelectQueryBuilder } from 'kysely';
-import type { TimeRange } from '../counter/walk';
-import { walkEvents } from '../counter/walk';
+import type { EventSpan } from '../counter/walk';
 import type { Db, EventRow, Tables } from '../db/tables';
-
-export interface EventSpan extends TimeRange {
-  venueId: string;
-}
 
 export function eventsIn(
   db: Db,
@@ -21,15 +15,3 @@ export function eventsIn(
 
 /** These are rows of a table or a file even when they changed nothing. A press refused whole is not. */
 export const CORRECTIONS: readonly EventRow['kind'][] = ['undo', 'recount'];
-
-/** SQLite reads on the event loop, so presses get their turn between pages. */
-export async function* eventPages<Column extends keyof EventRow>(
-  db: Db,
-  span: EventSpan,
-  columns: readonly Column[],
-): AsyncGenerator<Pick<EventRow, Column | 'at'>[]> {
-  for await (const page of walkEvents(db, span.venueId, span, columns)) {
-    yield page;
-    await setImmediate();
-  }
-}

@@ -1,9 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import { nextLevel } from '@vqc/rules';
 import { sql } from 'kysely';
-import { CURVE_COLUMNS } from '../counter/walk';
+import { curveStartingAt, followCurve } from '../counter/curve';
+import { sessionStartedBy } from '../counter/sessions';
+import type { EventSpan } from '../counter/walk';
 import type { Db, SessionRow } from '../db/tables';
-import { type EventSpan, eventPages, eventsIn } from './events';
+import { eventsIn } from './events';
 import { ALL_TIME, type Scope } from './range';
 
 /** The database adds up this many events in a few milliseconds. */
@@ -53,9 +54,7 @@ async function levelFromStart(db: Db, span: EventSpan): Promise<number> {
       ])
       .executeTakeFirstOrThrow();
     if (recountedAt !== null) {
-      let level = 0;
-      const steps = eventPages(db, { ...span, from: recountedAt, to }, CURVE_COLUMNS);
-      for await (const page of steps) level = page.reduce(nextLevel, level);
+      const { level } = await followCurve(db, span.venueId, curveStartingAt(recountedAt), to);
       return level + later;
     }
     later += sum;
@@ -66,14 +65,7 @@ async function levelFromStart(db: Db, span: EventSpan): Promise<number> {
 
 /** The curve's running sum as it is carried into an instant, however long the session has run. */
 export async function levelBefore({ db, venue }: Scope, at: number): Promise<number> {
-  const session = await db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('venueId', '=', venue.id)
-    .where('startedAt', '<', at)
-    .orderBy('startedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const session = await sessionStartedBy(db, venue.id, at - 1);
   if (!session) return 0;
   const before = { venueId: venue.id, from: session.startedAt, to: at };
   const rest = { ...before, from: at, to: ALL_TIME.to };

@@ -1,8 +1,9 @@
 import { drawnLevel, nextLevel } from '@vqc/rules';
+import { eventPages } from '../counter/walk';
 import type { EventRow } from '../db/tables';
 import { type Capacities, capacityAt } from './capacities';
 import { floorTo, QUARTER_MS } from './clock';
-import { CORRECTIONS, eventPages } from './events';
+import { CORRECTIONS } from './events';
 import type { Scope } from './range';
 
 export interface Flow {

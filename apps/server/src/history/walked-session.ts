@@ -1,7 +1,7 @@
 import type { SessionReport } from '@vqc/models';
-import { MINUTE_MS } from '@vqc/models/limits';
 import { drawnLevel } from '@vqc/rules';
 import { LRUCache } from 'lru-cache';
+import { UNSETTLED_MS } from '../counter/curve';
 import type { SessionRow } from '../db/tables';
 import { notFound, planLimit } from '../errors';
 import type { Capacities } from './capacities';
@@ -15,8 +15,6 @@ export interface WalkedSession {
   line: Timeline;
 }
 
-/** The curve can change this far back without raising the venue's `historyVersion`, and no further. */
-const UNSETTLED_MS = 5 * MINUTE_MS;
 const EVENTS_WORTH_KEEPING = 50_000;
 
 /** For venues that never reset: the settled part of a long walk, to be taken up where it stopped. */

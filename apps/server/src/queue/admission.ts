@@ -2,6 +2,7 @@ import type { ScanResult } from '@vqc/models';
 import { v7 as newId } from 'uuid';
 import { doorOf } from '../counter/doors';
 import { madeAt, NO_DOOR, recordPress, recordUndo } from '../counter/ledger';
+import { eventsNamed } from '../db/opening';
 import type { EventRow, TicketRow } from '../db/tables';
 import { badInput, refused } from '../errors';
 import { iso } from '../time';
@@ -23,9 +24,8 @@ function resultFor(draft: Draft, ticket: TicketRow, verdict: ScanResult): ScanRe
 }
 
 async function scanEventOf(draft: Draft, ticket: TicketRow): Promise<EventRow> {
-  const id = String(ticket.scanEventId);
-  await draft.commit.loadEvents([id]);
-  return draft.commit.findEvent(ticket.venueId, id) as EventRow;
+  const events = eventsNamed(await draft.query(), [String(ticket.scanEventId)]);
+  return events.where('venueId', '=', ticket.venueId).executeTakeFirstOrThrow();
 }
 
 /** The one place that decides who gets in. The ticket and the count change together. */

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
 import { addDays, venueDay } from '@vqc/rules';
 import { FOREVER } from '../billing/plans';
-import { insertAll } from '../db/bulk';
+import type { Context } from '../context';
+import type { Rows } from '../db/bulk';
 import type { Db, DoorRow, VenueRow } from '../db/tables';
 import { dayStart } from '../history/clock';
 import { insertVenue } from '../venues/create';
@@ -95,7 +96,8 @@ function doorsOf({ venueId, events, session }: Ledger, now: number): DoorRow[] {
   });
 }
 
-async function saveLedger(trx: Db, ledger: Ledger, now: number): Promise<void> {
+/** Brings the venue up to the ledger's end, and returns the rows that led there. */
+async function applyLedger(trx: Db, ledger: Ledger, now: number): Promise<Rows> {
   const { venueId, session, events, tickets, lastNumber } = ledger;
   const { recountedAt, ...count } = ledger.tally;
   const firstWaiting = tickets.find((ticket) => ticket.status === 'waiting');
@@ -121,28 +123,23 @@ async function saveLedger(trx: Db, ledger: Ledger, now: number): Promise<void> {
     .where('venueId', '=', venueId)
     .execute();
   await trx.deleteFrom('sessions').where('venueId', '=', venueId).execute();
-  await insertAll(trx, 'sessions', ledger.sessions);
-  await insertAll(trx, 'doors', doorsOf(ledger, now));
-  await insertAll(trx, 'events', events);
-  await insertAll(trx, 'tickets', tickets);
+  return { sessions: ledger.sessions, doors: doorsOf(ledger, now), events, tickets };
 }
 
 /** Writes the demo's venue: months of generated nights, and one in progress. */
-export function seedSample(
-  db: Db,
-  now: number,
-): Promise<Pick<VenueRow, 'id' | 'name' | 'joinCode'>> {
+export function seedSample({ writer, database, now: clock }: Context): Promise<VenueRow> {
+  const now = clock();
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const createdAt = now - (DAYS + 2) * DAY_MS;
   const owner = { id: randomUUID(), email: SAMPLE_EMAIL, proUntil: FOREVER, createdAt };
-  return db.transaction().execute(async (trx) => {
-    await insertAll(trx, 'users', [owner]);
+  return writer.runAcross([], async ({ trx }) => {
+    await trx.insertInto('users').values(owner).execute();
     const venue = await insertVenue(trx, owner.id, { ...SETTINGS, timeZone }, createdAt);
     const raise = { venueId: venue.id, at: raisedAt(now, timeZone), maxCapacity: CAPACITY.now };
-    await insertAll(trx, 'capacities', [raise]);
+    await trx.insertInto('capacities').values(raise).execute();
     const ledger = new Ledger(venue.id, owner.id, createdAt);
     playSeason(ledger, now, timeZone);
-    await saveLedger(trx, ledger, now);
+    await database.save(await applyLedger(trx, ledger, now));
     return venue;
   });
 }

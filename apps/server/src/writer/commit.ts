@@ -1,6 +1,5 @@
-import { chunks, type Rows } from '../db/bulk';
+import type { Rows } from '../db/bulk';
 import type { Database } from '../db/database';
-import { eventsNamed } from '../db/opening';
 import type { Db, EventRow, TicketRow } from '../db/tables';
 import { notFound } from '../errors';
 import type { Change, VenueState } from '../venues/state';
@@ -27,11 +26,6 @@ export class Commit {
     const draft = this.drafts.get(venueId);
     if (!draft) throw notFound('Venue');
     return draft;
-  }
-
-  async loadEvents(ids: readonly string[]): Promise<void> {
-    for (const chunk of chunks(ids))
-      this.rememberEvents(await eventsNamed(this.trx, chunk).execute());
   }
 
   rememberEvents(events: readonly EventRow[]): void {

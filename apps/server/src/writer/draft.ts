@@ -1,3 +1,4 @@
+import type { Curve } from '../counter/curve';
 import { chunks } from '../db/bulk';
 import type {
   CounterRow,
@@ -27,6 +28,8 @@ export class Draft {
   readonly amended = new Map<string, SessionRow & { endedAt: number }>();
   /** Something has happened that may change which refused exits can be offered. */
   offerInDoubt = false;
+  /** The start of one session's curve, followed before the commit and still true. */
+  headStart: Curve | undefined;
 
   constructor(
     readonly commit: Commit,
