@@ -1,12 +1,23 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_LINE_LENGTH } from '@vqc/models/limits';
 import { afterAll, expect, test } from 'vitest';
+import { startEndingLine } from '../src/queue/clearing';
 import { issueTicket } from '../src/queue/joining';
+import { once } from '../src/writer/once';
 import { startTestServer } from './harness';
 import { ok } from './people';
 import { leave, openLine, refusalOf } from './queue-scene';
 
 const server = await startTestServer({ env: { RATE_LIMITS: 'on' } });
 afterAll(() => server.close());
+
+async function longLine(length: number) {
+  const line = await openLine(server);
+  await server.running.context.writer.run(line.venue.id, (draft) => {
+    while (draft.state.line.waiting < length) issueTicket(draft, null, {});
+  });
+  return line;
+}
 
 test('10,000 guests behind one address all get in line', { timeout: 240_000 }, async () => {
   const line = await openLine(server);
@@ -26,10 +37,7 @@ test('10,000 guests behind one address all get in line', { timeout: 240_000 }, a
 });
 
 test('a line holds 50,000, and the next guest is told that it is full', async () => {
-  const line = await openLine(server);
-  await server.running.context.writer.run(line.venue.id, (draft) => {
-    while (draft.state.line.waiting < MAX_LINE_LENGTH - 1) issueTicket(draft, null, {});
-  });
+  const line = await longLine(MAX_LINE_LENGTH - 1);
   const last = await line.join();
   expect(last.ticket.position).toBe(50_000);
   await expect(line.join()).rejects.toThrow('409 line_full: The line is full');
@@ -37,6 +45,30 @@ test('a line holds 50,000, and the next guest is told that it is full', async ()
 
   await leave(last);
   expect((await line.join()).ticket.position).toBe(50_000);
+});
+
+test('a range of over a thousand places is removed exactly, and once', async () => {
+  const line = await longLine(1400);
+  const range = { id: randomUUID(), from: 3, to: 1398 };
+  expect(await ok(line.api.removeRange(line.venue, range))).toEqual({ ended: 1396 });
+  expect(await ok(line.api.removeRange(line.venue, range))).toEqual({ ended: 1396 });
+  expect(await line.numbers()).toEqual([1, 2, 1399, 1400]);
+});
+
+test('ending a long line that was cut short is finished by the retry, which spares newcomers', async () => {
+  const line = await longLine(1400);
+  await line.call();
+  const id = randomUUID();
+  // Only the first of its commits, as when the server is killed after it.
+  await server.running.context.writer.run(line.venue.id, (draft) =>
+    once(draft, 'endLine', id, () => startEndingLine(draft)),
+  );
+  expect(await line.now()).toMatchObject({ queueOpen: false, waiting: 900, calledPeople: 0 });
+  await line.set({ queueOpen: true });
+  await line.join();
+
+  expect(await ok(line.api.endLine(line.venue, { id }))).toEqual({ ended: 1400 });
+  expect(await line.numbers()).toEqual([1401]);
 });
 
 test('guessing the last four is throttled, and the camera still works', async () => {

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { refused } from '../errors';
-import { endLine } from '../queue/endings';
+import { finishClearing, startEndingLine } from '../queue/clearing';
 import { isLastAdmin, setStanding } from '../staff/standing';
 import { activeMembers, requireMember } from '../venues/access';
 import { venueIdsOf } from '../venues/lookup';
@@ -16,7 +16,7 @@ async function deleteRows(trx: Db, userId: string): Promise<void> {
 /** The user leaves every venue, and those with no other member are deleted with their history. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const venueIds = await venueIdsOf(context.db, userId);
-  await context.writer.runAcross(venueIds, async (commit) => {
+  const closing = await context.writer.runAcross(venueIds, async (commit) => {
     const places = venueIds.map((venueId) => {
       const draft = commit.draft(venueId);
       const member = requireMember(draft.state, userId, 'member');
@@ -27,12 +27,16 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
         `Make someone else an administrator of ${draft.venue.name} first`,
       );
     });
+    const lines = [];
     for (const { draft, member, alone } of places) {
-      if (alone) await endLine(draft);
+      if (alone) lines.push({ venueId: draft.venue.id, started: await startEndingLine(draft) });
       await setStanding(draft, member, { status: 'revoked' });
     }
     await deleteRows(commit.trx, userId);
+    return lines;
   });
   context.tokens.announceSignOut();
+  for (const { venueId, started } of closing)
+    await finishClearing(context.writer, venueId, started);
   await purgeAbandonedVenues(context);
 }

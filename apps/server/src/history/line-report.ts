@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { LineReport, TicketStatus } from '@vqc/models';
 import { sql } from 'kysely';
 import type { Db } from '../db/tables';
@@ -13,6 +14,7 @@ export async function reportLine(db: Db, sessionId: string): Promise<LineReport>
       'status',
       fn.countAll<number>().as('count'),
       fn.count<number>(waitMs).as('waits'),
+      fn.max<number | null>(waitMs).as('longest'),
     ])
     .groupBy('status')
     .execute();
@@ -20,24 +22,22 @@ export async function reportLine(db: Db, sessionId: string): Promise<LineReport>
     groups.find((group) => group.status === status)?.count ?? 0;
   const waits = groups.reduce((sum, group) => sum + group.waits, 0);
 
-  async function nthLongest(index: number): Promise<number> {
-    const longestFirst = tickets
-      .select(waitMs.as('ms'))
-      .where(waitMs, 'is not', null)
-      .orderBy('ms', 'desc');
-    return (await longestFirst.limit(1).offset(index).executeTakeFirst())?.ms ?? 0;
-  }
-  const middle = (waits - 1) / 2;
+  // A line of 50,000 takes SQLite a while, so presses get a turn between its two readings.
+  await setImmediate();
+  const middle = await tickets
+    .select(waitMs.as('ms'))
+    .where(waitMs, 'is not', null)
+    .orderBy('ms')
+    .limit(2 - (waits % 2))
+    .offset(Math.max(0, Math.floor((waits - 1) / 2)))
+    .execute();
   return {
     joined: groups.reduce((sum, group) => sum + group.count, 0),
     admitted: countOf('admitted'),
     noShows: countOf('noshow'),
     left: countOf('left'),
     expired: countOf('expired'),
-    medianWaitMs:
-      waits > 0
-        ? ((await nthLongest(Math.floor(middle))) + (await nthLongest(Math.ceil(middle)))) / 2
-        : null,
-    longestWaitMs: waits > 0 ? await nthLongest(0) : null,
+    medianWaitMs: waits > 0 ? middle.reduce((sum, { ms }) => sum + ms, 0) / middle.length : null,
+    longestWaitMs: waits > 0 ? Math.max(...groups.map(({ longest }) => longest ?? 0)) : null,
   };
 }

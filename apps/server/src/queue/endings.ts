@@ -16,17 +16,10 @@ export function endTickets(
   return draft.changeTickets(tickets, { ...ending, endedAt: draft.now, pushTarget: null });
 }
 
-export async function expire(
+export function expire(
   draft: Draft,
   tickets: TicketRow[],
   expiryCause: ExpiryCause,
-): Promise<number> {
-  await endTickets(draft, tickets, { status: 'expired', expiryCause });
-  return tickets.length;
-}
-
-export function endLine(draft: Draft): Promise<number> {
-  const { line, venue } = draft.state;
-  draft.setLine({ queueOpen: 0, autoCall: 0, lineEndedSeq: venue.lastSeq, callTimes: '[]' });
-  return expire(draft, [...line.called(), ...line.slice(0)], 'line_ended');
+): Promise<TicketRow[]> {
+  return endTickets(draft, tickets, { status: 'expired', expiryCause });
 }

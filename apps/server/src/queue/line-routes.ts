@@ -7,7 +7,8 @@ import { badInput } from '../errors';
 import type { Handlers } from '../http/call';
 import type { Draft } from '../writer/draft';
 import { callNext } from './calling';
-import { endLine, endTickets, expire } from './endings';
+import { finishClearing, startEndingLine, startRemoving } from './clearing';
+import { endTickets } from './endings';
 import { issueTicket } from './joining';
 import { callAgain, undoNoShow } from './second-chance';
 import { livePage, requireTickets, type TicketPage, ticketsNumbered } from './tickets';
@@ -19,6 +20,7 @@ function groupView({ state }: Draft, tickets: TicketRow[]): Group {
 
 export function lineRoutes({
   db,
+  writer,
 }: Context): Handlers<
   | 'listTickets'
   | 'issueTicket'
@@ -67,13 +69,16 @@ export function lineRoutes({
         groupView(draft, await callAgain(draft, await requireTickets(draft, input.ticketIds))),
       ),
 
-    removeRange({ act, input: { id, from, to } }) {
+    async removeRange({ act, params, input: { id, from, to } }) {
       if (to < from) throw badInput('to', 'to must not be less than from');
-      return act(id, async (draft) => ({
-        ended: await expire(draft, draft.state.line.slice(from - 1, to), 'removed'),
-      }));
+      return finishClearing(
+        writer,
+        params.id,
+        await act(id, (draft) => startRemoving(draft, from, to)),
+      );
     },
 
-    endLine: ({ act, input }) => act(input.id, async (draft) => ({ ended: await endLine(draft) })),
+    endLine: async ({ act, params, input }) =>
+      finishClearing(writer, params.id, await act(input.id, startEndingLine)),
   };
 }
