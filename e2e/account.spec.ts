@@ -1,3 +1,4 @@
+import { palettes } from '../packages/ui/src/palette';
 import {
   count,
   expect,
@@ -260,4 +261,25 @@ test('a wrong address, and a screen that cannot be fetched, each offer a way on'
   await expectAccessible(page);
   await button(page, 'Try again').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(/Sign in|Virtual Queue Counter/);
+});
+
+test('icons follow a change of theme that a render happens to see first', async ({ device }) => {
+  const { page, context } = await device();
+  await context.addInitScript(() => {
+    const { get } = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches');
+    const read = new Set();
+    Object.defineProperty(MediaQueryList.prototype, 'matches', {
+      get() {
+        read.add(this);
+        return get.call(this);
+      },
+    });
+    setInterval(() => [...read].map((query) => query.matches));
+  });
+  await page.goto('/app');
+  const icon = button(page, 'Join a line').locator('path');
+  for (const colorScheme of ['dark', 'light', 'dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await expect(icon).toHaveAttribute('stroke', palettes[colorScheme].ink);
+  }
 });

@@ -1,11 +1,7 @@
 import { type Palette, palettes } from '@vqc/ui/palette';
 import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
-
-function watchTheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+import { watchTheme } from '@/platform/theme';
 
 function currentPalette(): Palette {
   return Appearance.getColorScheme() === 'dark' ? palettes.dark : palettes.light;
