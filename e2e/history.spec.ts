@@ -110,6 +110,28 @@ test('without its charts Analytics keeps its tables, and fetches them again', as
   await expect(page.getByRole('img', { name: /^Graph/ }).locator('linearGradient')).toBeAttached();
 });
 
+test('with large text the date keeps two rows, and turning a tablet keeps what was typed', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  const viewport = { width: 320, height: 640 };
+  const { page } = await device({ user: owner, path: screenOf(venue, 'analytics'), viewport });
+  await page.evaluate("document.documentElement.style.fontSize = '200%'");
+  const topOf = async (target) => (await target.boundingBox()).y;
+  await expect(page.getByText('Scroll sideways')).toBeVisible();
+  expect(await topOf(button(page, 'Day before'))).toBe(await topOf(button(page, 'Day after')));
+  expect((await page.getByLabel('Date').boundingBox()).width).toBe(288);
+
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.getByRole('tab', { name: 'Sessions' }).click();
+  await button(page, 'Name and note').click();
+  await page.getByLabel('Name', { exact: true }).fill('Halloween');
+  await page.setViewportSize({ width: 768, height: 1024 });
+  await expect(page.getByText('Within capacity')).toHaveCount(0);
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Halloween');
+});
+
 test("Today follows the venue's clock, and exports the rows that it lists", async ({
   server,
   device,
@@ -243,6 +265,13 @@ test.describe('the sample venue', () => {
     await button(page, 'Name and note').click();
     await page.getByLabel('Name', { exact: true }).fill('Halloween');
     await page.getByLabel('Note', { exact: true }).fill('Rain. '.repeat(80));
+    // As when a tablet's keyboard opens and closes.
+    for (const size of [{ width: 1200, height: 400 }, desktop.viewport]) {
+      await page.setViewportSize(size);
+      await expect
+        .poll(async () => (await page.getByRole('dialog').boundingBox()).height)
+        .toBe(size.height);
+    }
     await button(page, 'Close').click();
     await expect(page.getByText('Your changes are not saved.')).toBeVisible();
     await expectAccessible(page);

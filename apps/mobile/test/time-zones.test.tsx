@@ -14,6 +14,7 @@ test.each([
 
 test.each([
   ['lond', 'Europe/London'],
+  ['york', 'America/New_York'],
   ['norway', 'Europe/Oslo'],
   ['mumbai', 'Asia/Kolkata'],
   ['kiev', 'Europe/Kyiv'],

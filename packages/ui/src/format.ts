@@ -53,6 +53,11 @@ export function formatDay(at: Instant, timeZone?: string): string {
   return formatInstant(at, { weekday: 'short', day: 'numeric', month: 'short', timeZone });
 }
 
+/** `Sat` */
+export function formatWeekday(at: Instant, timeZone?: string): string {
+  return formatInstant(at, { weekday: 'short', timeZone });
+}
+
 /** `9 Jan 2027` */
 export function formatDate(at: Instant, timeZone?: string): string {
   return formatInstant(at, { day: 'numeric', month: 'short', year: 'numeric', timeZone });

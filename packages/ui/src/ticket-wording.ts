@@ -35,7 +35,7 @@ export const guestWords = {
   qrLabel: 'Ticket QR code',
   turnOnAlerts: 'Turn on alerts',
   timeLeft: 'Time left to arrive',
-  stillInLine: 'You have not left yet. Try again.',
+  stillInLine: 'You have not left yet.',
   leave: 'Leave line',
   leaveTitle: 'Leave the line?',
   leaveWarning: 'You give up your place. If you join again, you start at the back.',

@@ -9,7 +9,8 @@ import { Copy } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { account, venueHub } from '@/lib/stores';
 
-const PRESSES_WAIT = 'They stay on this device, and count only once you sign in here again.';
+const PRESSES_WAIT =
+  'Unsent presses stay on this device, and count only once you sign in here again.';
 
 const questions = {
   here: {
@@ -30,7 +31,7 @@ const questions = {
     message:
       'You leave every venue. A venue with no other member is deleted, with its history. This cannot be undone.',
     confirmLabel: 'Delete my account',
-    pendingFate: 'They will never count.',
+    pendingFate: 'Unsent presses will never count.',
   },
 };
 

@@ -6,10 +6,11 @@ import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
 import { useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
-import { usePanesScroll } from './components/columns';
+import { PanesScroll, useRoomForPanes } from './components/columns';
 import { PlanRefusal } from './components/plan-notice';
 import { useCsvExport } from './hooks/use-csv-export';
 import { useToday } from './hooks/use-today';
+import { Naming } from './report/naming';
 import { Report } from './report/report';
 import { newestFirst, type RangeChoice, rangeQuery, type Sorting } from './sessions/ranges';
 import { SessionsTab } from './sessions/sessions-tab';
@@ -28,7 +29,7 @@ export function AnalyticsScreen(): ReactNode {
   const [pickedDay, setPickedDay] = useState<string | null>(null);
   const [choice, setChoice] = useState<RangeChoice>({ span: plan === 'pro' ? 'month' : 'week' });
   const [sorting, setSorting] = useState<Sorting>(newestFirst);
-  const panesScroll = usePanesScroll();
+  const panesScroll = useRoomForPanes();
   const csv = useCsvExport();
 
   const day = pickedDay ?? today;
@@ -43,43 +44,47 @@ export function AnalyticsScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      wide
-      scroll={!panesScroll}
-      title="Analytics"
-      label={name}
-      actions={
-        <>
-          {panesScroll && <View className="min-w-72">{tabChoice}</View>}
-          <Button
-            variant="primary"
-            icon="download"
-            label="Export CSV"
-            busy={csv.busy}
-            onPress={exportTable}
-          />
-        </>
-      }
-    >
-      {plan === 'free' && <PlanRefusal error={csv.error} />}
-      {!panesScroll && tabChoice}
-      {tab === 'today' && (
-        <TodayTab
-          day={day}
-          today={today}
-          onPick={(picked) => setPickedDay(picked === today ? null : picked)}
-        />
-      )}
-      {tab === 'sessions' && (
-        <SessionsTab
-          today={today}
-          choice={choice}
-          onChoose={setChoice}
-          sorting={sorting}
-          onSort={setSorting}
-        />
-      )}
-    </Screen>
+    <Naming>
+      <Screen
+        wide
+        scroll={!panesScroll}
+        title="Analytics"
+        label={name}
+        actions={
+          <>
+            {panesScroll && <View className="min-w-72">{tabChoice}</View>}
+            <Button
+              variant="primary"
+              icon="download"
+              label="Export CSV"
+              busy={csv.busy}
+              onPress={exportTable}
+            />
+          </>
+        }
+      >
+        {plan === 'free' && <PlanRefusal error={csv.error} />}
+        {!panesScroll && tabChoice}
+        <PanesScroll value={panesScroll}>
+          {tab === 'today' && (
+            <TodayTab
+              day={day}
+              today={today}
+              onPick={(picked) => setPickedDay(picked === today ? null : picked)}
+            />
+          )}
+          {tab === 'sessions' && (
+            <SessionsTab
+              today={today}
+              choice={choice}
+              onChoose={setChoice}
+              sorting={sorting}
+              onSort={setSorting}
+            />
+          )}
+        </PanesScroll>
+      </Screen>
+    </Naming>
   );
 }
 
@@ -87,8 +92,10 @@ export function SessionScreen(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
   const { id, name } = useVenue(({ id, name }) => ({ id, name }));
   return (
-    <Screen title="Session" label={name} back={venuePath(id, 'analytics')}>
-      <Report key={sessionId} sessionId={sessionId} />
-    </Screen>
+    <Naming>
+      <Screen title="Session" label={name} back={venuePath(id, 'analytics')}>
+        <Report key={sessionId} sessionId={sessionId} />
+      </Screen>
+    </Naming>
   );
 }

@@ -8,6 +8,7 @@ import {
   formatMinutes,
   formatQuantity,
   formatTime,
+  formatWeekday,
 } from '@vqc/ui/format';
 
 /** Over a longer time, a day and a month would not say which year. */
@@ -67,7 +68,7 @@ export function formatMoment(at: string, timeZone: string): string {
 /** The start of a quarter or an hour as `Sat 23:00`, and of a day as `9 Jan 2027`. */
 export function formatPeriod(at: string, resolution: Resolution, timeZone: string): string {
   if (resolution === 'day') return formatDate(at, timeZone);
-  return `${formatDay(at, timeZone).slice(0, 3)} ${formatClock(at, timeZone)}`;
+  return `${formatWeekday(at, timeZone)} ${formatClock(at, timeZone)}`;
 }
 
 /** `40 s`, `7 h 5 min`, `3 days 4 h` */

@@ -82,6 +82,9 @@ export function JoinScreen(): ReactNode {
             {line.name}
           </Heading>
         </View>
+        {joinNotices(state).map((notice) => (
+          <Notice key={notice.title} {...notice} />
+        ))}
         <Card>
           <Facts facts={lineFacts(line)} />
         </Card>
@@ -97,9 +100,6 @@ export function JoinScreen(): ReactNode {
             />
           </Card>
         )}
-        {joinNotices(state).map((notice) => (
-          <Notice key={notice.title} {...notice} />
-        ))}
         {line.accepting && (
           <Copy tone="quiet" className="text-center">
             {guestWords.promise}

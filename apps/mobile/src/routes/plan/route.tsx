@@ -82,9 +82,14 @@ function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
         <Card label="Upgrade" title="Pro">
           <Copy>Unlimited venues and members, full history and CSV export.</Copy>
           {!purchasesAvailable && (
-            <Banner
-              message={`Purchases are not set up on this server. Whoever runs it can give you Pro with: virtual-queue-counter plan grant ${holderEmail}`}
-            />
+            <>
+              <Banner message="Purchases are not set up on this server. Whoever runs it can give you Pro with this command." />
+              <Copy
+                selectable
+                strong
+                size="xs"
+              >{`virtual-queue-counter plan grant ${holderEmail}`}</Copy>
+            </>
           )}
           {purchasesAvailable &&
             data.products.map(({ id, description }) => (

@@ -1,9 +1,10 @@
 import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/states';
+import { Copy } from '@/components/text';
 import { restart } from '@/platform/restart';
 
 /** Shown for a fault in the app itself, and when a browser cannot fetch a screen's code. */
@@ -13,16 +14,19 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   }, []);
   return (
     <Backdrop>
-      <View role="main" className="flex-1 px-4">
+      <ScrollView role="main" contentContainerClassName="grow px-4">
         <EmptyState
           icon="warning"
           tone="stop"
           title="This screen did not open"
-          message={`Presses made on this device are safe. ${error.message}`}
+          message="Check the signal, then try again. Presses made on this device are safe."
         >
           <Button label="Try again" variant="primary" onPress={() => restart(retry)} />
+          <Copy selectable size="xs" tone="quiet" numberOfLines={3} className="text-center">
+            {error.message}
+          </Copy>
         </EmptyState>
-      </View>
+      </ScrollView>
     </Backdrop>
   );
 }

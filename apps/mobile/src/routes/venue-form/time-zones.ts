@@ -42,14 +42,16 @@ export function readZone(typed: string): string {
   return named?.match.zone ?? typed.trim().replaceAll(' ', '_');
 }
 
-/** Zones for what has been typed so far: whole names, then beginnings, then any part. */
+/** Zones for what has been typed so far: whole names, then beginnings, and failing those any part. */
 export function matchZones(typed: string, most: number): ZoneMatch[] {
   const wanted = foldName(typed);
   if (!wanted) return [];
+  const begun = entries.some(({ own, nearby }) =>
+    [...own, ...nearby].some((name) => name.startsWith(wanted)),
+  );
   const tests = [
     (name: string) => name === wanted,
-    (name: string) => name.startsWith(wanted),
-    (name: string) => name.includes(wanted),
+    (name: string) => (begun ? name.startsWith(wanted) : name.includes(wanted)),
   ];
   const found = new Map<string, ZoneMatch>();
   for (const test of tests) {

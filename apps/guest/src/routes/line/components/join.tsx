@@ -42,15 +42,15 @@ export function Join({ store, state }: JoinProps): JSX.Element {
   return (
     <Page>
       <Masthead label={guestWords.lineAt} title={line.name} />
+      {joinNotices(state).map((notice) => (
+        <Notice key={notice.title} role="alert" {...notice} />
+      ))}
       <div class="panel overflow-hidden">
         <Facts facts={lineFacts(line)} />
       </div>
       {line.accepting && line.maxPartySize > 1 && (
         <PartySize max={line.maxPartySize} onChange={setChosenSize} size={partySize} />
       )}
-      {joinNotices(state).map((notice) => (
-        <Notice key={notice.title} role="alert" {...notice} />
-      ))}
       {!line.accepting && (
         <Button icon="reset" onClick={store.readLine}>
           {guestWords.checkAgain}

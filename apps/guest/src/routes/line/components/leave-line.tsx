@@ -19,10 +19,10 @@ export function LeaveLine({ busy, problem, onLeave }: LeaveLineProps): JSX.Eleme
       </Button>
       <dialog
         aria-labelledby="leave-title"
-        class="rounded-t-sheet border-edge bg-card text-ink backdrop:bg-scrim mx-auto mt-auto w-full max-w-110 flex-col gap-3 border p-5 pb-8 open:flex"
+        class="rounded-t-sheet border-edge bg-card text-ink backdrop:bg-scrim md:rounded-sheet mx-auto mt-auto w-full max-w-110 flex-col gap-3 border p-5 pb-8 open:flex md:mb-auto md:pb-5"
         ref={sheet}
       >
-        <h2 class="font-display text-3xl" id="leave-title">
+        <h2 class="font-display text-[min(1.875rem,10vw)]/tight" id="leave-title">
           {guestWords.leaveTitle}
         </h2>
         <p class="text-quiet mb-2">{guestWords.leaveWarning}</p>

@@ -19,7 +19,7 @@ export function Place({ ticket, standing }: PlaceProps): JSX.Element {
       <div class={clsx('px-4 py-3', near ? 'bg-wait text-on-fill' : 'pb-0')}>
         <h2
           aria-live="assertive"
-          class="font-display flex items-center justify-center gap-2 text-2xl"
+          class="font-display flex items-center justify-center gap-2 text-[min(1.5rem,9vw)]/snug"
         >
           <Icon name={standing.icon} />
           {standing.title}

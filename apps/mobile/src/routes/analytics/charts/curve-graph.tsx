@@ -1,5 +1,5 @@
 import type { CurvePoint, Resolution } from '@vqc/models';
-import { formatCount, formatDay, formatTime } from '@vqc/ui/format';
+import { formatCount, formatTime, formatWeekday } from '@vqc/ui/format';
 import type { Palette } from '@vqc/ui/palette';
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
@@ -23,7 +23,7 @@ const timeAxes: Record<Resolution, TimeAxis> = {
   hour: {
     letters: 9,
     strides: [6, 12, 24, 48, 72, 96, 168],
-    name: (at, timeZone) => `${formatDay(at, timeZone).slice(0, 3)} ${formatTime(at, timeZone)}`,
+    name: (at, timeZone) => `${formatWeekday(at, timeZone)} ${formatTime(at, timeZone)}`,
   },
   day: { letters: 7, strides: [1, 2, 7, 14, 28], name: formatShortDay },
 };

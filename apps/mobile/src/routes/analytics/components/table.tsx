@@ -1,23 +1,17 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Icon } from '@/components/icon';
 import { Copy } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { pressOnSpace } from '@/platform/space-key';
+import { type ColumnHead, ColumnHeading } from './column-heading';
 import { Measured } from './measured';
 
-export interface Column<Row> {
-  title: string;
+export interface Column<Row> extends ColumnHead {
   cell: (row: Row) => string;
-  /** Figures line up on the right. */
-  figures?: boolean;
   /** Text of any length, which wraps at about this many letters. */
   wrapAt?: number;
   tone?: (row: Row) => Tone;
-  /** Makes the heading a button. */
-  onSort?: () => void;
-  order?: 'asc' | 'desc';
 }
 
 export interface TableProps<Row> {
@@ -34,7 +28,8 @@ export interface TableProps<Row> {
   };
 }
 
-const cellPadding = 6;
+/** In letters. */
+const cellGap = 0.8;
 const narrowPhone = 360;
 
 function longestLine(texts: string[]): number {
@@ -117,76 +112,42 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
     <View className={narrow ? '-mx-2.5' : '-mx-[3px]'}>
       <Measured>
         {({ width, letterWidth }) => {
-          const widths = letters.map((count) => Math.ceil(count * letterWidth) + cellPadding);
+          const widths = letters.map(
+            (count) => Math.ceil(count * letterWidth) + Math.ceil(cellGap * letterWidth),
+          );
           const needed = widths.reduce((sum, need) => sum + need);
+          const overflows = needed > width;
           return (
-            <ScrollView
-              horizontal
-              scrollEnabled={needed > width}
-              tabIndex={needed > width ? 0 : undefined}
-              contentContainerClassName="grow"
-            >
-              <View role="table" aria-label={label} className="grow" style={{ width: needed }}>
-                <View role="row" className="flex-row">
-                  {columns.map((column, index) => (
-                    <ColumnHeading key={column.title} column={column} width={widths[index]} />
-                  ))}
+            <>
+              {overflows && (
+                <Copy
+                  aria-hidden
+                  size="xs"
+                  tone="quiet"
+                  className="screen-only px-[3px] pb-2 text-right"
+                >
+                  Scroll sideways
+                </Copy>
+              )}
+              <ScrollView
+                horizontal
+                scrollEnabled={overflows}
+                tabIndex={overflows ? 0 : undefined}
+                contentContainerClassName="grow"
+              >
+                <View role="table" aria-label={label} className="grow" style={{ width: needed }}>
+                  <View role="row" className="flex-row">
+                    {columns.map((column, index) => (
+                      <ColumnHeading key={column.title} column={column} width={widths[index]} />
+                    ))}
+                  </View>
+                  {drawRows(widths)}
                 </View>
-                {drawRows(widths)}
-              </View>
-            </ScrollView>
+              </ScrollView>
+            </>
           );
         }}
       </Measured>
-    </View>
-  );
-}
-
-interface ColumnHeadingProps {
-  column: Pick<Column<unknown>, 'title' | 'figures' | 'onSort' | 'order'>;
-  width: number | undefined;
-}
-
-const sortings = {
-  asc: { icon: 'up', aria: { 'aria-sort': 'ascending' } },
-  desc: { icon: 'down', aria: { 'aria-sort': 'descending' } },
-} as const;
-
-function ColumnHeading({ column, width }: ColumnHeadingProps): ReactNode {
-  const { title, figures, onSort, order } = column;
-  const sorting = order && sortings[order];
-  const heading = (
-    <Copy
-      size="xs"
-      strong={Boolean(order)}
-      tone={order ? 'live' : 'quiet'}
-      className={clsx(figures && 'text-right')}
-    >
-      {title}
-    </Copy>
-  );
-  return (
-    <View
-      role="columnheader"
-      {...sorting?.aria}
-      className="grow justify-end px-[3px] pb-1.5"
-      style={{ width }}
-    >
-      {!onSort && heading}
-      {onSort && (
-        <Pressable
-          role="button"
-          aria-label={`Sort by ${title}`}
-          onPress={onSort}
-          className={clsx(
-            'web:-outline-offset-2 min-h-12 justify-end active:opacity-70',
-            figures && 'items-end',
-          )}
-        >
-          {sorting && <Icon name={sorting.icon} tone="live" size={14} />}
-          {heading}
-        </Pressable>
-      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Metric, SessionReport } from '@vqc/models';
 import { MINUTE_MS } from '@vqc/models/limits';
 import { formatCount, formatDay } from '@vqc/ui/format';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/button';
@@ -11,7 +11,7 @@ import { useVenue } from '@/hooks/use-venue';
 import { printReport } from '@/platform/paper';
 import { type Stat, Stats } from '../components/stats';
 import { formatChange, formatClock, formatLength, formatShortDay, metricNames } from '../wording';
-import { NameSheet } from './name-sheet';
+import { NameSession } from './naming';
 
 function headlineStats(report: SessionReport, timeZone: string): Stat[] {
   const { session, peakAt, capacityAtPeak, overCapacityMs, mostOver } = report;
@@ -53,7 +53,7 @@ interface HeadlineProps {
 export function Headline({ report }: HeadlineProps): ReactNode {
   const { session, mostOver } = report;
   const { name, timeZone } = useVenue(({ name, timeZone }) => ({ name, timeZone }));
-  const [naming, setNaming] = useState(false);
+  const nameSession = use(NameSession);
   const day = `${formatDay(session.day, 'UTC')} ${session.day.slice(0, 4)}`;
 
   return (
@@ -67,7 +67,7 @@ export function Headline({ report }: HeadlineProps): ReactNode {
           <Heading>{session.name ?? day}</Heading>
         </View>
         <View className="screen-only flex-row gap-2">
-          <IconButton icon="edit" label="Name and note" onPress={() => setNaming(true)} />
+          <IconButton icon="edit" label="Name and note" onPress={() => nameSession(session)} />
           {printReport && <IconButton icon="print" label="Print" onPress={printReport} />}
         </View>
       </View>
@@ -80,7 +80,6 @@ export function Headline({ report }: HeadlineProps): ReactNode {
       </View>
       <Divider />
       <Stats stats={headlineStats(report, timeZone)} />
-      {naming && <NameSheet session={session} onClose={() => setNaming(false)} />}
     </Card>
   );
 }

@@ -11,14 +11,16 @@ import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { useUnloadGuard } from '@/platform/unload-guard';
 
+export type NamedSession = Pick<SessionRecord, 'id' | 'venueId' | 'name' | 'note'>;
+
 interface NameSheetProps {
-  session: Pick<SessionRecord, 'id' | 'venueId' | 'name' | 'note'>;
+  session: NamedSession;
   onClose: () => void;
 }
 
 export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
   const { venue } = useOpenVenue();
-  const [opened] = useState({ name: session.name ?? '', note: session.note ?? '' });
+  const opened = { name: session.name ?? '', note: session.note ?? '' };
   const [name, setName] = useState(opened.name);
   const [note, setNote] = useState(opened.note);
   const [leaving, setLeaving] = useState(false);

@@ -87,7 +87,7 @@ export function OverviewCard({
       <Segmented compact label="Graph" options={metrics} value={metric} onChange={setMetric} />
       {chosen && (
         <View testID="bar-reading" className="flex-row flex-wrap items-center gap-2">
-          <View className="shrink grow basis-36">
+          <View className="web:min-w-[7.5rem] shrink grow basis-36">
             <Copy strong size="xs" numberOfLines={1}>
               {formatSession(chosen, today)}
             </Copy>

@@ -1,13 +1,9 @@
 import type { Analytics, Period } from '@vqc/models';
-import { addDays } from '@vqc/rules';
 import { formatCount, formatDay } from '@vqc/ui/format';
 import { type ReactNode, useCallback } from 'react';
-import { View } from 'react-native';
-import { IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
-import { DatePicker } from '@/platform/date-picker';
 import { OccupancyCard } from '../charts/occupancy-card';
 import { Answer } from '../components/answer';
 import { Columns } from '../components/columns';
@@ -16,6 +12,7 @@ import { HistoryLimit } from '../components/plan-notice';
 import { Stats } from '../components/stats';
 import { useHistory } from '../hooks/use-history';
 import { formatClock } from '../wording';
+import { DayPicker, type DayPickerProps } from './day-picker';
 import { EventTable } from './event-table';
 import { LastSession } from './last-session';
 
@@ -27,13 +24,7 @@ function hoursWithPeaks({ hours, occupancy }: Analytics): Period[] {
   });
 }
 
-interface TodayTabProps {
-  day: string;
-  today: string;
-  onPick: (day: string) => void;
-}
-
-export function TodayTab({ day, today, onPick }: TodayTabProps): ReactNode {
+export function TodayTab({ day, today, onPick }: DayPickerProps): ReactNode {
   const { id, timeZone, dayStartHour } = useVenue(({ id, timeZone, dayStartHour }) => ({
     id,
     timeZone,
@@ -45,18 +36,7 @@ export function TodayTab({ day, today, onPick }: TodayTabProps): ReactNode {
 
   return (
     <>
-      <View className="w-full max-w-[528px] flex-row flex-wrap items-center gap-2 self-center">
-        <IconButton icon="back" label="Day before" onPress={() => onPick(addDays(day, -1))} />
-        <View className="min-w-[8.5rem] flex-1">
-          <DatePicker label="Date" day={day} latest={today} onChange={onPick} />
-        </View>
-        <IconButton
-          icon="forward"
-          label="Day after"
-          disabled={day >= today}
-          onPress={() => onPick(addDays(day, 1))}
-        />
-      </View>
+      <DayPicker day={day} today={today} onPick={onPick} />
       <Answer to={analytics}>
         {(data) => {
           const hours = hoursWithPeaks(data);

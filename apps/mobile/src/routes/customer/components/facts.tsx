@@ -9,7 +9,7 @@ interface FactsProps {
 
 export function Facts({ facts }: FactsProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap justify-around gap-3">
+    <View className="flex-row flex-wrap justify-around gap-x-7 gap-y-3">
       {facts.map(({ label, value }) => (
         <View key={label} accessible className="max-w-full items-center gap-1">
           <Label>{label}</Label>

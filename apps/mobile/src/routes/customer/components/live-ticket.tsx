@@ -93,7 +93,7 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): ReactNode {
           confirmLabel={guestWords.leaveConfirm}
           cancelLabel={guestWords.stay}
           busy={state.busy === 'leaving'}
-          error={state.problem?.message}
+          error={state.problem ? `${guestWords.stillInLine} ${state.problem.message}` : undefined}
           onConfirm={store.leave}
           onClose={() => setConfirming(false)}
         />

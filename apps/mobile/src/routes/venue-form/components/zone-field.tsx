@@ -23,7 +23,13 @@ interface ZoneFieldProps extends ComponentProps<typeof Field> {
 }
 
 /** Takes a zone's name or a city, and offers zones while it is typed in. */
-export function ZoneField({ value, hint, onChangeText, ...field }: ZoneFieldProps): ReactNode {
+export function ZoneField({
+  value,
+  hint,
+  error,
+  onChangeText,
+  ...field
+}: ZoneFieldProps): ReactNode {
   const input = useRef<TextInput>(null);
   const [typing, setTyping] = useState(false);
   const zone = readZone(value);
@@ -46,6 +52,7 @@ export function ZoneField({ value, hint, onChangeText, ...field }: ZoneFieldProp
         autoComplete="off"
         autoCorrect={false}
         hint={time ? `It is ${time} in ${zone}.` : hint}
+        error={error && offers.length > 0 ? 'Choose one of these zones' : error}
         value={value}
         onChangeText={(text) => {
           setTyping(true);
