@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/screen';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { keepOfflineCopy } from '@/platform/offline-copy';
+import { loadVenueScreens } from '@/platform/venue-screens';
 import { CounterHeader } from './components/counter-header';
 import { DoorsSheet } from './components/doors-sheet';
 import { type CounterTask, Face } from './components/face';
@@ -22,6 +23,7 @@ export function CounterRoute(): ReactNode {
   useCountAlerts();
   useEffect(() => {
     keepOfflineCopy();
+    loadVenueScreens();
   }, []);
 
   // The pad keeps its half whatever the other shows, so no notice moves a key from under a thumb.

@@ -1,0 +1,2 @@
+/** A phone's screens are all in its bundle. */
+export async function loadVenueScreens(): Promise<void> {}

@@ -1,0 +1,13 @@
+import { ctx as routeFiles } from 'expo-router/_ctx';
+
+/**
+ * Loads a venue's other screens ahead of the first tap, from the offline copy where there is one.
+ * React holds back for 300 ms a screen whose code it had to wait for, however briefly.
+ */
+export async function loadVenueScreens(): Promise<void> {
+  await navigator.serviceWorker?.ready;
+  for (const file of routeFiles.keys()) {
+    // A screen that fails to come now is asked for again when it is opened.
+    if (file.startsWith('./venues/')) await routeFiles(file).catch(() => {});
+  }
+}
