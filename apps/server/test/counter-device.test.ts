@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { NO_CONNECTION } from '@vqc/api';
 import { createVenueHub } from '@vqc/stores/venue-hub';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
@@ -111,4 +112,31 @@ test('only a removal drops the venue and its presses, at the next contact', asyn
   expect(device.venue.getState().removed).toBe(true);
   expect(device.hub.getState().pending).toBe(0);
   await expect.poll(() => [...device.items.keys()]).toEqual([]);
+});
+
+test('a 404 drops the presses of a venue that is gone, and keeps those of one that is not', async () => {
+  const { owner, venue } = await newVenue(server);
+  const gone = await launch(owner, { ...venue, id: randomUUID() });
+  gone.presses.press(1);
+  await expect.poll(() => gone.venue.getState().removed).toBe(true);
+  await expect.poll(() => [...gone.items.keys()]).toEqual([]);
+
+  const pressBatch = failing({ status: 404, code: 'not_found' });
+  const misrouted = await launch(owner, venue, new Map(), { pressBatch });
+  misrouted.presses.press(1);
+  await misrouted.presses.flush();
+  misrouted.api.pressBatch = owner.api.pressBatch;
+  await expect.poll(() => presentAt(owner, venue)).toBe(1);
+});
+
+test('a press is no longer offered for undo once its session has ended', async () => {
+  const { owner, venue } = await newVenue(server);
+  const device = await launch(owner, venue);
+  device.presses.press(1);
+  await device.presses.flush();
+  await server.advance(1000);
+  await ok(owner.api.reset(venue));
+  await device.venue.refresh();
+  expect(device.presses.getState().last).toBeNull();
+  expect((await launch(owner, venue, device.items)).presses.getState().last).toBeNull();
 });

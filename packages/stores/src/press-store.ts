@@ -79,8 +79,11 @@ export function createPressStore(scope: VenueScope, venue: VenueStore): PressSto
 
   function show(change: Partial<PressState> = {}): void {
     const count = venue.getState().venue;
-    const tally = count && estimate(count, change.pending ?? store.getState().pending);
-    store.setState({ ...change, present: tally?.present ?? 0, entries: tally?.entries ?? 0 });
+    const { pending, last } = { ...store.getState(), ...change };
+    const { present = 0, entries = 0 } = count ? estimate(count, pending) : {};
+    // Undoing a press of an ended session would change its record, and nothing on screen.
+    const isPast = count && last && last.at < Date.parse(count.sessionStartedAt);
+    store.setState({ ...change, present, entries, last: isPast ? null : last });
   }
 
   function moment(at: number): Moment {
@@ -158,11 +161,18 @@ export function createPressStore(scope: VenueScope, venue: VenueStore): PressSto
     return null;
   }
 
+  /** A misrouted request is a 404 too, so only the account's own list shows that a venue is gone. */
+  async function dropIfGone(): Promise<void> {
+    const [, listed] = await api.listVenues();
+    if (listed && !closed && !listed.venues.some(({ id }) => id === venueId)) venue.remove();
+  }
+
   async function drain(): Promise<ApiError | null> {
     await opened;
     clearTimeout(retry);
     let error: ApiError | null = null;
     while (!error && store.getState().pending.length > 0) error = await sendBatch();
+    if (error?.status === 404) await dropIfGone();
     delivery = null;
     if (error) venue.takeError(error);
     if (error && !closed) {

@@ -1,6 +1,7 @@
 import { type ApiError, isUnanswered, type Stream } from '@vqc/api';
 import type { Count, Door, MemberEvent, Venue } from '@vqc/models';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { TicketsEvent } from './line';
 import {
   type HeldVenue,
   hold,
@@ -26,7 +27,7 @@ export interface VenueState {
 }
 
 export interface LineFollower {
-  onTickets: (event: Extract<MemberEvent, { type: 'ticket' }>) => void;
+  onTickets: (event: TicketsEvent) => void;
   /** Ticket events may have been missed: the stream is back, or a poll answered in its place. */
   onGap: () => void;
 }
