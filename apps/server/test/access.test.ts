@@ -48,6 +48,7 @@ const TABLE = {
   exportSessions: MEMBERS,
   listTickets: MEMBERS,
   issueTicket: MEMBERS,
+  getPaperTicket: MEMBERS,
   callGroup: MEMBERS,
   markNoShow: MEMBERS,
   undoNoShow: MEMBERS,

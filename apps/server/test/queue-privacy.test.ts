@@ -54,6 +54,23 @@ test("a guest reaches only their own ticket, and staff see nobody's token", asyn
   expect(guestView).not.toHaveProperty('present');
 });
 
+test("staff read a live paper ticket again, but never a guest's or another venue's", async () => {
+  const [line, elsewhere] = [await openLine(server), await openLine(server)];
+  const paperOf = ({ id }: { id: string }) =>
+    line.api.getPaperTicket({ id: line.venue.id, ticketId: id });
+  const paper = await ok(line.api.issueTicket(line.venue));
+  expect((await ok(paperOf(paper))).ticket).toMatchObject({ token: paper.token, position: 1 });
+  const foreign = await ok(elsewhere.api.issueTicket(elsewhere.venue));
+  expect((await refusalOf(paperOf(foreign)))?.status).toBe(404);
+
+  const guest = await line.join();
+  expect(await ok(paperOf(guest.ticket))).toEqual({ ticket: null });
+  await leave(guest);
+  await server.advance(DAY_MS);
+  expect((await stored(guest)).customerId).toBeNull();
+  expect(await ok(paperOf(guest.ticket))).toEqual({ ticket: null });
+});
+
 test("a guest's version does not reveal door traffic", async () => {
   const line = await openLine(server);
   const guest = await line.join();

@@ -150,6 +150,10 @@ export const calls = {
     input: action.shape({ partySize: queue.partySize }),
     reply: queue.ticketSchema,
   },
+  getPaperTicket: {
+    summary: "Read a live paper ticket again, with its token; null for a guest's or an ended one",
+    reply: object({ ticket: queue.ticketSchema.nullable().defined() }),
+  },
   correctParty: {
     summary: 'Lower the size of an admitted party',
     input: action.shape({ partySize: queue.partySize.required() }),

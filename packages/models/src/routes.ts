@@ -46,6 +46,7 @@ export const routes = {
 
   listTickets: ['GET', '/venues/:id/tickets', 'member'],
   issueTicket: ['POST', '/venues/:id/tickets', 'member'],
+  getPaperTicket: ['GET', '/venues/:id/tickets/:ticketId/paper', 'member'],
   correctParty: ['POST', '/venues/:id/tickets/:ticketId/party', 'member'],
   callGroup: ['POST', '/venues/:id/queue/call', 'member'],
   markNoShow: ['POST', '/venues/:id/queue/no-show', 'member'],

@@ -3,7 +3,7 @@ import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import { isLive } from '@vqc/rules';
 import type { Context } from '../context';
 import type { TicketRow } from '../db/tables';
-import { badInput } from '../errors';
+import { badInput, notFound } from '../errors';
 import type { Handlers } from '../http/call';
 import type { Draft } from '../writer/draft';
 import { callNext } from './calling';
@@ -11,7 +11,7 @@ import { finishClearing, startEndingLine, startRemoving } from './clearing';
 import { endTickets } from './endings';
 import { issueTicket } from './joining';
 import { callAgain, undoNoShow } from './second-chance';
-import { livePage, requireTickets, type TicketPage, ticketsNumbered } from './tickets';
+import { findTicket, livePage, requireTickets, type TicketPage, ticketsNumbered } from './tickets';
 import { lineTicketViews, ticketView } from './views';
 
 function groupView({ state }: Draft, tickets: TicketRow[]): Group {
@@ -24,6 +24,7 @@ export function lineRoutes({
 }: Context): Handlers<
   | 'listTickets'
   | 'issueTicket'
+  | 'getPaperTicket'
   | 'callGroup'
   | 'markNoShow'
   | 'undoNoShow'
@@ -45,6 +46,14 @@ export function lineRoutes({
 
     issueTicket: ({ act, input }) =>
       act(input.id, (draft) => ticketView(draft.state, issueTicket(draft, null, input))),
+
+    async getPaperTicket({ state, params }) {
+      const ticket = await findTicket(db, 'id', params.ticketId);
+      if (ticket?.venueId !== params.id) throw notFound('Ticket');
+      // An ended ticket loses its guest in time, and would then pass for paper.
+      const isPaper = ticket.customerId === null && isLive(ticket.status);
+      return { ticket: isPaper ? ticketView(state, ticket) : null };
+    },
 
     callGroup: ({ act, input }) =>
       act(input.id, async (draft) => groupView(draft, await callNext(draft, input.thoseWhoFit))),
