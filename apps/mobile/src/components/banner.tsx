@@ -41,7 +41,7 @@ export function Banner({
       role={tone === 'stop' ? 'alert' : 'status'}
       aria-live="polite"
       className={clsx(
-        'rounded-control min-h-11 flex-row flex-wrap content-center items-center justify-end gap-2 border',
+        'rounded-control min-h-11 flex-row flex-wrap content-center items-center gap-2 border',
         compact && 'pl-3',
         compact && !children && 'pr-3',
         !compact && 'px-3 py-2',
@@ -50,7 +50,7 @@ export function Banner({
     >
       <View
         className={clsx(
-          'shrink grow flex-row items-center gap-2.5',
+          'shrink grow-[99] flex-row items-center gap-2.5',
           compact && 'basis-0 py-1',
           !compact && (message.length > SHORT_MESSAGE ? 'basis-full' : 'basis-auto'),
         )}
@@ -60,7 +60,7 @@ export function Banner({
           {message}
         </Copy>
       </View>
-      {children}
+      {Boolean(children) && <View className="grow gap-2">{children}</View>}
     </View>
   );
 }

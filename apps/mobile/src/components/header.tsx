@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { Heading, Label } from './text';
+import { DISPLAY_GROWTH, Heading, Label } from './text';
 
 export interface HeaderProps {
   title: string;
@@ -23,7 +23,11 @@ export function Header({ title, label, back, actions }: HeaderProps): ReactNode 
     <View className="min-h-12 flex-row flex-wrap content-center items-center gap-3">
       {back && <IconButton icon="back" label="Back" onPress={() => goBack(back)} />}
       <View className="web:min-w-[min(7rem,168px)] shrink grow basis-28">
-        {label && <Label numberOfLines={1}>{label}</Label>}
+        {label && (
+          <Label numberOfLines={1} maxFontSizeMultiplier={DISPLAY_GROWTH}>
+            {label}
+          </Label>
+        )}
         <Heading level={1} size="2xl" numberOfLines={2}>
           {title}
         </Heading>

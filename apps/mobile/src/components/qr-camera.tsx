@@ -74,7 +74,7 @@ export function QrCamera({ onCode, paused = false, fallback }: QrCameraProps): R
       accessible
       role="img"
       aria-label="Camera viewfinder"
-      className="rounded-card border-edge flex-1 items-center justify-center overflow-hidden border bg-black"
+      className="rounded-card border-edge min-h-40 flex-1 items-center justify-center overflow-hidden border bg-black"
     >
       {focused && (
         <camera.CameraView

@@ -27,7 +27,7 @@ export const CHARACTER_WIDTH = 0.6;
 /** For text in a bar that never scrolls away, which would otherwise crowd out the screen. */
 export const BAR_GROWTH = 1.3;
 /** Headings and figures start large, so they grow less than the copy around them. */
-const DISPLAY_GROWTH = 1.5;
+export const DISPLAY_GROWTH = 1.5;
 
 /** How many times the text inside may grow with the reader's setting. Null is no limit. */
 export const TextGrowth = createContext<number | null>(null);

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/screen';
+import { BAR_GROWTH, TextGrowth } from '@/components/text';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { keepOfflineCopy } from '@/platform/offline-copy';
 import { loadVenueScreens } from '@/platform/venue-screens';
@@ -9,7 +10,6 @@ import { CounterHeader } from './components/counter-header';
 import { DoorsSheet } from './components/doors-sheet';
 import { type CounterTask, Face } from './components/face';
 import { Notices } from './components/notices';
-import { OfferSheet } from './components/offer-sheet';
 import { Pad } from './components/pad';
 import { RecountSheet } from './components/recount-sheet';
 import { ResetSheet } from './components/reset-sheet';
@@ -31,9 +31,11 @@ export function CounterRoute(): ReactNode {
     <Screen bare wide scroll={false} title="Counter">
       <View className={clsx('flex-1', width > height ? 'flex-row gap-4' : 'gap-3')}>
         <ScrollView className="grow-[11] basis-0" contentContainerClassName="grow gap-2">
-          <CounterHeader />
-          <Face onTask={setTask} />
-          <Notices onReviewOffer={() => setTask('offer')} />
+          <TextGrowth value={BAR_GROWTH}>
+            <CounterHeader />
+            <Face onTask={setTask} />
+            <Notices />
+          </TextGrowth>
         </ScrollView>
         <View className="grow-[9] basis-0">
           <Pad />
@@ -42,7 +44,6 @@ export function CounterRoute(): ReactNode {
       {task === 'doors' && <DoorsSheet onClose={close} />}
       {task === 'recount' && <RecountSheet onClose={close} />}
       {task === 'reset' && <ResetSheet onClose={close} />}
-      {task === 'offer' && <OfferSheet onClose={close} />}
     </Screen>
   );
 }

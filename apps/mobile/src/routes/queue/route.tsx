@@ -2,7 +2,9 @@ import type { LineTicket } from '@vqc/models';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/button';
+import { Header } from '@/components/header';
 import { Screen } from '@/components/screen';
+import { useCramped } from '@/hooks/use-cramped';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useTwoPanes } from '@/hooks/use-two-panes';
 import { useVenue } from '@/hooks/use-venue';
@@ -14,6 +16,7 @@ import { LineFigures } from './components/line-figures';
 import { LineNotices } from './components/line-notices';
 import { MissedTickets } from './components/missed-tickets';
 import { PaperSheet } from './components/paper-sheet';
+import { RoomAdvice } from './components/room-advice';
 import { SettingsSheet } from './components/settings-sheet';
 import { TicketSheet } from './components/ticket-sheet';
 import { UndoBar } from './components/undo-bar';
@@ -23,6 +26,7 @@ import { LineContext, type QueueSheet, useLiveLine } from './use-line';
 export function QueueRoute(): ReactNode {
   const { name, isAdmin } = useVenue(({ name, role }) => ({ name, isAdmin: role === 'admin' }));
   const twoPanes = useTwoPanes();
+  const cramped = useCramped();
   const [sheet, openSheet] = useState<QueueSheet | null>(null);
   const [undoable, offerUndo] = useState<LineTicket[]>([]);
   const line = useLiveLine({ openSheet, offerUndo });
@@ -38,22 +42,31 @@ export function QueueRoute(): ReactNode {
       )}
     </>
   );
+  // With little room, all but the main actions scroll away, so that the line has the screen.
+  const header = { title: 'Queue', label: name, actions };
   const overview = (
     <View className="gap-3">
+      {cramped && <Header {...header} />}
       <LineNotices />
       <LineFigures />
+      {cramped && <RoomAdvice />}
       <CalledGroups />
       <MissedTickets />
     </View>
   );
-  const dock = <Dock>{undoable.length > 0 && <UndoBar tickets={undoable} />}</Dock>;
+  const dock = (
+    <Dock warns={cramped}>
+      {undoable.length > 0 && <UndoBar tickets={undoable} />}
+      {!cramped && <RoomAdvice />}
+    </Dock>
+  );
 
   return (
     <LineContext value={line}>
-      <Screen title="Queue" label={name} actions={actions} wide={twoPanes} scroll={false}>
+      <Screen {...header} bare={cramped} wide={twoPanes} scroll={false}>
         {!twoPanes && (
           <View className="flex-1 gap-2">
-            <View className="min-h-28 flex-1">
+            <View className="flex-1">
               <WaitingList above={overview} />
             </View>
             {dock}
@@ -75,7 +88,7 @@ export function QueueRoute(): ReactNode {
       {sheet === 'join' && <JoinSheet onClose={close} />}
       {sheet === 'settings' && isAdmin && <SettingsSheet onClose={close} />}
       {sheet && typeof sheet === 'object' && <TicketSheet ticket={sheet} onClose={close} />}
-      <PaperSheet visible={sheet === 'paper'} onClose={close} />
+      {sheet === 'paper' && <PaperSheet onClose={close} />}
     </LineContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { Result } from '@vqc/api';
 import type { Group, LineTicket } from '@vqc/models';
-import { peopleOn } from '@vqc/stores/line-list';
-import { formatQuantity, formatTicketNumber } from '@vqc/ui/format';
+import { type NextCall, peopleOn } from '@vqc/stores/line-list';
+import { formatCount, formatQuantity, formatTicketNumber } from '@vqc/ui/format';
 import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 
@@ -21,6 +21,12 @@ export function sizeUp(tickets: LineTicket[]): string {
   const people = peopleOn(tickets);
   const count = formatQuantity(tickets.length, 'ticket');
   return people === tickets.length ? count : `${count} · ${formatPeople(people)}`;
+}
+
+/** `6 people, room for 4` */
+export function formatShortage({ group, room }: NextCall): string {
+  const left = room > 0 ? `room for ${formatCount(room)}` : 'no room';
+  return `${formatPeople(peopleOn(group))}, ${left}`;
 }
 
 /** Longer than a request may take, so the group is from an earlier press whose reply was lost. */

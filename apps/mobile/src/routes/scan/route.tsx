@@ -7,7 +7,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { QrCamera } from '@/components/qr-camera';
 import { Screen } from '@/components/screen';
-import { Copy } from '@/components/text';
+import { BAR_GROWTH, Copy, TextGrowth } from '@/components/text';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useConnection, useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
@@ -30,32 +30,34 @@ export function ScanRoute(): ReactNode {
   const partySheet = correcting && (
     <PartySheet scanner={scanner} onClose={() => setCorrecting(false)} />
   );
-  const footer = (
-    <>
-      {admitted && (admitted.partySize ?? 1) > 1 && (
-        <View className="rounded-control border-edge bg-card flex-row flex-wrap items-center justify-between border pl-3">
-          <Copy>{`${formatTicketNumber(admitted.number ?? 0)}: ${admitted.partySize} in`}</Copy>
-          <Button label="Fewer came" variant="plain" onPress={() => setCorrecting(true)} />
-        </View>
-      )}
-      <ManualEntry scanner={scanner} />
-    </>
-  );
 
   return (
-    <Screen title="Scan" label={name} back={venuePath(id, 'queue')} scroll={false} footer={footer}>
+    <Screen
+      title="Scan"
+      label={name}
+      back={venuePath(id, 'queue')}
+      footer={<ManualEntry scanner={scanner} />}
+    >
       {offline && <Banner icon="offline" message="No connection. Tickets cannot be checked." />}
       <QrCamera
         paused={checking || correcting}
         fallback="Type the ticket's number and last four characters below."
         onCode={(token) => check({ token })}
       />
-      <Badge
-        label={occupancy.words}
-        tone={occupancy.over ? 'stop' : 'live'}
-        icon={occupancy.over ? 'warning' : 'door'}
-        className="self-center"
-      />
+      <TextGrowth value={BAR_GROWTH}>
+        <Badge
+          label={occupancy.words}
+          tone={occupancy.over ? 'stop' : 'live'}
+          icon={occupancy.over ? 'warning' : 'door'}
+          className="self-center"
+        />
+        {admitted && (admitted.partySize ?? 1) > 1 && (
+          <View className="rounded-control border-edge bg-card flex-row flex-wrap items-center justify-between border pl-3">
+            <Copy>{`${formatTicketNumber(admitted.number ?? 0)}: ${admitted.partySize} in`}</Copy>
+            <Button label="Fewer came" variant="plain" onPress={() => setCorrecting(true)} />
+          </View>
+        )}
+      </TextGrowth>
       {!showsResult && partySheet}
       {showsResult && (
         <ScanResultScreen scanner={scanner} held={correcting} onCorrect={() => setCorrecting(true)}>

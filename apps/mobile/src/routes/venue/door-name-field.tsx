@@ -1,4 +1,5 @@
 import { BOUNDS } from '@vqc/models/limits';
+import { formatDoor } from '@vqc/ui/counter-words';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -30,7 +31,7 @@ export function DoorNameField(): ReactNode {
     <View className="gap-2">
       <Field
         label="Door name"
-        placeholder="Main"
+        placeholder={formatDoor({ name: null, deviceId })}
         hint="The other doors see this name."
         error={rename.error?.message}
         value={draft ?? saved ?? ''}

@@ -46,7 +46,7 @@ function OpenedVenue({ venueId, children }: VenueProviderProps): ReactNode {
           icon="lock"
           tone="stop"
           title="Access removed"
-          message="An administrator has taken you off this venue. A new invite lets you back in."
+          message="An administrator has taken you off this venue, or it was deleted. A new invite lets you back in."
         >
           <Button label="Back to venues" variant="primary" onPress={leave} />
         </EmptyState>

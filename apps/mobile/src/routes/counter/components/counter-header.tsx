@@ -22,6 +22,7 @@ export function CounterHeader(): ReactNode {
   const name = useVenue((venue) => venue.name);
   const waiting = useVenue((venue) => venue.waiting);
   const accepting = useVenue((venue) => joinRefusal(venue) === null);
+  const turnsAway = useVenue((venue) => !venue.queueOpen && venue.present >= venue.maxCapacity);
   const sync = useSync();
   const isLive = sync === 'live';
 
@@ -45,6 +46,7 @@ export function CounterHeader(): ReactNode {
             {formatCount(waiting)} waiting
           </Copy>
           {accepting && <Badge label="Queue open" tone="admit" />}
+          {turnsAway && <Badge label="Queue closed" tone="wait" />}
         </View>
       </View>
     </View>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/icon';
-import { Copy } from '@/components/text';
+import { CHARACTER_WIDTH, Copy } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { useColors } from '@/hooks/use-colors';
 import { usePresses, useVenue } from '@/hooks/use-venue';
@@ -41,8 +41,6 @@ function litTicks(present: number, maxCapacity: number): number {
   return Math.min(TICKS - 1, Math.ceil((present / maxCapacity) * TICKS));
 }
 
-const DIGIT_WIDTH_EM = 0.6;
-
 interface DialProps {
   size: number;
 }
@@ -61,7 +59,7 @@ export function Dial({ size }: DialProps): ReactNode {
   const ticks = isSmall ? rings.small : rings.large;
   const lit = litTicks(present, maxCapacity);
   const figure = formatCount(present);
-  const figureSize = Math.min(size * 0.32, (size * 0.7) / (figure.length * DIGIT_WIDTH_EM));
+  const figureSize = Math.min(size * 0.32, (size * 0.7) / (figure.length * CHARACTER_WIDTH));
   const roomSize = Math.max(11, size * 0.075);
   const noteSize = Math.max(10, size * 0.048);
 

@@ -9,15 +9,16 @@ import { Badge } from '@/components/badge';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
+import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
 import { Copy } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
+import { silenceOf } from '@/hooks/use-silent-doors';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { api, device } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 import { DoorNameField } from '@/routes/venue/door-name-field';
 import { useCorrection } from '../hooks/use-correction';
-import { silenceOf } from '../hooks/use-silent-doors';
 import { useIsCurrent } from '../hooks/use-sync';
 import { Figures } from './figures';
 
@@ -69,7 +70,7 @@ export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
       ))}
       <Divider />
       <DoorNameField />
-      {signOff.error && <Banner tone="stop" message={signOff.error.message} />}
+      <Refusal error={signOff.error} />
       {doors.some((door) => door.deviceId === deviceId && door.counting) && (
         <Button label="Sign off this door" icon="leave" busy={signOff.busy} onPress={leaveDoor} />
       )}

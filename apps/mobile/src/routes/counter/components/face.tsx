@@ -8,7 +8,7 @@ import { Copy } from '@/components/text';
 import { useOpenVenue, usePresses } from '@/hooks/use-venue';
 import { Dial } from './dial';
 
-export type CounterTask = 'doors' | 'reset' | 'recount' | 'offer';
+export type CounterTask = 'doors' | 'reset' | 'recount';
 
 const TOOL = { width: 62, height: 52 };
 const CLEARANCE = 4;

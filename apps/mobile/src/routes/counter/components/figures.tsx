@@ -11,7 +11,7 @@ export function Figures({ of }: FiguresProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2">
       {Object.entries(of).map(([label, figure]) => (
-        <View key={label} accessible className="min-w-[4.5rem] grow">
+        <View key={label} accessible className="min-w-18 grow">
           <Label>{label}</Label>
           <Figure>{figure}</Figure>
         </View>

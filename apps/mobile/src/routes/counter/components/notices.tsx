@@ -1,80 +1,64 @@
-import { formatCount, formatQuantity } from '@vqc/ui/format';
-import type { ReactNode } from 'react';
+import { formatQuantity } from '@vqc/ui/format';
+import { type ReactNode, useState } from 'react';
+import { Pressable } from 'react-native';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/button';
-import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
-import { api } from '@/lib/stores';
-import { showToast } from '@/lib/toast';
-import { useSilentDoors } from '../hooks/use-silent-doors';
-import { useIsCurrent, useSync } from '../hooks/use-sync';
+import { Sheet } from '@/components/sheet';
+import { Copy } from '@/components/text';
+import { useCramped } from '@/hooks/use-cramped';
+import { type Notice, useNotices } from '../hooks/use-notices';
+import { OfferSheet } from './offer-sheet';
 
-function OfflineBanner(): ReactNode {
-  const isOffline = useSync() === 'offline';
-  const count = usePresses(({ pending }) => (isOffline ? pending.length : null));
-  if (count === null) return null;
-  return <Banner icon="offline" message={`Offline — ${formatCount(count)} pending`} />;
+interface NoticeBannerProps {
+  notice: Notice;
+  /** Stands in for the notice's own action. */
+  children?: ReactNode;
 }
 
-interface NoticesProps {
-  onReviewOffer: () => void;
+function NoticeBanner({ notice, children }: NoticeBannerProps): ReactNode {
+  const { message, tone, icon, action } = notice;
+  return (
+    <Banner compact message={message} tone={tone} icon={icon}>
+      {children || (action && <IconButton variant="plain" {...action} />)}
+    </Banner>
+  );
 }
 
-/** Reasons to doubt the count, the most pressing first. */
-export function Notices({ onReviewOffer }: NoticesProps): ReactNode {
-  const { venue, presses } = useOpenVenue();
-  const id = useVenue((current) => current.id);
-  const offeredExits = useVenue((current) => current.offeredExits);
-  const refused = usePresses(({ refusedLate }) => refusedLate);
-  const atRisk = usePresses(({ unstored, stalled }) => unstored && stalled);
-  const silentDoors = useSilentDoors();
-  const isCurrent = useIsCurrent();
+/** As many notices as leave the circle room. The last of them leads to the rest. */
+export function Notices(): ReactNode {
+  const [listing, setListing] = useState(false);
+  const [reviewing, setReviewing] = useState(false);
+  const notices = useNotices(() => setReviewing(true));
+  const room = useCramped() ? 1 : 2;
+  const hidden = notices.length - room;
 
-  async function dismissSilence(deviceId: string): Promise<void> {
-    const [error, door] = await api.changeDoor({ id, deviceId }, { signOff: true });
-    if (error) showToast(error.message, 'error');
-    else venue.takeDoor(door);
-  }
+  const more = hidden > 0 && (
+    <Pressable
+      role="button"
+      aria-label={formatQuantity(hidden, 'more notice')}
+      onPress={() => setListing(true)}
+      className="min-h-12 min-w-12 justify-center pr-2 active:opacity-70"
+    >
+      <Copy strong size="xs" tone="live" className="text-center">{`${hidden}\nmore`}</Copy>
+    </Pressable>
+  );
+  const offer = reviewing && <OfferSheet onClose={() => setReviewing(false)} />;
 
   return (
     <>
-      <OfflineBanner />
-      {atRisk && (
-        <Banner tone="stop" message="Storage is full. Keep the app open until it is online." />
-      )}
-      {isCurrent &&
-        silentDoors.map(([deviceId, warning]) => (
-          <Banner compact key={deviceId} tone="wait" message={warning}>
-            <IconButton
-              variant="plain"
-              icon="cross"
-              label="Dismiss"
-              onPress={() => dismissSilence(deviceId)}
-            />
-          </Banner>
+      {notices.slice(0, room).map((notice, index) => (
+        <NoticeBanner key={notice.key} notice={notice}>
+          {index === room - 1 && more}
+        </NoticeBanner>
+      ))}
+      {!listing && offer}
+      <Sheet visible={listing} title="Notices" onClose={() => setListing(false)}>
+        {notices.map((notice) => (
+          <NoticeBanner key={notice.key} notice={notice} />
         ))}
-      {isCurrent && offeredExits > 0 && (
-        <Banner
-          compact
-          tone="live"
-          message={`${formatQuantity(offeredExits, 'refused exit')} can now be applied`}
-        >
-          <IconButton variant="plain" icon="forward" label="Review exits" onPress={onReviewOffer} />
-        </Banner>
-      )}
-      {refused > 0 && (
-        <Banner
-          compact
-          tone="wait"
-          message={`${formatQuantity(refused, 'press', 'presses')} refused: already at 0`}
-        >
-          <IconButton
-            variant="plain"
-            icon="cross"
-            label="Dismiss refusals"
-            onPress={presses.acknowledgeRefused}
-          />
-        </Banner>
-      )}
+        {notices.length === 0 && <Copy tone="quiet">Nothing needs your attention.</Copy>}
+        {offer}
+      </Sheet>
     </>
   );
 }

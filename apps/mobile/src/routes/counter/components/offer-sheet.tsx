@@ -1,7 +1,7 @@
 import { formatCount, formatQuantity } from '@vqc/ui/format';
 import { type ReactNode, useEffect } from 'react';
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
 import { Copy } from '@/components/text';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
@@ -44,7 +44,7 @@ export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
           After: formatCount(Math.max(0, present - exits)),
         }}
       />
-      {settle.error && <Banner tone="stop" message={settle.error.message} />}
+      <Refusal error={settle.error} />
       <Button
         label={`Apply ${formatQuantity(exits, 'exit')}`}
         variant="primary"

@@ -1,5 +1,5 @@
 import { BOUNDS } from '@vqc/models/limits';
-import { cleanTyped } from '@vqc/rules';
+import { readWholeNumber } from '@vqc/rules';
 import { formatCount } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -9,14 +9,6 @@ import { api, device } from '@/lib/stores';
 import { useCorrection } from '../hooks/use-correction';
 
 const { min, max } = BOUNDS.recount;
-
-/** Takes any script's digits, and the commas that the counter itself shows. */
-function readCount(typed: string): number | null {
-  // Cleaning drops dashes, which would turn -5 into 5.
-  if (/[\p{Pd}−]/u.test(typed)) return null;
-  const digits = cleanTyped(typed).replace(/,(?=\d{3}\b)/g, '');
-  return /^\d+$/.test(digits) && Number(digits) <= max ? Number(digits) : null;
-}
 
 interface RecountSheetProps {
   onClose: () => void;
@@ -33,9 +25,10 @@ export function RecountSheet({ onClose }: RecountSheetProps): ReactNode {
   );
 
   async function confirm(): Promise<void> {
-    const present = readCount(typed);
-    setInvalid(present === null);
-    const count = present !== null && (await recount.run(present));
+    const present = readWholeNumber(typed);
+    const isValid = present !== null && present <= max;
+    setInvalid(!isValid);
+    const count = isValid && (await recount.run(present));
     if (!count) return;
     venue.takeCount(count);
     onClose();

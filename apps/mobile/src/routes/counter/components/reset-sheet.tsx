@@ -3,11 +3,12 @@ import { formatCount } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { Copy } from '@/components/text';
+import { useSilentDoors } from '@/hooks/use-silent-doors';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 import { useCorrection } from '../hooks/use-correction';
-import { useSilentDoors } from '../hooks/use-silent-doors';
 import { Figures } from './figures';
 
 interface ResetSheetProps {
@@ -56,6 +57,12 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
           Entries: formatCount(entries),
         }}
       />
+      {waiting > 0 && (
+        <Copy tone="quiet" size="xs">
+          If the night is over, an administrator also chooses End line, under Line settings on the
+          Queue tab.
+        </Copy>
+      )}
       {silentDoors.map(([deviceId, warning]) => (
         <Banner key={deviceId} tone="wait" message={warning} />
       ))}

@@ -2,7 +2,7 @@ import { roomLeft } from '@vqc/rules';
 import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Copy, Figure, Label } from '@/components/text';
+import { Copy, DISPLAY_GROWTH, Figure, Label } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { useVenue } from '@/hooks/use-venue';
 
@@ -16,7 +16,7 @@ function LineFigure({ label, value, tone }: LineFigureProps): ReactNode {
   const shown = formatCount(value).replace('-', '−');
   return (
     <View accessible role="group" aria-label={`${label} ${shown}`} className="grow items-center">
-      <Label>{label}</Label>
+      <Label maxFontSizeMultiplier={DISPLAY_GROWTH}>{label}</Label>
       <Figure tone={tone}>{shown}</Figure>
     </View>
   );
@@ -46,7 +46,7 @@ export function LineFigures(): ReactNode {
         <LineFigure label="Called" value={calledPeople} />
         <LineFigure label="Room" value={room} tone={room < 0 ? 'stop' : 'live'} />
       </View>
-      <Copy tone="quiet" size="xs" className="text-center">
+      <Copy tone="quiet" size="xs" maxFontSizeMultiplier={DISPLAY_GROWTH} className="text-center">
         {sum}
       </Copy>
     </View>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { useSilentDoors } from '@/hooks/use-silent-doors';
 import { useConnection, useVenue } from '@/hooks/use-venue';
-import { useSilentDoors } from '@/routes/counter/hooks/use-silent-doors';
 import { useOpenLine } from '../use-line';
 import { useSettings } from '../use-settings';
 
@@ -40,7 +40,7 @@ function GateNotice(): ReactNode {
   return (
     <Banner
       tone="wait"
-      message="Newcomers are sent past the line. Allow joining below capacity to keep it fair."
+      message="There is room, so new guests walk in ahead of those waiting. Allow joining below capacity to keep it fair."
     >
       <Button label="Change this" onPress={() => openSheet('settings')} />
     </Banner>

@@ -1,30 +1,23 @@
 import type { Ticket } from '@vqc/models';
-import { formatCount, formatMinutes, formatTicketNumber } from '@vqc/ui/format';
+import { formatCount, formatMinutes } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
 import { Stepper } from '@/components/stepper';
-import { Copy, Figure, Label } from '@/components/text';
+import { Copy } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
-import { printPage } from '@/platform/print';
-import { lastFourOf, slipPage } from '../slip';
 import { useOpenLine } from '../use-line';
+import { PaperSlip } from './paper-slip';
 
 interface PaperSheetProps {
-  visible: boolean;
   onClose: () => void;
 }
 
-/** The four characters cannot be looked up later, so only Done puts an issued ticket away. */
-export function PaperSheet({ visible, onClose }: PaperSheetProps): ReactNode {
+export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
   const { actions } = useOpenLine();
-  const { maxPartySize, timeZone } = useVenue(({ maxPartySize, timeZone }) => ({
-    maxPartySize,
-    timeZone,
-  }));
+  const maxPartySize = useVenue((venue) => venue.maxPartySize);
   const [chosenSize, setChosenSize] = useState(1);
   const [ticket, setTicket] = useState<Ticket | null>(null);
   const issue = useAction(actions.issue);
@@ -35,14 +28,8 @@ export function PaperSheet({ visible, onClose }: PaperSheetProps): ReactNode {
     if (issued) setTicket(issued);
   }
 
-  function finish(): void {
-    setTicket(null);
-    setChosenSize(1);
-    onClose();
-  }
-
   return (
-    <Sheet visible={visible} title="Paper ticket" onClose={onClose}>
+    <Sheet visible title="Paper ticket" onClose={onClose}>
       {!ticket && (
         <>
           <Copy tone="quiet">
@@ -58,35 +45,20 @@ export function PaperSheet({ visible, onClose }: PaperSheetProps): ReactNode {
               onChange={setChosenSize}
             />
           )}
-          {issue.error && <Banner tone="stop" message={issue.error.message} />}
+          <Refusal error={issue.error} />
           <Button label="Issue ticket" variant="primary" busy={issue.busy} onPress={issueTicket} />
         </>
       )}
       {ticket && (
         <>
-          <View
-            role="status"
-            className="rounded-card border-outline bg-raised items-center gap-2 border border-dashed p-4"
-          >
-            <Label>Write these down</Label>
-            <View className="flex-row flex-wrap justify-center gap-x-6">
-              <Figure size="4xl">{formatTicketNumber(ticket.number)}</Figure>
-              <Figure size="4xl" tone="live" className="tracking-widest">
-                {lastFourOf(ticket)}
-              </Figure>
-            </View>
+          <PaperSlip ticket={ticket} label="Write these down">
             <Copy tone="quiet" size="xs" className="text-center">
               {ticket.position === null
                 ? 'Called already'
                 : `Position ${formatCount(ticket.position)}, about ${formatMinutes(ticket.estimatedWaitMin ?? 0)}`}
             </Copy>
-          </View>
-          <Button
-            label="Print slip"
-            icon="print"
-            onPress={() => printPage(slipPage(ticket, timeZone))}
-          />
-          <Button label="Done" variant="primary" onPress={finish} />
+          </PaperSlip>
+          <Button label="Done" variant="primary" onPress={onClose} />
         </>
       )}
     </Sheet>

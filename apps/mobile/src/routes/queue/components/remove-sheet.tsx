@@ -8,20 +8,16 @@ import { useVenue } from '@/hooks/use-venue';
 import { parseTicketNumber } from '@/lib/ticket-number';
 import { showToast } from '@/lib/toast';
 import { useOpenLine } from '../use-line';
+import type { StepProps } from './line-confirmations';
 
-interface RemoveSheetProps {
-  onDone: () => void;
-  onCancel: () => void;
-}
-
-export function RemoveSheet({ onDone, onCancel }: RemoveSheetProps): ReactNode {
+export function RemoveSheet({ onDone, onCancel }: StepProps): ReactNode {
   const remove = useAction(useOpenLine().actions.removeRange);
   const waiting = useVenue((venue) => venue.waiting);
   const [typed, setTyped] = useState({ from: '', to: '' });
   const [tried, setTried] = useState(false);
   const from = parseTicketNumber(typed.from) ?? 0;
   const to = parseTicketNumber(typed.to) ?? 0;
-  const fromProblem = from < 1 && 'Enter a place, from 1';
+  const fromProblem = from < 1 && 'Enter 1 or more';
   const toProblem = to < Math.max(1, from) && `Enter ${formatCount(Math.max(1, from))} or more`;
   const count = Math.max(0, Math.min(to, waiting) - from + 1);
   const isValid = !fromProblem && !toProblem;
@@ -46,10 +42,10 @@ export function RemoveSheet({ onDone, onCancel }: RemoveSheetProps): ReactNode {
       onConfirm={confirm}
       onClose={onCancel}
     >
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Field
           label="From place"
-          className="flex-1"
+          className="web:min-w-[7rem] grow basis-28"
           inputMode="numeric"
           value={typed.from}
           error={(tried && fromProblem) || undefined}
@@ -57,7 +53,7 @@ export function RemoveSheet({ onDone, onCancel }: RemoveSheetProps): ReactNode {
         />
         <Field
           label="To place"
-          className="flex-1"
+          className="web:min-w-[7rem] grow basis-28"
           inputMode="numeric"
           value={typed.to}
           error={(tried && toProblem) || undefined}

@@ -1,81 +1,18 @@
 import { BOUNDS } from '@vqc/models/limits';
-import { formatQuantity } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { Divider } from '@/components/card';
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { LinkRow } from '@/components/link-row';
 import { Sheet } from '@/components/sheet';
 import { Stepper } from '@/components/stepper';
 import { Toggle } from '@/components/toggle';
-import { useAction } from '@/hooks/use-action';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
-import { api } from '@/lib/stores';
-import { showToast } from '@/lib/toast';
-import { useOpenLine } from '../use-line';
+import { useVenue } from '@/hooks/use-venue';
 import { useSettings } from '../use-settings';
+import { EndLineSheet, NewCodeSheet } from './line-confirmations';
 import { RemoveSheet } from './remove-sheet';
 
 interface SettingsSheetProps {
   onClose: () => void;
-}
-
-interface StepProps {
-  onDone: () => void;
-  onCancel: () => void;
-}
-
-function NewCodeSheet({ onDone, onCancel }: StepProps): ReactNode {
-  const { venue } = useOpenVenue();
-  const id = useVenue((current) => current.id);
-  const change = useAction(() => api.changeJoinCode({ id }));
-
-  async function confirm(): Promise<void> {
-    const changed = await change.run();
-    if (!changed) return;
-    venue.takeSettings(changed);
-    onDone();
-    showToast(`The new code is ${changed.joinCode}. Print the poster again.`, 'success');
-  }
-
-  return (
-    <ConfirmSheet
-      visible
-      danger
-      title="Change the join code?"
-      message="The old QR, link and posters stop working. Tickets already held stay valid, and the board shows the new QR."
-      confirmLabel="Change code"
-      busy={change.busy}
-      error={change.error?.message}
-      onConfirm={confirm}
-      onClose={onCancel}
-    />
-  );
-}
-
-function EndLineSheet({ onDone, onCancel }: StepProps): ReactNode {
-  const end = useAction(useOpenLine().actions.end);
-
-  async function confirm(): Promise<void> {
-    const outcome = await end.run();
-    if (!outcome) return;
-    onDone();
-    showToast(`Line ended: ${formatQuantity(outcome.ended, 'ticket')} expired`, 'success');
-  }
-
-  return (
-    <ConfirmSheet
-      visible
-      danger
-      title="End the line?"
-      message="The queue closes, every waiting and called ticket expires, and the guests are told. This cannot be undone."
-      confirmLabel="End line now"
-      busy={end.busy}
-      error={end.error?.message}
-      onConfirm={confirm}
-      onClose={onCancel}
-    />
-  );
 }
 
 export function SettingsSheet({ onClose }: SettingsSheetProps): ReactNode {

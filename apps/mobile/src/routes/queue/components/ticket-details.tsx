@@ -2,18 +2,21 @@ import type { ExpiryCause, LineTicket, TicketStatus } from '@vqc/models';
 import { isLive } from '@vqc/rules';
 import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { Refusal } from '@/components/refusal';
 import { Copy, Figure } from '@/components/text';
 import type { Hue } from '@/components/tone';
 import { useAction } from '@/hooks/use-action';
+import { useFocusLoad } from '@/hooks/use-focus-load';
 import { useVenue } from '@/hooks/use-venue';
+import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 import { useOpenLine } from '../use-line';
 import { announceCall } from '../wording';
+import { PaperSlip } from './paper-slip';
 
 const badges: Record<TicketStatus, { label: string; tone: Hue; icon: IconName }> = {
   waiting: { label: 'Waiting', tone: 'live', icon: 'clock' },
@@ -42,6 +45,25 @@ function factsOf(ticket: LineTicket, timeZone: string): string[] {
     endedAt !== null &&
       `${expiryCause ? causes[expiryCause] : badges[ticket.status].label}, ${at(endedAt)}`,
   ].filter((fact) => fact !== false);
+}
+
+interface SlipIfPaperProps {
+  ticket: LineTicket;
+}
+
+/** For a lost slip. The server gives staff the characters of no guest's own ticket. */
+function SlipIfPaper({ ticket: { id, venueId } }: SlipIfPaperProps): ReactNode {
+  const { data, error } = useFocusLoad(
+    useCallback(() => api.getPaperTicket({ id: venueId, ticketId: id }), [id, venueId]),
+  );
+  if (data) return data.ticket && <PaperSlip ticket={data.ticket} label="Paper ticket" />;
+  return (
+    error && (
+      <Copy tone="quiet" size="xs">
+        If this is a paper ticket, its slip did not load.
+      </Copy>
+    )
+  );
 }
 
 interface TicketDetailsProps {
@@ -100,7 +122,8 @@ export function TicketDetails({ ticket, onDone }: TicketDetailsProps): ReactNode
           </Copy>
         ))}
       </View>
-      {error && <Banner tone="stop" message={error.message} />}
+      {isLive(ticket.status) && <SlipIfPaper ticket={ticket} />}
+      <Refusal error={error} />
       {isLive(ticket.status) && (
         <Button label="Mark no-show" variant="danger" busy={noShow.busy} onPress={markNoShow} />
       )}

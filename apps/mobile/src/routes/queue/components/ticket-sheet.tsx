@@ -2,6 +2,7 @@ import type { LineTicket } from '@vqc/models';
 import type { ReactNode } from 'react';
 import { Sheet } from '@/components/sheet';
 import { useLine } from '../use-line';
+import { FoundTicket } from './found-ticket';
 import { TicketDetails } from './ticket-details';
 
 interface TicketSheetProps {
@@ -19,7 +20,9 @@ export function TicketSheet({ ticket, onClose }: TicketSheetProps): ReactNode {
   const position = index < 0 ? null : index + 1;
   return (
     <Sheet visible title="Ticket" onClose={onClose}>
-      <TicketDetails ticket={{ ...(held ?? ticket), position }} onDone={onClose} />
+      {held && <TicketDetails ticket={{ ...held, position }} onDone={onClose} />}
+      {/* Its guest has come in or left since the sheet opened. */}
+      {!held && <FoundTicket number={ticket.number} onDone={onClose} />}
     </Sheet>
   );
 }

@@ -3,8 +3,11 @@ import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { type LayoutChangeEvent, Pressable, View } from 'react-native';
-import { Copy, Figure } from '@/components/text';
+import { Copy, Figure, TextGrowth } from '@/components/text';
 import { useOpenLine } from '../use-line';
+
+/** Beyond this, a row no longer fits one line of a small phone. */
+const ROW_GROWTH = 1.4;
 
 interface WaitingRowProps {
   ticket: LineTicket;
@@ -40,21 +43,23 @@ export const WaitingRow = memo(function WaitingRow({
           inNextGroup ? 'border-live' : 'border-edge',
         )}
       >
-        <Copy size="xs" tone={inNextGroup ? 'live' : 'quiet'} className="min-w-6" numberOfLines={1}>
-          {formatCount(position)}
-        </Copy>
-        <Figure
-          size="lg"
-          maxFontSizeMultiplier={1.3}
-          className="web:text-[min(1.125rem,6vw)] flex-1"
-          numberOfLines={1}
-        >
-          {number}
-          {isParty && <Copy tone="quiet" size="xs">{` ×${ticket.partySize}`}</Copy>}
-        </Figure>
-        <Copy tone="quiet" size="xs" numberOfLines={1}>
-          {joined}
-        </Copy>
+        <TextGrowth value={ROW_GROWTH}>
+          <Copy
+            size="xs"
+            tone={inNextGroup ? 'live' : 'quiet'}
+            className="min-w-6"
+            numberOfLines={1}
+          >
+            {formatCount(position)}
+          </Copy>
+          <Figure size="lg" className="flex-1" numberOfLines={1}>
+            {number}
+            {isParty && <Copy tone="quiet" size="xs">{` ×${ticket.partySize}`}</Copy>}
+          </Figure>
+          <Copy tone="quiet" size="xs" numberOfLines={1}>
+            {joined}
+          </Copy>
+        </TextGrowth>
       </Pressable>
     </View>
   );

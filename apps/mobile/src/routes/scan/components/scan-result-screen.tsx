@@ -1,14 +1,15 @@
 import type { Scan, Scanner } from '@vqc/stores/scanner';
 import { palettes } from '@vqc/ui/palette';
-import { clsx } from 'clsx';
 import { type ReactNode, useEffect } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
+import { Overlay } from '@/components/overlay';
 import { LoadingState } from '@/components/states';
-import { Copy, Figure } from '@/components/text';
+import { BAR_GROWTH, Copy, Figure, TextGrowth } from '@/components/text';
+import { useCramped } from '@/hooks/use-cramped';
 import { useVenue } from '@/hooks/use-venue';
 import { useOccupancy } from '../use-occupancy';
 import { verdictOf } from '../verdict';
@@ -35,6 +36,8 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
   );
   const [error, answer] = scan.answer;
   const occupancy = useOccupancy(answer?.present);
+  const cramped = useCramped();
+  const titleSize = cramped ? '3xl' : '4xl';
   const ink = { color: error ? signal.ink : signal['on-fill'] };
   const backgroundColor = error ? signal.raised : signal[hue];
 
@@ -49,25 +52,18 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
       className="flex-1"
       style={{ backgroundColor, paddingTop: top, paddingBottom: bottom }}
     >
-      <ScrollView contentContainerClassName="w-full max-w-[560px] grow gap-2 self-center p-4">
-        <View
-          role="alert"
-          aria-live="assertive"
-          className="grow items-center justify-center gap-4 py-4"
-        >
+      <ScrollView contentContainerClassName="grow gap-2 p-4">
+        <View role="alert" aria-live="assertive" className="grow items-center justify-center gap-3">
           <View className="bg-card rounded-sheet p-4">
-            <Icon name={icon} tone={hue} size={72} />
+            <Icon name={icon} tone={hue} size={cramped ? 48 : 72} />
           </View>
           <Figure
             role="heading"
             aria-level={1}
             style={ink}
-            size={hue === 'admit' ? '6xl' : '4xl'}
-            maxFontSizeMultiplier={1.3}
-            className={clsx(
-              'max-w-full text-center',
-              hue === 'admit' ? 'web:text-[min(3.75rem,20vw)]' : 'web:text-[min(2.25rem,12vw)]',
-            )}
+            size={hue === 'admit' ? '6xl' : titleSize}
+            maxFontSizeMultiplier={1}
+            className="w-full max-w-[360px] text-center"
           >
             {title}
           </Figure>
@@ -76,6 +72,7 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
               strong
               style={ink}
               size={answer?.number ? '2xl' : 'base'}
+              maxFontSizeMultiplier={answer?.number ? 1 : undefined}
               className="max-w-full text-center"
             >
               {detail}
@@ -83,10 +80,12 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
           )}
         </View>
         {!error && (
-          <Copy strong style={ink} size="lg" className="pb-2 text-center">
+          <Copy strong style={ink} size="lg" className="text-center">
             {occupancy.words}
           </Copy>
         )}
+      </ScrollView>
+      <View className="w-full max-w-[560px] gap-2 self-center px-4 pb-4">
         {error && (
           <Button
             label="Try again"
@@ -99,13 +98,13 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
           <Button label="Fewer came" onPress={onCorrect} />
         )}
         <Button large label="Next guest" icon="scan" onPress={dismiss} />
-      </ScrollView>
+      </View>
     </View>
   );
 }
 
 interface ScanResultScreenProps extends ResultProps {
-  /** A sheet over the result. iOS shows one only from inside the modal that is on top. */
+  /** A sheet over the result. */
   children: ReactNode;
 }
 
@@ -113,21 +112,14 @@ interface ScanResultScreenProps extends ResultProps {
 export function ScanResultScreen({ children, ...props }: ScanResultScreenProps): ReactNode {
   const { scan, dismiss } = useStore(props.scanner);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Scan result"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={dismiss}
-    >
-      {scan && <Result {...props} scan={scan} />}
+    <Overlay label="Scan result" onClose={dismiss}>
+      <TextGrowth value={BAR_GROWTH}>{scan && <Result {...props} scan={scan} />}</TextGrowth>
       {!scan && (
         <View className="bg-ground flex-1">
           <LoadingState label="Checking the ticket" />
         </View>
       )}
       {children}
-    </Modal>
+    </Overlay>
   );
 }
