@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   count,
   expect,
@@ -57,6 +58,7 @@ test('keeps a minus at 0 while offline, and says how many were refused', async (
   await ok(count(scene.owner.api, scene.venue, 1));
   await context.setOffline(false);
   await expect(page.getByText('2 presses refused: already at 0')).toBeVisible();
+  await expectAccessible(page);
   await expect(figure).toHaveText('2');
   await onServer(scene).toMatchObject({ present: 2, sessionEntries: 3, sessionExits: 1 });
   await button('Dismiss refusals').tap();
@@ -161,5 +163,50 @@ test('drops the venue and its presses when access is removed', async ({ server, 
   const { id: memberId } = members.find(({ userId }) => userId === staff.userId);
   await ok(owner.api.removeMember({ id: venue.id, memberId }));
   await expect(page.getByText('Access removed')).toBeVisible();
+  await expectAccessible(page);
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain(venue.id);
+});
+
+test('says that storage is full, and on a small screen keeps every notice in reach', async ({
+  server,
+  device,
+}) => {
+  const scene = await newVenue(server);
+  const viewport = { width: 320, height: 640 };
+  const { page, context, circle, press, button } = await openCounter(device, scene, { viewport });
+  await page.evaluate(() => {
+    document.documentElement.style.fontSize = '200%';
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await context.route(BATCHES, (route) => route.abort());
+  await press(1, 1);
+  const warning = page.getByRole('alert').filter({ hasText: 'Storage is full' });
+  for (const part of [warning, circle]) await expect(part).toBeInViewport({ ratio: 0.99 });
+  await button('1 more notice').tap();
+  await expect(page.getByRole('dialog')).toContainText('Offline — 2 pending');
+  await expectAccessible(page);
+
+  await context.unrouteAll();
+  await onServer(scene).toMatchObject({ present: 2 });
+  await expect(warning).toHaveCount(0);
+});
+
+test('says when a venue is unknown, or cannot be reached for a first look', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  const { page } = await device({ user: owner, path: screenOf({ id: randomUUID() }, 'counter') });
+  await expect(page.getByText('Venue not found')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.route(`${server.url}/venues/**`, (route) => route.abort());
+  await page.goto(screenOf(venue, 'counter'));
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await expectAccessible(page);
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).tap();
+  await expect(page.getByTestId('count')).toHaveText('0');
 });

@@ -7,19 +7,22 @@ import { counterOn } from './support/counter';
 
 const built = (file) => readFile(new URL(`../dist/app/${file}`, import.meta.url), 'utf8');
 
-test('moves to a new release, but never under a counting thumb', async ({ server, device }) => {
+test('moves to a new release when reopened or hidden, never under a thumb', async ({
+  server,
+  device,
+}) => {
   const { owner, venue } = await newVenue(server);
   const [html, worker] = [await built('index.html'), await built('sw.js')];
   const revision = createHash('sha256').update(html).digest('hex').slice(0, 16);
-  const next = {
-    '/app/index.html': ['text/html', html.replace('<html', '<html data-release="next"')],
-    '/app/sw.js': ['text/javascript', worker.replace(revision, 'next')],
-  };
+  const files = (release) => ({
+    '/app/index.html': ['text/html', html.replace('<html', `<html data-release="${release}"`)],
+    '/app/sw.js': ['text/javascript', worker.replace(revision, release)],
+  });
 
   // Playwright cannot replace a worker's script, so a proxy plays the upgraded server.
-  let isReleased = false;
+  let released = {};
   const proxy = createServer((asked, reply) => {
-    const [type, body] = (isReleased && next[asked.url]) || [];
+    const [type, body] = released[asked.url] ?? [];
     if (body)
       return reply
         .writeHead(200, { 'content-type': type, 'service-worker-allowed': '/' })
@@ -40,17 +43,28 @@ test('moves to a new release, but never under a counting thumb', async ({ server
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await press(1);
 
-    isReleased = true;
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await expect
-      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-      .toBe('installed');
-    await press(1);
-    await expect(page.locator('html')).not.toHaveAttribute('data-release');
+    async function releaseWhileCounting(name) {
+      released = files(name);
+      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await expect
+        .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+        .toBe('installed');
+      await press(1);
+      await expect(page.locator('html')).not.toHaveAttribute('data-release', name);
+    }
 
+    await releaseWhileCounting('second');
     await page.reload();
-    await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
-    await expect(figure).toHaveText('2');
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
+    await press(1);
+
+    await releaseWhileCounting('third');
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'hidden', { value: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await expect(page.locator('html')).toHaveAttribute('data-release', 'third');
+    await expect(figure).toHaveText('4');
   } finally {
     proxy.close();
     proxy.closeAllConnections();

@@ -24,6 +24,7 @@ test('is red exactly while over, and vibrates once a crossing', async ({ server,
   await expectBoth('1 free');
   await side.press(1);
   await expectBoth('Full');
+  await expect(main.page.getByText('Queue closed')).toBeVisible();
   await expect(main.circle).not.toHaveCSS('background-color', RED);
   await expectAccessible(main.page);
   await main.press(1, 1);

@@ -38,8 +38,14 @@ test('calling more than a group asks first', async ({ server, device }) => {
   const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
   await button(page, 'Call those who fit').click();
   await expect(page.getByText('This calls up to 7 people at once')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Call them').click();
   await expect(place(page, 1)).toContainText('#008');
+
+  // With room for exactly the next group, a second button would do the same.
+  await line.set({ maxCapacity: 9 });
+  await expect(figure(page, 'Room 2')).toBeVisible();
+  await expect(button(page, 'Call those who fit')).toBeHidden();
 });
 
 test('a call with no connection says so, and its retry calls one group', async ({
@@ -58,6 +64,7 @@ test('a call with no connection says so, and its retry calls one group', async (
   await loseReply();
   await button(page, 'Call next group').click();
   await expect(page.getByText('No connection', { exact: true })).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Call next group').click();
   await expect(page.getByText('Called group 1: 3 tickets')).toBeVisible();
   expect(await line.numbers('called')).toEqual([1, 2, 3]);
@@ -82,6 +89,7 @@ test('a line that did not load says so, and catches up after an action with the 
   await page.goto(screenOf(line.venue, 'queue'));
   await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
   await expect(button(page, 'Try again')).toBeVisible();
+  await expectAccessible(page);
 
   await page.unrouteAll();
   await button(page, 'Call next group').click();
@@ -107,6 +115,7 @@ test('no-shows are undone or called again, until their guest rejoins', async ({
 
   await button(page, 'No-show for the rest of group 1').click();
   await expect(page.getByText('No-show: 2 tickets')).toBeVisible();
+  await expectAccessible(page);
   await figure(page, 'Just missed').getByText('#002').click();
   await button(page, 'Call again').click();
   await expect(figure(page, 'Group 2')).toContainText('#002');
@@ -123,6 +132,11 @@ test('no-shows are undone or called again, until their guest rejoins', async ({
   await expect(sheet(page, 'Ticket')).toContainText('Did not arrive in time');
   await button(page, 'Call again').click();
   await expect.poll(async () => (await read(second)).groupNo).toBe(3);
+
+  await figure(page, 'Group 3').getByText('#002').click();
+  await line.scan(second);
+  await expect(sheet(page, 'Ticket')).toContainText('Admitted');
+  await expect(button(page, 'Mark no-show')).toBeHidden();
 });
 
 test('a line of 10,000 is paged, drawn a screenful at a time, live and searchable', async ({
@@ -156,6 +170,7 @@ test('a line of 10,000 is paged, drawn a screenful at a time, live and searchabl
   await button(page, 'Find a ticket').click();
   await page.getByLabel('Ticket number').fill('#9,876');
   await expect(sheet(page, 'Find a ticket')).toContainText('Position 9,873');
+  await expectAccessible(page);
   await page.getByLabel('Ticket number').fill('10001');
   await expect(page.getByText('There is no ticket #10001.')).toBeVisible();
 });
@@ -176,7 +191,27 @@ test('at 320 points with text at 200%, the line and the main actions stay in rea
   for (const name of [/^Call next group/, /^Scan$/]) {
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   }
+  await expect(button(page, /^Call next group/)).toContainText('3 people, room for 2');
+  const list = await page.getByRole('region', { name: 'The line' }).boundingBox();
+  expect(list?.height).toBeGreaterThan(640 * 0.7);
+  const tabLabel = page.getByRole('tab').getByText('Analytics');
+  await expect(tabLabel).toHaveCSS('font-size', /^1[1-9]/);
   await expectAccessible(page);
   await place(page, 2).click();
   await expect(sheet(page, 'Ticket')).toContainText('#002');
+});
+
+test('with the server gone, the line and the scanner say so', async ({ server, device }) => {
+  const line = await openLine(server);
+  await line.fill(2);
+  const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+  await button(page, /^Scan$/).click();
+  await expect(page.getByLabel('Camera viewfinder')).toBeVisible();
+  await server.program.stop();
+  await expect(page.getByText('No connection. Tickets cannot be checked.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await expect(page.getByText('No connection. The line may have moved.')).toBeVisible();
+  await expect(place(page, 2)).toContainText('#002');
+  await expectAccessible(page);
 });

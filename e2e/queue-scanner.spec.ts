@@ -83,6 +83,7 @@ test('a lost reply is "No connection", its retry is green, and a second showing 
 
   camera.show(token);
   await expectResult(page, 'No connection');
+  await expectAccessible(page);
   await button(page, 'Try again').click();
   await expectResult(page, 'Admit #001', GREEN);
 
@@ -111,7 +112,9 @@ test('a party is counted whole, and corrected when fewer came', async ({
   const verdict = await expectResult(page, 'Admit #001', GREEN);
   await expect(verdict).toContainText('Party of 5');
   await expect(verdict).toContainText('5 of 3 inside, over capacity');
+  await expectAccessible(page);
   await verdict.getByRole('button', { name: 'Fewer came' }).click();
+  await expectAccessible(page);
   await button(page, 'Count 4').click();
   await expect(verdict).toBeHidden();
 

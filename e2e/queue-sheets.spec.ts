@@ -49,6 +49,7 @@ test('an administrator clears a flood, changes the code and ends the line', asyn
   await page.getByLabel('To place').fill('2');
   await button(page, 'Remove tickets').click();
   await expect(page.getByText('Enter 20 or more')).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('From place').fill('2');
   await page.getByLabel('To place').fill('700');
   await button(page, 'Remove 699 tickets').click();
@@ -56,6 +57,7 @@ test('an administrator clears a flood, changes the code and ends the line', asyn
 
   await button(page, 'Line settings').click();
   await button(page, 'Change the join code').click();
+  await expectAccessible(page);
   await button(page, 'Change code').click();
   await button(page, 'Venue QR').click();
   const { joinUrl, joinCode } = await line.now();
@@ -67,15 +69,26 @@ test('an administrator clears a flood, changes the code and ends the line', asyn
 
   await button(page, 'Line settings').click();
   await button(page, 'End line').click();
+  await expectAccessible(page);
   await button(page, 'End line now').click();
   await expect(page.getByText('Nobody is waiting')).toBeVisible();
   expect((await read(guest)).expiryCause).toBe('line_ended');
 });
 
-test('the venue QR leads on to the poster and the board', async ({ server, device }) => {
+test('the venue QR outlasts a failed load, and leads on to the poster and the board', async ({
+  server,
+  device,
+}) => {
   const line = await openLine(server);
-  const { page, context } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+  const path = screenOf(line.venue, 'queue');
+  const { page, context } = await device({ user: line.owner, path, serviceWorkers: 'block' });
+  await expect(page.getByText('Nobody is waiting')).toBeVisible();
+  await page.route('**/*.js', (route) => route.abort());
   await button(page, 'Venue QR').click();
+  await expect(sheet(page, 'Scan to join')).toContainText('No connection');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page.getByRole('img', { name: 'QR to join the line' }).locator('svg')).toBeVisible();
   await expectAccessible(page);
   for (const [name, url] of [
     ['Poster', line.venue.posterUrl],
@@ -87,7 +100,7 @@ test('the venue QR leads on to the poster and the board', async ({ server, devic
   }
 });
 
-test('a paper ticket shows what to write down, and its slip holds a QR that admits', async ({
+test('a paper ticket shows what to write down, also later, and its slip admits', async ({
   server,
   device,
 }) => {
@@ -99,6 +112,7 @@ test('a paper ticket shows what to write down, and its slip holds a QR that admi
   await page.goto(screenOf(line.venue, 'queue'));
   await button(page, 'Paper ticket').click();
   await button(page, 'Increase party size').click();
+  await expectAccessible(page);
   await button(page, 'Issue ticket').click();
   await button(page, 'Print slip').click();
 
@@ -111,6 +125,17 @@ test('a paper ticket shows what to write down, and its slip holds a QR that admi
     `<b>Fish</b> & Chips #001 Party of 2 ${token.slice(-4)}`,
   );
   await expect(sheet(page, 'Paper ticket')).toContainText(`#001${token.slice(-4)}`);
+  await expectAccessible(page);
+
+  // A lost slip is found again from the line, where a guest's own ticket shows none.
+  await button(page, 'Done').click();
+  await line.join();
+  await place(page, 1).click();
+  await expect(sheet(page, 'Ticket')).toContainText(`#001${token.slice(-4)}Print slip`);
+  await button(page, 'Close').click();
+  await Promise.all([page.waitForResponse('**/paper'), place(page, 2).click()]);
+  await expect(button(page, 'Print slip')).toBeHidden();
+
   expect(await ok(line.api.scan({ token, early: true }))).toMatchObject({
     result: 'admit',
     present: 2,

@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { type GuestLink, openGuestLink } from '../../apps/server/test/guest-link';
 import { test as base } from './fixtures';
+import { button } from './queue-locators';
 import { readQr } from './read-qr';
 
 /** Adds `link`, a way to the server that the test can break and measure. */
@@ -12,8 +13,7 @@ export const guestTest = base.extend<{ link: GuestLink }>({
   },
 });
 
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name });
+export { button };
 export const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name });
 export const ticketQr = (page: Page): Locator => page.getByRole('img', { name: 'Ticket QR code' });
 export const position = (page: Page, place: number): Locator =>
