@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-export type ToastKind = 'info' | 'success' | 'error';
+type ToastKind = 'info' | 'success' | 'error';
 
 const FRESH_MS = 1000;
 let latest: { message: string; kind: ToastKind; at: number } | undefined;
