@@ -1,3 +1,10 @@
+// The product's 12 acceptance checks, in Chromium against the real server. They fall short of their
+// wording in three places:
+// - 1 and 7 ask for "within 2 s". They allow 5 s, so that a busy machine does not fail them, and
+//   hold no speed: bench/ measures that.
+// - 9 moves the server's clock rather than wait five minutes.
+// - 12 reads the file that a browser downloads. A phone's share sheet, and its vibration in 2, are
+//   asserted on mocks in apps/mobile/test.
 import { readFile } from 'node:fs/promises';
 import { MINUTE_MS } from '@vqc/models';
 import {
@@ -12,22 +19,16 @@ import {
   screenOf,
   test,
 } from './support';
-import { readTicketQr } from './support/guests';
+import { openCounter } from './support/counter';
+import { heading, position, readTicketQr, ticketQr } from './support/guests';
 
 const RED = 'rgb(255, 82, 51)';
 const GREEN = 'rgb(61, 220, 132)';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const heading = (page, name) => page.getByRole('heading', { name });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const expectCount = (page, present) => expect(page.getByTestId('count')).toHaveText(`${present}`);
-
-async function openCounter(device, user, venue) {
-  const door = await device({ user, path: screenOf(venue, 'counter') });
-  await expect(door.page.getByText('Live', { exact: true })).toBeVisible();
-  return door;
-}
 
 async function expectScan(page, title, colour) {
   const result = page.getByRole('dialog', { name: 'Scan result' });
@@ -35,28 +36,27 @@ async function expectScan(page, title, colour) {
   await expect(result.getByTestId('verdict')).toHaveCSS('background-color', colour);
 }
 
-/** A device that has lost its stream polls every 10 s, so this passes only through the stream. */
-const AT_ONCE = { timeout: 5000 };
+/** Half the time between polls. */
+const BY_STREAM = { timeout: 5000 };
 
 test('1. Counter sync', async ({ server, device }) => {
   const { owner, venue } = await newVenue(server);
   await server.run('plan', 'grant', owner.email);
   await ok(count(owner.api, venue, 10));
-  const a = await openCounter(device, await newMember(server, owner, venue), venue);
-  const b = await openCounter(device, await newMember(server, owner, venue), venue);
+  const a = await openCounter(device, { owner: await newMember(server, owner, venue), venue });
+  const b = await openCounter(device, { owner: await newMember(server, owner, venue), venue });
   await tab(a.page, 'Settings').click();
   await button(a.page, 'Increase step').click({ clickCount: 2 });
   await tab(a.page, 'Counter').click();
 
   await button(a.page, '+3 in').click();
-  await expect(b.page.getByTestId('count')).toHaveText('13', AT_ONCE);
-  await expectCount(a.page, 13);
+  await Promise.all([a, b].map(({ figure }) => expect(figure).toHaveText('13', BY_STREAM)));
 });
 
 test('2. Capacity alert', async ({ server, device }) => {
   const { owner, venue } = await newVenue(server, { maxCapacity: 20 });
   await ok(count(owner.api, venue, 20));
-  const { page, vibrations } = await openCounter(device, owner, venue);
+  const { page, vibrations } = await openCounter(device, { owner, venue });
   const circle = page.getByTestId('count-circle');
   await expect(circle).not.toHaveCSS('background-color', RED);
 
@@ -73,7 +73,7 @@ test('2. Capacity alert', async ({ server, device }) => {
 
 test('3. No negative count', async ({ server, device }) => {
   const { owner, venue } = await newVenue(server);
-  const { page } = await openCounter(device, owner, venue);
+  const { page } = await openCounter(device, { owner, venue });
   await button(page, '−1 out').click();
   await expect(page.getByText('Already at 0')).toBeVisible();
   await expectCount(page, 0);
@@ -83,7 +83,7 @@ test('4. Reset history', async ({ server, device }) => {
   const { owner, venue } = await newVenue(server);
   await ok(count(owner.api, venue, 15));
   await ok(count(owner.api, venue, -5));
-  const { page } = await openCounter(device, owner, venue);
+  const { page } = await openCounter(device, { owner, venue });
   await button(page, 'Reset').click();
   await button(page, 'Reset to 0').click();
   await expectCount(page, 0);
@@ -95,7 +95,10 @@ test('4. Reset history', async ({ server, device }) => {
 
 test('5. Button layout', async ({ server, device }) => {
   const { owner, venue } = await newVenue(server);
-  const [a, b] = [await openCounter(device, owner, venue), await openCounter(device, owner, venue)];
+  const [a, b] = [
+    await openCounter(device, { owner, venue }),
+    await openCounter(device, { owner, venue }),
+  ];
   const layout = () =>
     Promise.all(['+1 in', '−1 out'].map((name) => button(b.page, name).boundingBox()));
   const before = await layout();
@@ -120,7 +123,7 @@ for (const { client, green, base } of GUEST_CLIENTS) {
   async function joinLine(device, venue) {
     const { page } = await device({ path: `${base}/j/${venue.joinCode}` });
     await button(page, 'Join line').click();
-    await expect(page.getByRole('img', { name: 'Ticket QR code' })).toBeVisible();
+    await expect(ticketQr(page)).toBeVisible();
     return page;
   }
 
@@ -131,7 +134,7 @@ for (const { client, green, base } of GUEST_CLIENTS) {
     await ok(owner.api.callGroup(venue));
     await expect(heading(guest, 'It’s your turn')).toBeVisible();
     const qr = await readTicketQr(guest);
-    const { page: door } = await openCounter(device, owner, venue);
+    const { page: door } = await openCounter(device, { owner, venue });
     await tab(door, 'Queue').click();
     return { guest, door, qr };
   }
@@ -153,7 +156,7 @@ for (const { client, green, base } of GUEST_CLIENTS) {
     await ok(count(owner.api, venue, 5));
     await page.reload();
     await button(page, 'Join line').click();
-    await expect(page.getByRole('img', { name: 'Position 1' })).toBeVisible();
+    await expect(position(page, 1)).toBeVisible();
   });
 
   test(`7. Group call, ${client}`, async ({ server, device }) => {
@@ -167,8 +170,8 @@ for (const { client, green, base } of GUEST_CLIENTS) {
     await Promise.all([
       ...guests
         .slice(0, 3)
-        .map((guest) => expect(green(guest)).toHaveCSS('background-color', GREEN, AT_ONCE)),
-      expect(guests[3].getByRole('img', { name: 'Position 1' })).toBeVisible(AT_ONCE),
+        .map((guest) => expect(green(guest)).toHaveCSS('background-color', GREEN, BY_STREAM)),
+      expect(position(guests[3], 1)).toBeVisible(BY_STREAM),
     ]);
   });
 
@@ -198,7 +201,7 @@ for (const { client, green, base } of GUEST_CLIENTS) {
 test('10. Revoke', async ({ server, device }) => {
   const { owner, venue } = await newVenue(server);
   const staff = await newMember(server, owner, venue);
-  const door = await openCounter(device, staff, venue);
+  const door = await openCounter(device, { owner: staff, venue });
   const { page } = await device({ user: owner, path: screenOf(venue, 'staff') });
 
   await button(page, `Remove ${staff.email}`).click();
@@ -214,7 +217,7 @@ test('10. Revoke', async ({ server, device }) => {
 test('11. Staff limits', async ({ server, device }) => {
   const { owner, venue } = await newVenue(server);
   const staff = await newMember(server, owner, venue);
-  const { page } = await openCounter(device, staff, venue);
+  const { page } = await openCounter(device, { owner: staff, venue });
   await expect(page.getByRole('tab')).toHaveText([/Counter/i, /Queue/i, /Analytics/i, /Settings/i]);
   await tab(page, 'Settings').click();
   await expect(page.getByRole('radio', { name: 'Both' })).toBeVisible();
