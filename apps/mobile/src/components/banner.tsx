@@ -56,7 +56,7 @@ export function Banner({
         )}
       >
         <Icon name={icon} tone={tone} />
-        <Copy size={compact ? 'xs' : 'sm'} className="flex-1">
+        <Copy size={compact ? 'xs' : 'sm'} className="min-w-0 flex-1">
           {message}
         </Copy>
       </View>

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { pressOnSpace } from '@/platform/space-key';
+import { useTextScale } from '@/platform/text-scale';
 import { Copy, Label } from './text';
 
 interface SegmentedProps<Value> {
@@ -23,6 +24,7 @@ export function Segmented<Value extends string | number>({
   tabs = false,
   compact = false,
 }: SegmentedProps<Value>): ReactNode {
+  const largeText = useTextScale() > 1;
   return (
     <View className="gap-1.5">
       {!tabs && !compact && <Label aria-hidden>{label}</Label>}
@@ -43,7 +45,7 @@ export function Segmented<Value extends string | number>({
               {...pressOnSpace(choose)}
               className={clsx(
                 'rounded-control min-h-12 max-w-full grow items-center justify-center border active:opacity-70',
-                compact ? 'px-1' : 'px-3',
+                compact && !largeText ? 'px-1' : 'px-3',
                 chosen ? 'border-live bg-chosen' : 'border-transparent',
               )}
             >

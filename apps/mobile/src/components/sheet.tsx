@@ -25,7 +25,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactN
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="bg-scrim flex-1">
         <View
-          className={clsx('flex-1 items-center', centred ? 'justify-center' : 'justify-end')}
+          className={clsx('flex-1 items-center', centred ? 'justify-center pb-6' : 'justify-end')}
           style={{ paddingTop: insets.top + 24 }}
         >
           <View

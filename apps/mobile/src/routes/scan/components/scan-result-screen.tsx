@@ -1,7 +1,7 @@
 import type { Scan, Scanner } from '@vqc/stores/scanner';
 import { palettes } from '@vqc/ui/palette';
 import { type ReactNode, useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
@@ -9,7 +9,6 @@ import { Icon } from '@/components/icon';
 import { Overlay } from '@/components/overlay';
 import { LoadingState } from '@/components/states';
 import { BAR_GROWTH, Copy, Figure, TextGrowth } from '@/components/text';
-import { useCramped } from '@/hooks/use-cramped';
 import { useVenue } from '@/hooks/use-venue';
 import { useOccupancy } from '../use-occupancy';
 import { verdictOf } from '../verdict';
@@ -19,6 +18,9 @@ const signal = palettes.dark;
 
 /** Green clears itself, so that it cannot stand for a next guest whose QR would not read. */
 const GREEN_MS = 8000;
+
+/** A smaller window gets a smaller title, or no icon, so that the party's size stays in view. */
+const ROOMY = { width: 380, height: 480 };
 
 interface ResultProps {
   scanner: Scanner;
@@ -36,8 +38,9 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
   );
   const [error, answer] = scan.answer;
   const occupancy = useOccupancy(answer?.present);
-  const cramped = useCramped();
-  const titleSize = cramped ? '3xl' : '4xl';
+  const { width, height } = useWindowDimensions();
+  const isNarrow = width < ROOMY.width;
+  const titleSize = isNarrow ? '3xl' : '4xl';
   const ink = { color: error ? signal.ink : signal['on-fill'] };
   const backgroundColor = error ? signal.raised : signal[hue];
 
@@ -54,9 +57,11 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
     >
       <ScrollView contentContainerClassName="grow gap-2 p-4">
         <View role="alert" aria-live="assertive" className="grow items-center justify-center gap-3">
-          <View className="bg-card rounded-sheet p-4">
-            <Icon name={icon} tone={hue} size={cramped ? 48 : 72} />
-          </View>
+          {height >= ROOMY.height && (
+            <View className="bg-card rounded-sheet p-4">
+              <Icon name={icon} tone={hue} size={isNarrow ? 48 : 72} />
+            </View>
+          )}
           <Figure
             role="heading"
             aria-level={1}
