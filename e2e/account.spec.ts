@@ -152,13 +152,15 @@ test('a screen says when its figures are loading or cannot be had, and tries aga
     [`/app/invite/${code}`, /\/invites\//, 'You are invited to'],
     [screenOf(venue, 'staff'), /\/members$/, 'Open invites'],
     [screenOf(venue, 'plan'), /:\d+\/venues\/.*\/plan$/, 'Current plan'],
+    [screenOf(venue, 'edit'), /\/venue-form-\w+\.js/, 'Max capacity'],
     [screenOf(venue, 'analytics'), /\/analytics\?/, 'Nothing counted'],
   ]) {
     const held = [];
     await page.route(call, (route) => held.push(route));
-    await page.goto(path);
+    await page.goto(path, { waitUntil: 'commit' });
     await expect.poll(() => held.length).toBeGreaterThan(0);
     await expect(page.getByText('Loading')).toBeVisible();
+    if (path === '/app/venues') await expectAccessible(page);
     await page.route(call, (route) => route.abort());
     await Promise.all(held.map((route) => route.abort()));
     await expect(heading(page, 'No connection')).toBeVisible();
@@ -195,6 +197,21 @@ test('a form asks before losing what was typed, and saves only what changed', as
     throw new Error('Nothing is unsaved');
   });
   await page.reload();
+});
+
+test("the browser's Back button asks too", async ({ server, device }) => {
+  const { page, context } = await device({ user: await server.signIn(), path: '/app/venues' });
+  await button(page, 'Create a venue').click();
+  await page.getByLabel('Name').fill('Dock');
+  // page.goBack would wait for a navigation that never comes.
+  const browser = await context.newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await expect(heading(page, 'Discard your changes?')).toBeVisible();
+  await expect(page).toHaveURL(/\/new$/);
+  await button(page, 'Discard').click();
+  await expect(heading(page, 'No venues yet')).toBeVisible();
+  await expect(page).toHaveURL(/\/venues$/);
 });
 
 test('signing out everywhere returns the lost phone to Sign in', async ({ server, device }) => {

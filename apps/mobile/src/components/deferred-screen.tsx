@@ -1,18 +1,26 @@
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCode } from '@/hooks/use-code';
+import { restart } from '@/platform/restart';
 import { Backdrop } from './backdrop';
-import { LoadingState } from './states';
+import { ErrorState, LoadingState } from './states';
 
-interface DeferredScreenProps {
-  /** A screen made with `lazy`. */
-  children: ReactNode;
+interface DeferredScreenProps<Module> {
+  load: () => Promise<Module>;
+  children: (module: Module) => ReactNode;
 }
 
-/** Shows progress while a browser fetches a screen's code. */
-export function DeferredScreen({ children }: DeferredScreenProps): ReactNode {
-  const loading = (
+/** A screen whose code a browser fetches on first use. */
+export function DeferredScreen<Module>({ load, children }: DeferredScreenProps<Module>): ReactNode {
+  const { data, error, reload } = useCode(load);
+  if (data) return children(data);
+  return (
     <Backdrop>
-      <LoadingState />
+      <View role="main" className="flex-1 px-4">
+        {/* A restart also finds the code after an upgrade has renamed it. */}
+        {error && <ErrorState error={error} onRetry={() => restart(reload)} />}
+        {!error && <LoadingState />}
+      </View>
     </Backdrop>
   );
-  return <Suspense fallback={loading}>{children}</Suspense>;
 }

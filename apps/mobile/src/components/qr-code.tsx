@@ -1,13 +1,10 @@
-import type { Result } from '@vqc/api';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFocusLoad } from '@/hooks/use-focus-load';
-import { fetchCode } from '@/lib/fetch-code';
+import { useCode } from '@/hooks/use-code';
 import { ErrorState } from './states';
 
-function loadDrawing(): Promise<Result<typeof import('react-native-qrcode-svg')>> {
-  return fetchCode(import('react-native-qrcode-svg'));
-}
+const loadDrawing = (): Promise<typeof import('react-native-qrcode-svg')> =>
+  import('react-native-qrcode-svg');
 
 /** Four modules of the smallest QR, which has 21 across: no larger one gets fewer. */
 const marginShare = 4 / 21;
@@ -22,7 +19,7 @@ interface QrCodeProps {
 
 /** Black on white in every theme, because scanners expect that. */
 export function QrCode({ value, size, label }: QrCodeProps): ReactNode {
-  const { data: drawing, error, reload } = useFocusLoad(loadDrawing);
+  const { data: drawing, error, reload } = useCode(loadDrawing);
   if (error) return <ErrorState error={error} onRetry={reload} />;
   return (
     <View

@@ -1,22 +1,19 @@
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DeferredScreen } from '@/components/deferred-screen';
 
 // Both routes reach the history through one import, or all of it would join the first download.
-const Analytics = lazy(async () => ({ default: (await import('./screens')).AnalyticsScreen }));
-const Session = lazy(async () => ({ default: (await import('./screens')).SessionScreen }));
+const loadScreens = (): Promise<typeof import('./screens')> => import('./screens');
 
 export function AnalyticsRoute(): ReactNode {
   return (
-    <DeferredScreen>
-      <Analytics />
+    <DeferredScreen load={loadScreens}>
+      {({ AnalyticsScreen }) => <AnalyticsScreen />}
     </DeferredScreen>
   );
 }
 
 export function SessionRoute(): ReactNode {
   return (
-    <DeferredScreen>
-      <Session />
-    </DeferredScreen>
+    <DeferredScreen load={loadScreens}>{({ SessionScreen }) => <SessionScreen />}</DeferredScreen>
   );
 }

@@ -1,21 +1,15 @@
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DeferredScreen } from '@/components/deferred-screen';
 
 // One chunk for both routes. Imported by each, it would join what every staff device loads.
-const CustomerScreen = lazy(() => import('./screen'));
+const loadScreens = (): Promise<typeof import('./screens')> => import('./screens');
 
 export function JoinRoute(): ReactNode {
-  return (
-    <DeferredScreen>
-      <CustomerScreen show="join" />
-    </DeferredScreen>
-  );
+  return <DeferredScreen load={loadScreens}>{({ JoinScreen }) => <JoinScreen />}</DeferredScreen>;
 }
 
 export function TicketRoute(): ReactNode {
   return (
-    <DeferredScreen>
-      <CustomerScreen show="ticket" />
-    </DeferredScreen>
+    <DeferredScreen load={loadScreens}>{({ TicketScreen }) => <TicketScreen />}</DeferredScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Venue } from '@vqc/models';
 import { router } from 'expo-router';
-import { lazy, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AdminOnly } from '@/components/admin-only';
 import { DeferredScreen } from '@/components/deferred-screen';
@@ -10,9 +10,8 @@ import { venuePath } from '@/lib/paths';
 import { api, venueList } from '@/lib/stores';
 
 // Loaded on demand, to keep yup out of the code that a browser needs before it can count.
-const VenueForm = lazy(async () => ({
-  default: (await import('./components/venue-form')).VenueForm,
-}));
+const loadForm = (): Promise<typeof import('./components/venue-form')> =>
+  import('./components/venue-form');
 
 export function NewVenueRoute(): ReactNode {
   const administered = useStore(
@@ -27,15 +26,17 @@ export function NewVenueRoute(): ReactNode {
 
   return (
     <SignedIn>
-      <DeferredScreen>
-        <VenueForm
-          title="New venue"
-          back="/venues"
-          saveLabel="Create venue"
-          planVenueId={administered}
-          save={(settings) => api.createVenue(settings)}
-          onSaved={open}
-        />
+      <DeferredScreen load={loadForm}>
+        {({ VenueForm }) => (
+          <VenueForm
+            title="New venue"
+            back="/venues"
+            saveLabel="Create venue"
+            planVenueId={administered}
+            save={(settings) => api.createVenue(settings)}
+            onSaved={open}
+          />
+        )}
       </DeferredScreen>
     </SignedIn>
   );
@@ -52,15 +53,17 @@ export function EditVenueRoute(): ReactNode {
 
   return (
     <AdminOnly>
-      <DeferredScreen>
-        <VenueForm
-          title="Edit venue"
-          back={venuePath(venue.id, 'settings')}
-          saveLabel="Save"
-          venue={venue}
-          save={(_settings, changed) => api.changeVenue({ id: venue.id }, changed)}
-          onSaved={showCounter}
-        />
+      <DeferredScreen load={loadForm}>
+        {({ VenueForm }) => (
+          <VenueForm
+            title="Edit venue"
+            back={venuePath(venue.id, 'settings')}
+            saveLabel="Save"
+            venue={venue}
+            save={(_settings, changed) => api.changeVenue({ id: venue.id }, changed)}
+            onSaved={showCounter}
+          />
+        )}
       </DeferredScreen>
     </AdminOnly>
   );

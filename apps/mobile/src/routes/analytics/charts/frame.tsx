@@ -1,4 +1,3 @@
-import type { Result } from '@vqc/api';
 import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -6,16 +5,13 @@ import Svg, { G, Path } from 'react-native-svg';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Copy } from '@/components/text';
-import { useFocusLoad } from '@/hooks/use-focus-load';
-import { fetchCode } from '@/lib/fetch-code';
+import { useCode } from '@/hooks/use-code';
 import type { Room } from '../components/measured';
 import { type AxisLabel, placeLabels, roundTicks } from './axes';
 import { heightOf, overhang, type Plot } from './plot';
 import type { SeriesProps } from './series';
 
-function fetchLibrary(): Promise<Result<typeof import('./series')>> {
-  return fetchCode(import('./series'));
-}
+const loadLibrary = (): Promise<typeof import('./series')> => import('./series');
 
 interface FrameProps {
   /** What a screen reader says in place of the drawing. */
@@ -35,7 +31,7 @@ interface FrameProps {
 /** The rules, axes and touch surface of a graph. */
 export function Frame(props: FrameProps): ReactNode {
   const { description, room, plot, labels, behind, over, series, onTap, onPoint } = props;
-  const { data: library, error, reload } = useFocusLoad(fetchLibrary);
+  const { data: library, error, reload } = useCode(loadLibrary);
   const { width, height, colors } = plot;
   const { letterWidth, lineHeight } = room;
   const axisWidth = room.width - width;

@@ -29,7 +29,7 @@ export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
   // Only what was edited is sent, so that a colleague's change to the other field stays.
   const edits = { ...(name !== opened.name && { name }), ...(note !== opened.note && { note }) };
   const unsaved = Object.keys(edits).length > 0;
-  useUnloadGuard(unsaved);
+  useUnloadGuard(unsaved, close);
 
   async function save(): Promise<void> {
     if (!(await change.run({ id: session.venueId, sessionId: session.id }, edits))) return;

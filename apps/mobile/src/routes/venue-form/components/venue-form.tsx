@@ -54,7 +54,7 @@ export function VenueForm({
   const faulty = submitted ? (Object.keys(problems ?? {}) as FieldName[]) : [];
 
   const unsaved = edited.length > 0 && !saved;
-  useUnloadGuard(unsaved);
+  useUnloadGuard(unsaved, navigation.goBack);
   usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
   // Leaves in an effect, once the guards above have been lifted.
   const leave = useEffectEvent(onSaved);
