@@ -33,7 +33,7 @@ export function BoardRoute({ boardKey, sent }: BoardRouteProps): JSX.Element {
   }
 
   return (
-    <main class="flex min-h-dvh flex-col gap-[1em] p-[1.25em] text-[max(.875rem,min(2.25vmin,1.5vmax))]">
+    <main class="flex min-h-dvh flex-col gap-[1em] p-[1.25em] text-[max(min(.875rem,5vmin),min(2.25vmin,1.5vmax))]">
       <header class="flex flex-wrap items-center gap-[.75em]">
         <Mark size="size-[2.5em]" />
         <h1 class="font-display line-clamp-2 min-w-0 flex-1 basis-[6em] text-[min(2em,8vw)]/tight">
