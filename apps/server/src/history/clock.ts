@@ -12,7 +12,7 @@ export function floorTo(at: number, step: number): number {
 type Offsets = (at: number) => number;
 
 /** A zone's offset in milliseconds. A look-up is slow, so a day without a change needs only two. */
-export function offsetsOf(timeZone: string): Offsets {
+function offsetsOf(timeZone: string): Offsets {
   const zone = IANAZone.create(timeZone);
   let day = Number.NaN;
   let steady: number | null = null;

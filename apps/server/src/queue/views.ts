@@ -15,7 +15,7 @@ export function positionOf(state: VenueState, ticket: TicketRow): number | null 
   return ticket.status === 'waiting' ? state.line.aheadOf(ticket.seq) + 1 : null;
 }
 
-export function lineTicketView(state: VenueState, ticket: TicketRow): LineTicket {
+function lineTicketView(state: VenueState, ticket: TicketRow): LineTicket {
   const { id, venueId, number, seq, status, partySize, groupNo, expiryCause } = ticket;
   return {
     id,
