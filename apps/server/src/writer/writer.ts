@@ -82,6 +82,8 @@ export class Writer {
     while (this.waiting.length > 0) {
       // Lets the requests that have already arrived join in.
       await setImmediate();
+      // If some did, more have come while they were read, and one sync to disk serves them all.
+      if (this.waiting.length > 1) await setImmediate();
       // A database that works elsewhere starts on the next commit while the last is answered here.
       do await this.commit(this.takeJobs());
       while (this.database.shared && this.waiting.length > 0);
