@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { Ticket } from '@vqc/models';
 import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
+import * as sending from '../src/live/send';
 import { startTestServer } from './harness';
 import type { Guest } from './people';
 import { leave, openLine } from './queue-scene';
@@ -33,11 +34,11 @@ function recordSends() {
     ticker = setImmediate(tick);
   });
   onTestFinished(() => clearImmediate(ticker));
-  const { send } = WebSocket.prototype;
-  vi.spyOn(WebSocket.prototype, 'send').mockImplementation(function (this: WebSocket, message) {
-    const { ticket } = JSON.parse(String(message));
-    if (ticket) sent.push({ ticket, at: performance.now(), turn, socket: this });
-    send.call(this, message, {});
+  const { sendFrame } = sending;
+  vi.spyOn(sending, 'sendFrame').mockImplementation((socket, frame) => {
+    const { ticket } = JSON.parse(String(frame.subarray(frame.indexOf('{"type"'))));
+    sent.push({ ticket, at: performance.now(), turn, socket });
+    sendFrame(socket, frame);
   });
   return sent;
 }

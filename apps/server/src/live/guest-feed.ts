@@ -1,14 +1,13 @@
 import { estimateWaitMin } from '@vqc/rules';
-import type { WebSocket } from 'ws';
 import type { TicketRow } from '../db/tables';
 import { callTimesOf, positionOf, ticketView } from '../queue/views';
 import type { Change, VenueState } from '../venues/state';
-import { send } from './send';
+import { frameOf, send, sendFrame, type WiredSocket } from './send';
 
 interface Guest {
-  socket: WebSocket;
+  socket: WiredSocket;
   ticket: TicketRow | undefined;
-  /** This ticket's message. A move overwrites only its end, once the socket has taken the last. */
+  /** This ticket's message, framed. A move overwrites only its end, once the socket has taken the last. */
   message: Buffer;
   /** The edition of the venue's details that `message` holds, or -1 if the ticket has changed. */
   edition: number;
@@ -46,7 +45,7 @@ export class GuestFeed {
   }
 
   /** Sends the guest's ticket now, and returns what ends the subscription. */
-  add(socket: WebSocket, customerId: string, ticket: TicketRow | undefined): () => void {
+  add(socket: WiredSocket, customerId: string, ticket: TicketRow | undefined): () => void {
     const guest: Guest = {
       socket,
       ticket,
@@ -170,7 +169,7 @@ export class GuestFeed {
       const moving = { position: undefined, estimatedWaitMin: undefined, version: undefined };
       const ticket = { ...ticketView(this.state, guest.ticket), ...moving };
       const opening = JSON.stringify({ type: 'ticket', ticket }).slice(0, -2);
-      guest.message = Buffer.from(opening + ' '.repeat(END_BYTES));
+      guest.message = frameOf(opening + ' '.repeat(END_BYTES));
       guest.edition = this.edition;
     }
     guest.position = position;
@@ -179,6 +178,6 @@ export class GuestFeed {
     const figures = `"position":${position},"estimatedWaitMin":${guest.waitMin},"version":${version}`;
     const end = `,${figures}},"version":${version}}`.padEnd(END_BYTES);
     guest.message.write(end, guest.message.length - END_BYTES, 'latin1');
-    send(guest.socket, guest.message, 'guest');
+    sendFrame(guest.socket, guest.message);
   }
 }

@@ -1,19 +1,40 @@
+import type { Duplex } from 'node:stream';
 import { STREAM_CLOSE_BASE } from '@vqc/models/routes';
-import type { WebSocket } from 'ws';
+import { Sender, type WebSocket } from 'ws';
 import type { Refusal } from '../errors';
 
 /** A device this far behind is better served by connecting again and getting the current state. */
 const MAX_BUFFERED_BYTES = { staff: 1024 * 1024, guest: 8 * 1024 };
 
-const AS_TEXT = { binary: false };
+const TEXT_FRAME = { fin: true, opcode: 1, mask: false } as const;
 
-export function send(
-  socket: WebSocket,
-  message: string | Buffer,
-  to: keyof typeof MAX_BUFFERED_BYTES,
-): void {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES[to]) socket.terminate();
-  else socket.send(message, AS_TEXT);
+type Listener = keyof typeof MAX_BUFFERED_BYTES;
+
+export interface WiredSocket extends WebSocket {
+  /** The connection that it was upgraded from. */
+  wire: Duplex;
+}
+
+function keepsUp(socket: WebSocket, listener: Listener): boolean {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES[listener]) socket.terminate();
+  return socket.readyState === socket.OPEN;
+}
+
+export function send(socket: WebSocket, message: string, to: Listener): void {
+  if (keepsUp(socket, to)) socket.send(message);
+}
+
+/** A message as it travels, which ends with the message's own last bytes. */
+export function frameOf(message: string): Buffer {
+  return Buffer.concat(Sender.frame(Buffer.from(message), TEXT_FRAME));
+}
+
+/**
+ * Framing anew for each move of a line takes a quarter of the fan-out. Without compression ws queues
+ * nothing, so this keeps its place among the socket's other messages.
+ */
+export function sendFrame(guest: WiredSocket, frame: Buffer): void {
+  if (keepsUp(guest, 'guest')) guest.wire.write(frame);
 }
 
 export function refuse(

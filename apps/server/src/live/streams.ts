@@ -7,7 +7,7 @@ import { chunks } from '../db/bulk';
 import { asRefusal, Refusal } from '../errors';
 import { signInRequired } from '../http/dispatch';
 import type { Audiences } from './audiences';
-import { refuse, send } from './send';
+import { refuse, send, type WiredSocket } from './send';
 import { readSubscription, type Subscription } from './subscribe';
 
 const STREAM_PATH = /^\/venues\/([^/]+)\/stream(?:\?|$)/;
@@ -52,9 +52,11 @@ export class Streams {
     private readonly audiences: Audiences,
     http: Server,
   ) {
-    http.on('upgrade', (request, stream, head) => {
+    http.on('upgrade', (request, wire, head) => {
       const venueId = STREAM_PATH.exec(request.url ?? '')?.[1] ?? '';
-      this.sockets.handleUpgrade(request, stream, head, (socket) => this.accept(socket, venueId));
+      this.sockets.handleUpgrade(request, wire, head, (socket) =>
+        this.accept(Object.assign(socket, { wire }), venueId),
+      );
     });
   }
 
@@ -93,7 +95,7 @@ export class Streams {
     for (const socket of this.connections.keys()) socket.terminate();
   }
 
-  private accept(socket: WebSocket, venueId: string): void {
+  private accept(socket: WiredSocket, venueId: string): void {
     const authTimer = setTimeout(refuse, AUTH_WITHIN_MS, socket, {
       status: 408,
       code: 'auth_timeout',
@@ -118,7 +120,7 @@ export class Streams {
   }
 
   private async receive(
-    socket: WebSocket,
+    socket: WiredSocket,
     connection: Connection,
     venueId: string,
     data: RawData,
@@ -141,7 +143,7 @@ export class Streams {
   }
 
   private async subscribe(
-    socket: WebSocket,
+    socket: WiredSocket,
     connection: Connection,
     venueId: string,
     message: unknown,

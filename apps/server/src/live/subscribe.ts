@@ -1,5 +1,4 @@
 import { type StreamAuth, streamAuthSchema } from '@vqc/models';
-import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import { noteContact } from '../counter/doors';
 import type { TokenRow } from '../db/tables';
@@ -10,6 +9,7 @@ import { noteSeen } from '../staff/last-seen';
 import { requireMember } from '../venues/access';
 import type { VenueState } from '../venues/state';
 import type { Audience } from './audiences';
+import type { WiredSocket } from './send';
 
 /** What a socket's first message entitles it to. */
 export interface Subscription {
@@ -18,7 +18,7 @@ export interface Subscription {
   caller?: TokenRow;
   /** What the limit on sockets counts by. */
   key: string;
-  addTo: (audience: Audience, socket: WebSocket) => () => void;
+  addTo: (audience: Audience, socket: WiredSocket) => () => void;
   onPing?: () => void;
 }
 
