@@ -37,6 +37,21 @@ test("a paper ticket's slip goes to the system's print dialog", async () => {
   expect(printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(/<h1>#001<\/h1>\s*<svg/) });
 });
 
+test('a failed print says what to do instead, and a closed dialog says nothing', async () => {
+  await openDoor('queue', 0);
+  await tap('Paper ticket');
+  await tap('Issue ticket');
+  const failure = /^Could not print/;
+
+  jest.mocked(printAsync).mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+  await tap('Print slip');
+  await expect(screen.findByText(failure, {}, { timeout: 300 })).rejects.toThrow();
+
+  jest.mocked(printAsync).mockRejectedValueOnce({ code: 'ERR_PRINTING_JOB_FAILED' });
+  await tap('Print slip');
+  expect(await screen.findByText(failure)).toBeOnTheScreen();
+});
+
 test('the camera reads QRs only, and one held in view admits once', async () => {
   const { api, venue, tickets } = await openDoor('scan', 1);
   await ok(api.callGroup(venue));

@@ -1,6 +1,11 @@
 import { printAsync } from 'expo-print';
 
-/** Opens the system's print dialog for a page. iOS rejects when the dialog is only closed. */
-export function printPage(html: string): void {
-  printAsync({ html }).catch(() => {});
+/** What iOS rejects with when its dialog is only closed. */
+const CLOSED = 'ERR_PRINT_INCOMPLETE';
+
+/** Opens the system's print dialog for a page, and rejects if the phone cannot print. */
+export async function printPage(html: string): Promise<void> {
+  await printAsync({ html }).catch((error: { code?: string }) => {
+    if (error.code !== CLOSED) throw error;
+  });
 }

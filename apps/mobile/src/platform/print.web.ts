@@ -1,7 +1,7 @@
 let frame: HTMLIFrameElement | undefined;
 
 /** In a browser expo-print prints the app's own page, so this one gets a frame to itself. */
-export function printPage(html: string): void {
+export async function printPage(html: string): Promise<void> {
   frame?.remove();
   frame = document.createElement('iframe');
   frame.title = 'Page to print';

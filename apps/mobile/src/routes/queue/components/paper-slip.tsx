@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Figure, Label } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
+import { showToast } from '@/lib/toast';
 import { printPage } from '@/platform/print';
 import { lastFourOf, slipPage } from '../slip';
 
@@ -17,6 +18,10 @@ interface PaperSlipProps {
 /** What the holder of a paper ticket shows at the door, to write down or to print. */
 export function PaperSlip({ ticket, label, children }: PaperSlipProps): ReactNode {
   const timeZone = useVenue((venue) => venue.timeZone);
+  const print = (): Promise<void> =>
+    printPage(slipPage(ticket, timeZone)).catch(() =>
+      showToast('Could not print. Write down the number and the code.', 'error'),
+    );
   return (
     <>
       <View
@@ -32,11 +37,7 @@ export function PaperSlip({ ticket, label, children }: PaperSlipProps): ReactNod
         </View>
         {children}
       </View>
-      <Button
-        label="Print slip"
-        icon="print"
-        onPress={() => printPage(slipPage(ticket, timeZone))}
-      />
+      <Button label="Print slip" icon="print" onPress={print} />
     </>
   );
 }
