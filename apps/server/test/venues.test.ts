@@ -18,6 +18,13 @@ test('a new venue is as its schema says, with a closed queue and its creator in 
   });
 });
 
+test('a pasted name is stored on one line, with plain spaces', async () => {
+  const { owner, venue } = await newVenue(server, { name: 'Café\u00a0Zürich\r\n\tBar' });
+  expect(venue.name).toBe('Café Zürich Bar');
+  const changed = await ok(owner.api.changeVenue(venue, { name: 'Blue  \n Room' }));
+  expect(changed.name).toBe('Blue Room');
+});
+
 test('bad input names its field and changes nothing, and stray fields are not stored', async () => {
   const { owner, venue } = await newVenue(server);
   const bad = [

@@ -4,5 +4,6 @@ export * from './count';
 export * from './curve';
 export * from './doors';
 export * from './line';
+export * from './names';
 export * from './plan';
 export * from './ticket';

@@ -1,4 +1,4 @@
-import { ALREADY_AT_ZERO } from '@vqc/rules';
+import { ALREADY_AT_ZERO, cleanName } from '@vqc/rules';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../context';
 import type { EventRow } from '../db/tables';
@@ -93,7 +93,7 @@ export function counterRoutes(
     changeDoor: ({ write, params, input }) =>
       write((draft) => {
         const door = doorOf(draft, params.deviceId);
-        const name = input.name === undefined ? door.name : input.name.trim() || null;
+        const name = input.name === undefined ? door.name : cleanName(input.name) || null;
         return doorView(
           draft.putDoor({ ...door, name, counting: input.signOff ? 0 : door.counting }),
         );

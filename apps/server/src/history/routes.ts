@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { cleanName } from '@vqc/rules';
 import type { FastifyReply } from 'fastify';
 import { planOf } from '../billing/plans';
 import type { Context } from '../context';
@@ -58,7 +59,10 @@ export function historyRoutes(context: Context): Handlers<HistoryCall> {
       return call.write(async (draft) => {
         const trx = await draft.query();
         const { id, name, note } = await findSession({ ...scope, db: trx }, call.params.sessionId);
-        const words = { name: edited(call.input.name, name), note: edited(call.input.note, note) };
+        const words = {
+          name: edited(call.input.name && cleanName(call.input.name), name),
+          note: edited(call.input.note, note),
+        };
         await trx.updateTable('sessions').set(words).where('id', '=', id).execute();
         draft.setVenue({ historyVersion: draft.venue.historyVersion + 1 });
         return words;

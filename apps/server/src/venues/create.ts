@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NewVenue } from '@vqc/models';
 import { CODE_LENGTH } from '@vqc/models/limits';
+import { cleanName } from '@vqc/rules';
 import { startSession } from '../counter/sessions';
 import type { Db, VenueRow } from '../db/tables';
 import { randomCode } from '../secrets';
@@ -17,7 +18,7 @@ export async function insertVenue(
   const { maxCapacity } = given;
   const venue: VenueRow = {
     id: venueId,
-    name: given.name.trim(),
+    name: cleanName(given.name),
     maxCapacity,
     groupSize: given.groupSize,
     arrivalWindowMin: given.arrivalWindowMin,

@@ -1,5 +1,5 @@
 import type { Venue, VenueChange } from '@vqc/models';
-import { mayAdd, planAt } from '@vqc/rules';
+import { cleanName, mayAdd, planAt } from '@vqc/rules';
 import { countVenuesHeld } from '../billing/plans';
 import type { Context } from '../context';
 import { noteContact } from '../counter/doors';
@@ -15,7 +15,7 @@ import { venueView } from './views';
 
 function stored(value: string | number | boolean | undefined): string | number | undefined {
   if (typeof value === 'boolean') return Number(value);
-  return typeof value === 'string' ? value.trim() : value;
+  return typeof value === 'string' ? cleanName(value) : value;
 }
 
 async function changeSettings(draft: Draft, given: VenueChange): Promise<void> {
