@@ -65,7 +65,8 @@ export const test = base.extend<Fixtures, { cameraFile: string }>({
     { scope: 'worker' },
   ],
 
-  camera: ({ cameraFile }, use) => use(createCamera(cameraFile)),
+  // For every test, or it would see the QR that the one before left in view.
+  camera: [({ cameraFile }, use) => use(createCamera(cameraFile)), { auto: true }],
 
   command: ['serve', { option: true }],
 
