@@ -19,21 +19,14 @@ function listPageFiles(): Plugin {
   };
 }
 
-/** The API client sends JSON by XMLHttpRequest. These parts of axios are a seventh of the page. */
-const UNUSED_AXIOS = /\/axios\/lib\/\w+\/(fetch|formDataToJSON|HttpStatusCode|CancelToken)\.js$/;
-
-function trimAxios(): Plugin {
-  return {
-    name: 'trim-axios',
-    load: (id) =>
-      UNUSED_AXIOS.test(id) ? 'export default null; export const getFetch = () => null;' : null,
+export default null; export const getFetch = () => null;' : null,
   };
 }
 
 export default defineConfig({
   base: BASE,
-  plugins: [tailwindcss(), trimAxios(), listPageFiles()],
-  resolve: { tsconfigPaths: true },
+  plugins: [tailwindcss(), listPageFiles()],
+  resolve: { tsconfigPaths: true, extensions: ['.web.ts', '.ts', '.tsx', '.mjs', '.js'] },
   build: {
     outDir: '../../dist/guest',
     emptyOutDir: true,

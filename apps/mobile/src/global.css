@@ -3,3 +3,10 @@
 @import "tailwindcss/utilities.css" source(".");
 @import "nativewind/theme";
 @import "@vqc/ui/theme.css";
+
+/* Phones would take 1rem as 14 points. A browser keeps its reader's own size. */
+@media native {
+  :root {
+    font-size: 16px;
+  }
+}

@@ -1,7 +1,7 @@
-import type { ErrorReply, GuestVenue, InputOf, ReplyOf } from '@vqc/models';
-import { type CallName, type ParamsOf, routes, SERVER_TIME_HEADER } from '@vqc/models/routes';
-import axios, { type AxiosError, type AxiosResponse } from 'axios';
-import { type ApiError, NO_CONNECTION, type Result } from './result';
+import type { GuestVenue, InputOf, ReplyOf } from '@vqc/models';
+import { type CallName, type ParamsOf, routes } from '@vqc/models/routes';
+import { ask, queryOf } from './ask';
+import type { Result } from './result';
 import { openStream, type Stream, type StreamOptions } from './stream';
 
 export interface ApiOptions {
@@ -37,21 +37,7 @@ export interface Api extends Calls {
   serverNow: () => number;
 }
 
-const TIMEOUT_MS = 15_000;
-const TIMED_OUT: ApiError = {
-  status: 0,
-  code: 'timeout',
-  message: 'The server took too long to answer. Try again.',
-};
-
-function errorOf({ status, data }: AxiosResponse<Partial<ErrorReply> | null>): ApiError {
-  if (data?.code && data.message)
-    return { ...data, status, code: data.code, message: data.message };
-  return NO_CONNECTION;
-}
-
 export function createApi(options: ApiOptions): Api {
-  const http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
   let clockOffsetMs = 0;
 
   function setServerTime(now: number): void {
@@ -65,28 +51,18 @@ export function createApi(options: ApiOptions): Api {
       object?,
     ];
     const token = access === 'anyone' ? null : options.token();
-    const response = await http
-      .request({
-        method,
-        baseURL: options.baseUrl(),
-        url: path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params[key] ?? '')),
-        headers: token ? { authorization: `Bearer ${token}` } : {},
-        ...(method === 'GET' ? { params: input } : { data: input ?? {} }),
-      })
-      .catch((error: AxiosError) => error);
-
-    if (response instanceof Error) {
-      const timedOut = response.code === 'ECONNABORTED' && /timeout/i.test(response.message);
-      return [timedOut ? TIMED_OUT : NO_CONNECTION, null];
-    }
-    // A captive portal or a proxy answers too. Only the product's own replies carry its clock.
-    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
-    if (!serverTime) return [NO_CONNECTION, null];
-    setServerTime(serverTime);
-
-    if (response.status < 300) return [null, response.data];
-    if (response.status === 401 && token) options.onUnauthorized?.(token);
-    return [errorOf(response), null];
+    const filled = path.replace(/:(\w+)/g, (_, key: string) =>
+      encodeURIComponent(params[key] ?? ''),
+    );
+    const url = options.baseUrl() + filled;
+    const result = await ask(
+      method === 'GET'
+        ? { method, token, url: url + queryOf(input) }
+        : { method, token, url, body: JSON.stringify(input ?? {}) },
+      setServerTime,
+    );
+    if (result[0]?.status === 401 && token) options.onUnauthorized?.(token);
+    return result;
   }
 
   const calls = Object.fromEntries(

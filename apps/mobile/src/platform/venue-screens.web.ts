@@ -1,4 +1,4 @@
-import { ctx as routeFiles } from 'expo-router/_ctx';
+const routeFiles = require.context('../app/venues', true, /\.tsx$/, 'lazy');
 
 /**
  * Loads a venue's other screens ahead of the first tap, from the offline copy where there is one.
@@ -8,6 +8,6 @@ export async function loadVenueScreens(): Promise<void> {
   await navigator.serviceWorker?.ready;
   for (const file of routeFiles.keys()) {
     // A screen that fails to come now is asked for again when it is opened.
-    if (file.startsWith('./venues/')) await routeFiles(file).catch(() => {});
+    await routeFiles<Promise<unknown>>(file).catch(() => {});
   }
 }

@@ -5,7 +5,6 @@ import postcss from 'postcss';
 
 const require = createRequire(import.meta.url);
 const { compile } = require('react-native-css/compiler');
-const { cssOptions } = require('../../metro-transformer.js');
 
 /** The app's classes as native styles, in JSON: what Metro puts into a phone's bundle. */
 export async function compileStyles() {
@@ -13,5 +12,5 @@ export async function compileStyles() {
   const { css } = await postcss(tailwind({ optimize: true })).process(await readFile(from), {
     from,
   });
-  return JSON.stringify(compile(css, cssOptions).stylesheet());
+  return JSON.stringify(compile(css).stylesheet());
 }
