@@ -20,7 +20,10 @@ for (const host of ['127.0.0.1', INSECURE_HOST]) {
     const { venue } = await newVenue(server, OPEN_LINE);
     const { page } = await device({ permissions: [] });
     const calls = [];
-    page.on('request', (request) => request.resourceType() === 'fetch' && calls.push(request.url()));
+    page.on(
+      'request',
+      (request) => request.resourceType() === 'fetch' && calls.push(request.url()),
+    );
     await page.goto(`${link.url.replace('127.0.0.1', host)}/j/${venue.joinCode}`);
     await expect(button(page, 'Join line')).toBeVisible();
     expect(calls).toEqual([]);

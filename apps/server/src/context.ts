@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { CodeSender } from './auth/mail';
+import type { SignInCodes } from './auth/codes';
 import type { Tokens } from './auth/tokens';
 import type { ReceiptVerifier } from './billing/verifier';
 import type { Database } from './db/database';
@@ -18,10 +18,6 @@ export interface Context {
   now: () => number;
   log: FastifyBaseLogger;
   publicUrl: () => string;
-  /** The stand-in signs anyone in with 000000. */
-  standIn: boolean;
-  sendCode: CodeSender;
-  /** Without mail, `sendCode` prints. */
-  mailsCodes: boolean;
+  codes: SignInCodes;
   verifier: ReceiptVerifier | null;
 }

@@ -2,8 +2,9 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { version } from '../../../package.json';
 import { grantPro } from './cli/grant';
-import { demo, serve } from './cli/serve';
+import { serve } from './cli/serve';
 import { copySqlite } from './db/sqlite';
+import { demo } from './demo/command';
 import { readSettings, type Settings } from './settings';
 
 const HELP = `Usage: virtual-queue-counter [command]

@@ -2,8 +2,9 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { reachableUrl } from './address';
 import { assemble } from './assemble';
-import { type CodeSender, createCodeSender } from './auth/mail';
-import { type ReceiptVerifier, standInVerifier } from './billing/verifier';
+import { oneTimeCodes, type SignInCodes } from './auth/codes';
+import { createCodeSender } from './auth/mail';
+import type { ReceiptVerifier } from './billing/verifier';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { claimFolder } from './db/sqlite';
@@ -21,13 +22,11 @@ export interface ServerOptions {
   settings: Settings;
   /** The folder that holds the two web builds, `app` and `guest`. */
   webRoot: string;
-  /** Signs anyone in with 000000, and accepts fake receipts. */
-  standIn?: boolean;
   inMemory?: boolean;
   /** Where a store's receipt check plugs in. */
   verifier?: ReceiptVerifier;
   now?: () => number;
-  sendCode?: CodeSender;
+  codes?: SignInCodes;
   /** Runs once the database is open, before the first request. */
   prepare?: (context: Context) => Promise<unknown>;
 }
@@ -46,7 +45,7 @@ const BACKLOG = 16_384;
 const GRACE_MS = 3000;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings, standIn = false, now = Date.now } = options;
+  const { settings, now = Date.now } = options;
   const { host, metricsPort } = settings;
   /** Run last first. */
   const closers: (() => unknown)[] = [];
@@ -68,11 +67,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const surroundings = {
       database,
       now,
-      standIn,
       publicUrl: () => settings.publicUrl ?? url,
-      sendCode: options.sendCode ?? createCodeSender(settings),
-      mailsCodes: settings.smtpUrl !== undefined,
-      verifier: options.verifier ?? (standIn ? standInVerifier : null),
+      codes: options.codes ?? oneTimeCodes(createCodeSender(settings)),
+      verifier: options.verifier ?? null,
     };
     const { context, audiences, streams } = assemble(app, surroundings, metrics);
     await options.prepare?.(context);

@@ -111,7 +111,9 @@ test('with SMTP_URL the code arrives by mail, and a failure is shown', async () 
   onTestFinished(() => mailing.close().then(() => smtp.close()));
   const api = apiAt(mailing.url);
 
-  expect(await ok(api.requestCode({ email: 'Owner@Example.com' }))).toEqual({ delivery: 'mail' });
+  expect(await ok(api.requestCode({ email: 'Owner@Example.com' }))).toEqual({
+    notice: 'The code is in your mail. It works once, for 10 minutes.',
+  });
   expect(mails).toEqual([
     { to: 'owner@example.com', text: expect.stringContaining('From: door@example.com') },
   ]);

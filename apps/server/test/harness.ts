@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { cleanEmail } from '@vqc/rules';
 import pg from 'pg';
-import { standInVerifier } from '../src/billing/verifier';
+import { oneTimeCodes } from '../src/auth/codes';
+import { standInVerifier } from '../src/demo/stand-ins';
 import { type RunningServer, startServer } from '../src/server';
 import { readSettings } from '../src/settings';
 import { apiAt, type Host, ok } from './people';
@@ -55,15 +56,17 @@ export async function startTestServer({
   const codes = new Map<string, string>();
   let aheadMs = 0;
   const now = (): number => (frozenAt ?? Date.now()) + aheadMs;
-  const sendCode = async (email: string, code: string): Promise<void> =>
-    void codes.set(email, code);
+  async function keepCode(email: string, code: string): Promise<string> {
+    codes.set(email, code);
+    return 'The test has the code.';
+  }
   const start = (): Promise<RunningServer> =>
     startServer({
       settings,
       now,
       webRoot: folder,
       verifier: standInVerifier,
-      ...(!settings.smtpUrl && { sendCode }),
+      ...(!settings.smtpUrl && { codes: oneTimeCodes(keepCode) }),
     });
 
   const running = await start();

@@ -10,9 +10,8 @@ export const codeRequestSchema = object({ email });
 export const verifyRequestSchema = object({ email, code: text({ min: 1, max: 40 }).required() });
 export const signOutRequestSchema = object({ everywhere: yesNo.optional() });
 
-/** Where a code went: by mail, into the server's own output, or nowhere, as the demo's is fixed. */
-export const codeSentSchema = object({ delivery: oneOf(['mail', 'printed', 'demo']).required() });
-export type CodeDelivery = InferType<typeof codeSentSchema>['delivery'];
+/** `notice` says where the code went, in words to show. */
+export const codeSentSchema = object({ notice: words });
 
 export const tokenSchema = object({ token: words });
 export const signInSchema = tokenSchema.shape({ userId: words, email: words });

@@ -1,13 +1,18 @@
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
-
-export type CodeSender = (email: string, code: string) => Promise<void>;
+import { CODE_LIFETIME_MIN, type SignInCodes } from './codes';
 
 /** Short enough that a failure is reported before the app stops waiting at 15 s. */
 const STEP_TIMEOUT_MS = 6000;
+const LIFETIME = `It works once, for ${CODE_LIFETIME_MIN} minutes.`;
 
-export function createCodeSender({ smtpUrl, mailFrom }: Settings): CodeSender {
-  if (!smtpUrl) return async (email, code) => console.log(`Sign-in code for ${email}: ${code}`);
+async function printCode(email: string, code: string): Promise<string> {
+  console.log(`Sign-in code for ${email}: ${code}`);
+  return `This server sends no mail, so its terminal shows the code. Ask whoever runs it. ${LIFETIME}`;
+}
+
+export function createCodeSender({ smtpUrl, mailFrom }: Settings): SignInCodes['send'] {
+  if (!smtpUrl) return printCode;
 
   const transport = createTransport({
     url: smtpUrl,
@@ -20,7 +25,8 @@ export function createCodeSender({ smtpUrl, mailFrom }: Settings): CodeSender {
       from: mailFrom,
       to: { name: '', address: email },
       subject: `${code} is your sign-in code`,
-      text: `Your sign-in code for Virtual Queue Counter is ${code}\n\nIt works once, for 10 minutes. If you did not ask for it, ignore this mail.\n`,
+      text: `Your sign-in code for Virtual Queue Counter is ${code}\n\n${LIFETIME} If you did not ask for it, ignore this mail.\n`,
     });
+    return `The code is in your mail. ${LIFETIME}`;
   };
 }

@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { CODE_LENGTH, STAND_IN_CODE } from '@vqc/models/limits';
+import { CODE_LENGTH } from '@vqc/models/limits';
 import { cleanEmail, cleanTyped } from '@vqc/rules';
 import type { Context } from '../context';
 import { badInput, Refusal } from '../errors';
 import type { Handlers } from '../http/call';
-import { issueCode, spendCode } from './codes';
 import { deleteAccount } from './delete-account';
 import { ensureUser } from './users';
 
 export function authRoutes(
   context: Context,
 ): Handlers<'requestCode' | 'verifyCode' | 'startGuest' | 'signOut' | 'deleteAccount'> {
-  const { writer, tokens, standIn } = context;
+  const { writer, tokens, codes } = context;
   return {
     async requestCode({ input }) {
-      if (standIn) return { delivery: 'demo' };
       const email = cleanEmail(input.email);
-      const code = await writer.runAcross([], ({ trx, now }) => issueCode(trx, email, now));
-      await context.sendCode(email, code).catch((error: Error) => {
+      const code = await writer.runAcross([], ({ trx, now }) => codes.issue(trx, email, now));
+      const notice = await codes.send(email, code).catch((error: Error) => {
         context.log.error({ reason: error.message }, 'Mail failed');
         throw new Refusal(
           503,
@@ -25,7 +23,7 @@ export function authRoutes(
           'The mail with your code could not be sent. Try again.',
         );
       });
-      return { delivery: context.mailsCodes ? 'mail' : 'printed' };
+      return { notice };
     },
 
     verifyCode({ input }) {
@@ -35,7 +33,7 @@ export function authRoutes(
         throw badInput('code', `The code is ${CODE_LENGTH.signIn} digits`);
       }
       return writer.runAcross([], async ({ trx, now }) => {
-        if (!(standIn ? code === STAND_IN_CODE : await spendCode(trx, email, code, now))) {
+        if (!(await codes.spend(trx, email, code, now))) {
           const message = 'That code is wrong or has expired. Check it, or ask for a new one.';
           throw new Refusal(400, 'wrong_code', message, 'code');
         }

@@ -1,5 +1,3 @@
-import { DAY_MS } from '@vqc/models/limits';
-
 export interface Purchase {
   /** The store's id for this payment. A renewal has a new one. */
   id: string;
@@ -8,6 +6,3 @@ export interface Purchase {
 
 /** Asks a store about a receipt. Null means that the store does not accept it. */
 export type ReceiptVerifier = (receipt: string, now: number) => Promise<Purchase | null>;
-
-export const standInVerifier: ReceiptVerifier = async (receipt, now) =>
-  receipt.startsWith('stand-in:') ? { id: receipt, expiresAt: now + 30 * DAY_MS } : null;

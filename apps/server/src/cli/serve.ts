@@ -1,7 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { STAND_IN_CODE } from '@vqc/models/limits';
 import { isLoopback } from '../address';
-import { SAMPLE_EMAIL, seedSample } from '../sample/seed';
 import { type RunningServer, type ServerOptions, startServer } from '../server';
 import type { Settings } from '../settings';
 
@@ -15,7 +13,11 @@ function explain(error: NodeJS.ErrnoException & { port?: number }, { host }: Set
   throw new Error(`Cannot listen on ${host} (${error.code}). Check HOST and PORT.`);
 }
 
-async function run(options: Omit<ServerOptions, 'webRoot'>, notes: string[]): Promise<void> {
+/** Serves until a signal comes, and prints where, with `notes` below. */
+export async function runServer(
+  options: Omit<ServerOptions, 'webRoot'>,
+  notes: string[],
+): Promise<void> {
   const { settings } = options;
   const server: RunningServer = await startServer({ ...options, webRoot: WEB_ROOT }).catch(
     (error) => explain(error, settings),
@@ -32,12 +34,5 @@ async function run(options: Omit<ServerOptions, 'webRoot'>, notes: string[]): Pr
 export function serve(settings: Settings): Promise<void> {
   const notes = [`Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`];
   if (!settings.smtpUrl) notes.push('Sign-in codes are printed here until SMTP_URL is set');
-  return run({ settings }, notes);
-}
-
-export function demo(settings: Settings): Promise<void> {
-  return run({ settings, standIn: true, inMemory: true, prepare: seedSample }, [
-    `Demo: nothing is saved, and any email signs in with the code ${STAND_IN_CODE}`,
-    `Sign in as ${SAMPLE_EMAIL} to see the sample venue`,
-  ]);
+  return runServer({ settings }, notes);
 }

@@ -1,4 +1,3 @@
-import type { CodeDelivery } from '@vqc/models';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
@@ -12,7 +11,7 @@ export function SignInRoute(): ReactNode {
   const { invite } = useLocalSearchParams<{ invite?: string }>();
   const { user, expired } = useStore(account);
   const [email, setEmail] = useState('');
-  const [delivery, setDelivery] = useState<CodeDelivery | null>(null);
+  const [notice, setNotice] = useState<string | null>(null);
 
   if (user) return <Redirect href={invite ? `/invite/${encodeURIComponent(invite)}` : '/venues'} />;
   return (
@@ -24,9 +23,9 @@ export function SignInRoute(): ReactNode {
         />
       )}
       {invite && <Banner tone="live" icon="mail" message="Sign in to accept your invite." />}
-      {!delivery && <EmailStep email={email} onChange={setEmail} onSent={setDelivery} />}
-      {delivery && (
-        <CodeStep email={email} delivery={delivery} onChangeEmail={() => setDelivery(null)} />
+      {notice === null && <EmailStep email={email} onChange={setEmail} onSent={setNotice} />}
+      {notice !== null && (
+        <CodeStep email={email} notice={notice} onChangeEmail={() => setNotice(null)} />
       )}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { isUnanswered } from '@vqc/api';
-import type { CodeDelivery } from '@vqc/models';
-import { CODE_LENGTH, STAND_IN_CODE } from '@vqc/models/limits';
+import { CODE_LENGTH } from '@vqc/models/limits';
 import { cleanEmail, cleanTyped } from '@vqc/rules';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
@@ -12,24 +11,14 @@ import { useAction } from '@/hooks/use-action';
 import { account, api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 
-/** What stands before and after the address. */
-const whereToLook: Record<CodeDelivery, [string, string]> = {
-  mail: ['Sent to', 'It works for 10 minutes.'],
-  printed: [
-    'This server sends no mail, so its terminal shows the code for',
-    'Ask whoever runs it. It works for 10 minutes.',
-  ],
-  demo: ['This demo sends no mail to', `Type ${STAND_IN_CODE}.`],
-};
-
 interface CodeStepProps {
   email: string;
-  delivery: CodeDelivery;
+  /** The server's word on where the code went. */
+  notice: string;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, delivery, onChangeEmail }: CodeStepProps): ReactNode {
-  const [before, after] = whereToLook[delivery];
+export function CodeStep({ email, notice, onChangeEmail }: CodeStepProps): ReactNode {
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
   const verify = useAction(account.signIn);
@@ -54,9 +43,8 @@ export function CodeStep({ email, delivery, onChangeEmail }: CodeStepProps): Rea
   return (
     <>
       <Card label="Step 2 of 2" title="Your code">
-        <Copy tone="quiet">
-          {before} <Copy strong>{cleanEmail(email)}</Copy>. {after}
-        </Copy>
+        <Copy strong>{cleanEmail(email)}</Copy>
+        <Copy tone="quiet">{notice}</Copy>
         <Field
           code
           autoFocus

@@ -1,5 +1,4 @@
 import { isUnanswered } from '@vqc/api';
-import type { CodeDelivery } from '@vqc/models';
 import { cleanEmail } from '@vqc/rules';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
@@ -13,7 +12,7 @@ import { api } from '@/lib/stores';
 interface EmailStepProps {
   email: string;
   onChange: (email: string) => void;
-  onSent: (delivery: CodeDelivery) => void;
+  onSent: (notice: string) => void;
 }
 
 export function EmailStep({ email, onChange, onSent }: EmailStepProps): ReactNode {
@@ -22,7 +21,7 @@ export function EmailStep({ email, onChange, onSent }: EmailStepProps): ReactNod
 
   async function send(): Promise<void> {
     const sent = await run({ email: cleanEmail(email) });
-    if (sent) onSent(sent.delivery);
+    if (sent) onSent(sent.notice);
   }
 
   return (
