@@ -19,10 +19,6 @@ function listPageFiles(): Plugin {
   };
 }
 
-export default null; export const getFetch = () => null;' : null,
-  };
-}
-
 export default defineConfig({
   base: BASE,
   plugins: [tailwindcss(), listPageFiles()],
