@@ -1,13 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { type GuestLink, openGuestLink } from '../../apps/server/test/guest-link';
+import { type NetworkLink, openNetworkLink } from '../../apps/server/test/network-link';
 import { test as base } from './fixtures';
 import { button } from './queue-locators';
 import { readQr } from './read-qr';
 
 /** Adds `link`, a way to the server that the test can break and measure. */
-export const guestTest = base.extend<{ link: GuestLink }>({
+export const guestTest = base.extend<{ link: NetworkLink }>({
   link: async ({ server }, use) => {
-    const link = await openGuestLink(server.url);
+    const link = await openNetworkLink(server.url);
     await use(link);
     link.close();
   },

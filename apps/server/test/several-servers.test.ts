@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../../../scripts/lib/postgres.js';
 import { startBusyNight } from './busy-night';
 import { newDatabaseUrl } from './harness';
+import { openNetworkLink } from './network-link';
 import { apiAt, count, newGuest, newMember, newVenue, OPEN_LINE, ok } from './people';
 import { clusterUrl, outcomeOf, query, rawStream, realServer } from './real-server';
 
@@ -113,6 +114,26 @@ describe.runIf(clusterUrl)('servers that share PostgreSQL', () => {
 
     const { present } = await night.endAndAudit(servers[0].env);
     await expect.poll(() => devices.map((device) => device())).toEqual([present, present]);
+  }, 180_000);
+
+  test('give up connections that fall silent, and catch up on new ones', async () => {
+    const here = await realServer();
+    const address = new URL(here.env.DATABASE_URL);
+    const link = await openNetworkLink(address.href);
+    onTestFinished(link.close);
+    address.port = new URL(link.url).port;
+    const there = await realServer({ DATABASE_URL: address.href });
+    const { owner, venue } = await newVenue(there);
+    const device = watchCount(there, venue, owner.token);
+    await expect.poll(device).toBe(0);
+
+    link.strand();
+    await ok(count(apiAt(here.url, owner.token), venue, 7));
+    const id = crypto.randomUUID();
+    expect((await count(owner.api, venue, 1, id))[0]).toMatchObject({ status: 503 });
+    const patience = { timeout: 90_000 };
+    await expect.poll(async () => (await count(owner.api, venue, 1, id))[0], patience).toBeNull();
+    await expect.poll(device, patience).toBe(8);
   }, 180_000);
 
   test('catch up on what they missed while their connection was lost', async () => {

@@ -5,19 +5,19 @@ import { createTicketStore } from '@vqc/stores/ticket';
 import { mustStayOpen } from '@vqc/stores/ticket-state';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
-import { type GuestLink, openGuestLink } from './guest-link';
 import { startTestServer, type TestServer } from './harness';
+import { type NetworkLink, openNetworkLink } from './network-link';
 import { newGuest, newVenue, OPEN_LINE, ok, type Person } from './people';
 
 let server: TestServer;
-let link: GuestLink;
+let link: NetworkLink;
 let owner: Person;
 let venue: Venue;
 let disk: Map<string, string>;
 
 beforeEach(async () => {
   server = await startTestServer();
-  link = await openGuestLink(server.url);
+  link = await openNetworkLink(server.url);
   ({ owner, venue } = await newVenue(server, { ...OPEN_LINE, groupSize: 2 }));
   disk = new Map();
 });

@@ -2,7 +2,7 @@ import { Migrator } from 'kysely';
 import type { Settings } from '../settings';
 import type { Database } from './database';
 import * as format1 from './format-1';
-import { openPostgres } from './postgres';
+import { openForMigration, openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Db } from './tables';
 
@@ -25,11 +25,13 @@ export async function openDatabase(
   place: Pick<Settings, 'dataDir' | 'databaseUrl'> | 'memory',
   onTrouble: (error: Error) => void,
 ): Promise<Database> {
-  let database: Database;
-  if (place === 'memory') database = openSqlite();
-  else if (place.databaseUrl) database = openPostgres(place.databaseUrl, onTrouble);
-  else database = openSqlite(place.dataDir);
+  if (place !== 'memory' && place.databaseUrl) {
+    const migrating = openForMigration(place.databaseUrl, onTrouble);
+    await migrate(migrating).finally(() => migrating.destroy());
+    return openPostgres(place.databaseUrl, onTrouble);
+  }
 
+  const database = openSqlite(place === 'memory' ? undefined : place.dataDir);
   try {
     await migrate(database.db);
   } catch (error) {

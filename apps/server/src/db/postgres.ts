@@ -1,12 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import type { Database, Notice } from './database';
+import type { Database } from './database';
+import { openNotices } from './postgres-notices';
 import { openWriting } from './postgres-writing';
-import type { Tables } from './tables';
+import type { Db, Tables } from './tables';
 
-const CHANNEL = 'virtual_queue_counter';
-const RELISTEN_MS = 1000;
+/** A process that stalls while it holds a venue must not stop the others for long. */
+const LOCK_HELD_MS = 10_000;
+/** After a failover a connection may only fall silent, which TCP takes a quarter of an hour to see. */
+const ANSWER_WITHIN_MS = LOCK_HELD_MS + 2000;
 /** The default assumes a spinning disk, and scans a young table of events at every commit. */
 const SET_UP = 'set random_page_cost = 1';
 
@@ -14,19 +16,44 @@ const SET_UP = 'set random_page_cost = 1';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function openPostgres(url: string, onTrouble: (error: Error) => void): Database {
-  const config: pg.ClientConfig = {
+function configOf(url: string): pg.ClientConfig {
+  return {
     connectionString: url,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // A process that stalls while it holds a venue must not stop the others for long.
-    idle_in_transaction_session_timeout: 10_000,
+    idle_in_transaction_session_timeout: LOCK_HELD_MS,
   };
-  const pool = new pg.Pool({ ...config, max: 9 });
+}
+
+function openPool(config: pg.PoolConfig, onTrouble: (error: Error) => void): pg.Pool {
+  const pool = new pg.Pool(config);
   pool.on('error', onTrouble);
   // A borrowed connection that breaks fails its next query, which is where it is handled.
   pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+/** pg's own `query_timeout` would put the stuck connection back into the pool. */
+function endSilentLoans(pool: pg.Pool, onTrouble: (error: Error) => void): void {
+  const deadlines = new WeakMap<pg.PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) => {
+    const end = (): unknown => client.end().catch(onTrouble);
+    deadlines.set(client, setTimeout(end, ANSWER_WITHIN_MS));
+  });
+  pool.on('release', (_, client) => clearTimeout(deadlines.get(client)));
+}
+
+/** One connection with no limit on time, as a migration needs. */
+export function openForMigration(url: string, onTrouble: (error: Error) => void): Db {
+  const pool = openPool({ ...configOf(url), max: 1 }, onTrouble);
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function openPostgres(url: string, onTrouble: (error: Error) => void): Database {
+  const config = configOf(url);
+  const pool = openPool({ ...config, max: 9 }, onTrouble);
+  endSilentLoans(pool, onTrouble);
 
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({
@@ -36,47 +63,17 @@ export function openPostgres(url: string, onTrouble: (error: Error) => void): Da
       },
     }),
   });
-  const writing = openWriting(config, SET_UP, onTrouble);
-  const sender = randomUUID();
-  let listener: pg.Client | undefined;
-  let relisten: NodeJS.Timeout | undefined;
-
-  function listen(onNotice: (notice: Notice) => void): void {
-    const client = new pg.Client(config);
-    listener = client;
-    function replace(error: Error): void {
-      if (listener !== client) return;
-      onTrouble(error);
-      listener = undefined;
-      client.end().catch(onTrouble);
-      relisten = setTimeout(listen, RELISTEN_MS, onNotice);
-    }
-    client.on('error', replace);
-    client.on('notification', ({ payload = '' }) => {
-      const [from, notice]: [string, Notice] = JSON.parse(payload);
-      if (from !== sender) onNotice(notice);
-    });
-    client
-      .connect()
-      .then(() => client.query(`listen ${CHANNEL}`))
-      .catch(replace);
-  }
+  const writing = openWriting({ ...config, query_timeout: ANSWER_WITHIN_MS }, SET_UP, onTrouble);
+  const notices = openNotices(config, pool, onTrouble);
 
   return {
     ...writing,
+    ...notices,
     db,
     shared: true,
     locking: (query) => query.forUpdate(),
-    announce: (notice) => {
-      const payload = JSON.stringify([sender, notice]);
-      pool.query('select pg_notify($1, $2)', [CHANNEL, payload]).catch(onTrouble);
-    },
-    listen,
     close: async () => {
-      const last = listener;
-      listener = undefined;
-      clearTimeout(relisten);
-      await Promise.all([last?.end(), writing.close(), db.destroy()]);
+      await Promise.all([notices.close(), writing.close(), pool.end()]);
     },
   };
 }

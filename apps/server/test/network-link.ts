@@ -1,17 +1,19 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
-/** The network between a guest's phone and the server, which a test can break and measure. */
-export interface GuestLink {
+/** The network in front of a server on loopback, which a test can break and measure. */
+export interface NetworkLink {
   url: string;
   /** `dead` drops every connection. `deaf` delivers requests and loses what comes back. */
   set(quality: 'good' | 'dead' | 'deaf'): void;
+  /** The connections that are open now fall silent for good. New ones work. */
+  strand(): void;
   /** Bytes sent to the phone, headers included, for all but the heading font. */
   received(): number;
   close(): void;
 }
 
-export async function openGuestLink(serverUrl: string): Promise<GuestLink> {
+export async function openNetworkLink(serverUrl: string): Promise<NetworkLink> {
   const phones = new Set<Socket>();
   let quality = 'good';
   let received = 0;
@@ -44,6 +46,9 @@ export async function openGuestLink(serverUrl: string): Promise<GuestLink> {
   return {
     url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
     set,
+    strand: () => {
+      for (const phone of phones) phone.removeAllListeners('data');
+    },
     received: () => received,
     close: () => {
       set('dead');
