@@ -7,6 +7,7 @@ import { once } from '../src/writer/once';
 import { startTestServer } from './harness';
 import { ok } from './people';
 import { leave, openLine, refusalOf } from './queue-scene';
+import { outcomeOf, rawStream } from './real-server';
 
 const server = await startTestServer({ env: { RATE_LIMITS: 'on' } });
 afterAll(() => server.close());
@@ -69,6 +70,16 @@ test('ending a long line that was cut short is finished by the retry, which spar
 
   expect(await ok(line.api.endLine(line.venue, { id }))).toEqual({ ended: 1400 });
   expect(await line.numbers()).toEqual([1401]);
+});
+
+test('a door is told to read a long line afresh when it ends, and is not sent each ticket', async () => {
+  const line = await longLine(5000);
+  const door = await rawStream(server.url, line.venue, line.owner.token);
+  await outcomeOf(door);
+  await ok(line.api.endLine(line.venue));
+  const lineEvents = () => door.events.filter(({ type }) => type === 'ticket');
+  await expect.poll(() => lineEvents().at(-1)).toMatchObject({ restart: true, tickets: [] });
+  expect(lineEvents().every(({ restart }) => restart)).toBe(true);
 });
 
 test('guessing the last four is throttled, and the camera still works', async () => {

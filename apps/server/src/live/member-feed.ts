@@ -1,5 +1,5 @@
 import type { MemberEvent } from '@vqc/models';
-import { BOUNDS, DEFAULT_PAGE_SIZE, SECOND_MS } from '@vqc/models/limits';
+import { BOUNDS, DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import { doorViews } from '../counter/doors';
@@ -9,6 +9,7 @@ import { livePage } from '../queue/tickets';
 import { lineTicketViews } from '../queue/views';
 import type { Change, VenueState } from '../venues/state';
 import { countView, settingsView } from '../venues/views';
+import { paced } from './pace';
 import { refuse, send } from './send';
 
 interface Device {
@@ -27,8 +28,10 @@ function accessEvent({ status, role }: MemberRow): MemberEvent {
 export class MemberFeed {
   private readonly devices = new Set<Device>();
   private venue: VenueRow;
-  private doorsSentAt = -Infinity;
-  private doorsTimer: NodeJS.Timeout | undefined;
+  /** Every press changes a door. */
+  private readonly sendDoors = paced(() => this.send(this.devices, this.doorsEvent()));
+  /** Ticket by ticket, the end of a long line would be megabytes for each device. */
+  private readonly sendLine = paced(() => this.send(this.devices, this.lineEvent()));
 
   constructor(
     private readonly context: Context,
@@ -66,12 +69,12 @@ export class MemberFeed {
       this.send(this.devices, this.settingsEvent());
     }
     this.sendCount(this.devices);
-    if (change.tickets.length > BOUNDS.pageSize.max) this.send(this.devices, this.lineEvent());
+    if (change.tickets.length >= BOUNDS.pageSize.max) this.sendLine();
     else if (change.tickets.length > 0) {
       const tickets = lineTicketViews(this.state, change.tickets);
       this.send(this.devices, { type: 'ticket', version: change.counter.version, tickets });
     }
-    if (change.doors.length > 0) this.scheduleDoors();
+    if (change.doors.length > 0) this.sendDoors();
   }
 
   private send(devices: Iterable<Device>, event: MemberEvent): void {
@@ -100,16 +103,6 @@ export class MemberFeed {
       device.lastCount = held;
       this.send([device], { type: 'count', ...count, marks: marksView(door) });
     }
-  }
-
-  /** Every press changes a door, so the list goes out at most once a second. */
-  private scheduleDoors(): void {
-    const wait = Math.max(0, this.doorsSentAt + SECOND_MS - performance.now());
-    this.doorsTimer ??= setTimeout(() => {
-      this.doorsTimer = undefined;
-      this.doorsSentAt = performance.now();
-      this.send(this.devices, this.doorsEvent());
-    }, wait).unref();
   }
 
   private settingsOf(venue: VenueRow): string {

@@ -1,10 +1,11 @@
+import { BOUNDS } from '@vqc/models/limits';
 import type { TicketRow } from '../db/tables';
 import type { Draft } from '../writer/draft';
 import type { Writer } from '../writer/writer';
 import { expire } from './endings';
 
 /** Ending a whole long line in one commit would keep every door on the server waiting for seconds. */
-const TICKETS_PER_COMMIT = 500;
+const TICKETS_PER_COMMIT = BOUNDS.pageSize.max;
 
 /** A stretch of the line that is to end, as it stood at `version`. */
 interface Stretch {

@@ -1,8 +1,10 @@
 import { isLive } from '@vqc/rules';
 import type { TicketRow } from '../db/tables';
 
-/** Past this many changes at once, sorting afresh beats moving the list for each. */
+/** Past this many changes at once, sorting their stretch afresh beats moving the list for each. */
 const RESORT_FROM = 200;
+
+const rising = (a: number, b: number): number => a - b;
 
 /** A venue's live tickets, indexed so that no question about one walks the line. */
 export class Line {
@@ -63,10 +65,17 @@ export class Line {
       if (waits) this.waitingSeqs.splice(this.aheadOf(ticket.seq), 0, ticket.seq);
       else this.waitingSeqs.splice(this.aheadOf(ticket.seq), 1);
     }
-    if (!resort) return;
-    this.waitingSeqs = [...this.bySeq.keys()]
-      .filter((seq) => !this.calledBySeq.has(seq))
-      .sort((a, b) => a - b);
+    if (resort) this.resortAround(tickets.map(({ seq }) => seq).sort(rising));
+  }
+
+  private resortAround(changed: number[]): void {
+    const seqs = this.waitingSeqs;
+    const start = this.aheadOf(changed[0] as number);
+    const end = this.aheadOf((changed.at(-1) as number) + 1);
+    const stretch = [...new Set(seqs.slice(start, end).concat(changed))]
+      .filter((seq) => this.bySeq.get(seq)?.status === 'waiting')
+      .sort(rising);
+    this.waitingSeqs = seqs.slice(0, start).concat(stretch, seqs.slice(end));
   }
 
   private add(ticket: TicketRow): void {

@@ -109,13 +109,8 @@ export class Draft {
     this.setLine();
     const values = { ...changes, version: this.newVersion() };
     const trx = await this.query();
-    for (const seqs of chunks(tickets.map((ticket) => ticket.seq))) {
-      await trx
-        .updateTable('tickets')
-        .set(values)
-        .where('venueId', '=', this.venue.id)
-        .where('seq', 'in', seqs)
-        .execute();
+    for (const ids of chunks(tickets.map(({ id }) => id))) {
+      await trx.updateTable('tickets').set(values).where('id', 'in', ids).execute();
     }
     const changed = tickets.map((ticket) => ({ ...ticket, ...values }));
     this.noteTickets(changed);
