@@ -1,6 +1,6 @@
 import 'ws';
 
-// ws exports its framer, but its published types leave it out.
+// ws made its framer public for broadcasts (websockets/ws#1016), but @types/ws leaves it out.
 declare module 'ws' {
   const Sender: {
     frame: (data: Buffer, options: { fin: boolean; opcode: number; mask: false }) => Buffer[];
