@@ -7,9 +7,18 @@ export function mustBe(what: string): Message {
   return ({ path }) => `${path} must be ${what}`;
 }
 
+/** One test rather than yup's three: their number is most of what checking a press costs. */
 export function wholeNumber({ min, max }: Bounds): NumberSchema<number | undefined> {
   const message = mustBe(`a whole number from ${min} to ${max}`);
-  return number().typeError(message).integer(message).min(min, message).max(max, message);
+  return number()
+    .typeError(message)
+    .test({
+      name: 'integer',
+      message,
+      params: { min, max },
+      skipAbsent: true,
+      test: (value = min) => Number.isInteger(value) && value >= min && value <= max,
+    });
 }
 
 /** Control characters other than tab and line breaks, and halves of a surrogate pair. */

@@ -38,10 +38,13 @@ export function readPress(item: unknown): ReadPress {
 
 /** The events that must be looked up before these presses can be judged. */
 export function eventIdsOf(presses: ReadPress[]): string[] {
-  return presses.flatMap((press) => {
-    if (press.kind === 'bad') return [];
-    return press.target ? [press.id, press.target] : [press.id];
-  });
+  const ids: string[] = [];
+  for (const press of presses) {
+    if (press.kind === 'bad') continue;
+    ids.push(press.id);
+    if (press.target) ids.push(press.target);
+  }
+  return ids;
 }
 
 export function oldestAge(presses: ReadPress[]): number {

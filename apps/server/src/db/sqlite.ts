@@ -63,7 +63,7 @@ export function openSqlite(dataDir?: string): Database {
     const places = `values (${columns.map(() => '?')})`;
     const statement = file.prepare(saveStatement(db, table, columns, places));
     const saver = (row: object): void =>
-      void statement.run(columns.map((name) => Reflect.get(row, name)));
+      void statement.run(...columns.map((name) => row[name as keyof object]));
     savers.set(table, saver);
     return saver;
   }

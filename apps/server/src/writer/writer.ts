@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { type Database, RolledBack } from '../db/database';
+import type { Wanted } from '../db/opening';
 import type { CounterRow, Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { type Change, dropUnused, readChange, VenueState } from '../venues/state';
@@ -14,9 +15,7 @@ export interface WriterHooks {
   onCommit: (changes: Change[], commands: number, seconds: number) => void;
 }
 
-interface Job {
-  venueIds: readonly string[];
-  eventIds: readonly string[];
+interface Job extends Wanted {
   /** Runs the command, and returns what answers it once the commit is safe. */
   run: (commit: Commit) => Promise<() => void>;
   fail: (error: unknown) => void;
@@ -25,6 +24,16 @@ interface Job {
 /** Bounds how long one commit holds the event loop, and the venues named in one notice. */
 const MAX_COMMANDS = 128;
 const MAX_PRESSES = 1000;
+
+function wantedBy(jobs: Job[]): Wanted {
+  const venueIds = new Set<string>();
+  const eventIds: string[] = [];
+  for (const job of jobs) {
+    for (const venueId of job.venueIds) venueIds.add(venueId);
+    eventIds.push(...job.eventIds);
+  }
+  return { venueIds: [...venueIds], eventIds };
+}
 
 /**
  * Runs commands in the order in which they arrive. Those that come while a commit is under way
@@ -102,8 +111,7 @@ export class Writer {
 
   private async commit(jobs: Job[]): Promise<void> {
     const startedAt = performance.now();
-    const venueIds = [...new Set(jobs.flatMap((job) => job.venueIds))];
-    const eventIds = jobs.flatMap((job) => job.eventIds);
+    const { venueIds, eventIds } = wantedBy(jobs);
     const answers: (() => void)[] = [];
     let changes: Change[] = [];
     try {
