@@ -316,7 +316,7 @@ for (const [where, prefix] of [
         await expect(button(page, 'Join line')).toBeVisible();
       }
       await find('AB12');
-      await expect(page.getByText('The code has 6 characters, not 4')).toBeVisible();
+      await expect(page.getByText('The code needs 6 characters, and this has 4')).toBeVisible();
       await expectAccessible(page);
       await find('ZZZZZZ');
       await expect(heading(page, 'No line has this code')).toBeVisible();

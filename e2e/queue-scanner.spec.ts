@@ -141,7 +141,7 @@ for (const [situation, options, explanation] of [
 
     await enterByHand(page, 'one', 'AB');
     await expect(page.getByText('Use digits, like 42')).toBeVisible();
-    await expect(page.getByText('The code has 4 characters, not 2')).toBeVisible();
+    await expect(page.getByText('The code needs 4 characters, and this has 2')).toBeVisible();
     await expectAccessible(page);
 
     await enterByHand(page, '2', token.slice(-4));

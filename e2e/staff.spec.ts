@@ -41,7 +41,7 @@ test('an invite is made and used by keyboard alone, survives sign-in and works o
   const { page } = await device({ path: '/app' });
   await pressByKeyboard(button(page, 'I have an invite'));
   await typeByKeyboard(page.getByLabel('Invite code'), code.slice(1));
-  await expect(page.getByText('The code has 8 characters, not 7')).toBeVisible();
+  await expect(page.getByText('The code needs 8 characters, and this has 7')).toBeVisible();
   await expectAccessible(page);
   await page.keyboard.press('ControlOrMeta+a');
   await typeByKeyboard(page.getByLabel('Invite code'), code.toLowerCase().replace(/^..../, ' $&-'));

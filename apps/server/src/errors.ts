@@ -16,6 +16,10 @@ export function badInput(field: string, message: string): Refusal {
   return new Refusal(400, 'bad_input', message, field);
 }
 
+export function signInRequired(): Refusal {
+  return new Refusal(401, 'bad_token', 'Sign in again');
+}
+
 export function notFound(what: string): Refusal {
   return new Refusal(404, 'not_found', `${what} not found`);
 }

@@ -30,6 +30,8 @@ Settings come from the environment:
 
 function backup(settings: Settings, file: string): void {
   if (settings.databaseUrl) throw new Error('backup copies SQLite. For PostgreSQL, use pg_dump.');
+  // The copy holds members' emails and every live ticket's QR.
+  process.umask(0o077);
   copySqlite(settings.dataDir, resolve(file));
   console.log(`Saved a copy in ${resolve(file)}`);
 }

@@ -1,14 +1,10 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
+import { MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
+import { cleanUp } from './clean-up';
 import type { Context } from './context';
 import { chunks } from './db/bulk';
 import { countersNamed } from './db/opening';
 import type { Audiences } from './live/audiences';
 import { type Streams, SWEEP_EVERY_MS } from './live/streams';
-import { GUEST_LINK_MS } from './queue/second-chance';
-import { purgeAbandonedVenues } from './venues/purge';
-
-/** A press needs no such record: its event is kept for good, and answers any replay. */
-const ACTION_IDS_KEPT_MS = 30 * DAY_MS;
 
 /** Any commit passes a venue's deadlines, so an empty one is all that it takes. */
 async function passDueDeadlines({ db, writer, now }: Context): Promise<void> {
@@ -26,25 +22,6 @@ async function catchUp({ db, database, mirror }: Context, audiences: Audiences):
     );
     await Promise.all(behind.map(({ venueId }) => mirror.sync(venueId)));
   }
-}
-
-async function cleanUp(context: Context): Promise<void> {
-  await context.writer.runAcross([], async ({ trx, now }) => {
-    for (const table of ['signInCodes', 'tokens', 'invites'] as const) {
-      await trx.deleteFrom(table).where('expiresAt', '<=', now).execute();
-    }
-    await trx
-      .deleteFrom('actions')
-      .where('at', '<=', now - ACTION_IDS_KEPT_MS)
-      .execute();
-    await trx
-      .updateTable('tickets')
-      .set({ customerId: null })
-      .where('customerId', 'is not', null)
-      .where('endedAt', '<=', now - GUEST_LINK_MS)
-      .execute();
-  });
-  await purgeAbandonedVenues(context);
 }
 
 function freeMemory({ mirror, writer }: Context, audiences: Audiences): void {

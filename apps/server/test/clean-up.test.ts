@@ -30,3 +30,19 @@ test('spent codes, invites, tokens and action ids go, and a press replayed weeks
   await ok(count(owner.api, venue, 4, pressId));
   expect((await ok(owner.api.getVenue(venue))).present).toBe(4);
 });
+
+test('a crowd too large for one commit is unlinked from its tickets, and its tokens go', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const { owner, venue } = await newVenue(server, OPEN_LINE);
+  for (let joined = 0; joined < 1100; joined += 50) {
+    await Promise.all(Array.from({ length: 50 }, () => newGuest(server, venue)));
+  }
+  await ok(owner.api.endLine(venue));
+  await server.advance(8 * DAY_MS);
+
+  const { db } = server.running.context;
+  const tickets = await db.selectFrom('tickets').select('customerId').execute();
+  expect(tickets).toEqual(Array(1100).fill({ customerId: null }));
+  expect(await db.selectFrom('tokens').select('kind').execute()).toEqual([{ kind: 'user' }]);
+});

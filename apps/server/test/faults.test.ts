@@ -118,6 +118,7 @@ test.skipIf(clusterUrl)('a backup of a busy server opens whole', async () => {
   expect(await server.run('backup', join(DATA_DIR, 'counter.sqlite'))).toMatchObject({ code: 0 });
   await night.endAndAudit(server.env);
 
+  expect(statSync(join(DATA_DIR, 'counter.sqlite')).mode & 0o777).toBe(0o600);
   expect(await query({ DATA_DIR }, 'pragma integrity_check')).toEqual([{ integrity_check: 'ok' }]);
   const copy = await realServer({ DATA_DIR });
   const { present } = await ok(apiAt(copy.url, owner.token).getVenue(venue));

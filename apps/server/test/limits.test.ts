@@ -67,6 +67,17 @@ describe('with rate limits on', () => {
     await ok(eager.api.getVenueAsGuest(venue));
   });
 
+  test('refused calls count towards the limit too', async () => {
+    const server = await realServer({ RATE_LIMITS: 'on' });
+    const { venue } = await newVenue(server, OPEN_LINE);
+    const { api } = await newGuest(server, venue);
+    for (let call = 1; call < 300; call++) {
+      const [error] = await (call % 2 ? api.listTickets(venue) : api.joinLine({ joinCode: '' }));
+      expect(error.status).toBe(call % 2 ? 404 : 400);
+    }
+    expect((await api.listTickets(venue))[0]).toMatchObject({ status: 429 });
+  });
+
   test('a forwarded address is believed only from a trusted proxy', async () => {
     async function statusForAnotherAddress(settings) {
       const { url } = await realServer({ RATE_LIMITS: 'on', ...settings });

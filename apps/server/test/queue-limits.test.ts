@@ -6,7 +6,7 @@ import { issueTicket } from '../src/queue/joining';
 import { once } from '../src/writer/once';
 import { startTestServer } from './harness';
 import { ok } from './people';
-import { leave, openLine, refusalOf } from './queue-scene';
+import { leave, numbersOf, openLine, refusalOf } from './queue-scene';
 import { outcomeOf, rawStream } from './real-server';
 
 const server = await startTestServer({ env: { RATE_LIMITS: 'on' } });
@@ -80,6 +80,25 @@ test('a door is told to read a long line afresh when it ends, and is not sent ea
   const lineEvents = () => door.events.filter(({ type }) => type === 'ticket');
   await expect.poll(() => lineEvents().at(-1)).toMatchObject({ restart: true, tickets: [] });
   expect(lineEvents().every(({ restart }) => restart)).toBe(true);
+});
+
+test('calling those who fit takes 500 tickets at a time, in order', async () => {
+  const line = await longLine(700);
+  await line.set({ maxCapacity: 600 });
+  const callFitting = async () =>
+    numbersOf((await ok(line.api.callGroup(line.venue, { thoseWhoFit: true }))).tickets);
+  const [first, second] = [await callFitting(), await callFitting()];
+  expect([first.length, second.length]).toEqual([500, 100]);
+  expect([...first, ...second]).toEqual(Array.from({ length: 600 }, (_, index) => index + 1));
+});
+
+test('automatic calling fills a large venue over several commits, and no further', async () => {
+  const line = await longLine(1400);
+  const { calledPeople } = await line.set({ maxCapacity: 1220, groupSize: 50, autoCall: true });
+  expect(calledPeople).toBeLessThan(1200);
+  await expect.poll(line.now).toMatchObject({ calledPeople: 1200, waiting: 200 });
+  await server.advance(1000);
+  expect((await line.numbers('waiting'))[0]).toBe(1201);
 });
 
 test('guessing the last four is throttled, and the camera still works', async () => {

@@ -160,7 +160,7 @@ export const calls = {
     reply: queue.scanResultSchema,
   },
   callGroup: {
-    summary: 'Call the next group',
+    summary: 'Call the next group, or up to 500 tickets that fit',
     input: queue.callRequestSchema,
     reply: queue.groupSchema,
   },

@@ -35,6 +35,8 @@ export const CODE_LENGTH = {
 
 export const MAX_BATCH_PRESSES = 500;
 export const MAX_LINE_LENGTH = 50_000;
+/** Changing a whole long line in one commit would keep every door on the server waiting for seconds. */
+export const MAX_TICKETS_AT_ONCE = 500;
 export const DEFAULT_PAGE_SIZE = 100;
 export const MAX_ANALYTICS_DAYS = 32;
 export const FREE_PLAN = { venues: 1, members: 2, historyDays: 7 } as const;

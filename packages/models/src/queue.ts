@@ -13,7 +13,7 @@ import {
   words,
   yesNo,
 } from './fields';
-import { BOUNDS, MAX_LINE_LENGTH } from './limits';
+import { BOUNDS, MAX_LINE_LENGTH, MAX_TICKETS_AT_ONCE } from './limits';
 
 const ticketStatus = oneOf(['waiting', 'called', 'admitted', 'noshow', 'left', 'expired']);
 export type TicketStatus = NonNullable<InferType<typeof ticketStatus>>;
@@ -105,7 +105,7 @@ export const ticketQuerySchema = object({
 
 export const callRequestSchema = object({
   id: uuid,
-  /** Stop at the first party that there is no room for, rather than at the group size. */
+  /** Stop at the first party that there is no room for, or at 500, rather than at the group size. */
   thoseWhoFit: flag,
 });
 
@@ -115,7 +115,7 @@ export type Group = InferType<typeof groupSchema>;
 
 export const ticketActionSchema = object({
   id: uuid,
-  ticketIds: array(uuid.required()).min(1).max(BOUNDS.pageSize.max).required(),
+  ticketIds: array(uuid.required()).min(1).max(MAX_TICKETS_AT_ONCE).required(),
 });
 
 export const removeRangeSchema = object({

@@ -44,7 +44,7 @@ test('no two characters of a code look alike', () => {
 });
 
 test('a code that cannot exist is refused with the cause', () => {
-  expect(codeProblem('K70M1', 6)).toBe('The code has 6 characters, not 5');
+  expect(codeProblem('K70M1', 6)).toBe('The code needs 6 characters, and this has 5');
   expect(codeProblem(cleanCode('к70M1X'), 6)).toContain('“К”');
 });
 

@@ -32,7 +32,8 @@ export function cleanCode(typed: string): string {
 export function codeProblem(code: string, length: number): string | null {
   const stray = [...code].find((character) => !CODE_ALPHABET.includes(character));
   if (stray) return `Codes use digits and Latin letters, and never “${stray}”`;
-  if (code.length !== length) return `The code has ${length} characters, not ${code.length}`;
+  if (code.length !== length)
+    return `The code needs ${length} characters, and this has ${code.length}`;
   return null;
 }
 

@@ -1,4 +1,5 @@
 import type { LineTicket } from '@vqc/models';
+import { MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
 import { roomLeft, thoseWhoFit } from '@vqc/rules';
 
 export interface LineList {
@@ -90,6 +91,6 @@ interface RoomFigures {
 export function nextCall(waiting: readonly LineTicket[], venue: RoomFigures): NextCall {
   const room = roomLeft(venue.maxCapacity, venue.present, venue.calledPeople);
   const group = waiting.slice(0, venue.groupSize);
-  const fitting = thoseWhoFit(waiting, room);
+  const fitting = thoseWhoFit(waiting.slice(0, MAX_TICKETS_AT_ONCE), room);
   return { room, group, groupFits: fitting.length >= group.length, fitting };
 }

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { AnyObjectSchema } from 'yup';
 import type { Context } from '../context';
 import type { TokenRow } from '../db/tables';
-import { notFound, Refusal } from '../errors';
+import { notFound, Refusal, signInRequired } from '../errors';
 import { noteSeen } from '../staff/last-seen';
 import { accessRefusal, type Rank, requireMember } from '../venues/access';
 import type { VenueState } from '../venues/state';
@@ -15,17 +15,12 @@ import type { Throttle } from './throttle';
 
 const BEARER = /^Bearer +(\S+)$/i;
 
-export function signInRequired(): Refusal {
-  return new Refusal(401, 'bad_token', 'Sign in again');
+async function identify({ tokens }: Context, request: FastifyRequest): Promise<TokenRow | null> {
+  const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
+  return (token && (await tokens.find(token))) || null;
 }
 
-async function identify(
-  { tokens }: Context,
-  request: FastifyRequest,
-  access: Access,
-): Promise<TokenRow> {
-  const token = BEARER.exec(request.headers.authorization ?? '')?.[1];
-  const caller = token && (await tokens.find(token));
+function requireCaller(caller: TokenRow | null, access: Access): TokenRow {
   if (!caller) throw signInRequired();
   if (caller.kind === 'user') {
     if (access !== 'guest') return caller;
@@ -90,8 +85,9 @@ export function serveCalls(
     }
 
     async function handler(request: FastifyRequest, reply: FastifyReply): Promise<unknown> {
-      const caller = access === 'anyone' ? null : await identify(context, request, access);
-      request.caller = caller;
+      if (access !== 'anyone') request.caller = await identify(context, request);
+      if (throttle) await throttle.caller(request, reply);
+      const caller = access === 'anyone' ? null : requireCaller(request.caller, access);
       const params = checkParams(request.params as Record<string, string>);
       const who = caller && isAboutVenue ? await enterVenue(caller, String(params.id)) : { caller };
       const input =
@@ -99,7 +95,7 @@ export function serveCalls(
         (method === 'GET'
           ? checkQuery(schema, request.query)
           : checkBody(schema, request.body ?? {}));
-      if (throttle) await throttle(name, request, reply);
+      if (throttle) await throttle.call(name, request, reply);
       return handle(Object.assign(who, { params, input, reply }));
     }
 

@@ -1,7 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import type { CallName } from '@vqc/models';
 import { DAY_MS, MINUTE_MS } from '@vqc/models/limits';
-import { type Access, routes } from '@vqc/models/routes';
 import { cleanEmail } from '@vqc/rules';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { TokenRow } from '../db/tables';
@@ -52,17 +51,11 @@ const KEY_GENERATORS = {
   },
 };
 
-export type Throttle = (
-  name: CallName,
-  request: FastifyRequest,
-  reply: FastifyReply,
-) => Promise<void>;
-
-function limitsOf(name: CallName, caller: TokenRow | null): Limit[] {
-  const access: Access = routes[name][2];
-  const general =
-    access === 'anyone' ? PUBLIC : { guest: GUEST, user: USER }[caller?.kind ?? 'guest'];
-  return [general, ...(EXTRA_LIMITS[name] ?? [])];
+export interface Throttle {
+  /** Counts every request, also one that is about to be refused for its token or its input. */
+  caller: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+  /** A call's own limits, some of which go by its checked input. */
+  call: (name: CallName, request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 }
 
 export async function createThrottle(app: FastifyInstance): Promise<Throttle> {
@@ -74,13 +67,23 @@ export async function createThrottle(app: FastifyInstance): Promise<Throttle> {
     }),
   );
 
-  return async (name, request, reply) => {
-    for (const limit of limitsOf(name, request.caller)) {
+  async function hold(
+    limits: Limit[],
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<void> {
+    for (const limit of limits) {
       const reading = await meters.get(limit)?.(request);
       if (!reading || reading.isAllowed || !reading.isExceeded) continue;
       reply.header('retry-after', reading.ttlInSeconds);
       const minutes = Math.max(1, Math.ceil(reading.ttl / MINUTE_MS));
       throw new Refusal(429, 'too_fast', `Too many tries. Try again in ${minutes} min.`);
     }
+  }
+
+  const general = { nobody: [PUBLIC], guest: [GUEST], user: [USER] };
+  return {
+    caller: (request, reply) => hold(general[request.caller?.kind ?? 'nobody'], request, reply),
+    call: (name, request, reply) => hold(EXTRA_LIMITS[name] ?? [], request, reply),
   };
 }

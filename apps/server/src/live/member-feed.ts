@@ -1,5 +1,5 @@
 import type { MemberEvent } from '@vqc/models';
-import { BOUNDS, DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
+import { DEFAULT_PAGE_SIZE, MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
 import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import { doorViews } from '../counter/doors';
@@ -69,7 +69,7 @@ export class MemberFeed {
       this.send(this.devices, this.settingsEvent());
     }
     this.sendCount(this.devices);
-    if (change.tickets.length >= BOUNDS.pageSize.max) this.sendLine();
+    if (change.tickets.length >= MAX_TICKETS_AT_ONCE) this.sendLine();
     else if (change.tickets.length > 0) {
       const tickets = lineTicketViews(this.state, change.tickets);
       this.send(this.devices, { type: 'ticket', version: change.counter.version, tickets });

@@ -2,7 +2,7 @@ import { type StreamAuth, streamAuthSchema } from '@vqc/models';
 import type { Context } from '../context';
 import { noteContact } from '../counter/doors';
 import type { TokenRow } from '../db/tables';
-import { signInRequired } from '../http/dispatch';
+import { signInRequired } from '../errors';
 import { checkBody, checkParams } from '../http/input';
 import { newestTicket } from '../queue/tickets';
 import { noteSeen } from '../staff/last-seen';

@@ -1,11 +1,8 @@
-import { BOUNDS } from '@vqc/models/limits';
+import { MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
 import type { TicketRow } from '../db/tables';
 import type { Draft } from '../writer/draft';
 import type { Writer } from '../writer/writer';
 import { expire } from './endings';
-
-/** Ending a whole long line in one commit would keep every door on the server waiting for seconds. */
-const TICKETS_PER_COMMIT = BOUNDS.pageSize.max;
 
 /** A stretch of the line that is to end, as it stood at `version`. */
 interface Stretch {
@@ -31,8 +28,11 @@ function ticketsIn({ state: { line } }: Draft, stretch: Stretch): TicketRow[] {
 /** Goes from the back, so that nobody seems to move up just before their ticket ends. */
 async function clearSome(draft: Draft, stretch: Stretch): Promise<Clearing> {
   const tickets = ticketsIn(draft, stretch);
-  await expire(draft, tickets.slice(-TICKETS_PER_COMMIT), stretch.cause);
-  return { ended: tickets.length, rest: tickets.length > TICKETS_PER_COMMIT ? stretch : undefined };
+  await expire(draft, tickets.slice(-MAX_TICKETS_AT_ONCE), stretch.cause);
+  return {
+    ended: tickets.length,
+    rest: tickets.length > MAX_TICKETS_AT_ONCE ? stretch : undefined,
+  };
 }
 
 export function startEndingLine(draft: Draft): Promise<Clearing> {

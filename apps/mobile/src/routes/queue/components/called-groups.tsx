@@ -1,4 +1,4 @@
-import { BOUNDS, MINUTE_MS } from '@vqc/models/limits';
+import { MAX_TICKETS_AT_ONCE, MINUTE_MS } from '@vqc/models/limits';
 import { type CalledGroup, calledGroups } from '@vqc/stores/line-list';
 import { formatCountdown, formatQuantity } from '@vqc/ui/format';
 import { clsx } from 'clsx';
@@ -27,7 +27,7 @@ function GroupCard({ group }: GroupCardProps): ReactNode {
   const windowMs = group.expiresAt - Date.parse(group.tickets[0]?.calledAt ?? '');
   const tone = leftMs <= MINUTE_MS ? 'wait' : 'live';
   const noShow = useAction(() =>
-    toastFailure(actions.markNoShow(group.tickets.slice(0, BOUNDS.pageSize.max))),
+    toastFailure(actions.markNoShow(group.tickets.slice(0, MAX_TICKETS_AT_ONCE))),
   );
 
   async function markRest(): Promise<void> {

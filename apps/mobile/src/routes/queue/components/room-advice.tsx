@@ -1,3 +1,4 @@
+import { MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -13,6 +14,8 @@ export function RoomAdvice(): ReactNode {
   const { room, group, groupFits, fitting } = next;
   const { busy, call } = useCall(true);
   const [confirming, setConfirming] = useState(false);
+  const most =
+    room > MAX_TICKETS_AT_ONCE ? `${MAX_TICKETS_AT_ONCE} tickets` : formatPeople(Math.max(0, room));
 
   return (
     <>
@@ -35,7 +38,7 @@ export function RoomAdvice(): ReactNode {
       <ConfirmSheet
         visible={confirming}
         title="Call all who fit?"
-        message={`This calls up to ${formatPeople(Math.max(0, room))} at once, in order, and stops at the first party that does not fit.`}
+        message={`This calls up to ${most} at once, in order, and stops at the first party that does not fit.`}
         confirmLabel="Call them"
         busy={busy}
         onConfirm={async () => (await call()) && setConfirming(false)}
