@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useCode } from '@/hooks/use-code';
 import { restart } from '@/platform/restart';
 import { Backdrop } from './backdrop';
+import { IconButton } from './button';
+import { goBack } from './header';
 import { ErrorState, LoadingState } from './states';
 
 interface DeferredScreenProps<Module> {
@@ -16,7 +18,8 @@ export function DeferredScreen<Module>({ load, children }: DeferredScreenProps<M
   if (data) return children(data);
   return (
     <Backdrop>
-      <View role="main" className="flex-1 px-4">
+      <View role="main" className="flex-1 px-4 py-3">
+        {error && <IconButton icon="back" label="Back" onPress={() => goBack('/')} />}
         {/* A restart also finds the code after an upgrade has renamed it. */}
         {error && <ErrorState error={error} onRetry={() => restart(reload)} />}
         {!error && <LoadingState />}

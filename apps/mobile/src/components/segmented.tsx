@@ -44,7 +44,7 @@ export function Segmented<Value extends string | number>({
               onPress={choose}
               {...pressOnSpace(choose)}
               className={clsx(
-                'rounded-control min-h-12 max-w-full grow items-center justify-center border active:opacity-70',
+                'rounded-control min-h-12 max-w-full min-w-12 grow items-center justify-center border active:opacity-70',
                 compact && !largeText ? 'px-1' : 'px-3',
                 chosen ? 'border-live bg-chosen' : 'border-transparent',
               )}

@@ -16,10 +16,11 @@ export interface Loaded<Data> extends Outcome<Data> {
 }
 
 /**
- * Loads whenever the screen or the app comes to the front. Wrap `load` in `useCallback`: a new
- * function is a new question, and the answer to the old one is not shown for it.
+ * Loads whenever the screen or the app comes to the front, and each `everyMs` while it is there.
+ * Wrap `load` in `useCallback`: a new function is a new question, and the answer to the old one is
+ * not shown for it.
  */
-export function useFocusLoad<Data>(load: Load<Data>): Loaded<Data> {
+export function useFocusLoad<Data>(load: Load<Data>, everyMs?: number): Loaded<Data> {
   const [held, setHeld] = useState<Outcome<Data> & { load: Load<Data> }>();
   const latest = useRef(0);
 
@@ -39,8 +40,13 @@ export function useFocusLoad<Data>(load: Load<Data>): Loaded<Data> {
   useFocusEffect(
     useCallback(() => {
       reload();
-      return onForeground(reload);
-    }, [reload]),
+      const timer = everyMs ? setInterval(reload, everyMs) : undefined;
+      const stopListening = onForeground(reload);
+      return () => {
+        clearInterval(timer);
+        stopListening();
+      };
+    }, [reload, everyMs]),
   );
 
   if (held?.load !== load) return { data: null, error: null, reload };

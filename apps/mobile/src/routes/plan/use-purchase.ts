@@ -22,10 +22,9 @@ export function usePurchase(venueId: string, onVerified: () => Promise<unknown>)
     const receipt = await fromStore.catch((error: Error) => error);
     if (receipt instanceof Error) return storeFailure(receipt.message);
     if (!receipt) return storeFailure(noReceipt);
-    const [error, reply] = await api.verifyReceipt({ venueId, receipt });
+    const [error] = await api.verifyReceipt({ venueId, receipt });
     if (error) return [error, null];
     await onVerified();
-    if (reply.plan !== 'pro') return storeFailure('That purchase has run out.');
     showToast('This venue is on Pro', 'success');
     return [null, true];
   }

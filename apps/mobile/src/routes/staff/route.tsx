@@ -1,6 +1,5 @@
 import type { Result } from '@vqc/api';
 import type { Invite, Member } from '@vqc/models';
-import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { AdminOnly } from '@/components/admin-only';
 import { Button } from '@/components/button';
@@ -17,6 +16,7 @@ import { InviteRow } from './components/invite-row';
 import { InviteSheet } from './components/invite-sheet';
 import { MemberRow } from './components/member-row';
 
+/** The stream carries no members, and whoever has just sent an invite is waiting to see it used. */
 const REFRESH_MS = 10_000;
 
 interface Staff {
@@ -32,8 +32,7 @@ async function loadStaff(id: string): Promise<Result<Staff>> {
   ]);
   if (membersError) return [membersError, null];
   if (invitesError) return [invitesError, null];
-  const active = members.members.filter(({ status }) => status === 'active');
-  return [null, { ...invites, members: active, loadedAt: api.serverNow() }];
+  return [null, { ...members, ...invites, loadedAt: api.serverNow() }];
 }
 
 export function StaffRoute(): ReactNode {
@@ -46,16 +45,11 @@ export function StaffRoute(): ReactNode {
 
 function StaffScreen(): ReactNode {
   const { id, name } = useVenue(({ id, name }) => ({ id, name }));
-  const { data, error, reload } = useFocusLoad(useCallback(() => loadStaff(id), [id]));
-  const [inviting, setInviting] = useState(false);
-
-  // The stream carries no members, and whoever has just sent an invite is waiting to see it used.
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(reload, REFRESH_MS);
-      return () => clearInterval(timer);
-    }, [reload]),
+  const { data, error, reload } = useFocusLoad(
+    useCallback(() => loadStaff(id), [id]),
+    REFRESH_MS,
   );
+  const [inviting, setInviting] = useState(false);
 
   const invite = (
     <Button label="Invite" icon="plus" variant="primary" onPress={() => setInviting(true)} />

@@ -2,7 +2,7 @@ import type { PacedDoor } from '@vqc/models';
 import { DOOR_PACE_WINDOW_MS, MINUTE_MS } from '@vqc/models/limits';
 import { formatDoor } from '@vqc/ui/counter-words';
 import { formatAgo, formatCount } from '@vqc/ui/format';
-import { type ReactNode, useCallback, useEffect } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '@/components/badge';
@@ -35,13 +35,11 @@ export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
   const doors = useVenue((current) => current.doors);
   const heardAt = useStore(venue, (state) => state.heardAt);
   const isCurrent = useIsCurrent();
-  const { data: paced, reload } = useFocusLoad(useCallback(() => api.listDoors({ id }), [id]));
+  const { data: paced } = useFocusLoad(
+    useCallback(() => api.listDoors({ id }), [id]),
+    PACE_EVERY_MS,
+  );
   const signOff = useCorrection(() => api.changeDoor({ id, deviceId }, { signOff: true }));
-
-  useEffect(() => {
-    const timer = setInterval(reload, PACE_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [reload]);
 
   async function leaveDoor(): Promise<void> {
     const door = await signOff.run();

@@ -1,9 +1,10 @@
 import type { Result } from '@vqc/api';
+import { createLineActions } from '@vqc/stores/line-actions';
 import { formatCount } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { Copy } from '@/components/text';
+import { Toggle } from '@/components/toggle';
 import { useSilentDoors } from '@/hooks/use-silent-doors';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
@@ -23,8 +24,16 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
   const silentDoors = useSilentDoors();
   // The session that was on screen when asked, so that two doors resetting together end only it.
   const [sessionId] = useState(useVenue((current) => current.sessionId));
+  const mayEndLine = useVenue(
+    (current) =>
+      current.role === 'admin' && (current.queueOpen || current.waiting + current.calledPeople > 0),
+  );
+  const [endsLine, setEndsLine] = useState(false);
+  const [line] = useState(() => createLineActions(api, venueId));
 
   const reset = useCorrection(async (id): Promise<Result<string>> => {
+    const [lineError] = endsLine ? await line.end() : [];
+    if (lineError) return [lineError, null];
     const [error] = await api.reset({ id: venueId }, { id, sessionId });
     if (error && error.code !== 'session_ended') return [error, null];
     await venue.refresh();
@@ -38,12 +47,15 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
     showToast(outcome, 'success');
   }
 
+  const lineFate = endsLine
+    ? 'Every ticket expires, and guests are told.'
+    : 'Guests keep their places in line.';
   return (
     <ConfirmSheet
       visible
       danger
       title="Reset the counter?"
-      message="This saves the session and starts every door at 0. Guests keep their places in line."
+      message={`This saves the session and starts every door at 0. ${lineFate}`}
       confirmLabel="Reset to 0"
       busy={reset.busy}
       error={reset.error?.message}
@@ -57,11 +69,13 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
           Entries: formatCount(entries),
         }}
       />
-      {waiting > 0 && (
-        <Copy tone="quiet" size="xs">
-          If the night is over, an administrator also chooses End line, under Line settings on the
-          Queue tab.
-        </Copy>
+      {(mayEndLine || endsLine) && (
+        <Toggle
+          label="End the line too"
+          hint="For closing time. The queue closes."
+          value={endsLine}
+          onChange={setEndsLine}
+        />
       )}
       {silentDoors.map(([deviceId, warning]) => (
         <Banner key={deviceId} tone="wait" message={warning} />
