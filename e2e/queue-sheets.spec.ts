@@ -15,11 +15,17 @@ test('an administrator is pointed to joining below capacity, and sets the line u
   const { page: door } = await device({ user: staff, path });
 
   await line.count(-1);
-  await expect(page.getByText('Allow joining below capacity to keep it fair')).toBeVisible();
+  await expect(page.getByText('sent to the door, ahead of the line')).toBeVisible();
   await expect(figure(door, 'Room 1')).toBeVisible();
-  await expect(button(door, /Line settings|Change this/)).toHaveCount(0);
+  await expect(button(door, /Line settings|Let them join/)).toHaveCount(0);
 
-  await button(page, 'Change this').click();
+  await button(page, 'Let them join').click();
+  await expect(button(page, 'Let them join')).toHaveCount(0);
+  expect(await line.now()).toMatchObject({ queueBelowCapacity: true });
+  await line.set({ queueBelowCapacity: false });
+  await expect(button(page, 'Let them join')).toBeVisible();
+
+  await button(page, 'Line settings').click();
   await page.getByRole('switch', { name: 'Automatic calling' }).click();
   await expect(page.getByRole('switch', { name: 'Allow joining below capacity' })).toBeChecked();
   await button(page, 'Increase largest party').click({ clickCount: 2 });

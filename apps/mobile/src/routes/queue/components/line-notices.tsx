@@ -3,7 +3,6 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { useSilentDoors } from '@/hooks/use-silent-doors';
 import { useConnection, useVenue } from '@/hooks/use-venue';
-import { useOpenLine } from '../use-line';
 import { useSettings } from '../use-settings';
 
 function AutoCallNotice(): ReactNode {
@@ -14,7 +13,6 @@ function AutoCallNotice(): ReactNode {
 }
 
 function GateNotice(): ReactNode {
-  const { openSheet } = useOpenLine();
   const settings = useSettings();
   const { isAdmin, open, bypassed } = useVenue((venue) => ({
     isAdmin: venue.role === 'admin',
@@ -40,9 +38,13 @@ function GateNotice(): ReactNode {
   return (
     <Banner
       tone="wait"
-      message="There is room, so new guests walk in ahead of those waiting. Allow joining below capacity to keep it fair."
+      message="Below capacity, newcomers cannot join and are sent to the door, ahead of the line."
     >
-      <Button label="Change this" onPress={() => openSheet('settings')} />
+      <Button
+        label="Let them join"
+        busy={settings.saving}
+        onPress={() => settings.change({ queueBelowCapacity: true })}
+      />
     </Banner>
   );
 }
