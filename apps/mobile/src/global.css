@@ -1,4 +1,5 @@
-@import "tailwindcss/theme.css" layer(theme);
+/* Inline, since the rem below does not reach a size that a phone reads from a variable. */
+@import "tailwindcss/theme.css" layer(theme) theme(inline);
 @import "tailwindcss/preflight.css" layer(base);
 @import "tailwindcss/utilities.css" source(".");
 @import "nativewind/theme";
