@@ -66,14 +66,13 @@ function withoutEffect(draft: Draft, id: string | null, failure?: [string, strin
 }
 
 async function applyOne(draft: Draft, press: BatchPress, author: Author): Promise<PressResult> {
-  const { commit, venue } = draft;
-  const earlier = commit.findEvent(venue.id, press.id);
+  const earlier = draft.events.get(press.id);
   if (earlier) return resultOf(earlier);
   if (press.kind !== 'undo') {
     return resultOf(await recordPress(draft, author, press.kind, Number(press.delta)));
   }
 
-  const target = commit.findEvent(venue.id, String(press.target));
+  const target = draft.events.get(String(press.target));
   if (target?.deviceId !== author.deviceId || (target.kind !== 'in' && target.kind !== 'out')) {
     return withoutEffect(draft, press.id, ['unknown_press', 'This door made no such press']);
   }

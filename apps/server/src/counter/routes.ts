@@ -43,14 +43,14 @@ export function counterRoutes(
 
   return {
     async press(call) {
-      const { params, input, caller } = call;
+      const { input, caller } = call;
       const { delta, kind, ageMs, deviceId } = input;
       const sender = { deviceId, userId: caller.ownerId, receivedAt: now() };
       const id = input.id?.toLowerCase() ?? newId();
       const presses = [{ id, delta, kind, ageMs }];
       const event = await writePresses(call, sender, presses, async (draft) => {
         await applyPresses(draft, sender, presses);
-        return draft.commit.findEvent(params.id, id) as EventRow;
+        return draft.events.get(id) as EventRow;
       });
       if (isRefused(event)) throw refused(ALREADY_AT_ZERO.code, ALREADY_AT_ZERO.message);
       return { present: event.presentAfter, version: event.version };

@@ -12,8 +12,8 @@ function check<Schema extends AnyObjectSchema>(
   }
   // Only declared fields go on, so that no handler can store a stray one.
   const declared: Record<string, unknown> = {};
-  for (const [field, value] of Object.entries(given)) {
-    if (Object.hasOwn(schema.fields, field)) declared[field] = value;
+  for (const field in given) {
+    if (Object.hasOwn(schema.fields, field)) declared[field] = given[field as keyof object];
   }
   try {
     return schema.validateSync(declared, { strict, disableStackTrace: true });

@@ -8,8 +8,6 @@ import { Draft } from './draft';
 /** One transaction, shared by every command that was waiting, whatever its venue. */
 export class Commit {
   readonly drafts = new Map<string, Draft>();
-  /** By id and venue: the events that commands asked for up front, and those added since. */
-  private readonly events = new Map<string, EventRow>();
   private readonly newEvents: EventRow[] = [];
   private readonly newTickets: TicketRow[] = [];
 
@@ -29,11 +27,7 @@ export class Commit {
   }
 
   rememberEvents(events: readonly EventRow[]): void {
-    for (const event of events) this.events.set(event.id + event.venueId, event);
-  }
-
-  findEvent(venueId: string, id: string): EventRow | undefined {
-    return this.events.get(id + venueId);
+    for (const event of events) this.drafts.get(event.venueId)?.events.set(event.id, event);
   }
 
   addEvent(event: EventRow): void {

@@ -4,6 +4,7 @@ import type {
   CounterRow,
   Db,
   DoorRow,
+  EventRow,
   MemberRow,
   SessionRow,
   TicketRow,
@@ -24,6 +25,8 @@ export class Draft {
   private readonly members = new Map<string, MemberRow>();
   private readonly doors = new Map<string, DoorRow>();
   private readonly tickets = new Map<number, TicketRow>();
+  /** By id: the events that commands asked for up front, and those added since. */
+  readonly events = new Map<string, EventRow>();
   /** Ended sessions that this commit has changed, by id. */
   readonly amended = new Map<string, SessionRow & { endedAt: number }>();
   /** Something has happened that may change which refused exits can be offered. */
@@ -73,8 +76,9 @@ export class Draft {
     this.setVenue({ ...changes, lineVersion: this.venue.lineVersion + 1 });
   }
 
-  putDoor(changed: Unversioned<DoorRow>): DoorRow {
-    const door = { ...changed, version: this.newVersion() };
+  /** Takes a new copy of the door, and stamps it. */
+  putDoor(door: DoorRow): DoorRow {
+    door.version = this.newVersion();
     this.state.doors.set(door.deviceId, door);
     this.doors.set(door.deviceId, door);
     return door;
