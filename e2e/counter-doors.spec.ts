@@ -41,7 +41,7 @@ test('shows each door, and warns of a silent one until dismissed', async ({ serv
   await expectAccessible(main.page);
   await main.button('Reset').tap();
   await expect(main.page.getByRole('dialog')).toContainText(
-    new RegExp(`Inside3Waiting1Entries4.*End line.*${warning}`),
+    new RegExp(`Inside3Waiting1Entries4.*End the line too.*${warning}`),
   );
   await expectAccessible(main.page);
   await main.button('Cancel').tap();
