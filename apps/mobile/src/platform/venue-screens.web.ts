@@ -5,8 +5,10 @@ const routeFiles = require.context('../app/venues', true, /\.tsx$/, 'lazy');
  * React holds back for 300 ms a screen whose code it had to wait for, however briefly.
  */
 export async function loadVenueScreens(): Promise<void> {
-  await navigator.serviceWorker?.ready;
+  const offlineCopy = await navigator.serviceWorker?.ready;
   for (const file of routeFiles.keys()) {
+    // A new release cannot take over while the old one's worker is kept busy.
+    if (offlineCopy?.installing || offlineCopy?.waiting) return;
     // A screen that fails to come now is asked for again when it is opened.
     await routeFiles<Promise<unknown>>(file).catch(() => {});
   }
