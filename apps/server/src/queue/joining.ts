@@ -12,6 +12,32 @@ interface Party {
   pushTarget?: string | null;
 }
 
+type FreshTicket = Pick<
+  TicketRow,
+  | 'token'
+  | 'status'
+  | 'calledAt'
+  | 'groupNo'
+  | 'expiresAt'
+  | 'endedAt'
+  | 'expiryCause'
+  | 'scanEventId'
+>;
+
+/** How every ticket starts, whoever holds it. */
+export function freshTicket(): FreshTicket {
+  return {
+    token: randomCode(CODE_LENGTH.token),
+    status: 'waiting',
+    calledAt: null,
+    groupNo: null,
+    expiresAt: null,
+    endedAt: null,
+    expiryCause: null,
+    scanEventId: null,
+  };
+}
+
 /** Puts a party at the back of the line. With no guest, it is a paper ticket. */
 export function issueTicket(draft: Draft, customerId: string | null, party: Party): TicketRow {
   const { venue, line } = draft.state;
@@ -31,17 +57,10 @@ export function issueTicket(draft: Draft, customerId: string | null, party: Part
     seq: venue.lastSeq + 1,
     number,
     customerId,
-    token: randomCode(CODE_LENGTH.token),
-    status: 'waiting',
     partySize,
     pushTarget,
     joinedAt: draft.now,
-    calledAt: null,
-    groupNo: null,
-    expiresAt: null,
-    endedAt: null,
-    expiryCause: null,
-    scanEventId: null,
+    ...freshTicket(),
   });
 }
 
