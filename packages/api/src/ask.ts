@@ -15,11 +15,6 @@ const TIMED_OUT: ApiError = {
   message: 'The server took too long to answer. Try again.',
 };
 
-export function queryOf(fields: object = {}): string {
-  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
-  return given.length > 0 ? `?${new URLSearchParams(given)}` : '';
-}
-
 function resultOf({ status, header, text }: HttpReply): Result<unknown> {
   const data = String(header('content-type')).includes('json') ? JSON.parse(text) : text;
   return status < 300 ? [null, data] : [{ ...(data as ErrorReply), status }, null];

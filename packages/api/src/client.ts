@@ -1,6 +1,6 @@
 import type { GuestVenue, InputOf, ReplyOf } from '@vqc/models';
 import { type CallName, type ParamsOf, routes } from '@vqc/models/routes';
-import { ask, queryOf } from './ask';
+import { ask } from './ask';
 import type { Result } from './result';
 import { openStream, type Stream, type StreamOptions } from './stream';
 
@@ -35,6 +35,11 @@ export interface Api extends Calls {
   openStream: <Event>(options: StreamOptions<Event>) => Stream;
   /** The server's clock, as of its last answer, in epoch milliseconds. */
   serverNow: () => number;
+}
+
+function queryOf(fields: object = {}): string {
+  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+  return given.length > 0 ? `?${new URLSearchParams(given)}` : '';
 }
 
 export function createApi(options: ApiOptions): Api {

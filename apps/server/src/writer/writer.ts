@@ -111,11 +111,11 @@ export class Writer {
 
   private async commit(jobs: Job[]): Promise<void> {
     const startedAt = performance.now();
-    const { venueIds, eventIds } = wantedBy(jobs);
+    const wanted = wantedBy(jobs);
     const answers: (() => void)[] = [];
     let changes: Change[] = [];
     try {
-      await this.database.transact({ venueIds, eventIds }, async (trx, { counters, events }) => {
+      await this.database.transact(wanted, async (trx, { counters, events }) => {
         const states = await this.catchUp(trx, counters);
         const commit = new Commit(this.database, trx, this.hooks.now(), states);
         commit.rememberEvents(events);
@@ -127,7 +127,7 @@ export class Writer {
         return finished.rows;
       });
     } catch (error) {
-      for (const venueId of venueIds) this.states.delete(venueId);
+      for (const venueId of wanted.venueIds) this.states.delete(venueId);
       // One command may have spoilt it for the rest. A failed COMMIT is never tried again here:
       // it may have gone through, and only the sender's id makes a repeat harmless.
       const isUndone = error instanceof RolledBack;
