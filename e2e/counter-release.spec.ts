@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer, request } from 'node:http';
-import { expect, newVenue, screenOf, test } from './support';
+import { expect, newVenue, screenOf, signedIn, test } from './support';
 import { counterOn } from './support/counter';
 
 const built = (file) => readFile(new URL(`../dist/app/${file}`, import.meta.url), 'utf8');
@@ -36,10 +36,9 @@ test('moves to a new release when reopened or hidden, never under a thumb', asyn
   await once(proxy, 'listening');
 
   try {
-    const { page, context, press, figure } = counterOn(await device());
-    const account = JSON.stringify({ state: { user: { ...owner, api: undefined } }, version: 1 });
-    await context.addInitScript((value) => localStorage.setItem('vqc.account', value), account);
-    await page.goto(`http://127.0.0.1:${proxy.address().port}${screenOf(venue, 'counter')}`);
+    const origin = `http://127.0.0.1:${proxy.address().port}`;
+    const { page, press, figure } = counterOn(await device(signedIn(origin, owner)));
+    await page.goto(origin + screenOf(venue, 'counter'));
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await press(1);
 

@@ -2,9 +2,7 @@
 import { expect, expectAccessible, readQr, test } from './support';
 import { counterOn, expectLive } from './support/counter';
 import { heading, joinLine, position, readTicketQr } from './support/guests';
-import { button } from './support/queue-locators';
-
-const tab = (page, name) => page.getByRole('tab', { name });
+import { button, tab } from './support/queue-locators';
 
 async function signIn(page, server, email) {
   const code = server.nextCode(email);

@@ -11,9 +11,9 @@ import {
   test,
   typeByKeyboard,
 } from './support';
+import { tab } from './support/queue-locators';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
 const DAY_MS = 86_400_000;
 
 test('an invite is made and used by keyboard alone, survives sign-in and works once', async ({
