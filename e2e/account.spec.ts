@@ -4,6 +4,7 @@ import {
   expect,
   expectAccessible,
   newMember,
+  newPerson,
   newVenue,
   ok,
   pressByKeyboard,
@@ -29,6 +30,7 @@ test('an owner signs in, creates a venue and edits it, by keyboard alone', async
   await keyboard.type(' Ada@Example.com \n');
   await expect(page.getByLabel('One-time code')).toBeFocused();
   await expect(page.getByText('its terminal shows the code')).toBeVisible();
+  await expect(page.getByText('ada@example.com', { exact: true })).toBeVisible();
   await keyboard.type(`${(await code).replace(/^.../, '$& ')}\n`);
   await expect(heading(page, 'No venues yet')).toBeVisible();
 
@@ -278,6 +280,16 @@ test('a wrong address, and a screen that cannot be fetched, each offer a way on'
   await expectAccessible(page);
   await button(page, 'Try again').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(/Sign in|Virtual Queue Counter/);
+});
+
+test('a form whose code cannot be fetched offers the way back', async ({ server, device }) => {
+  const user = await newPerson(server);
+  const { page } = await device({ user, path: '/app/venues', serviceWorkers: 'block' });
+  await page.route('**/venue-form-*.js', (route) => route.abort());
+  await button(page, 'Create a venue').click();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'No venues yet')).toBeVisible();
 });
 
 test('icons follow a change of theme that a render happens to see first', async ({ device }) => {
