@@ -84,14 +84,15 @@ export function QrCamera({ onCode, paused = false, fallback }: QrCameraProps): R
           onMountError={() => setCamera('failed')}
         />
       )}
+      {/* A mid tone, which shows against a night street and against a paper ticket. */}
       <View className="aspect-square h-3/5 max-h-56 justify-between">
         <View className="h-1/5 flex-row justify-between">
-          <View className="w-1/5 border-t-4 border-l-4 border-white" />
-          <View className="w-1/5 border-t-4 border-r-4 border-white" />
+          <View className="border-action w-1/5 border-t-4 border-l-4" />
+          <View className="border-action w-1/5 border-t-4 border-r-4" />
         </View>
         <View className="h-1/5 flex-row justify-between">
-          <View className="w-1/5 border-b-4 border-l-4 border-white" />
-          <View className="w-1/5 border-r-4 border-b-4 border-white" />
+          <View className="border-action w-1/5 border-b-4 border-l-4" />
+          <View className="border-action w-1/5 border-r-4 border-b-4" />
         </View>
       </View>
     </View>
