@@ -1,4 +1,4 @@
-import { SAMPLE_EMAIL } from '../apps/server/src/demo/seed';
+import { SAMPLE_EMAIL } from '../apps/server/src/app/demo/seed';
 import { palettes } from '../packages/ui/src/palette';
 import { expect, expectAccessible, newPerson, newVenue, ok, screenOf, test } from './support';
 

@@ -1,7 +1,7 @@
 // Draws the README's picture from the demo's sample venue.
 import { join } from 'node:path';
 import type { Locator, Page } from '@playwright/test';
-import { SAMPLE_EMAIL } from '../apps/server/src/demo/seed';
+import { SAMPLE_EMAIL } from '../apps/server/src/app/demo/seed';
 import { root } from '../scripts/lib/commands.js';
 import { expect, newPerson, ok, screenOf, test } from './support';
 

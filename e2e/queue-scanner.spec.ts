@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { OUT_OF_VIEW_MS } from '@vqc/stores/sightings';
+import { OUT_OF_VIEW_MS } from '@vqc/stores/line/sightings';
 import { leave, openLine } from '../apps/server/test/queue-scene';
 import { expect, expectAccessible, ok, screenOf, test } from './support';
 import { button } from './support/queue-locators';

@@ -46,7 +46,7 @@ async function bundleServer(folder) {
   const { build } = await import('esbuild');
   await build({
     absWorkingDir: root,
-    entryPoints: ['apps/server/src/main.ts'],
+    entryPoints: ['apps/server/src/app/main.ts'],
     outdir: folder,
     bundle: true,
     platform: 'node',

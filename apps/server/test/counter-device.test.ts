@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { NO_CONNECTION } from '@vqc/api';
-import { createVenueHub } from '@vqc/stores/venue-hub';
+import { createVenueHub } from '@vqc/stores/counter/venue-hub';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { memoryStorage } from '../../../packages/stores/test/memory-storage';
 import { startTestServer } from './harness';

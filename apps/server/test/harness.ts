@@ -4,10 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { cleanEmail } from '@vqc/rules';
 import pg from 'pg';
-import { oneTimeCodes } from '../src/auth/codes';
-import { standInVerifier } from '../src/demo/stand-ins';
-import { type RunningServer, startServer } from '../src/server';
-import { readSettings } from '../src/settings';
+import { standInVerifier } from '../src/app/demo/stand-ins';
+import { type RunningServer, startServer } from '../src/app/server';
+import { readSettings } from '../src/app/settings';
+import { oneTimeCodes } from '../src/features/accounts/codes';
 import { apiAt, type Host, ok } from './people';
 
 export interface TestServer extends Host {

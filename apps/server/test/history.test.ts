@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { SAMPLE_EMAIL, seedSample } from '../src/demo/seed';
+import { SAMPLE_EMAIL, seedSample } from '../src/app/demo/seed';
 import { startTestServer } from './harness';
 import { iso, useHistoryServer } from './history-scene';
 import { newGuest, newPerson, newVenue, OPEN_LINE, ok } from './people';

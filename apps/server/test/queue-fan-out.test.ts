@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { Ticket } from '@vqc/models';
 import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
-import * as sending from '../src/live/send';
+import * as sending from '../src/transport/live/send';
 import { startTestServer } from './harness';
 import type { Guest } from './people';
 import { leave, openLine } from './queue-scene';

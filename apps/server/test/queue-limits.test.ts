@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_LINE_LENGTH } from '@vqc/models/limits';
 import { afterAll, expect, test } from 'vitest';
-import { startEndingLine } from '../src/queue/clearing';
-import { issueTicket } from '../src/queue/joining';
-import { once } from '../src/writer/once';
+import { once } from '../src/core/once';
+import { startEndingLine } from '../src/features/line/clearing';
+import { issueTicket } from '../src/features/line/joining';
 import { startTestServer } from './harness';
 import { ok } from './people';
 import { leave, numbersOf, openLine, refusalOf } from './queue-scene';

@@ -1,6 +1,6 @@
 import type { TicketStatus } from '@vqc/models';
 import { MINUTE_MS } from '@vqc/models/limits';
-import { createLineStore, type TicketsEvent } from '@vqc/stores/line';
+import { createLineStore, type TicketsEvent } from '@vqc/stores/line/line';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from './harness';

@@ -1,7 +1,7 @@
 import { type Api, NO_CONNECTION } from '@vqc/api';
-import { createLineStore, LINE_PAGE, type TicketsEvent } from '@vqc/stores/line';
-import { createLineActions } from '@vqc/stores/line-actions';
-import { createScanner } from '@vqc/stores/scanner';
+import { createLineStore, LINE_PAGE, type TicketsEvent } from '@vqc/stores/line/line';
+import { createLineActions } from '@vqc/stores/line/line-actions';
+import { createScanner } from '@vqc/stores/line/scanner';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from './harness';
 import { ok } from './people';

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Venue } from '@vqc/models';
-import { createGuest } from '@vqc/stores/guest';
-import { localPush } from '@vqc/stores/push';
-import { createTicketStore } from '@vqc/stores/ticket';
-import { mustStayOpen } from '@vqc/stores/ticket-state';
+import { createGuest } from '@vqc/stores/guest/guest';
+import { localPush } from '@vqc/stores/guest/push';
+import { createTicketStore } from '@vqc/stores/guest/ticket';
+import { mustStayOpen } from '@vqc/stores/guest/ticket-state';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { startTestServer, type TestServer } from './harness';

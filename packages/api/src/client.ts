@@ -1,20 +1,9 @@
 import type { GuestVenue, InputOf, ReplyOf } from '@vqc/models';
 import { type CallName, type ParamsOf, routes } from '@vqc/models/routes';
 import { ask } from './ask';
+import type { ApiOptions } from './options';
 import type { Result } from './result';
 import { openStream, type Stream, type StreamOptions } from './stream';
-
-export interface ApiOptions {
-  /** The server's address, without a trailing slash. */
-  baseUrl: () => string;
-  token: () => string | null;
-  /** Told of a 401, with the token that was refused: a newer sign-in may have replaced it. */
-  onUnauthorized?: (token: string) => void;
-  /** For runtimes without a global WebSocket. */
-  WebSocket?: new (
-    url: string,
-  ) => WebSocket;
-}
 
 type PathArgs<Name extends CallName> = keyof ParamsOf<Name> extends never
   ? []

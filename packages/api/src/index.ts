@@ -1,4 +1,5 @@
 export * from './backoff';
 export * from './client';
+export type * from './options';
 export * from './result';
 export type { Stream, StreamOptions } from './stream';

@@ -1,7 +1,7 @@
 import type { PongEvent, StreamAuth } from '@vqc/models';
 import { STREAM_CLOSE_BASE } from '@vqc/models/routes';
 import { backoffMs } from './backoff';
-import type { ApiOptions } from './client';
+import type { ApiOptions } from './options';
 
 export interface StreamOptions<Event> {
   venueId: string;

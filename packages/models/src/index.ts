@@ -5,6 +5,7 @@ export * from './fields';
 export type * from './guest-device';
 export * from './history';
 export * from './limits';
+export * from './line-settings';
 export type * from './pages';
 export * from './queue';
 export * from './routes';

@@ -3,6 +3,7 @@ import { planSchema } from './account';
 import { countSchema, doorSchema } from './counter';
 import { flag, instant, integer, mustBe, text, wholeNumber, words, yesNo } from './fields';
 import { BOUNDS } from './limits';
+import { lineChangeFields, lineSettingsSchema } from './line-settings';
 import { roleSchema } from './staff';
 
 function isTimeZone(timeZone: string | undefined): boolean {
@@ -23,17 +24,17 @@ export const newVenueSchema = object({
   ),
   /** The hour of the venue's clock at which its day begins. */
   dayStartHour: wholeNumber(BOUNDS.dayStartHour),
+  /** The server ends the night at that hour. */
+  dailyClose: flag,
   /** 1 turns party sizes off. */
   maxPartySize: wholeNumber(BOUNDS.partySize),
 });
 export type NewVenue = InferType<typeof newVenueSchema>;
 
-export const venueChangeSchema = newVenueSchema
-  .partial()
-  .shape({ queueOpen: flag, queueBelowCapacity: flag, autoCall: flag });
+export const venueChangeSchema = newVenueSchema.partial().shape(lineChangeFields);
 export type VenueChange = InferType<typeof venueChangeSchema>;
 
-export const venueSettingsSchema = object({
+export const venueSettingsSchema = lineSettingsSchema.shape({
   id: words,
   name: words,
   maxCapacity: integer,
@@ -41,10 +42,7 @@ export const venueSettingsSchema = object({
   arrivalWindowMin: integer,
   timeZone: words,
   dayStartHour: integer,
-  maxPartySize: integer,
-  queueOpen: yesNo,
-  queueBelowCapacity: yesNo,
-  autoCall: yesNo,
+  dailyClose: yesNo,
   joinCode: words,
   /** What the venue's QR holds. */
   joinUrl: words,

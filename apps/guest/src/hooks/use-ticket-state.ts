@@ -1,5 +1,5 @@
-import type { TicketStore } from '@vqc/stores/ticket';
-import type { TicketState } from '@vqc/stores/ticket-state';
+import type { TicketStore } from '@vqc/stores/guest/ticket';
+import type { TicketState } from '@vqc/stores/guest/ticket-state';
 import { useLayoutEffect, useState } from 'preact/hooks';
 
 export function useTicketState(store: TicketStore): TicketState {

@@ -1,8 +1,8 @@
 import type { LineFigures } from '@vqc/models';
 import { cleanCode, isLive } from '@vqc/rules';
-import { createGuest } from '@vqc/stores/guest';
-import { localPush } from '@vqc/stores/push';
-import { createTicketStore, type TicketStore } from '@vqc/stores/ticket';
+import { createGuest } from '@vqc/stores/guest/guest';
+import { localPush } from '@vqc/stores/guest/push';
+import { createTicketStore, type TicketStore } from '@vqc/stores/guest/ticket';
 import { createBrowserAlerts } from '@vqc/ui/browser-alerts';
 import { onReturn } from './on-return';
 

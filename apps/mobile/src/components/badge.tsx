@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { Copy } from './text';
+import { Prose } from './text';
 import { type Hue, tintTones } from './tone';
 
 interface BadgeProps {
@@ -24,9 +24,9 @@ export function Badge({ label, tone = 'quiet', icon, className }: BadgeProps): R
       )}
     >
       {icon && <Icon name={icon} tone={tone} size={14} />}
-      <Copy strong size="xs" tone={tone} className="shrink">
+      <Prose strong size="xs" tone={tone} className="shrink">
         {label}
-      </Copy>
+      </Prose>
     </View>
   );
 }

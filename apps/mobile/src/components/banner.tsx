@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { Copy } from './text';
+import { Prose } from './text';
 import { type Hue, tintTones } from './tone';
 
 const icons: Record<Hue, IconName> = {
@@ -56,9 +56,9 @@ export function Banner({
         )}
       >
         <Icon name={icon} tone={tone} />
-        <Copy size={compact ? 'xs' : 'sm'} className="min-w-0 flex-1">
+        <Prose size={compact ? 'xs' : 'sm'} className="min-w-0 flex-1">
           {message}
-        </Copy>
+        </Prose>
       </View>
       {Boolean(children) && <View className="grow gap-2">{children}</View>}
     </View>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
 import { Icon } from './icon';
-import { Copy } from './text';
+import { Prose } from './text';
 
 const variants = {
   primary: { surface: 'border-action bg-action', tone: 'on-fill' },
@@ -61,9 +61,9 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!busy && icon && <Icon name={icon} tone={tone} size={large ? 24 : 20} />}
-      <Copy strong tone={tone} size={large ? 'lg' : 'sm'} className="shrink text-center">
+      <Prose strong tone={tone} size={large ? 'lg' : 'sm'} className="shrink text-center">
         {label}
-      </Copy>
+      </Prose>
     </Pressable>
   );
 }

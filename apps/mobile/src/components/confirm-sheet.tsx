@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Sheet } from './sheet';
-import { Copy } from './text';
+import { Prose } from './text';
 
 interface ConfirmSheetProps {
   visible: boolean;
@@ -33,7 +33,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactNode {
   return (
     <Sheet {...sheet}>
-      {message && <Copy tone="quiet">{message}</Copy>}
+      {message && <Prose tone="quiet">{message}</Prose>}
       {children}
       {error && <Banner tone="stop" message={error} />}
       <Button

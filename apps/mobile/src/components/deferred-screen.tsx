@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCode } from '@/hooks/use-code';
+import { useLazyModule } from '@/hooks/use-lazy-module';
 import { restart } from '@/platform/restart';
 import { Backdrop } from './backdrop';
 import { IconButton } from './button';
@@ -14,7 +14,7 @@ interface DeferredScreenProps<Module> {
 
 /** A screen whose code a browser fetches on first use. */
 export function DeferredScreen<Module>({ load, children }: DeferredScreenProps<Module>): ReactNode {
-  const { data, error, reload } = useCode(load);
+  const { data, error, reload } = useLazyModule(load);
   if (data) return children(data);
   return (
     <Backdrop>

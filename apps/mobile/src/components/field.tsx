@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useId } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
-import { Copy, Label } from './text';
+import { Label, Prose } from './text';
 
 interface FieldProps extends TextInputProps {
   label: string;
@@ -41,14 +41,14 @@ export function Field({ label, hint, error, code, className, ...props }: FieldPr
         {...props}
       />
       {Boolean(error) && (
-        <Copy id={noteId} role="alert" aria-live="polite" tone="stop" size="xs">
+        <Prose id={noteId} role="alert" aria-live="polite" tone="stop" size="xs">
           {error}
-        </Copy>
+        </Prose>
       )}
       {!error && Boolean(hint) && (
-        <Copy id={noteId} tone="quiet" size="xs">
+        <Prose id={noteId} tone="quiet" size="xs">
           {hint}
-        </Copy>
+        </Prose>
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { Copy } from './text';
+import { Prose } from './text';
 
 interface PagerProps {
   /** What the rows are, for screen readers. */
@@ -26,9 +26,9 @@ export function Pager({ of, offset, size, total, onTurn }: PagerProps): ReactNod
           onPress={() => onTurn(Math.max(0, offset - size))}
         />
       </View>
-      <Copy aria-live="polite" size="xs" tone="quiet" className="flex-1 text-center">
+      <Prose aria-live="polite" size="xs" tone="quiet" className="flex-1 text-center">
         {`${formatCount(offset + 1)}–${formatCount(last)} of ${formatCount(total)}`}
-      </Copy>
+      </Prose>
       <View className="screen-only">
         <IconButton
           icon="forward"

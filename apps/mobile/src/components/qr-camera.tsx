@@ -1,4 +1,4 @@
-import { createSightings } from '@vqc/stores/sightings';
+import { createSightings } from '@vqc/stores/line/sightings';
 import type { BarcodeScanningResult, BarcodeSettings } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCode } from '@/hooks/use-code';
+import { useLazyModule } from '@/hooks/use-lazy-module';
 import { ErrorState } from './states';
 
 const loadDrawing = (): Promise<typeof import('react-native-qrcode-svg')> =>
@@ -19,7 +19,7 @@ interface QrCodeProps {
 
 /** Black on white in every theme, because scanners expect that. */
 export function QrCode({ value, size, label }: QrCodeProps): ReactNode {
-  const { data: drawing, error, reload } = useCode(loadDrawing);
+  const { data: drawing, error, reload } = useLazyModule(loadDrawing);
   if (error) return <ErrorState error={error} onRetry={reload} />;
   return (
     <View

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Copy } from './text';
+import { Prose } from './text';
 
 interface RowTextProps {
   label: string;
@@ -11,11 +11,11 @@ interface RowTextProps {
 export function RowText({ label, hint }: RowTextProps): ReactNode {
   return (
     <View className="shrink grow basis-24 gap-0.5">
-      <Copy strong>{label}</Copy>
+      <Prose strong>{label}</Prose>
       {hint && (
-        <Copy tone="quiet" size="xs">
+        <Prose tone="quiet" size="xs">
           {hint}
-        </Copy>
+        </Prose>
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { pressOnSpace } from '@/platform/space-key';
 import { useTextScale } from '@/platform/text-scale';
-import { Copy, Label } from './text';
+import { Label, Prose } from './text';
 
 interface SegmentedProps<Value> {
   label: string;
@@ -49,14 +49,14 @@ export function Segmented<Value extends string | number>({
                 chosen ? 'border-live bg-chosen' : 'border-transparent',
               )}
             >
-              <Copy
+              <Prose
                 size={compact ? 'xs' : 'sm'}
                 strong={chosen}
                 tone={chosen ? 'ink' : 'quiet'}
                 className="text-center"
               >
                 {option.label}
-              </Copy>
+              </Prose>
             </Pressable>
           );
         })}

@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
 import { Button } from './button';
 import { Icon } from './icon';
-import { Copy, Heading } from './text';
+import { Heading, Prose } from './text';
 import { type Hue, tintTones } from './tone';
 
 interface LoadingStateProps {
@@ -18,7 +18,7 @@ export function LoadingState({ label = 'Loading' }: LoadingStateProps): ReactNod
   return (
     <View role="status" className="grow items-center justify-center gap-3 py-10">
       <ActivityIndicator aria-hidden size="large" color={colors.live} />
-      <Copy tone="quiet">{label}</Copy>
+      <Prose tone="quiet">{label}</Prose>
     </View>
   );
 }
@@ -53,9 +53,9 @@ export function EmptyState({
         {title}
       </Heading>
       {message && (
-        <Copy tone="quiet" className="max-w-full text-center">
+        <Prose tone="quiet" className="max-w-full text-center">
           {message}
-        </Copy>
+        </Prose>
       )}
       {children && <View className="w-full gap-3 pt-2">{children}</View>}
     </View>

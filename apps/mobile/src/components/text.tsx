@@ -59,11 +59,11 @@ function StyledText({
   );
 }
 
-interface CopyProps extends StyledTextProps {
+interface ProseProps extends StyledTextProps {
   strong?: boolean;
 }
 
-export function Copy({ strong = false, className, ...props }: CopyProps): ReactNode {
+export function Prose({ strong = false, className, ...props }: ProseProps): ReactNode {
   return (
     <StyledText className={clsx(strong ? 'font-strong' : 'font-copy', className)} {...props} />
   );
@@ -71,13 +71,13 @@ export function Copy({ strong = false, className, ...props }: CopyProps): ReactN
 
 /** A number or a code. */
 export function Figure({ size = '2xl', ...props }: StyledTextProps): ReactNode {
-  return <Copy strong size={size} maxFontSizeMultiplier={DISPLAY_GROWTH} {...props} />;
+  return <Prose strong size={size} maxFontSizeMultiplier={DISPLAY_GROWTH} {...props} />;
 }
 
 /** Small capitals, above a heading or a figure. */
 export function Label({ tone = 'quiet', className, ...props }: StyledTextProps): ReactNode {
   return (
-    <Copy
+    <Prose
       tone={tone}
       size="xs"
       className={clsx('tracking-wider uppercase', className)}

@@ -1,4 +1,4 @@
-import type { HeldTicket } from '@vqc/stores/guest';
+import type { HeldTicket } from '@vqc/stores/guest/guest';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { guest } from '@/lib/guest';

@@ -1,7 +1,7 @@
 import type { Venue } from '@vqc/models';
-import type { PressState } from '@vqc/stores/press-store';
-import type { OpenVenue } from '@vqc/stores/venue-hub';
-import type { Connection } from '@vqc/stores/venue-store';
+import type { PressState } from '@vqc/stores/counter/press-store';
+import type { OpenVenue } from '@vqc/stores/counter/venue-hub';
+import type { Connection } from '@vqc/stores/counter/venue-store';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createGuest } from '@vqc/stores/guest';
+import { createGuest } from '@vqc/stores/guest/guest';
 import { serverUrl } from './stores';
 
 /** Apart from any signed-in account: a ticket is never linked to an email. */

@@ -1,10 +1,10 @@
 import '@/platform/random';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Api, createApi } from '@vqc/api';
-import { createAccountStore } from '@vqc/stores/account';
-import { createDeviceStore } from '@vqc/stores/device';
-import { createVenueHub, type VenueHub } from '@vqc/stores/venue-hub';
-import { createVenueListStore } from '@vqc/stores/venue-list';
+import { createAccountStore } from '@vqc/stores/account/account';
+import { createDeviceStore } from '@vqc/stores/account/device';
+import { createVenueListStore } from '@vqc/stores/account/venue-list';
+import { createVenueHub, type VenueHub } from '@vqc/stores/counter/venue-hub';
 import { onForeground } from '@/platform/foreground';
 import { onNetworkChange } from '@/platform/network';
 import { builtServerUrl } from '@/platform/server-url';

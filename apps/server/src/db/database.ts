@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Rows } from './bulk';
-import type { Found, Wanted } from './opening';
+import type { CommitScope, Found } from './opening';
 import type { Db, Tables } from './tables';
 
 /** What one process tells the others. Only a hint: each also looks for itself every second. */
@@ -23,7 +23,7 @@ export interface Database {
     query: SelectQueryBuilder<Tables, Table, Row>,
   ) => SelectQueryBuilder<Tables, Table, Row>;
   /** One write transaction; wait for it before the next. What `work` returns is saved last. */
-  transact: (wanted: Wanted, work: (trx: Db, found: Found) => Promise<Rows>) => Promise<void>;
+  transact: (scope: CommitScope, work: (trx: Db, found: Found) => Promise<Rows>) => Promise<void>;
   /** Within `transact`: the writes that every press needs, as cheaply as this database allows. */
   save: (rows: Rows) => Promise<void>;
   announce: (notice: Notice) => void;

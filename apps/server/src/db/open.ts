@@ -1,12 +1,14 @@
 import { Migrator } from 'kysely';
-import type { Settings } from '../settings';
 import type { Database } from './database';
-import * as format1 from './format-1';
+import { FORMATS } from './formats';
 import { openForMigration, openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Db } from './tables';
 
-const FORMATS = { '0001': format1 };
+export interface DatabasePlace {
+  dataDir: string;
+  databaseUrl?: string;
+}
 
 async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => FORMATS } });
@@ -22,7 +24,7 @@ async function migrate(db: Db): Promise<void> {
 
 /** Opens the database that the settings name, or one in memory, in the newest format. */
 export async function openDatabase(
-  place: Pick<Settings, 'dataDir' | 'databaseUrl'> | 'memory',
+  place: DatabasePlace | 'memory',
   onTrouble: (error: Error) => void,
 ): Promise<Database> {
   if (place !== 'memory' && place.databaseUrl) {

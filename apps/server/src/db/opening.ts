@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { CounterRow, Db, EventRow, Tables } from './tables';
 
 /** What a commit needs before its first command. */
-export interface Wanted {
+export interface CommitScope {
   venueIds: readonly string[];
   eventIds: readonly string[];
 }

@@ -1,5 +1,5 @@
 import { isLive } from '@vqc/rules';
-import type { TicketStore } from '@vqc/stores/ticket';
+import type { TicketStore } from '@vqc/stores/guest/ticket';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import { useTicketState } from '@/hooks/use-ticket-state';

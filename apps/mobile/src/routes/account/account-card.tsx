@@ -5,7 +5,7 @@ import { Banner } from '@/components/banner';
 import { Card, Divider } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { LinkRow } from '@/components/link-row';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { account, venueHub } from '@/lib/stores';
 
@@ -58,7 +58,7 @@ export function AccountCard(): ReactNode {
 
   return (
     <Card label="Account">
-      <Copy>{email}</Copy>
+      <Prose>{email}</Prose>
       <Divider />
       <LinkRow icon="leave" label="Sign out" onPress={() => ask('here')} />
       <LinkRow icon="lock" label="Sign out everywhere" onPress={() => ask('everywhere')} />

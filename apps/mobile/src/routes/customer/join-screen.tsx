@@ -11,7 +11,7 @@ import { Mark } from '@/components/mark';
 import { Screen } from '@/components/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
 import { Stepper } from '@/components/stepper';
-import { Copy, Heading, Label } from '@/components/text';
+import { Heading, Label, Prose } from '@/components/text';
 import { ticketPath } from '@/lib/guest';
 import { Facts } from './components/facts';
 import { Notice } from './components/notice';
@@ -101,9 +101,9 @@ export function JoinScreen(): ReactNode {
           </Card>
         )}
         {line.accepting && (
-          <Copy tone="quiet" className="text-center">
+          <Prose tone="quiet" className="text-center">
             {guestWords.promise}
-          </Copy>
+          </Prose>
         )}
       </View>
     </Screen>

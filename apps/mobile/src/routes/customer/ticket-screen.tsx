@@ -1,5 +1,5 @@
 import { isLive } from '@vqc/rules';
-import type { TicketStore } from '@vqc/stores/ticket';
+import type { TicketStore } from '@vqc/stores/guest/ticket';
 import { formatTicketNumber } from '@vqc/ui/format';
 import { describeEnding, guestWords } from '@vqc/ui/ticket-wording';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';

@@ -1,6 +1,6 @@
-import type { HeldTicket } from '@vqc/stores/guest';
-import { localPush } from '@vqc/stores/push';
-import { createTicketStore, type TicketStore } from '@vqc/stores/ticket';
+import type { HeldTicket } from '@vqc/stores/guest/guest';
+import { localPush } from '@vqc/stores/guest/push';
+import { createTicketStore, type TicketStore } from '@vqc/stores/guest/ticket';
 import { guest } from '@/lib/guest';
 import { onForeground } from '@/platform/foreground';
 import { onNetworkChange } from '@/platform/network';

@@ -12,7 +12,7 @@ import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
 import { SignedIn } from '@/components/signed-in';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { venuePath } from '@/lib/paths';
@@ -64,11 +64,11 @@ function Invitation({ code }: InvitationProps): ReactNode {
   return (
     <Card label="You are invited to" title={data.venueName}>
       <Badge label={roleNames[data.role]} tone="live" icon="staff" className="self-start" />
-      <Copy tone="quiet">{roleAbilities[data.role]}</Copy>
-      <Copy tone="quiet">You join as {email}.</Copy>
+      <Prose tone="quiet">{roleAbilities[data.role]}</Prose>
+      <Prose tone="quiet">You join as {email}.</Prose>
       <Refusal error={accept.error} />
       {accept.error?.code === 'plan_limit' && (
-        <Copy tone="quiet">Ask an administrator to upgrade. Your invite stays valid.</Copy>
+        <Prose tone="quiet">Ask an administrator to upgrade. Your invite stays valid.</Prose>
       )}
       <Button label="Join venue" variant="primary" busy={accept.busy} onPress={join} />
     </Card>

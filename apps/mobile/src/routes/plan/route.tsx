@@ -10,7 +10,7 @@ import { Card, Divider } from '@/components/card';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
 import { ErrorState, LoadingState } from '@/components/states';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
@@ -66,35 +66,35 @@ function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
         />
       )}
       <Card label="Current plan" title={planNames[plan]}>
-        <Copy tone="quiet">
+        <Prose tone="quiet">
           Held by {holderEmail}
           {plan === 'pro' && proUntil && ` until ${formatDate(proUntil)}`}.
-        </Copy>
+        </Prose>
         <Divider />
         {Object.entries(uses).map(([name, use]) => (
           <View key={name} className="flex-row flex-wrap justify-between gap-x-4">
-            <Copy tone="quiet">{name}</Copy>
-            <Copy strong>{use}</Copy>
+            <Prose tone="quiet">{name}</Prose>
+            <Prose strong>{use}</Prose>
           </View>
         ))}
       </Card>
       {plan === 'free' && (
         <Card label="Upgrade" title="Pro">
-          <Copy>Unlimited venues and members, full history and CSV export.</Copy>
+          <Prose>Unlimited venues and members, full history and CSV export.</Prose>
           {!purchasesAvailable && (
             <>
               <Banner message="Purchases are not set up on this server. Whoever runs it can give you Pro with this command." />
-              <Copy
+              <Prose
                 selectable
                 strong
                 size="xs"
-              >{`virtual-queue-counter plan grant ${holderEmail}`}</Copy>
+              >{`virtual-queue-counter plan grant ${holderEmail}`}</Prose>
             </>
           )}
           {purchasesAvailable &&
             data.products.map(({ id, description }) => (
               <View key={id} className="gap-3">
-                <Copy tone="quiet">{description}</Copy>
+                <Prose tone="quiet">{description}</Prose>
                 <Button
                   label="Upgrade to Pro"
                   variant="primary"

@@ -1,4 +1,4 @@
-import { type NextCall, nextCall } from '@vqc/stores/line-list';
+import { type NextCall, nextCall } from '@vqc/stores/line/line-list';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
 import { useLine, useOpenLine } from './use-line';

@@ -1,6 +1,6 @@
 import type { LineTicket } from '@vqc/models';
-import { createLineStore, type LineState } from '@vqc/stores/line';
-import { createLineActions, type LineActions } from '@vqc/stores/line-actions';
+import { createLineStore, type LineState } from '@vqc/stores/line/line';
+import { createLineActions, type LineActions } from '@vqc/stores/line/line-actions';
 import { createContext, use, useEffect, useState } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';

@@ -1,6 +1,6 @@
 import type { Result } from '@vqc/api';
 import type { Group, LineTicket } from '@vqc/models';
-import { type NextCall, peopleOn } from '@vqc/stores/line-list';
+import { type NextCall, peopleOn } from '@vqc/stores/line/line-list';
 import { formatCount, formatQuantity, formatTicketNumber } from '@vqc/ui/format';
 import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';

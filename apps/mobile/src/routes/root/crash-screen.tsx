@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/states';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { restart } from '@/platform/restart';
 
 /** Shown for a fault in the app itself, and when a browser cannot fetch a screen's code. */
@@ -22,9 +22,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
           message="Check the signal, then try again. Presses made on this device are safe."
         >
           <Button label="Try again" variant="primary" onPress={() => restart(retry)} />
-          <Copy selectable size="xs" tone="quiet" numberOfLines={3} className="text-center">
+          <Prose selectable size="xs" tone="quiet" numberOfLines={3} className="text-center">
             {error.message}
-          </Copy>
+          </Prose>
         </EmptyState>
       </ScrollView>
     </Backdrop>

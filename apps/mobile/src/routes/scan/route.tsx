@@ -7,7 +7,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { QrCamera } from '@/components/qr-camera';
 import { Screen } from '@/components/screen';
-import { BAR_GROWTH, Copy, TextGrowth } from '@/components/text';
+import { BAR_GROWTH, Prose, TextGrowth } from '@/components/text';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useConnection, useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
@@ -53,7 +53,7 @@ export function ScanRoute(): ReactNode {
         />
         {admitted && (admitted.partySize ?? 1) > 1 && (
           <View className="rounded-control border-edge bg-card flex-row flex-wrap items-center justify-between border pl-3">
-            <Copy>{`${formatTicketNumber(admitted.number ?? 0)}: ${admitted.partySize} in`}</Copy>
+            <Prose>{`${formatTicketNumber(admitted.number ?? 0)}: ${admitted.partySize} in`}</Prose>
             <Button label="Fewer came" variant="plain" onPress={() => setCorrecting(true)} />
           </View>
         )}

@@ -1,5 +1,5 @@
-import { createScanner, type Scanner } from '@vqc/stores/scanner';
-import type { OpenVenue } from '@vqc/stores/venue-hub';
+import type { OpenVenue } from '@vqc/stores/counter/venue-hub';
+import { createScanner, type Scanner } from '@vqc/stores/line/scanner';
 import { useLayoutEffect, useState } from 'react';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { api, device } from '@/lib/stores';

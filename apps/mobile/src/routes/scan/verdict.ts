@@ -1,5 +1,5 @@
 import type { ScanResult } from '@vqc/models';
-import type { Scan } from '@vqc/stores/scanner';
+import type { Scan } from '@vqc/stores/line/scanner';
 import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
 

@@ -8,7 +8,7 @@ import { Panes } from '@/components/panes';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
 import { ErrorState, LoadingState } from '@/components/states';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
@@ -71,7 +71,9 @@ function StaffScreen(): ReactNode {
           second={
             <Card label="Open invites">
               {data.invites.length === 0 && (
-                <Copy tone="quiet">None. An invite sends the counter to someone's own phone.</Copy>
+                <Prose tone="quiet">
+                  None. An invite sends the counter to someone's own phone.
+                </Prose>
               )}
               {data.invites.map((open) => (
                 <InviteRow key={open.code} invite={open} onChanged={reload} />

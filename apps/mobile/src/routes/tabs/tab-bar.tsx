@@ -4,7 +4,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { CHARACTER_WIDTH, Copy } from '@/components/text';
+import { CHARACTER_WIDTH, Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { pressOnSpace } from '@/platform/space-key';
 import { useTextScale } from '@/platform/text-scale';
@@ -58,7 +58,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               )}
             >
               <Icon name={icon} tone={chosen ? 'action' : 'quiet'} size={22} />
-              <Copy
+              <Prose
                 strong
                 size="none"
                 tone={chosen ? 'ink' : 'quiet'}
@@ -66,7 +66,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 style={{ fontSize }}
               >
                 {label}
-              </Copy>
+              </Prose>
             </Pressable>
           );
         })}

@@ -3,7 +3,7 @@ import { readWholeNumber } from '@vqc/rules';
 import { ValidationError } from 'yup';
 import { readZone } from './time-zones';
 
-export type FieldName = keyof NewVenue;
+export type FieldName = Exclude<keyof NewVenue, 'dailyClose'>;
 /** The form's fields as typed. */
 type Draft = Record<FieldName, string>;
 type Problems = Partial<Draft>;

@@ -1,5 +1,5 @@
 import type { Venue } from '@vqc/models';
-import { newerVenue } from '@vqc/stores/venue-list';
+import { newerVenue } from '@vqc/stores/account/venue-list';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { venueList } from '@/lib/stores';

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Mark } from '@/components/mark';
 import { Screen } from '@/components/screen';
-import { Copy, Heading } from '@/components/text';
+import { Heading, Prose } from '@/components/text';
 import { venuePath } from '@/lib/paths';
 import { account, venueList } from '@/lib/stores';
 import { serverUrlIsEditable } from '@/platform/server-url';
@@ -30,9 +30,9 @@ export function WelcomeRoute(): ReactNode {
           <Heading level={1} className="max-w-full text-center">
             {productName}
           </Heading>
-          <Copy tone="quiet" className="text-center">
+          <Prose tone="quiet" className="text-center">
             One count at every door, and a line that waits on its phone.
-          </Copy>
+          </Prose>
         </View>
         <Card label="On the door" title="Count people in">
           <Button
@@ -44,7 +44,7 @@ export function WelcomeRoute(): ReactNode {
           <Button label="I have an invite" icon="mail" onPress={() => setHasInvite(true)} />
         </Card>
         <Card label="Outside" title="Waiting to get in?">
-          <Copy tone="quiet">No name, number or account needed.</Copy>
+          <Prose tone="quiet">No name, number or account needed.</Prose>
           <HeldTickets reopen />
           <Button label="Join a line" icon="qr" onPress={() => router.push('/join')} />
         </Card>

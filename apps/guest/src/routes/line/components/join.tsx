@@ -1,5 +1,5 @@
-import type { TicketStore } from '@vqc/stores/ticket';
-import type { TicketState } from '@vqc/stores/ticket-state';
+import type { TicketStore } from '@vqc/stores/guest/ticket';
+import type { TicketState } from '@vqc/stores/guest/ticket-state';
 import { guestWords, joinNotices, lineFacts } from '@vqc/ui/ticket-wording';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';

@@ -1,7 +1,7 @@
 import { arrivalWindow, ticketStage } from '@vqc/rules';
-import type { HeldTicket } from '@vqc/stores/guest';
-import type { TicketStore } from '@vqc/stores/ticket';
-import { canTurnOnAlerts, mustStayOpen, type TicketState } from '@vqc/stores/ticket-state';
+import type { HeldTicket } from '@vqc/stores/guest/guest';
+import type { TicketStore } from '@vqc/stores/guest/ticket';
+import { canTurnOnAlerts, mustStayOpen, type TicketState } from '@vqc/stores/guest/ticket-state';
 import {
   describeFreshness,
   describeKeepOpen,

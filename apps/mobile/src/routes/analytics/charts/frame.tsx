@@ -4,8 +4,8 @@ import { ActivityIndicator, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { Copy } from '@/components/text';
-import { useCode } from '@/hooks/use-code';
+import { Prose } from '@/components/text';
+import { useLazyModule } from '@/hooks/use-lazy-module';
 import type { Room } from '../components/measured';
 import { type AxisLabel, placeLabels, roundTicks } from './axes';
 import { heightOf, overhang, type Plot } from './plot';
@@ -31,7 +31,7 @@ interface FrameProps {
 /** The rules, axes and touch surface of a graph. */
 export function Frame(props: FrameProps): ReactNode {
   const { description, room, plot, labels, behind, over, series, onTap, onPoint } = props;
-  const { data: library, error, reload } = useCode(loadLibrary);
+  const { data: library, error, reload } = useLazyModule(loadLibrary);
   const { width, height, colors } = plot;
   const { letterWidth, lineHeight } = room;
   const axisWidth = room.width - width;
@@ -78,7 +78,7 @@ export function Frame(props: FrameProps): ReactNode {
           </>,
         )}
         {ticks.map((tick) => (
-          <Copy
+          <Prose
             key={tick}
             size="xs"
             tone="quiet"
@@ -91,10 +91,10 @@ export function Frame(props: FrameProps): ReactNode {
             }}
           >
             {formatCount(tick)}
-          </Copy>
+          </Prose>
         ))}
         {placed.map(({ text, left, width: labelWidth }) => (
-          <Copy
+          <Prose
             key={left}
             testID="axis-label"
             size="xs"
@@ -103,7 +103,7 @@ export function Frame(props: FrameProps): ReactNode {
             style={{ top: height + overhang, left, width: labelWidth }}
           >
             {text}
-          </Copy>
+          </Prose>
         ))}
         {library && <library.Series plot={plot} {...series} />}
         {!library && (

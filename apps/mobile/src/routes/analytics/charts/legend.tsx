@@ -3,7 +3,7 @@ import type { Palette } from '@vqc/ui/palette';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { capacityDashes } from './capacity-line';
 import { isOver } from './excess';
 
@@ -37,9 +37,9 @@ export function Legend({ keys }: LegendProps): ReactNode {
             {dot && <Circle cx={4} cy={4} r={4} fill={color} />}
             {!dot && <Path d="M0 4h16" stroke={color} strokeWidth={2} strokeDasharray={dashes} />}
           </Svg>
-          <Copy size="xs" tone="quiet" className="shrink">
+          <Prose size="xs" tone="quiet" className="shrink">
             {label}
-          </Copy>
+          </Prose>
         </View>
       ))}
     </View>

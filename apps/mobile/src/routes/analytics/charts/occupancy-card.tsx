@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Copy, Figure } from '@/components/text';
+import { Figure, Prose } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
 import { Measured, usualLetter } from '../components/measured';
 import { PagedTable } from '../components/paged-table';
@@ -76,13 +76,13 @@ export function OccupancyCard({
         <View testID="curve-reading" className="flex-row flex-wrap items-baseline gap-x-2">
           <Figure tone={isOver(point) ? 'stop' : 'live'}>{formatCount(point.peak)}</Figure>
           {comparedName && (
-            <Copy strong tone="action">
+            <Prose strong tone="action">
               {`vs ${formatCount(point.compared ?? 0)}`}
-            </Copy>
+            </Prose>
           )}
-          <Copy size="xs" tone="quiet">
+          <Prose size="xs" tone="quiet">
             {formatPeriod(point.at, resolution, timeZone)}
-          </Copy>
+          </Prose>
         </View>
         <Measured>
           {(room) => (

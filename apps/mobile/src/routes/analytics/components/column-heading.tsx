@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 
 export interface ColumnHead {
   title: string;
@@ -27,14 +27,14 @@ export function ColumnHeading({ column, width }: ColumnHeadingProps): ReactNode 
   const { title, figures, onSort, order } = column;
   const sorting = order && sortings[order];
   const heading = (
-    <Copy
+    <Prose
       size="xs"
       strong={Boolean(order)}
       tone={order ? 'live' : 'quiet'}
       className={clsx(figures && 'text-right')}
     >
       {title}
-    </Copy>
+    </Prose>
   );
   return (
     <View

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 
 export interface Room {
   width: number;
@@ -24,7 +24,7 @@ export function Measured({ children }: MeasuredProps): ReactNode {
   return (
     <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
       <View aria-hidden className="pointer-events-none absolute opacity-0">
-        <Copy
+        <Prose
           size="xs"
           onLayout={({ nativeEvent: { layout } }) =>
             layout.width > 0 &&
@@ -32,7 +32,7 @@ export function Measured({ children }: MeasuredProps): ReactNode {
           }
         >
           {probe}
-        </Copy>
+        </Prose>
       </View>
       {children({ width, ...letter })}
     </View>

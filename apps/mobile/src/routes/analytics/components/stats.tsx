@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Copy, Figure, Label } from '@/components/text';
+import { Figure, Label, Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
 
 export interface Stat {
@@ -29,9 +29,9 @@ export function Stats({ stats }: StatsProps): ReactNode {
           <Label>{label}</Label>
           <Figure tone={tone}>{value}</Figure>
           {hint && (
-            <Copy size="xs" tone="quiet">
+            <Prose size="xs" tone="quiet">
               {hint}
-            </Copy>
+            </Prose>
           )}
         </View>
       ))}
@@ -51,12 +51,12 @@ export function Facts({ stats }: StatsProps): ReactNode {
           aria-label={`${label}, ${value}`}
           className="flex-row flex-wrap justify-between gap-x-3"
         >
-          <Copy size="xs" tone="quiet">
+          <Prose size="xs" tone="quiet">
             {label}
-          </Copy>
-          <Copy size="xs" strong className="max-w-full">
+          </Prose>
+          <Prose size="xs" strong className="max-w-full">
             {value}
-          </Copy>
+          </Prose>
         </View>
       ))}
     </View>

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { pressOnSpace } from '@/platform/space-key';
 import { type ColumnHead, ColumnHeading } from './column-heading';
@@ -56,14 +56,14 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
       const key = keyOf(row);
       const drawn = columns.map(({ title, figures, tone }, index) => (
         <View key={title} role="cell" className="grow px-[3px]" style={{ width: widths[index] }}>
-          <Copy
+          <Prose
             size="xs"
             strong={figures}
             tone={tone?.(row)}
             className={clsx(figures && 'text-right')}
           >
             {cells[index]}
-          </Copy>
+          </Prose>
         </View>
       ));
       // A phone's screen reader knows no tables, so a row says its own headings.
@@ -120,14 +120,14 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
           return (
             <>
               {overflows && (
-                <Copy
+                <Prose
                   aria-hidden
                   size="xs"
                   tone="quiet"
                   className="screen-only px-[3px] pb-2 text-right"
                 >
                   Scroll sideways
-                </Copy>
+                </Prose>
               )}
               <ScrollView
                 horizontal

@@ -1,6 +1,6 @@
 import type { Result } from '@vqc/api';
 import { MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
-import type { VenueState } from '@vqc/stores/venue-store';
+import type { VenueState } from '@vqc/stores/counter/venue-store';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { type Loaded, useFocusLoad } from '@/hooks/use-focus-load';

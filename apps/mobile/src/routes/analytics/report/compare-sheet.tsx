@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { LinkRow } from '@/components/link-row';
 import { Pager } from '@/components/pager';
 import { Sheet } from '@/components/sheet';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { Answer } from '../components/answer';
@@ -38,7 +38,7 @@ export function CompareSheet({
           return (
             <>
               {others.length === 0 && (
-                <Copy tone="quiet">No other session here. The next reset records one.</Copy>
+                <Prose tone="quiet">No other session here. The next reset records one.</Prose>
               )}
               {others.map((session) => (
                 <LinkRow

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/button';
 import { Card, Divider } from '@/components/card';
-import { Copy, Heading, Label } from '@/components/text';
+import { Heading, Label, Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { printReport } from '@/platform/paper';
 import { type Stat, Stats } from '../components/stats';
@@ -71,7 +71,7 @@ export function Headline({ report }: HeadlineProps): ReactNode {
           {printReport && <IconButton icon="print" label="Print" onPress={printReport} />}
         </View>
       </View>
-      {session.note && <Copy tone="quiet">{session.note}</Copy>}
+      {session.note && <Prose tone="quiet">{session.note}</Prose>}
       <View className="flex-row flex-wrap gap-2">
         {mostOver === 0 && <Badge tone="admit" icon="check" label="Within capacity" />}
         {mostOver > 0 && <Badge tone="stop" icon="warning" label="Went over capacity" />}

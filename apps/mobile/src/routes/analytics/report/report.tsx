@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { printReport } from '@/platform/paper';
@@ -90,9 +90,9 @@ export function Report({ sessionId }: ReportProps): ReactNode {
               <LineCard report={report} />
               <CorrectionsCard report={report} />
             </View>
-            <Copy size="xs" tone="quiet">
+            <Prose size="xs" tone="quiet">
               {`Times are the venue's (${timeZone}), and go by when each press was made.`}
-            </Copy>
+            </Prose>
             {choosing && (
               <CompareSheet
                 sessionId={sessionId}

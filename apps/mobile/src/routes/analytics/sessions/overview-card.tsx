@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Segmented } from '@/components/segmented';
-import { Copy, Figure } from '@/components/text';
+import { Figure, Prose } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
 import { capacityKeys, Legend } from '../charts/legend';
 import { Measured } from '../components/measured';
@@ -88,13 +88,13 @@ export function OverviewCard({
       {chosen && (
         <View testID="bar-reading" className="flex-row flex-wrap items-center gap-2">
           <View className="web:min-w-[7.5rem] shrink grow basis-36">
-            <Copy strong size="xs" numberOfLines={1}>
+            <Prose strong size="xs" numberOfLines={1}>
               {formatSession(chosen, today)}
-            </Copy>
+            </Prose>
             <Figure size="3xl" tone="live">
               {formatCount(chosen[metric])}
             </Figure>
-            {change && <Copy size="xs" tone="quiet">{`${change} on the average`}</Copy>}
+            {change && <Prose size="xs" tone="quiet">{`${change} on the average`}</Prose>}
           </View>
           {onOpen && (
             <Button
@@ -118,10 +118,10 @@ export function OverviewCard({
       </Measured>
       {metric === 'peak' && <Legend keys={capacityKeys(graphed, colors)} />}
       {sessionsPerBar > 1 && (
-        <Copy
+        <Prose
           size="xs"
           tone="quiet"
-        >{`Each bar is the highest of ${formatCount(sessionsPerBar)} sessions.`}</Copy>
+        >{`Each bar is the highest of ${formatCount(sessionsPerBar)} sessions.`}</Prose>
       )}
       <Divider />
       <Stats stats={rangeStats(summary, metric, today)} />

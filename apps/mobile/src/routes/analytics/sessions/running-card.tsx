@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Copy, Label } from '@/components/text';
+import { Label, Prose } from '@/components/text';
 import { useConnection, useVenue } from '@/hooks/use-venue';
 import { formatMoment } from '../wording';
 
@@ -44,15 +44,15 @@ export function RunningCard({ chosen, onOpen }: RunningCardProps): ReactNode {
         </View>
         <View className="flex-row flex-wrap gap-x-3">
           {figures.map(([value, unit]) => (
-            <Copy key={unit} size="xs" tone="quiet">
-              <Copy strong size="lg">
+            <Prose key={unit} size="xs" tone="quiet">
+              <Prose strong size="lg">
                 {value}
-              </Copy>
+              </Prose>
               {` ${unit}`}
-            </Copy>
+            </Prose>
           ))}
         </View>
-        <Copy size="xs" tone="quiet">{`Since ${since}`}</Copy>
+        <Prose size="xs" tone="quiet">{`Since ${since}`}</Prose>
       </View>
       <Icon name="forward" tone="live" size={16} />
     </Pressable>

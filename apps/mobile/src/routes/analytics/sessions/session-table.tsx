@@ -3,7 +3,7 @@ import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { type Column, Table } from '../components/table';
 import { formatClock, formatSession, formatShortDay, metricNames } from '../wording';
@@ -61,19 +61,19 @@ export function SessionTable(props: SessionTableProps): ReactNode {
     formatSession(session, today) + (session.amended ? ', amended' : '');
   const caption = (session: ListedSession, chosen: boolean): ReactNode => (
     <View className="flex-row items-center gap-2">
-      <Copy strong size="xs" tone={chosen ? 'live' : 'ink'} numberOfLines={1} className="shrink">
+      <Prose strong size="xs" tone={chosen ? 'live' : 'ink'} numberOfLines={1} className="shrink">
         {formatSession(session, today)}
-      </Copy>
+      </Prose>
       {session.amended && (
-        <Copy size="xs" tone="wait">
+        <Prose size="xs" tone="wait">
           Amended
-        </Copy>
+        </Prose>
       )}
       {chosen && opens && (
         <View className="ml-auto flex-row items-center">
-          <Copy strong size="xs" tone="live">
+          <Prose strong size="xs" tone="live">
             Open
-          </Copy>
+          </Prose>
           <Icon name="forward" tone="live" size={14} />
         </View>
       )}

@@ -3,7 +3,7 @@ import { formatWeekday } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/button';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { DatePicker } from '@/platform/date-picker';
 import { useTextScale } from '@/platform/text-scale';
 
@@ -29,9 +29,9 @@ export function DayPicker({ day, today, onPick }: DayPickerProps): ReactNode {
         <View className="flex-1">
           {!stacked && date}
           {stacked && (
-            <Copy strong className="text-center">
+            <Prose strong className="text-center">
               {formatWeekday(day, 'UTC')}
-            </Copy>
+            </Prose>
           )}
         </View>
         <IconButton

@@ -5,7 +5,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { Card } from '@/components/card';
 import { Pager } from '@/components/pager';
 import { EmptyState } from '@/components/states';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { Answer } from '../components/answer';
@@ -62,7 +62,7 @@ export function EventTable({ day, live }: EventTableProps): ReactNode {
             )}
             {total > 0 && (
               <>
-                <Copy strong>{formatQuantity(total, 'row')}</Copy>
+                <Prose strong>{formatQuantity(total, 'row')}</Prose>
                 <Table label="Events" columns={columns} rows={events} keyOf={(event) => event.id} />
                 <Pager of="Events" offset={shown} size={limit} total={total} onTurn={setOffset} />
               </>

@@ -1,5 +1,5 @@
 import { joinRefusal } from '@vqc/rules';
-import type { Connection } from '@vqc/stores/venue-store';
+import type { Connection } from '@vqc/stores/counter/venue-store';
 import { formatCount } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/button';
-import { Copy, Heading } from '@/components/text';
+import { Heading, Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { useSync } from '../hooks/use-sync';
 
@@ -37,14 +37,14 @@ export function CounterHeader(): ReactNode {
           <View
             className={clsx('h-2 w-2 rounded-full', isLive ? 'bg-live' : 'border-quiet border')}
           />
-          <Copy strong size="xs" tone={isLive ? 'live' : 'quiet'}>
+          <Prose strong size="xs" tone={isLive ? 'live' : 'quiet'}>
             {syncWords[sync]}
-          </Copy>
+          </Prose>
         </View>
         <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-2">
-          <Copy size="xs" tone="quiet">
+          <Prose size="xs" tone="quiet">
             {formatCount(waiting)} waiting
-          </Copy>
+          </Prose>
           {accepting && <Badge label="Queue open" tone="admit" />}
           {turnsAway && <Badge label="Queue closed" tone="wait" />}
         </View>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/icon';
-import { CHARACTER_WIDTH, Copy } from '@/components/text';
+import { CHARACTER_WIDTH, Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { useColors } from '@/hooks/use-colors';
 import { usePresses, useVenue } from '@/hooks/use-venue';
@@ -109,5 +109,5 @@ interface LineProps {
 
 function Line({ size, spacing = 1.3, ...props }: LineProps): ReactNode {
   const style = { fontSize: size, lineHeight: size * spacing };
-  return <Copy size="none" allowFontScaling={false} style={style} {...props} />;
+  return <Prose size="none" allowFontScaling={false} style={style} {...props} />;
 }

@@ -11,7 +11,7 @@ import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { silenceOf } from '@/hooks/use-silent-doors';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
@@ -57,7 +57,7 @@ export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
   return (
     <Sheet visible title="Doors" onClose={onClose}>
       {!isCurrent && <Banner icon="offline" message="No connection: these figures may be old" />}
-      {listed.length === 0 && <Copy tone="quiet">A door appears here with its first press.</Copy>}
+      {listed.length === 0 && <Prose tone="quiet">A door appears here with its first press.</Prose>}
       {listed.map((door) => (
         <DoorCard
           key={door.deviceId}
@@ -94,12 +94,12 @@ function DoorCard({ door, isOwn, now }: DoorCardProps): ReactNode {
     <Card role="group" aria-label={formatDoor(door)}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="shrink">
-          <Copy strong size="base">
+          <Prose strong size="base">
             {formatDoor(door)}
-          </Copy>
-          <Copy size="xs" tone="quiet">
+          </Prose>
+          <Prose size="xs" tone="quiet">
             {isOwn ? 'This device' : `Last contact ${formatAgo(door.lastContactAt, now)}`}
-          </Copy>
+          </Prose>
         </View>
         {isSilent && <Badge label="Silent" tone="wait" icon="warning" />}
         {!isSilent && door.counting && <Badge label="Counting" tone="live" />}

@@ -4,7 +4,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { type LayoutRectangle, Pressable, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useOpenVenue, usePresses } from '@/hooks/use-venue';
 import { Dial } from './dial';
 
@@ -83,9 +83,9 @@ function Tool({ icon, label, corner, disabled = false, onPress }: ToolProps): Re
       )}
     >
       <Icon name={icon} />
-      <Copy size="none" tone="quiet" allowFontScaling={false} className="text-[11px]">
+      <Prose size="none" tone="quiet" allowFontScaling={false} className="text-[11px]">
         {label}
-      </Copy>
+      </Prose>
     </Pressable>
   );
 }

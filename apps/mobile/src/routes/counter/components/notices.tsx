@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/button';
 import { Sheet } from '@/components/sheet';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useCramped } from '@/hooks/use-cramped';
 import { type Notice, useNotices } from '../hooks/use-notices';
 import { OfferSheet } from './offer-sheet';
@@ -39,7 +39,7 @@ export function Notices(): ReactNode {
       onPress={() => setListing(true)}
       className="min-h-12 min-w-12 justify-center pr-2 active:opacity-70"
     >
-      <Copy strong size="xs" tone="live" className="text-center">{`${hidden}\nmore`}</Copy>
+      <Prose strong size="xs" tone="live" className="text-center">{`${hidden}\nmore`}</Prose>
     </Pressable>
   );
   const offer = reviewing && <OfferSheet onClose={() => setReviewing(false)} />;
@@ -56,7 +56,7 @@ export function Notices(): ReactNode {
         {notices.map((notice) => (
           <NoticeBanner key={notice.key} notice={notice} />
         ))}
-        {notices.length === 0 && <Copy tone="quiet">Nothing needs your attention.</Copy>}
+        {notices.length === 0 && <Prose tone="quiet">Nothing needs your attention.</Prose>}
         {offer}
       </Sheet>
     </>

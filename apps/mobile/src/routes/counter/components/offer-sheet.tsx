@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Button } from '@/components/button';
 import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
 import { api, device } from '@/lib/stores';
 import { useCorrection } from '../hooks/use-correction';
@@ -34,10 +34,10 @@ export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
 
   return (
     <Sheet visible title="Apply refused exits?" onClose={onClose}>
-      <Copy tone="quiet">
+      <Prose tone="quiet">
         People were counted out while the counter said 0. A door that was offline has since reported
         earlier entries, so those exits were probably real.
-      </Copy>
+      </Prose>
       <Figures
         of={{
           'Inside now': formatCount(present),

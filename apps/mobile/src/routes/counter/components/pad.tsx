@@ -4,7 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useOpenVenue } from '@/hooks/use-venue';
 import { device } from '@/lib/stores';
 import { onCountKey } from '@/platform/count-keys';
@@ -81,7 +81,7 @@ function Key({ delta, fontSize, held }: KeyProps): ReactNode {
       )}
       {...tapProps}
     >
-      <Copy
+      <Prose
         strong
         size="none"
         tone={tone}
@@ -89,8 +89,8 @@ function Key({ delta, fontSize, held }: KeyProps): ReactNode {
         style={{ fontSize, lineHeight: fontSize * 1.15 }}
       >
         {formatDelta(delta)}
-      </Copy>
-      <Copy
+      </Prose>
+      <Prose
         strong
         size="none"
         tone={tone}
@@ -99,7 +99,7 @@ function Key({ delta, fontSize, held }: KeyProps): ReactNode {
         className="tracking-widest uppercase"
       >
         {way}
-      </Copy>
+      </Prose>
     </Pressable>
   );
 }

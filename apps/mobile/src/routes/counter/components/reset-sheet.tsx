@@ -1,5 +1,5 @@
 import type { Result } from '@vqc/api';
-import { createLineActions } from '@vqc/stores/line-actions';
+import { createLineActions } from '@vqc/stores/line/line-actions';
 import { formatCount } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/banner';

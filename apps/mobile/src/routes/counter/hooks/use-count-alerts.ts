@@ -1,4 +1,4 @@
-import { crossesCapacity } from '@vqc/stores/press-estimate';
+import { crossesCapacity } from '@vqc/stores/counter/press-estimate';
 import { formatRoom } from '@vqc/ui/counter-words';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';

@@ -1,4 +1,4 @@
-import type { Connection } from '@vqc/stores/venue-store';
+import type { Connection } from '@vqc/stores/counter/venue-store';
 import { useConnection, usePresses } from '@/hooks/use-venue';
 
 /** A device whose presses do not get through is offline, whatever its stream says. */

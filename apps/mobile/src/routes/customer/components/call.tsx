@@ -3,7 +3,7 @@ import { guestWords, type Standing } from '@vqc/ui/ticket-wording';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle } from 'react-native-progress';
-import { Copy, Figure, Heading } from '@/components/text';
+import { Figure, Heading, Prose } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
 
 const RING_SIZE = 112;
@@ -28,9 +28,9 @@ export function Call({ standing, leftMs, share }: CallProps): ReactNode {
         <Heading size="3xl" tone="on-fill">
           {standing.title}
         </Heading>
-        <Copy strong tone="on-fill">
+        <Prose strong tone="on-fill">
           {standing.advice}
-        </Copy>
+        </Prose>
       </View>
       <View role="timer" aria-label={guestWords.timeLeft} className="items-center justify-center">
         <Circle

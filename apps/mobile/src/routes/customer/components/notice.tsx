@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { tintTones } from '@/components/tone';
 
 interface NoticeProps extends Standing {
@@ -20,10 +20,10 @@ export function Notice({ tone, icon, title, advice, children }: NoticeProps): Re
       <View className="flex-row gap-3">
         <Icon name={icon} tone={tone} size={24} />
         <View className="flex-1 gap-1">
-          <Copy strong size="base" tone={tone}>
+          <Prose strong size="base" tone={tone}>
             {title}
-          </Copy>
-          {advice !== '' && <Copy>{advice}</Copy>}
+          </Prose>
+          {advice !== '' && <Prose>{advice}</Prose>}
         </View>
       </View>
       {children}

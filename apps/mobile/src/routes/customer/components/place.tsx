@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { Copy, Figure, Heading, Label } from '@/components/text';
+import { Figure, Heading, Label, Prose } from '@/components/text';
 import { Facts } from './facts';
 
 interface PlaceProps {
@@ -36,9 +36,9 @@ export function Place({ ticket, standing }: PlaceProps): ReactNode {
             {standing.title}
           </Heading>
         </View>
-        <Copy tone={tone} className="text-center">
+        <Prose tone={tone} className="text-center">
           {standing.advice}
-        </Copy>
+        </Prose>
       </View>
       <View accessible role="img" aria-label={`Position ${position}`} className="items-center">
         <Label>Position</Label>

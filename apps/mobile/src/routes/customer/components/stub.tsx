@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card, Divider } from '@/components/card';
 import { QrCode } from '@/components/qr-code';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { Facts } from './facts';
 
 const LARGEST_QR = 288;
@@ -29,9 +29,9 @@ export function Stub({ ticket }: StubProps): ReactNode {
         label={guestWords.qrLabel}
       />
       {company !== '' && (
-        <Copy strong size="base" className="text-center">
+        <Prose strong size="base" className="text-center">
           {company}
-        </Copy>
+        </Prose>
       )}
     </Card>
   );

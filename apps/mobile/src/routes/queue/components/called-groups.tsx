@@ -1,12 +1,12 @@
 import { MAX_TICKETS_AT_ONCE, MINUTE_MS } from '@vqc/models/limits';
-import { type CalledGroup, calledGroups } from '@vqc/stores/line-list';
+import { type CalledGroup, calledGroups } from '@vqc/stores/line/line-list';
 import { formatCountdown, formatQuantity } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
-import { Copy, Heading } from '@/components/text';
+import { Heading, Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-now';
 import { useOpenVenue } from '@/hooks/use-venue';
@@ -46,9 +46,9 @@ function GroupCard({ group }: GroupCardProps): ReactNode {
           className="grow flex-row items-center gap-1"
         >
           <Icon name={tone === 'wait' ? 'warning' : 'clock'} tone={tone} size={16} />
-          <Copy strong tone={tone}>
+          <Prose strong tone={tone}>
             {formatCountdown(leftMs)}
-          </Copy>
+          </Prose>
         </View>
         <Button
           label="No-show"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { BAR_GROWTH, Copy, TextGrowth } from '@/components/text';
+import { BAR_GROWTH, Prose, TextGrowth } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
 import { useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
@@ -32,9 +32,9 @@ export function Dock({ warns, children }: DockProps): ReactNode {
           className="rounded-control border-live bg-live-soft min-w-18 items-center justify-center gap-0.5 border px-3 active:opacity-70"
         >
           <Icon name="scan" tone="live" size={24} />
-          <Copy strong tone="live">
+          <Prose strong tone="live">
             Scan
-          </Copy>
+          </Prose>
         </Pressable>
         <Pressable
           role="button"
@@ -42,14 +42,20 @@ export function Dock({ warns, children }: DockProps): ReactNode {
           onPress={call}
           className="rounded-control bg-action min-h-16 flex-1 items-center justify-center px-1 py-1 active:opacity-70"
         >
-          <Copy strong tone="on-fill" size="lg" maxFontSizeMultiplier={1.2} className="text-center">
+          <Prose
+            strong
+            tone="on-fill"
+            size="lg"
+            maxFontSizeMultiplier={1.2}
+            className="text-center"
+          >
             Call next group
-          </Copy>
+          </Prose>
           {busy && <ActivityIndicator aria-hidden size={16} color={colors['on-fill']} />}
           {!busy && next.group.length > 0 && (
-            <Copy tone="on-fill" size="xs" className="text-center">
+            <Prose tone="on-fill" size="xs" className="text-center">
               {warns && !next.groupFits ? formatShortage(next) : sizeUp(next.group)}
-            </Copy>
+            </Prose>
           )}
         </Pressable>
       </View>

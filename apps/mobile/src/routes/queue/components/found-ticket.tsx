@@ -1,7 +1,7 @@
 import { formatTicketNumber } from '@vqc/ui/format';
 import { type ReactNode, useCallback } from 'react';
 import { ErrorState, LoadingState } from '@/components/states';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
@@ -23,5 +23,5 @@ export function FoundTicket({ number, onDone }: FoundTicketProps): ReactNode {
   // Numbers restart with each session. The newest ticket is the one that holds this one now.
   const [ticket] = data.tickets;
   if (ticket) return <TicketDetails key={ticket.id} ticket={ticket} onDone={onDone} />;
-  return <Copy role="status">{`There is no ticket ${formatTicketNumber(number)}.`}</Copy>;
+  return <Prose role="status">{`There is no ticket ${formatTicketNumber(number)}.`}</Prose>;
 }

@@ -4,7 +4,7 @@ import { Divider } from '@/components/card';
 import { LinkRow } from '@/components/link-row';
 import { QrCode } from '@/components/qr-code';
 import { Sheet } from '@/components/sheet';
-import { Copy, Figure, Label } from '@/components/text';
+import { Figure, Label, Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
 
@@ -24,9 +24,9 @@ export function JoinSheet({ onClose }: JoinSheetProps): ReactNode {
         <Figure selectable size="3xl" className="tracking-widest">
           {joinCode}
         </Figure>
-        <Copy selectable tone="quiet" size="xs" className="max-w-full text-center">
+        <Prose selectable tone="quiet" size="xs" className="max-w-full text-center">
           {joinUrl}
-        </Copy>
+        </Prose>
       </View>
       <Divider />
       <LinkRow icon="share" label="Share the link" onPress={() => share(joinUrl)} />

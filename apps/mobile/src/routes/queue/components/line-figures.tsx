@@ -2,7 +2,7 @@ import { roomLeft } from '@vqc/rules';
 import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Copy, DISPLAY_GROWTH, Figure, Label } from '@/components/text';
+import { DISPLAY_GROWTH, Figure, Label, Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { useVenue } from '@/hooks/use-venue';
 
@@ -46,9 +46,9 @@ export function LineFigures(): ReactNode {
         <LineFigure label="Called" value={calledPeople} />
         <LineFigure label="Room" value={room} tone={room < 0 ? 'stop' : 'live'} />
       </View>
-      <Copy tone="quiet" size="xs" maxFontSizeMultiplier={DISPLAY_GROWTH} className="text-center">
+      <Prose tone="quiet" size="xs" maxFontSizeMultiplier={DISPLAY_GROWTH} className="text-center">
         {sum}
-      </Copy>
+      </Prose>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
 import { Stepper } from '@/components/stepper';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
 import { useOpenLine } from '../use-line';
@@ -32,10 +32,10 @@ export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
     <Sheet visible title="Paper ticket" onClose={onClose}>
       {!ticket && (
         <>
-          <Copy tone="quiet">
+          <Prose tone="quiet">
             For someone with no phone. They get a number and four characters, to write down or to
             take on a printed slip.
-          </Copy>
+          </Prose>
           {maxPartySize > 1 && (
             <Stepper
               label="Party size"
@@ -52,11 +52,11 @@ export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
       {ticket && (
         <>
           <PaperSlip ticket={ticket} label="Write these down">
-            <Copy tone="quiet" size="xs" className="text-center">
+            <Prose tone="quiet" size="xs" className="text-center">
               {ticket.position === null
                 ? 'Called already'
                 : `Position ${formatCount(ticket.position)}, about ${formatMinutes(ticket.estimatedWaitMin ?? 0)}`}
-            </Copy>
+            </Prose>
           </PaperSlip>
           <Button label="Done" variant="primary" onPress={onClose} />
         </>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Icon } from '@/components/icon';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useCall, useNextCall } from '../use-call';
 import { formatPeople, formatShortage } from '../wording';
 
@@ -22,9 +22,9 @@ export function RoomAdvice(): ReactNode {
       {!groupFits && (
         <View role="status" className="flex-row items-center justify-center gap-2">
           <Icon name="warning" tone="wait" size={16} />
-          <Copy tone="wait" size="xs" className="shrink">
+          <Prose tone="wait" size="xs" className="shrink">
             {`Next group is ${formatShortage(next)}`}
-          </Copy>
+          </Prose>
         </View>
       )}
       {fitting.length > 0 && fitting.length !== group.length && (

@@ -2,7 +2,7 @@ import type { LineTicket } from '@vqc/models';
 import { formatCount, formatTicketNumber } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Copy, Figure } from '@/components/text';
+import { Figure, Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { useOpenLine } from '../use-line';
 
@@ -28,11 +28,11 @@ export function TicketChips({ tickets, tone }: TicketChipsProps): ReactNode {
           <Figure size="base" tone={tone}>
             {formatTicketNumber(ticket.number)}
           </Figure>
-          {ticket.partySize > 1 && <Copy tone="quiet" size="xs">{`×${ticket.partySize}`}</Copy>}
+          {ticket.partySize > 1 && <Prose tone="quiet" size="xs">{`×${ticket.partySize}`}</Prose>}
         </Pressable>
       ))}
       {tickets.length > MOST_CHIPS && (
-        <Copy tone="quiet">{`and ${formatCount(tickets.length - MOST_CHIPS)} more`}</Copy>
+        <Prose tone="quiet">{`and ${formatCount(tickets.length - MOST_CHIPS)} more`}</Prose>
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { Refusal } from '@/components/refusal';
-import { Copy, Figure } from '@/components/text';
+import { Figure, Prose } from '@/components/text';
 import type { Hue } from '@/components/tone';
 import { useAction } from '@/hooks/use-action';
 import { useFocusLoad } from '@/hooks/use-focus-load';
@@ -59,9 +59,9 @@ function SlipIfPaper({ ticket: { id, venueId } }: SlipIfPaperProps): ReactNode {
   if (data) return data.ticket && <PaperSlip ticket={data.ticket} label="Paper ticket" />;
   return (
     error && (
-      <Copy tone="quiet" size="xs">
+      <Prose tone="quiet" size="xs">
         If this is a paper ticket, its slip did not load.
-      </Copy>
+      </Prose>
     )
   );
 }
@@ -117,9 +117,9 @@ export function TicketDetails({ ticket, onDone }: TicketDetailsProps): ReactNode
       </View>
       <View className="gap-1">
         {factsOf(ticket, timeZone).map((fact) => (
-          <Copy key={fact} tone="quiet">
+          <Prose key={fact} tone="quiet">
             {fact}
-          </Copy>
+          </Prose>
         ))}
       </View>
       {isLive(ticket.status) && <SlipIfPaper ticket={ticket} />}

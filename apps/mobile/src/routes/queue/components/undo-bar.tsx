@@ -2,7 +2,7 @@ import type { LineTicket } from '@vqc/models';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useOpenLine } from '../use-line';
 import { nameTickets, toastFailure } from '../wording';
@@ -28,7 +28,7 @@ export function UndoBar({ tickets }: UndoBarProps): ReactNode {
       role="status"
       className="rounded-control border-outline bg-raised flex-row items-center border pl-3"
     >
-      <Copy className="flex-1">{`No-show: ${nameTickets(tickets)}`}</Copy>
+      <Prose className="flex-1">{`No-show: ${nameTickets(tickets)}`}</Prose>
       <Button
         label="Undo"
         icon="undo"

@@ -3,7 +3,7 @@ import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { type LayoutChangeEvent, Pressable, View } from 'react-native';
-import { Copy, Figure, TextGrowth } from '@/components/text';
+import { Figure, Prose, TextGrowth } from '@/components/text';
 import { useOpenLine } from '../use-line';
 
 /** Beyond this, a row no longer fits one line of a small phone. */
@@ -44,21 +44,21 @@ export const WaitingRow = memo(function WaitingRow({
         )}
       >
         <TextGrowth value={ROW_GROWTH}>
-          <Copy
+          <Prose
             size="xs"
             tone={inNextGroup ? 'live' : 'quiet'}
             className="min-w-6"
             numberOfLines={1}
           >
             {formatCount(position)}
-          </Copy>
+          </Prose>
           <Figure size="lg" className="flex-1" numberOfLines={1}>
             {number}
-            {isParty && <Copy tone="quiet" size="xs">{` ×${ticket.partySize}`}</Copy>}
+            {isParty && <Prose tone="quiet" size="xs">{` ×${ticket.partySize}`}</Prose>}
           </Figure>
-          <Copy tone="quiet" size="xs" numberOfLines={1}>
+          <Prose tone="quiet" size="xs" numberOfLines={1}>
             {joined}
-          </Copy>
+          </Prose>
         </TextGrowth>
       </Pressable>
     </View>

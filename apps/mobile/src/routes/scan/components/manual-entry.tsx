@@ -1,6 +1,6 @@
 import { CODE_LENGTH } from '@vqc/models/limits';
 import { cleanCode, codeProblem } from '@vqc/rules';
-import type { Scanner } from '@vqc/stores/scanner';
+import type { Scanner } from '@vqc/stores/line/scanner';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput, View } from 'react-native';
 import { Button } from '@/components/button';

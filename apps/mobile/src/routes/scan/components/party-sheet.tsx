@@ -1,4 +1,4 @@
-import type { Scanner } from '@vqc/stores/scanner';
+import type { Scanner } from '@vqc/stores/line/scanner';
 import { formatTicketNumber } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { ConfirmSheet } from '@/components/confirm-sheet';

@@ -1,4 +1,4 @@
-import type { Scan, Scanner } from '@vqc/stores/scanner';
+import type { Scan, Scanner } from '@vqc/stores/line/scanner';
 import { palettes } from '@vqc/ui/palette';
 import { type ReactNode, useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -8,7 +8,7 @@ import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Overlay } from '@/components/overlay';
 import { LoadingState } from '@/components/states';
-import { BAR_GROWTH, Copy, Figure, TextGrowth } from '@/components/text';
+import { BAR_GROWTH, Figure, Prose, TextGrowth } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { useOccupancy } from '../use-occupancy';
 import { verdictOf } from '../verdict';
@@ -73,7 +73,7 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
             {title}
           </Figure>
           {detail && (
-            <Copy
+            <Prose
               strong
               style={ink}
               size={answer?.number ? '2xl' : 'base'}
@@ -81,13 +81,13 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
               className="max-w-full text-center"
             >
               {detail}
-            </Copy>
+            </Prose>
           )}
         </View>
         {!error && (
-          <Copy strong style={ink} size="lg" className="text-center">
+          <Prose strong style={ink} size="lg" className="text-center">
             {occupancy.words}
-          </Copy>
+          </Prose>
         )}
       </ScrollView>
       <View className="w-full max-w-[560px] gap-2 self-center px-4 pb-4">

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Card, Divider } from '@/components/card';
 import { Segmented } from '@/components/segmented';
 import { Stepper } from '@/components/stepper';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { device } from '@/lib/stores';
 import { DoorNameField } from '@/routes/venue/door-name-field';
 
@@ -24,9 +24,9 @@ export function DeviceCard(): ReactNode {
   const onlyButton = showPlus ? 'plus' : 'minus';
   return (
     <Card label="This device" title="Counter buttons">
-      <Copy tone="quiet" size="xs">
+      <Prose tone="quiet" size="xs">
         These stay on this device. Other doors keep their own.
-      </Copy>
+      </Prose>
       <Segmented
         label="Buttons"
         options={buttonChoices}

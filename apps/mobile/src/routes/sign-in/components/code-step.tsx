@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Field } from '@/components/field';
 import { Refusal } from '@/components/refusal';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { account, api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
@@ -43,8 +43,8 @@ export function CodeStep({ email, notice, onChangeEmail }: CodeStepProps): React
   return (
     <>
       <Card label="Step 2 of 2" title="Your code">
-        <Copy strong>{cleanEmail(email)}</Copy>
-        <Copy tone="quiet">{notice}</Copy>
+        <Prose strong>{cleanEmail(email)}</Prose>
+        <Prose tone="quiet">{notice}</Prose>
         <Field
           code
           autoFocus

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Field } from '@/components/field';
 import { Refusal } from '@/components/refusal';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { api } from '@/lib/stores';
 
@@ -26,9 +26,9 @@ export function EmailStep({ email, onChange, onSent }: EmailStepProps): ReactNod
 
   return (
     <Card label="Step 1 of 2" title="Your email">
-      <Copy tone="quiet">
+      <Prose tone="quiet">
         We send you a one-time code. There is no password, and a new address gets an account.
-      </Copy>
+      </Prose>
       <Field
         autoFocus
         label="Email"

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Refusal } from '@/components/refusal';
-import { Copy, Figure } from '@/components/text';
+import { Figure, Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
@@ -27,9 +27,9 @@ export function InviteRow({ invite, onChanged }: InviteRowProps): ReactNode {
         <Figure selectable size="lg">
           {code}
         </Figure>
-        <Copy tone="quiet" size="xs">
+        <Prose tone="quiet" size="xs">
           {roleNames[role]} · until {formatDay(expiresAt)}
-        </Copy>
+        </Prose>
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -7,7 +7,7 @@ import { QrCode } from '@/components/qr-code';
 import { Refusal } from '@/components/refusal';
 import { Segmented } from '@/components/segmented';
 import { Sheet } from '@/components/sheet';
-import { Copy, Figure } from '@/components/text';
+import { Figure, Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
@@ -45,7 +45,7 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
       {!invite && (
         <>
           <Segmented label="Role" options={roleOptions} value={role} onChange={setRole} />
-          <Copy tone="quiet">{roleAbilities[role]}</Copy>
+          <Prose tone="quiet">{roleAbilities[role]}</Prose>
           <Refusal error={error} planVenueId={venueId} onLeave={onClose} />
           <Button label="Create invite" variant="primary" busy={busy} onPress={create} />
         </>
@@ -56,12 +56,12 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
           <Figure selectable size="3xl" tone="live" className="text-center tracking-widest">
             {invite.code}
           </Figure>
-          <Copy selectable size="xs" className="text-center">
+          <Prose selectable size="xs" className="text-center">
             {invite.link}
-          </Copy>
-          <Copy tone="quiet" className="text-center">
+          </Prose>
+          <Prose tone="quiet" className="text-center">
             Scan it, or send the link. It works once, until {formatDay(invite.expiresAt)}.
-          </Copy>
+          </Prose>
           <Button
             label="Share invite"
             icon="share"

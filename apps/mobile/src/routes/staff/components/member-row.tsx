@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { account, api } from '@/lib/stores';
 
@@ -47,10 +47,10 @@ export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode
   return (
     <View className="border-edge gap-2 border-t pt-3">
       <View className="gap-0.5">
-        <Copy strong>{isMe ? `${email} (you)` : email}</Copy>
-        <Copy tone="quiet" size="xs">
+        <Prose strong>{isMe ? `${email} (you)` : email}</Prose>
+        <Prose tone="quiet" size="xs">
           {roleNames[role]} · last seen {formatAgo(member.lastSeenAt, now)}
-        </Copy>
+        </Prose>
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button

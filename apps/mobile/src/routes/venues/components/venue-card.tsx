@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
-import { Copy, Figure, Heading, Label } from '@/components/text';
+import { Figure, Heading, Label, Prose } from '@/components/text';
 import { venuePath } from '@/lib/paths';
 import { useLiveVenue } from '../use-live-venue';
 
@@ -39,17 +39,17 @@ export function VenueCard({ listed }: VenueCardProps): ReactNode {
           <Figure size="4xl" tone={connected ? liveTone : 'quiet'}>
             {formatCount(present)}
           </Figure>
-          <Copy size="xs" tone="quiet">
+          <Prose size="xs" tone="quiet">
             inside, of {formatCount(maxCapacity)}
-          </Copy>
+          </Prose>
         </View>
         <View>
           <Figure size="4xl" tone={connected ? 'ink' : 'quiet'}>
             {formatCount(venue.waiting)}
           </Figure>
-          <Copy size="xs" tone="quiet">
+          <Prose size="xs" tone="quiet">
             in line
-          </Copy>
+          </Prose>
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">

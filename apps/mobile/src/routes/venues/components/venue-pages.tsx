@@ -3,7 +3,7 @@ import { foldName } from '@vqc/ui/search';
 import { type ReactNode, useState } from 'react';
 import { Field } from '@/components/field';
 import { Pager } from '@/components/pager';
-import { Copy } from '@/components/text';
+import { Prose } from '@/components/text';
 import { VenueCard } from './venue-card';
 
 /** Each card holds a socket, so this is also the most that the list opens. */
@@ -49,9 +49,9 @@ export function VenuePages({ venues }: VenuePagesProps): ReactNode {
         <VenueCard key={venue.id} listed={venue} />
       ))}
       {searchable && found.length === 0 && (
-        <Copy role="status" tone="quiet">
+        <Prose role="status" tone="quiet">
           No venue of yours has that in its name.
-        </Copy>
+        </Prose>
       )}
     </>
   );

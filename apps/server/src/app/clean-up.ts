@@ -1,0 +1,33 @@
+import { DAY_MS } from '@vqc/models/limits';
+import { deleteInSteps, inSteps, ROWS_PER_STEP } from '../core/in-steps';
+import type { Context } from '../domain/context';
+import { GUEST_LINK_MS } from '../features/line/second-chance';
+import { purgeAbandonedVenues } from '../features/venues/purge';
+
+/** A press needs no such record: its event is kept for good, and answers any replay. */
+const ACTION_IDS_KEPT_MS = 30 * DAY_MS;
+
+function unlinkGuests({ writer, now }: Context): Promise<void> {
+  return inSteps(writer, async (trx) => {
+    const some = trx
+      .selectFrom('tickets')
+      .select('id')
+      .where('customerId', 'is not', null)
+      .where('endedAt', '<=', now() - GUEST_LINK_MS)
+      .limit(ROWS_PER_STEP);
+    const unlink = trx.updateTable('tickets').set({ customerId: null }).where('id', 'in', some);
+    return (await unlink.executeTakeFirstOrThrow()).numUpdatedRows;
+  });
+}
+
+/** Erases whatever has outlived its use. */
+export async function cleanUp(context: Context): Promise<void> {
+  const { writer } = context;
+  const now = context.now();
+  await deleteInSteps(writer, 'signInCodes', ['email'], ['expiresAt', '<=', now]);
+  await deleteInSteps(writer, 'tokens', ['hash'], ['expiresAt', '<=', now]);
+  await deleteInSteps(writer, 'invites', ['code'], ['expiresAt', '<=', now]);
+  await deleteInSteps(writer, 'actions', ['id', 'venueId'], ['at', '<=', now - ACTION_IDS_KEPT_MS]);
+  await unlinkGuests(context);
+  await purgeAbandonedVenues(context);
+}

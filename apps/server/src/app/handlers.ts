@@ -1,0 +1,38 @@
+import type { CallName } from '@vqc/models';
+import type { Context } from '../domain/context';
+import { type AccountOptions, accountHandlers } from '../features/accounts/handlers';
+import { billingHandlers } from '../features/billing/handlers';
+import type { ReceiptVerifier } from '../features/billing/verifier';
+import type { Handlers } from '../features/call';
+import { counterHandlers } from '../features/counter/handlers';
+import { historyHandlers } from '../features/history/handlers';
+import { lineHandlers } from '../features/line/handlers';
+import { inviteHandlers } from '../features/staff/invite-handlers';
+import { memberHandlers } from '../features/staff/member-handlers';
+import { venueHandlers } from '../features/venues/handlers';
+import { deleteAccount } from './delete-account';
+
+export interface HandlerOptions extends AccountOptions {
+  verifier?: ReceiptVerifier;
+}
+
+export function allHandlers(context: Context, options: HandlerOptions): Handlers<CallName> {
+  return {
+    async health() {
+      await context.db.selectFrom('counters').select('version').limit(1).execute();
+      return {};
+    },
+    async deleteAccount({ caller }) {
+      await deleteAccount(context, caller.ownerId);
+      return {};
+    },
+    ...accountHandlers(context, options),
+    ...venueHandlers(context),
+    ...counterHandlers(context),
+    ...historyHandlers(context),
+    ...lineHandlers(context),
+    ...memberHandlers(context),
+    ...inviteHandlers(context),
+    ...billingHandlers(context, options.verifier),
+  };
+}

@@ -1,0 +1,3 @@
+export const ACCOUNTS = `
+alter table venues add column "dailyClose" integer not null default 0
+`;

@@ -1,0 +1,2 @@
+/** SQLite cannot bind booleans. */
+export type Bit = 0 | 1;

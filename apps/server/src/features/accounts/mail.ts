@@ -1,0 +1,36 @@
+import { createTransport } from 'nodemailer';
+import { CODE_LIFETIME_MIN, type SignInCodes } from './codes';
+
+export interface MailSettings {
+  smtpUrl?: string;
+  mailFrom?: string;
+}
+
+/** Short enough that a failure is reported before the app stops waiting at 15 s. */
+const STEP_TIMEOUT_MS = 6000;
+const LIFETIME = `It works once, for ${CODE_LIFETIME_MIN} minutes.`;
+
+async function printCode(email: string, code: string): Promise<string> {
+  console.log(`Sign-in code for ${email}: ${code}`);
+  return `This server sends no mail, so its terminal shows the code. Ask whoever runs it. ${LIFETIME}`;
+}
+
+export function createCodeSender({ smtpUrl, mailFrom }: MailSettings): SignInCodes['send'] {
+  if (!smtpUrl) return printCode;
+
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: STEP_TIMEOUT_MS,
+    greetingTimeout: STEP_TIMEOUT_MS,
+    socketTimeout: STEP_TIMEOUT_MS,
+  });
+  return async (email, code) => {
+    await transport.sendMail({
+      from: mailFrom,
+      to: { name: '', address: email },
+      subject: `${code} is your sign-in code`,
+      text: `Your sign-in code for Virtual Queue Counter is ${code}\n\n${LIFETIME} If you did not ask for it, ignore this mail.\n`,
+    });
+    return `The code is in your mail. ${LIFETIME}`;
+  };
+}

@@ -1,0 +1,35 @@
+import type { BoardEvent } from '@vqc/models';
+import type { WebSocket } from 'ws';
+import type { VenueState } from '../../core/venue-state';
+import type { Context } from '../../domain/context';
+import { boardView } from '../../domain/line/views';
+import { send } from './send';
+
+/** Keeps a venue's now-calling boards up to date. */
+export class BoardFeed {
+  /** Each board, with what it was last sent. */
+  private readonly boards = new Map<WebSocket, string>();
+
+  constructor(
+    private readonly context: Context,
+    private readonly state: VenueState,
+  ) {}
+
+  add(socket: WebSocket): () => void {
+    this.boards.set(socket, '');
+    this.publish();
+    return () => this.boards.delete(socket);
+  }
+
+  publish(): void {
+    if (this.boards.size === 0) return;
+    const board = boardView(this.state, this.context.publicUrl());
+    const event: BoardEvent = { type: 'board', version: this.state.venue.lineVersion, ...board };
+    const message = JSON.stringify(event);
+    for (const [socket, last] of this.boards) {
+      if (last === message) continue;
+      this.boards.set(socket, message);
+      send(socket, message, 'staff');
+    }
+  }
+}

@@ -1,0 +1,12 @@
+import type { Route } from './route';
+
+export const staffRoutes = {
+  listMembers: ['GET', '/venues/:id/members', 'admin'],
+  changeRole: ['PATCH', '/venues/:id/members/:memberId', 'admin'],
+  removeMember: ['DELETE', '/venues/:id/members/:memberId', 'admin'],
+  listInvites: ['GET', '/venues/:id/invites', 'admin'],
+  createInvite: ['POST', '/venues/:id/invites', 'admin'],
+  withdrawInvite: ['DELETE', '/venues/:id/invites/:code', 'admin'],
+  previewInvite: ['POST', '/invites/preview', 'user'],
+  acceptInvite: ['POST', '/invites/accept', 'user'],
+} as const satisfies Record<string, Route>;

@@ -1,0 +1,9 @@
+import type { Route } from './route';
+
+export const venueRoutes = {
+  listVenues: ['GET', '/venues', 'user'],
+  createVenue: ['POST', '/venues', 'user'],
+  getVenue: ['GET', '/venues/:id', 'visitor', 'door', 'display'],
+  changeVenue: ['PATCH', '/venues/:id', 'admin'],
+  changeJoinCode: ['POST', '/venues/:id/join-code', 'admin'],
+} as const satisfies Record<string, Route>;
