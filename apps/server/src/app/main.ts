@@ -22,6 +22,7 @@ Settings come from the environment:
   DATA_DIR             The SQLite file's folder (./data)
   DATABASE_URL         PostgreSQL instead of SQLite
   SMTP_URL, MAIL_FROM  Mail for sign-in codes; without it they are printed
+  OWNERS               Emails that may create venues and have Pro; others need an invite
   TRUST_PROXY          Addresses of proxies whose forwarded address is believed
   CORS_ORIGIN          Another site whose pages may call the API
   RATE_LIMITS          on or off (on)

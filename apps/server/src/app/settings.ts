@@ -1,5 +1,7 @@
 import { isIP, isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
+import { codeRequestSchema } from '@vqc/models';
+import { cleanEmail } from '@vqc/rules';
 import { type InferType, object, string } from 'yup';
 
 function hasProtocol(value: string | undefined, protocols: string[]): boolean {
@@ -11,6 +13,15 @@ function hasProtocol(value: string | undefined, protocols: string[]): boolean {
 function isAddressOrRange(entry: string): boolean {
   const [, address = '', bits = '1'] = /^\s*([^/\s]+)(?:\/([1-9]\d*))?\s*$/.exec(entry) ?? [];
   return Number(bits) <= (isIPv4(address) ? 32 : 128) && isIP(address) > 0;
+}
+
+function listedEmails(list: string): string[] {
+  return list.split(',').map(cleanEmail).filter(Boolean);
+}
+
+function listsEmails(list: string): boolean {
+  const emails = listedEmails(list);
+  return emails.length > 0 && emails.every((email) => codeRequestSchema.isValidSync({ email }));
 }
 
 const port = string().test(
@@ -37,6 +48,11 @@ const environmentSchema = object({
     'sender',
     'MAIL_FROM must hold the address that mail comes from when SMTP_URL is set',
     (value, { parent }) => !parent.SMTP_URL || Boolean(value?.includes('@')),
+  ),
+  OWNERS: string().test(
+    'emails',
+    'OWNERS must list emails, like ana@example.com,bo@example.com',
+    (value) => value === undefined || listsEmails(value),
   ),
   TRUST_PROXY: string().test(
     'proxies',
@@ -66,6 +82,8 @@ export interface Settings {
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom?: string;
+  /** Cleaned emails that may create venues and have Pro. Without them, anyone may sign up. */
+  owners?: string[];
   trustProxy?: string;
   corsOrigin?: string;
   rateLimits: boolean;
@@ -90,6 +108,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    owners: env.OWNERS === undefined ? undefined : listedEmails(env.OWNERS),
     trustProxy: env.TRUST_PROXY,
     corsOrigin: env.CORS_ORIGIN,
     rateLimits: env.RATE_LIMITS === 'on',
