@@ -8,4 +8,5 @@ export * from './forecast';
 export * from './line';
 export * from './names';
 export * from './plan';
+export * from './reach';
 export * from './ticket';
