@@ -1,8 +1,9 @@
 import { array, type InferType, object } from 'yup';
+import { planSchema } from './account';
 import { countSchema, doorSchema } from './counter';
 import { deviceId, integer, oneOf, text, yesNo } from './fields';
 import { boardSchema, ticketListSchema, ticketSchema } from './queue';
-import { roleSchema } from './staff';
+import { displaySchema, roleSchema } from './staff';
 import { venueSettingsSchema } from './venue';
 
 /** The first message. `token` is a bearer token or the key of the venue's board. */
@@ -34,6 +35,8 @@ export const streamEventSchemas = {
     ticket: ticketSchema.nullable().defined(),
   }),
   board: boardSchema.shape({ type: oneOf(['board']).required(), version: integer }),
+  display: displaySchema.shape({ type: oneOf(['count']).required() }),
+  plan: object({ type: oneOf(['plan']).required(), plan: planSchema }),
   access: object({
     type: oneOf(['access']).required(),
     status: oneOf(['active', 'revoked']).required(),
@@ -50,4 +53,6 @@ type EventNamed<Name extends keyof typeof streamEventSchemas> = InferType<
 export type MemberEvent = EventNamed<'count' | 'settings' | 'doors' | 'memberTickets' | 'access'>;
 export type GuestEvent = EventNamed<'guestTicket'>;
 export type BoardEvent = EventNamed<'board'>;
+export type DisplayEvent = EventNamed<'display' | 'access'>;
+export type PlanEvent = EventNamed<'plan'>;
 export type PongEvent = EventNamed<'pong'>;

@@ -1,6 +1,9 @@
 /** Crockford's base 32: no I, L, O or U, so nothing in it looks like anything else in it. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
+/** Longer than an invite's, since anyone may try one with no account. */
+export const PASS_CODE_LENGTH = 12;
+
 const DIGIT = /\p{Nd}/u;
 
 /** Unicode lays out every script's digits as runs of ten that start at zero. */
@@ -19,9 +22,9 @@ export function cleanTyped(typed: string): string {
     .replace(/\p{Nd}/gu, latinDigit);
 }
 
-/** A join code, invite code or token, from what was typed, pasted or scanned (a link included). */
+/** A code of any kind, or a token, from what was typed, pasted or scanned (a link included). */
 export function cleanCode(typed: string): string {
-  const inLink = /\/(?:j|invite|poster)\/([^/?#\s]+)/i.exec(typed)?.[1];
+  const inLink = /\/(?:j|invite|poster|pass|sensor|display)\/([^/?#\s]+)/i.exec(typed)?.[1];
   return cleanTyped(inLink ?? typed)
     .toUpperCase()
     .replace(/O/g, '0')

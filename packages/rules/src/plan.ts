@@ -1,5 +1,10 @@
 import type { Plan } from '@vqc/models';
-import { FREE_PLAN } from '@vqc/models/limits';
+import { DAY_MS, FREE_PLAN } from '@vqc/models/limits';
+
+/** How long a door pass lasts unless its maker says otherwise. */
+export const DOOR_PASS_HOURS = 12;
+/** For this long after a door pass has run out, the presses that it made in time still land. */
+export const PASS_GRACE_MS = DAY_MS;
 
 export type PlanLimit = 'venues' | 'members' | 'history' | 'export';
 

@@ -19,7 +19,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   const closing = await context.writer.runAcross(venueIds, async (commit) => {
     const places = venueIds.map((venueId) => {
       const draft = commit.draft(venueId);
-      const member = requireMember(draft.state, userId, 'member');
+      const member = requireMember(draft.state, userId, 'member', commit.now);
       const alone = activeMembers(draft.state).length === 1;
       if (alone || !isLastAdmin(draft.state, member)) return { draft, member, alone };
       throw refused(

@@ -9,6 +9,7 @@ import { historyHandlers } from '../features/history/handlers';
 import { lineHandlers } from '../features/line/handlers';
 import { inviteHandlers } from '../features/staff/invite-handlers';
 import { memberHandlers } from '../features/staff/member-handlers';
+import { passHandlers } from '../features/staff/pass-handlers';
 import { venueHandlers } from '../features/venues/handlers';
 import { deleteAccount } from './delete-account';
 
@@ -33,6 +34,7 @@ export function allHandlers(context: Context, options: HandlerOptions): Handlers
     ...lineHandlers(context),
     ...memberHandlers(context),
     ...inviteHandlers(context),
+    ...passHandlers(context),
     ...billingHandlers(context, options.verifier),
   };
 }

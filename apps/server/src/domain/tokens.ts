@@ -5,6 +5,7 @@ import { hashOf } from '../core/secrets';
 import type { Writer } from '../core/writer';
 import type { Database } from '../db/database';
 import type { Db, TokenRow } from '../db/tables';
+import { FOREVER } from './access/plans';
 
 /** How long a token lasts without use. */
 const LIFETIME_MS = { user: 90 * DAY_MS, guest: 7 * DAY_MS };
@@ -26,12 +27,18 @@ export class Tokens {
     private readonly onSignOut: () => void,
   ) {}
 
-  async issue(trx: Db, kind: TokenRow['kind'], ownerId: string): Promise<string> {
+  async issue(
+    trx: Db,
+    kind: TokenRow['kind'],
+    ownerId: string,
+    scope: TokenRow['scope'] = null,
+  ): Promise<string> {
     const token = nanoid(43);
-    const expiresAt = this.now() + LIFETIME_MS[kind];
+    // A pass ends with its membership, however long a turnstile has stood idle.
+    const expiresAt = kind === 'user' && scope ? FOREVER : this.now() + LIFETIME_MS[kind];
     await trx
       .insertInto('tokens')
-      .values({ hash: hashOf(token), kind, ownerId, expiresAt })
+      .values({ hash: hashOf(token), kind, scope, ownerId, expiresAt })
       .execute();
     return token;
   }

@@ -1,5 +1,13 @@
 import type { Readable } from 'node:stream';
-import type { CallName, GuestVenue, InputOf, ParamsOf, ReplyOf, routes } from '@vqc/models';
+import type {
+  CallName,
+  Display,
+  GuestVenue,
+  InputOf,
+  ParamsOf,
+  ReplyOf,
+  routes,
+} from '@vqc/models';
 import type { Command } from '../core/draft';
 import type { VenueState } from '../core/venue-state';
 import type { TokenRow } from '../db/tables';
@@ -50,7 +58,7 @@ export type Call<Name extends CallName> = ByAccess[(typeof routes)[Name][2]] & {
 
 type Answer<Name extends CallName> =
   | (ReplyOf<Name> extends string ? CsvFile : ReplyOf<Name>)
-  | (Name extends 'getVenue' ? GuestVenue : never);
+  | (Name extends 'getVenue' ? GuestVenue | Display : never);
 
 export type Handlers<Names extends CallName> = {
   [Name in Names]: (call: Call<Name>) => Promise<Answer<Name>>;

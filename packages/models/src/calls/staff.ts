@@ -1,7 +1,15 @@
 import { array, object } from 'yup';
 import { typedCode, words } from '../fields';
 import type { staffRoutes } from '../routes/staff';
-import { inviteSchema, memberSchema, roleSchema } from '../staff';
+import {
+  acceptedPassSchema,
+  inviteSchema,
+  memberSchema,
+  newPassSchema,
+  passRequestSchema,
+  passSchema,
+  roleSchema,
+} from '../staff';
 import { venueSchema } from '../venue';
 import { type CallSchemas, nothing } from './call';
 
@@ -34,4 +42,19 @@ export const staffCalls = {
     reply: object({ venueName: words, role: roleSchema }),
   },
   acceptInvite: { summary: 'Join a venue', input: inviteCode, reply: venueSchema },
+  listPasses: {
+    summary: 'List live passes',
+    reply: object({ passes: array(passSchema).required() }),
+  },
+  createPass: {
+    summary: 'Make a pass for a door, a sensor or a display',
+    input: newPassSchema,
+    reply: passSchema,
+  },
+  removePass: { summary: 'Remove a pass', reply: nothing },
+  acceptPass: {
+    summary: "Trade a pass's code for a token, on one device",
+    input: passRequestSchema,
+    reply: acceptedPassSchema,
+  },
 } satisfies Record<keyof typeof staffRoutes, CallSchemas>;

@@ -9,4 +9,8 @@ export const staffRoutes = {
   withdrawInvite: ['DELETE', '/venues/:id/invites/:code', 'admin'],
   previewInvite: ['POST', '/invites/preview', 'user'],
   acceptInvite: ['POST', '/invites/accept', 'user'],
+  listPasses: ['GET', '/venues/:id/passes', 'admin'],
+  createPass: ['POST', '/venues/:id/passes', 'admin'],
+  removePass: ['DELETE', '/venues/:id/passes/:passId', 'admin'],
+  acceptPass: ['POST', '/passes/accept', 'anyone'],
 } as const satisfies Record<string, Route>;

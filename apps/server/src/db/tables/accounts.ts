@@ -1,3 +1,5 @@
+import type { PassKind } from '@vqc/models';
+
 export interface UserRow {
   id: string;
   email: string;
@@ -12,10 +14,18 @@ export interface SignInCodeRow {
   expiresAt: number;
 }
 
+export interface SignInLinkRow {
+  email: string;
+  hash: string;
+  expiresAt: number;
+}
+
 export interface TokenRow {
   hash: string;
   kind: 'user' | 'guest';
-  /** A user's id, or a guest's, which exists nowhere else but on their tickets. */
+  /** Narrows a user's token to what a pass may do, or a guest's to one ticket. */
+  scope: PassKind | 'ticket' | null;
+  /** The id of the user, the pass or the ticket. A guest's exists nowhere else but on their tickets. */
   ownerId: string;
   expiresAt: number;
 }
@@ -29,6 +39,7 @@ export interface PurchaseRow {
 export interface AccountTables {
   users: UserRow;
   signInCodes: SignInCodeRow;
+  signInLinks: SignInLinkRow;
   tokens: TokenRow;
   purchases: PurchaseRow;
 }

@@ -1,4 +1,4 @@
-import type { Venue, VenueSettings } from '@vqc/models';
+import type { Display, Venue, VenueSettings } from '@vqc/models';
 import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
 import type { VenueRow } from '../../db/tables';
@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { doorViews } from '../count/doors';
 import { countView } from '../count/views';
 import { lineSettingsView } from '../line/settings';
-import { joinUrlOf } from '../line/views';
+import { joinUrlOf, lineFigures } from '../line/views';
 
 export function settingsView(venue: VenueRow, publicUrl: string): VenueSettings {
   return {
@@ -39,8 +39,25 @@ export async function venueView(
   return {
     ...settingsView(state.venue, context.publicUrl()),
     ...countView(state, deviceId),
-    role: requireMember(state, userId, 'member').role,
+    role: requireMember(state, userId, 'member', context.now()).role,
     plan,
     doors: doorViews(state, context.now()),
+  };
+}
+
+export function displayView(state: VenueState, publicUrl: string): Display {
+  const { venue, counter, line } = state;
+  const { accepting } = lineFigures(state);
+  return {
+    id: venue.id,
+    name: venue.name,
+    version: counter.version,
+    present: counter.present,
+    sessionEntries: counter.entries,
+    sessionExits: counter.exits,
+    maxCapacity: venue.maxCapacity,
+    hasRoom: counter.present + line.calledPeople < venue.maxCapacity,
+    joinCode: accepting ? venue.joinCode : null,
+    joinUrl: accepting ? joinUrlOf(venue, publicUrl) : null,
   };
 }

@@ -3,7 +3,7 @@ import type { Draft } from '../../core/draft';
 import { refused } from '../../core/refusals';
 import { hashOf } from '../../core/secrets';
 import { isoOrNull } from '../../core/time';
-import { activeMembers, requireMember } from '../../domain/access/members';
+import { countSeats, requireMember } from '../../domain/access/members';
 import { countVenuesHeld, FOREVER } from '../../domain/access/plans';
 import type { Context } from '../../domain/context';
 import type { Handlers } from '../call';
@@ -11,7 +11,7 @@ import type { Purchase, ReceiptVerifier } from './verifier';
 
 /** The first account to present a purchase keeps it, and presenting it again adds no time. */
 async function redeem(draft: Draft, userId: string, purchase: Purchase): Promise<void> {
-  requireMember(draft.state, userId, 'admin');
+  requireMember(draft.state, userId, 'admin', draft.now);
   const { trx } = draft.commit;
   const hash = hashOf(purchase.id);
   const { userId: ownerId, expiresAt } = await trx
@@ -50,14 +50,14 @@ export function billingHandlers(
         proUntil: proUntil === FOREVER ? null : isoOrNull(proUntil),
         holderEmail: email,
         venuesHeld: await countVenuesHeld(db, id),
-        members: activeMembers(state).length,
+        members: countSeats(state, context.now()),
         purchasesAvailable: verifier !== undefined,
       };
     },
 
     async verifyReceipt({ input, caller }) {
       const venueId = input.venueId.toLowerCase();
-      requireMember(await context.mirror.read(venueId), caller.ownerId, 'admin');
+      requireMember(await context.mirror.read(venueId), caller.ownerId, 'admin', context.now());
       if (!verifier)
         throw refused('purchases_not_set_up', 'Purchases are not set up on this server');
       const purchase = await verifier(input.receipt, context.now());

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Invite } from '@vqc/models';
 import { CODE_LENGTH, DAY_MS } from '@vqc/models/limits';
-import { mayAdd } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
-import { planLimit, Refusal } from '../../core/refusals';
+import { Refusal } from '../../core/refusals';
 import { randomCode, readCode } from '../../core/secrets';
 import { iso } from '../../core/time';
 import type { Db, InviteRow } from '../../db/tables';
-import { activeMembers } from '../../domain/access/members';
-import { planOf } from '../../domain/access/plans';
 import type { Context } from '../../domain/context';
 import { venueView } from '../../domain/venue/views';
 import type { Handlers } from '../call';
+import { requireFreeSeat } from './seats';
 
 const LIFETIME_MS = 7 * DAY_MS;
 
@@ -32,11 +30,6 @@ async function findInvite(db: Db, typed: string, userId: string, now: number): P
   return invite;
 }
 
-async function requireRoomForMember(draft: Draft): Promise<void> {
-  const plan = await planOf(draft.commit.trx, draft.venue, draft.now);
-  if (!mayAdd(plan, 'members', activeMembers(draft.state).length)) throw planLimit('members');
-}
-
 async function accept(draft: Draft, typed: string, userId: string): Promise<void> {
   const { trx, now } = draft.commit;
   const { code, role, venueId, usedBy } = await findInvite(trx, typed, userId, now);
@@ -44,7 +37,7 @@ async function accept(draft: Draft, typed: string, userId: string): Promise<void
   // An administrator who opens their own link does not use it up.
   if (earlier?.status === 'active') return;
   if (usedBy) throw noSuchInvite();
-  await requireRoomForMember(draft);
+  await requireFreeSeat(draft);
 
   await trx.updateTable('invites').set({ usedBy: userId }).where('code', '=', code).execute();
   const id = earlier?.id ?? randomUUID();
@@ -56,6 +49,8 @@ async function accept(draft: Draft, typed: string, userId: string): Promise<void
     status: 'active',
     roleSince: now,
     lastSeenAt: now,
+    passKind: null,
+    expiresAt: null,
   });
 }
 
@@ -84,7 +79,7 @@ export function inviteHandlers(
 
     createInvite: ({ write, params, input, caller }) =>
       write(async (draft) => {
-        await requireRoomForMember(draft);
+        await requireFreeSeat(draft);
         const invite: InviteRow = {
           code: randomCode(CODE_LENGTH.invite),
           venueId: params.id,

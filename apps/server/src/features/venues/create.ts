@@ -51,6 +51,8 @@ export async function insertVenue(
       status: 'active',
       roleSince: now,
       lastSeenAt: now,
+      passKind: null,
+      expiresAt: null,
       version: 0,
     })
     .execute();

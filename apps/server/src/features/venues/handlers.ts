@@ -10,7 +10,7 @@ import { withLineRules } from '../../domain/line/settings';
 import { newestTicket } from '../../domain/line/tickets';
 import { lineFigures, ticketView } from '../../domain/line/views';
 import { freeJoinCode, venueIdsOf } from '../../domain/venue/lookup';
-import { venueView } from '../../domain/venue/views';
+import { displayView, venueView } from '../../domain/venue/views';
 import type { Handlers } from '../call';
 import { insertVenue } from './create';
 
@@ -63,6 +63,7 @@ export function venueHandlers(
     },
 
     async getVenue({ state, input, caller }) {
+      if (caller.scope === 'display') return displayView(state, context.publicUrl());
       if (caller.kind === 'user') {
         if (input.deviceId) noteContact(context, state, input.deviceId);
         return venueView(context, state, caller.ownerId, input.deviceId);

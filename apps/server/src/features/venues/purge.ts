@@ -1,11 +1,23 @@
 import { deleteInSteps } from '../../core/in-steps';
 import type { Context } from '../../domain/context';
 
-const SMALL_TABLES = ['sessions', 'doors', 'invites', 'capacities', 'members', 'counters'] as const;
+const SMALL_TABLES = [
+  'sessions',
+  'doors',
+  'invites',
+  'passes',
+  'capacities',
+  'members',
+  'counters',
+] as const;
 
 /** Deletes venues whose last member has gone, in steps small enough for others to keep counting. */
 export async function purgeAbandonedVenues({ db, writer, mirror }: Context): Promise<void> {
-  const withMembers = db.selectFrom('members').select('venueId').where('status', '=', 'active');
+  const withMembers = db
+    .selectFrom('members')
+    .select('venueId')
+    .where('status', '=', 'active')
+    .where('passKind', 'is', null);
   const abandoned = await db
     .selectFrom('venues')
     .select('id')

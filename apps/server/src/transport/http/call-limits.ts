@@ -23,5 +23,6 @@ export const CALL_LIMITS: Partial<Record<CallName, Limit[]>> = {
   startGuest: [{ per: 'address', max: 30_000, timeWindow: 5 * MINUTE_MS }],
   previewInvite: INVITE_GUESSES,
   acceptInvite: INVITE_GUESSES,
+  acceptPass: [{ per: 'address', max: 600, timeWindow: 10 * MINUTE_MS }],
   scanManually: [{ per: 'caller', max: 30, timeWindow: MINUTE_MS }],
 };

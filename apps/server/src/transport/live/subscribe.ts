@@ -2,9 +2,9 @@ import { type StreamAuth, streamAuthSchema } from '@vqc/models';
 import { checkBody, checkParams } from '../../core/input';
 import { signInRequired } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
-import type { TokenRow } from '../../db/tables';
+import type { MemberRow, TokenRow } from '../../db/tables';
 import { noteSeen } from '../../domain/access/last-seen';
-import { requireMember } from '../../domain/access/members';
+import { beyondPass, requireMember } from '../../domain/access/members';
 import type { Context } from '../../domain/context';
 import { noteContact } from '../../domain/count/doors';
 import { newestTicket } from '../../domain/line/tickets';
@@ -28,16 +28,14 @@ function memberSubscription(
   caller: TokenRow,
   { deviceId }: StreamAuth,
 ): Subscription {
+  const member = (): MemberRow => requireMember(state, caller.ownerId, 'member', context.now());
   return {
     state,
     caller,
     key: caller.hash,
-    addTo: ({ members }, socket) =>
-      members.add(socket, requireMember(state, caller.ownerId, 'member'), deviceId),
+    addTo: ({ members }, socket) => members.add(socket, member(), deviceId),
     onPing: () => {
-      const member = state.members.get(caller.ownerId);
-      if (member?.status !== 'active') return;
-      noteSeen(context, member, context.now());
+      noteSeen(context, member(), context.now());
       if (deviceId) noteContact(context, state, deviceId);
     },
   };
@@ -56,6 +54,7 @@ export async function readSubscription(
     if (auth.token !== state.venue.boardKey) throw signInRequired();
     return { state, key: auth.token, addTo: ({ boards }, socket) => boards.add(socket) };
   }
+  if (caller.scope === 'sensor' || caller.scope === 'display') throw beyondPass(caller.scope);
   if (caller.kind === 'user') return memberSubscription(context, state, caller, auth);
 
   const { ownerId, hash } = caller;
