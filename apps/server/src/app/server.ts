@@ -68,6 +68,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       database,
       now,
       publicUrl: () => settings.publicUrl ?? url,
+      owners: settings.owners ?? [],
     };
     const { context, audiences, streams } = assemble(app, surroundings, metrics);
     await options.prepare?.(context);

@@ -17,4 +17,6 @@ export interface Context {
   now: () => number;
   log: Log;
   publicUrl: () => string;
+  /** The emails that may create venues and have Pro. Empty when anyone may sign up. */
+  owners: readonly string[];
 }

@@ -1,6 +1,7 @@
 import type { Change, VenueState } from '../../core/venue-state';
 import type { Context } from '../../domain/context';
 import { BoardFeed } from './board-feed';
+import { DisplayFeed } from './display-feed';
 import { GuestFeed } from './guest-feed';
 import { MemberFeed } from './member-feed';
 
@@ -8,6 +9,7 @@ export interface Audience {
   members: MemberFeed;
   guests: GuestFeed;
   boards: BoardFeed;
+  displays: DisplayFeed;
   size: number;
 }
 
@@ -34,6 +36,7 @@ export class Audiences {
       members: new MemberFeed(context, state),
       guests: new GuestFeed(state),
       boards: new BoardFeed(context, state),
+      displays: new DisplayFeed(context, state),
       size: 0,
     };
     const unsubscribe = subscribe(audience);
@@ -50,5 +53,6 @@ export class Audiences {
     audience?.guests.publish(change);
     audience?.members.publish(change);
     audience?.boards.publish();
+    audience?.displays.publish();
   }
 }
