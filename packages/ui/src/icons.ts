@@ -1,57 +1,33 @@
-/** Each path is stroked, never filled, with these attributes. */
-export const iconStroke = {
-  viewBox: '0 0 24 24',
-  fill: 'none',
-  strokeWidth: 2,
-  strokeLinecap: 'square',
-  strokeLinejoin: 'miter',
-} as const;
+import { guestIconPaths, octagon } from './guest-icons';
 
-const octagon = 'M8 3h8l5 5v8l-5 5H8l-5-5V8z';
+export { iconStroke } from './guest-icons';
 
 export const iconPaths = {
+  ...guestIconPaths,
   back: 'M14 5l-7 7 7 7',
-  bell: 'M4 17h16l-2-3V8l-4-4h-4L6 8v6zM10 21h4',
-  calendar: 'M4 5h16v15H4zM4 10h16M8 3v2M16 3v2M8 14h1',
-  call: 'M3 9h5l9-5v16l-9-5H3zM7 15v5M21 10v4',
-  camera: 'M3 7h4l2-3h6l2 3h4v13H3zM9 10h6v6H9z',
   chart: 'M3 4v16h18M8 16v-4M13 16V6M18 16V9',
-  check: 'M5 13l4 4L19 7',
-  clock: `${octagon}M12 8v5h4`,
   copy: 'M9 9h11v11H9zM5 15H4V4h11v1',
   counter: `${octagon}M12 9v6M9 12h6`,
   cross: 'M6 6l12 12M18 6L6 18',
-  door: 'M6 21V3h12v18M3 21h18M14 12v1',
   down: 'M5 9l7 7 7-7',
   download: 'M12 4v10M8 11l4 4 4-4M4 16v4h16v-4',
   edit: 'M4 20v-4L16 4l4 4L8 20zM14 7l3 3',
   forward: 'M10 5l7 7-7 7',
-  info: `${octagon}M12 12v4M12 8v.01`,
   keyboard: 'M2 6h20v13H2zM6 10h.01M10 10h.01M14 10h.01M18 10h.01M8 15h8',
-  leave: 'M10 4H4v16h6M10 12h9M16 8l4 4-4 4',
-  lock: 'M5 11h14v10H5zM8 11V6l2-2h4l2 2v5M12 15v2',
   mail: 'M3 5h18v14H3zM4 7l8 6 8-6',
-  minus: 'M5 12h14',
-  offline: 'M4 20v-2M9 20v-5M14 20v-1M19 14V4M3 4l17 17',
   plan: 'M7 4h10l4 6-9 10-9-10zM4 10h16',
-  plus: 'M5 12h14M12 5v14',
-  print: 'M7 8V3h10v5M7 17H3V8h18v9h-4M7 13h10v8H7z',
   qr: 'M4 4h6v6H4zM14 4h6v6h-6zM4 14h6v6H4zM14 14h2v2M20 14v.01M14 20h.01M18 20h2v-2',
-  queue: 'M4 6h1M10 6h10M4 12h1M10 12h10M4 18h1M10 18h6',
-  reset: 'M20 15l-5 5H9l-5-5V9l5-5h6l4 4M20 4v5h-5',
   scan: 'M4 8V4h4M16 4h4v4M20 16v4h-4M8 20H4v-4M7 12h10',
   screen: 'M3 4h18v12H3zM12 16v4M8 20h8',
   search: 'M8 4h5l4 4v5l-4 4H8l-4-4V8zM16 16l4 4',
   settings: 'M3 7h3M12 7h9M6 4h6v6H6zM3 17h9M18 17h3M12 14h6v6h-6z',
-  share: 'M12 15V5M8 8l4-4 4 4M5 13v7h14v-7',
   staff: 'M6 4h6v6H6zM3 20v-3l3-3h6l3 3v3M16 4h2v6h-2M19 15l2 2v3',
   table: 'M3 5h18v14H3zM3 10h18M10 5v14',
-  ticket: 'M3 6h18v4l-2 2 2 2v4H3v-4l2-2-2-2zM14 10v.01M14 14v.01',
+  torch: 'M7 3h10v4l-2 4v10H9V11L7 7zM7 7h10M12 14v1',
   trash: 'M4 7h16M9 7V3h6v4M6 7v14h12V7M10 11v6M14 11v6',
   undo: 'M8 5L4 9l4 4M5 9h12l3 3v4l-3 3h-7',
   up: 'M5 15l7-7 7 7',
   venue: 'M4 21V9l8-6 8 6v12zM10 21v-7h4v7',
-  warning: 'M12 4l9 16H3zM12 11v2M12 17v.01',
 } as const;
 
 export type IconName = keyof typeof iconPaths;

@@ -1,10 +1,11 @@
 import type { IconName } from '@vqc/ui/icons';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useColors } from '@/hooks/use-colors';
 import { Icon } from './icon';
 import { Prose } from './text';
+import { Touchable } from './touchable';
 
 const variants = {
   primary: { surface: 'border-action bg-action', tone: 'on-fill' },
@@ -44,18 +45,16 @@ export function Button({
   const colors = useColors();
   const { surface, tone } = variants[variant];
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled}
       // Not `disabled` while busy, which would drop the keyboard's focus.
       onPress={() => busy || onPress()}
       className={clsx(
-        'rounded-control flex-row items-center justify-center gap-2 border px-4 py-2 active:opacity-70',
+        'rounded-control flex-row items-center justify-center gap-2 border px-4 py-2',
         large ? 'min-h-16' : 'min-h-12',
         surface,
-        disabled && 'opacity-45',
         className,
       )}
     >
@@ -64,7 +63,7 @@ export function Button({
       <Prose strong tone={tone} size={large ? 'lg' : 'sm'} className="shrink text-center">
         {label}
       </Prose>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -75,6 +74,8 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   disabled?: boolean;
+  /** Counts every tap, for stepping through numbers, days or pages. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -83,21 +84,18 @@ export function IconButton({
   onPress,
   variant = 'secondary',
   disabled = false,
+  repeats,
 }: IconButtonProps): ReactNode {
   const { surface, tone } = variants[variant];
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
-      className={clsx(
-        'rounded-control h-12 w-12 items-center justify-center border active:opacity-70',
-        surface,
-        disabled && 'opacity-45',
-      )}
+      repeats={repeats}
+      onPress={onPress}
+      className={clsx('rounded-control h-12 w-12 items-center justify-center border', surface)}
     >
       <Icon name={icon} tone={tone} size={22} />
-    </Pressable>
+    </Touchable>
   );
 }

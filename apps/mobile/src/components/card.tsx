@@ -6,9 +6,18 @@ import { Heading, Label } from './text';
 interface CardProps extends ViewProps {
   label?: string;
   title?: string;
+  /** The title is a name that people gave. */
+  plainTitle?: boolean;
 }
 
-export function Card({ label, title, className, children, ...props }: CardProps): ReactNode {
+export function Card({
+  label,
+  title,
+  plainTitle,
+  className,
+  children,
+  ...props
+}: CardProps): ReactNode {
   return (
     <View
       className={clsx('rounded-card border-edge bg-card gap-3 border p-4', className)}
@@ -17,7 +26,7 @@ export function Card({ label, title, className, children, ...props }: CardProps)
       {Boolean(label || title) && (
         <View className="gap-1">
           {label && <Label>{label}</Label>}
-          {title && <Heading>{title}</Heading>}
+          {title && <Heading plain={plainTitle}>{title}</Heading>}
         </View>
       )}
       {children}

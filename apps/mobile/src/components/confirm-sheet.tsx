@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { Banner } from './banner';
 import { Button } from './button';
-import { Sheet } from './sheet';
+import { Sheet, type SheetProps } from './sheet';
 import { Prose } from './text';
 
-interface ConfirmSheetProps {
-  visible: boolean;
-  title: string;
+interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -15,7 +13,6 @@ interface ConfirmSheetProps {
   /** Why the last try failed. The sheet stays open for another. */
   error?: string;
   onConfirm: () => void;
-  onClose: () => void;
   /** Details between the message and the buttons. */
   children?: ReactNode;
 }

@@ -1,8 +1,8 @@
 import type { IconName } from '@vqc/ui/icons';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Icon } from './icon';
 import { RowText } from './row-text';
+import { Touchable } from './touchable';
 
 interface LinkRowProps {
   label: string;
@@ -14,14 +14,10 @@ interface LinkRowProps {
 /** A row in a card that leads to another screen or a sheet. */
 export function LinkRow({ label, hint, icon, onPress }: LinkRowProps): ReactNode {
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      className="min-h-12 flex-row items-center gap-3 active:opacity-70"
-    >
+    <Touchable onPress={onPress} className="min-h-12 flex-row items-center gap-3">
       {icon && <Icon name={icon} tone="quiet" size={22} />}
       <RowText label={label} hint={hint} />
       <Icon name="forward" tone="live" size={16} />
-    </Pressable>
+    </Touchable>
   );
 }

@@ -20,6 +20,7 @@ export function Pager({ of, offset, size, total, onTurn }: PagerProps): ReactNod
     <View className="flex-row items-center gap-2">
       <View className="screen-only">
         <IconButton
+          repeats
           icon="back"
           label={`Previous page of ${of}`}
           disabled={offset === 0}
@@ -31,6 +32,7 @@ export function Pager({ of, offset, size, total, onTurn }: PagerProps): ReactNod
       </Prose>
       <View className="screen-only">
         <IconButton
+          repeats
           icon="forward"
           label={`Next page of ${of}`}
           disabled={last === total}

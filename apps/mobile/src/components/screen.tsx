@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { setPageTitle } from '@/platform/page-title';
 import { Backdrop } from './backdrop';
 import { Header, type HeaderProps } from './header';
+import { useLocaleProps } from './locale';
 import { BAR_GROWTH, TextGrowth } from './text';
 
 interface ScreenProps extends HeaderProps {
@@ -28,6 +29,7 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const { title } = header;
+  const localeProps = useLocaleProps();
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
 
   const column = clsx('w-full self-center px-4', wide ? 'max-w-[1120px]' : 'max-w-[560px]');
@@ -39,7 +41,7 @@ export function Screen({
   );
   return (
     <Backdrop>
-      <View role="main" className="flex-1">
+      <View role="main" className="flex-1" {...localeProps}>
         {scroll && (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
             {content}

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { pressOnSpace } from '@/platform/space-key';
+import { View } from 'react-native';
 import { useTextScale } from '@/platform/text-scale';
 import { Label, Prose } from './text';
+import { Touchable } from './touchable';
 
 interface SegmentedProps<Value> {
   label: string;
@@ -35,16 +35,14 @@ export function Segmented<Value extends string | number>({
       >
         {options.map((option) => {
           const chosen = option.value === value;
-          const choose = (): void => onChange(option.value);
           return (
-            <Pressable
+            <Touchable
               key={option.value}
               role={tabs ? 'tab' : 'radio'}
               {...(tabs ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
-              onPress={choose}
-              {...pressOnSpace(choose)}
+              onPress={() => onChange(option.value)}
               className={clsx(
-                'rounded-control min-h-12 max-w-full min-w-12 grow items-center justify-center border active:opacity-70',
+                'rounded-control min-h-12 max-w-full min-w-12 grow items-center justify-center border',
                 compact && !largeText ? 'px-1' : 'px-3',
                 chosen ? 'border-live bg-chosen' : 'border-transparent',
               )}
@@ -57,7 +55,7 @@ export function Segmented<Value extends string | number>({
               >
                 {option.label}
               </Prose>
-            </Pressable>
+            </Touchable>
           );
         })}
       </View>

@@ -1,29 +1,35 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTwoPanes } from '@/hooks/use-two-panes';
+import { guardSpot, isSecondTap } from '@/platform/double-tap';
 import { IconButton } from './button';
+import { Locale, useLocaleProps } from './locale';
 import { Overlay } from './overlay';
 import { Heading } from './text';
 import { ToastHost } from './toast-host';
 
-interface SheetProps {
+export interface SheetProps {
   visible: boolean;
   title: string;
-  /** Called for Close, a tap outside, Escape and Android's back button. */
+  /** The title holds a name that people gave. */
+  plainTitle?: boolean;
+  /** Called for Close, a tap outside, Escape and Back. */
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A short task over the screen: from the bottom on a phone, centred on a tablet. */
-export function Sheet({ visible, title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ visible, title, plainTitle, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const centred = useTwoPanes();
+  const { close } = use(Locale);
+  const localeProps = useLocaleProps();
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" className="bg-scrim flex-1">
+      <KeyboardAvoidingView behavior="padding" className="bg-scrim flex-1" {...localeProps}>
         <View
           className={clsx('flex-1 items-center', centred ? 'justify-center pb-6' : 'justify-end')}
           style={{ paddingTop: insets.top + 24 }}
@@ -31,7 +37,11 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactN
           <View
             className="absolute inset-0"
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={({ nativeEvent }) => {
+              if (isSecondTap(nativeEvent)) return;
+              guardSpot(nativeEvent);
+              onClose();
+            }}
           />
           <View
             className={clsx(
@@ -41,8 +51,10 @@ export function Sheet({ visible, title, onClose, children }: SheetProps): ReactN
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center gap-3 px-4 pt-4 pb-2">
-              <Heading className="flex-1">{title}</Heading>
-              <IconButton icon="cross" label="Close" onPress={onClose} />
+              <Heading plain={plainTitle} className="flex-1">
+                {title}
+              </Heading>
+              <IconButton icon="cross" label={close} onPress={onClose} />
             </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"

@@ -89,6 +89,8 @@ export function Label({ tone = 'quiet', className, ...props }: StyledTextProps):
 interface HeadingProps extends StyledTextProps {
   children: string;
   level?: 1 | 2 | 3;
+  /** For a name or other words that people gave, which the pixel face would make hard to read. */
+  plain?: boolean;
 }
 
 const headingSizes = { 1: '3xl', 2: 'xl', 3: 'lg' } as const;
@@ -96,6 +98,7 @@ const headingSizes = { 1: '3xl', 2: 'xl', 3: 'lg' } as const;
 export function Heading({
   children,
   level = 2,
+  plain = false,
   size = headingSizes[level],
   className,
   ...props
@@ -115,10 +118,10 @@ export function Heading({
       aria-level={level}
       size={size}
       maxFontSizeMultiplier={DISPLAY_GROWTH}
-      className={clsx('font-display', className)}
+      className={clsx(plain ? 'font-strong' : 'font-display', className)}
       {...props}
     >
-      {runs}
+      {plain ? children : runs}
     </StyledText>
   );
 }

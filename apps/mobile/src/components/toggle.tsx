@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { pressOnSpace } from '@/platform/space-key';
+import { View } from 'react-native';
 import { RowText } from './row-text';
+import { Touchable } from './touchable';
 
 interface ToggleProps {
   label: string;
@@ -14,22 +14,15 @@ interface ToggleProps {
 
 /** A switch whose whole row is the touch target. */
 export function Toggle({ label, hint, value, onChange, disabled = false }: ToggleProps): ReactNode {
-  const flip = (): void => {
-    if (!disabled) onChange(!value);
-  };
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={flip}
-      {...pressOnSpace(flip)}
-      className={clsx(
-        'min-h-12 flex-row items-center gap-3 active:opacity-70',
-        disabled && 'opacity-45',
-      )}
+      onPress={() => onChange(!value)}
+      className="min-h-12 flex-row items-center gap-3"
     >
       <RowText label={label} hint={hint} />
       <View
@@ -40,6 +33,6 @@ export function Toggle({ label, hint, value, onChange, disabled = false }: Toggl
       >
         <View className={clsx('h-6 w-6 rounded-full', value ? 'bg-on-fill' : 'bg-outline')} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

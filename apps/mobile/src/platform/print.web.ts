@@ -1,12 +1,36 @@
-let frame: HTMLIFrameElement | undefined;
+import type { SharePage } from './print';
 
-/** In a browser expo-print prints the app's own page, so this one gets a frame to itself. */
-export async function printPage(html: string): Promise<void> {
-  frame?.remove();
-  frame = document.createElement('iframe');
-  frame.title = 'Page to print';
-  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
-  frame.srcdoc = html;
-  frame.onload = () => frame?.contentWindow?.print();
-  document.body.append(frame);
+const ON_PAPER_ALONE = `
+  @media screen { #printout { display: none } }
+  @media print {
+    html, body { height: auto; overflow: visible; background: none; color-scheme: light !important }
+    body > :not(#printout) { display: none !important }
+  }`;
+
+function putAway(): void {
+  document.getElementById('printout')?.remove();
 }
+
+/**
+ * Prints a document in place of the app. A frame will not do, since Chrome on Android prints the
+ * page around it. A shadow root keeps the document's styles and the app's apart.
+ */
+export async function printPage(html: string): Promise<void> {
+  putAway();
+  const printout = document.body.appendChild(document.createElement('div'));
+  printout.id = 'printout';
+  const shadow = printout.attachShadow({ mode: 'open' });
+  shadow.append(new DOMParser().parseFromString(html, 'text/html').documentElement);
+  // `@page` counts only outside a shadow root.
+  const pageRules = [...shadow.styleSheets]
+    .flatMap((sheet) => [...sheet.cssRules])
+    .filter((rule) => rule instanceof CSSPageRule)
+    .map((rule) => rule.cssText);
+  printout.appendChild(document.createElement('style')).append(ON_PAPER_ALONE, ...pageRules);
+  // Android fires `afterprint` at once, and lays the page out anew for each choice in its dialog.
+  addEventListener('pointerdown', putAway, { capture: true, once: true });
+  print();
+}
+
+/** A browser's print dialog saves a PDF itself. */
+export const sharePage: SharePage | null = null;

@@ -1,5 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, type PressableProps, View } from 'react-native';
+import { isSecondTap } from './double-tap';
 
 /** Here a key hears only screen readers and keyboards: thumbs land on the `TouchLayer`. */
 export function useTapProps(onTap: () => void): PressableProps {
@@ -20,11 +21,12 @@ export function TouchLayer({ onTouch, onRelease }: TouchLayerProps): ReactNode {
   const lastSeen = useRef(new Map<string, number>());
 
   function onTouchStart({ nativeEvent }: GestureResponderEvent): void {
-    for (const { identifier, timestamp, locationX, locationY } of nativeEvent.changedTouches) {
+    for (const touch of nativeEvent.changedTouches) {
+      const { identifier, timestamp, locationX, locationY } = touch;
       // Thumbs that land together may each be reported along with the other.
       if (lastSeen.current.get(identifier) === timestamp) continue;
       lastSeen.current.set(identifier, timestamp);
-      onTouch(locationX, locationY);
+      if (!isSecondTap(touch)) onTouch(locationX, locationY);
     }
   }
 

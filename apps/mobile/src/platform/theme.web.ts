@@ -1,7 +1,24 @@
-// Never read: Chromium sends no event for a change that a read of the same query has already seen.
-const darkQuery = matchMedia('(prefers-color-scheme: dark)');
+import type { Theme } from '@vqc/stores/account/device';
+import { palettes } from '@vqc/ui/palette';
+import { createStore } from 'zustand';
 
-export function watchTheme(onChange: () => void): () => void {
-  darkQuery.addEventListener('change', onChange);
-  return () => darkQuery.removeEventListener('change', onChange);
+const darkQuery = matchMedia('(prefers-color-scheme: dark)');
+const look = createStore(() => ({ theme: 'system' as Theme, systemIsDark: darkQuery.matches }));
+darkQuery.addEventListener('change', ({ matches }) => look.setState({ systemIsDark: matches }));
+
+function overrides(theme: keyof typeof palettes): string {
+  const colors = Object.entries(palettes[theme]).map(([name, hex]) => `--${name}:${hex};`);
+  return `${colors.join('')}color-scheme:only ${theme}`;
 }
+
+export function applyTheme(theme: Theme): void {
+  document.documentElement.style.cssText = theme === 'system' ? '' : overrides(theme);
+  look.setState({ theme });
+}
+
+export function isDark(): boolean {
+  const { theme, systemIsDark } = look.getState();
+  return theme === 'system' ? systemIsDark : theme === 'dark';
+}
+
+export const watchTheme: (onChange: () => void) => () => void = look.subscribe;

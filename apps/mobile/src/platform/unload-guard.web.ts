@@ -1,21 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import { useBrowserBack } from './browser-back';
 
 /**
  * While something is unsaved, the browser asks before it reloads or closes the page, and its Back
- * button calls `onBack` instead of leaving. The router offers no way to refuse that button.
+ * button calls `onBack` instead of leaving. An iPhone never asks, so keep the text in `useDraft`.
  */
 export function useUnloadGuard(unsaved: boolean, onBack: () => void): void {
-  const holdBack = useEffectEvent((event: NavigateEvent) => {
-    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
-    event.preventDefault();
-    onBack();
-  });
-
+  useBrowserBack(unsaved, onBack);
   useEffect(() => {
     if (!unsaved) return;
     const guarding = new AbortController();
     addEventListener('beforeunload', (event) => event.preventDefault(), guarding);
-    window.navigation?.addEventListener('navigate', holdBack, guarding);
     return () => guarding.abort();
   }, [unsaved]);
 }

@@ -1,18 +1,22 @@
 import '@/global.css';
 import { DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { ToastHost } from '@/components/toast-host';
 import { useColors } from '@/hooks/use-colors';
-import { loadStores } from '@/lib/stores';
+import { device, loadStores } from '@/lib/stores';
 import { loadFonts } from '@/platform/fonts';
+import { applyTheme } from '@/platform/theme';
 
 SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
   const [ready, setReady] = useState(false);
+  const theme = useStore(device, (settings) => settings.theme);
 
+  useLayoutEffect(() => applyTheme(theme), [theme]);
   useEffect(() => {
     Promise.allSettled([loadFonts(), loadStores()]).then(() => {
       setReady(true);

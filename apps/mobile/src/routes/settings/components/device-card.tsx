@@ -19,8 +19,14 @@ const orientations = [
   { value: 'horizontal', label: 'Horizontal' },
 ] as const;
 
+const themes = [
+  { value: 'system', label: 'System' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+] as const;
+
 export function DeviceCard(): ReactNode {
-  const { showPlus, showMinus, orientation, step } = useStore(device);
+  const { showPlus, showMinus, orientation, step, theme } = useStore(device);
   const onlyButton = showPlus ? 'plus' : 'minus';
   return (
     <Card label="This device" title="Counter buttons">
@@ -50,6 +56,12 @@ export function DeviceCard(): ReactNode {
       />
       <Divider />
       <DoorNameField />
+      <Segmented
+        label="Theme"
+        options={themes}
+        value={theme}
+        onChange={(chosen) => device.setState({ theme: chosen })}
+      />
     </Card>
   );
 }
