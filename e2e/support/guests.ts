@@ -31,6 +31,6 @@ export function keptForOffline(page: Page): Promise<void> {
 
 /** The app draws its QR a moment after the rest of the ticket. */
 export async function readTicketQr(page: Page): Promise<string | undefined> {
-  await ticketQr(page).locator('path').waitFor({ state: 'attached' });
+  await expect.poll(() => readQr(ticketQr(page))).toBeDefined();
   return readQr(ticketQr(page));
 }
