@@ -1,7 +1,17 @@
 import { HOUR_MS, MAX_LINE_LENGTH, MINUTE_MS } from '@vqc/models/limits';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { callsInEstimate, estimateWaitMin, joinRefusal, roomLeft, thoseWhoFit } from './line';
+import {
+  type CallRound,
+  estimateWaitMin,
+  evenCallTimes,
+  joinRefusal,
+  readTicketLink,
+  roomLeft,
+  thoseWhoFit,
+  ticketLinkOf,
+  withCall,
+} from './line';
 
 const NOT_OPEN = 'Queue not open — walk up to the entrance';
 const full = {
@@ -61,14 +71,29 @@ describe('the estimate', () => {
     expect(estimateWaitMin(position, 3, calls)).toBe(expected);
   });
 
-  test('uses the last five calls', () => {
-    const calls = minutes(0, 30, 31, 32, 33, 34);
-    expect(callsInEstimate(calls, 35 * MINUTE_MS)).toEqual(calls.slice(1));
-  });
+  const waitAfter = (calls: number[], groups: number) =>
+    estimateWaitMin(groups * 5, 5, evenCallTimes(calls.reduce<CallRound[]>(withCall, [])));
+  const burst = (atMin: number, groups: number, apartMs = 2000) =>
+    Array.from({ length: groups }, (_, call) => atMin * MINUTE_MS + call * apartMs);
 
-  test('forgets calls once the pause is over two hours', () => {
-    const calls = minutes(-1, 0);
-    expect(callsInEstimate(calls, 2 * HOUR_MS)).toEqual(calls);
-    expect(callsInEstimate(calls, 2 * HOUR_MS + 1)).toEqual([]);
+  test.each([
+    ['goes by the last five calls', minutes(0, 30, 31, 32, 33, 34), 40],
+    ['stays at the default after a first round', burst(0, 6), 200],
+    ['stays at the default after calls in one instant', burst(0, 6, 0), 200],
+    ['shares the time since the round before', [...burst(0, 5), ...burst(10, 5)], 80],
+    ['mixes rounds of different sizes', [0, ...burst(12, 3, 0), ...burst(16, 2, 0)], 120],
+    ['follows steady calls 20 seconds apart', burst(0, 13, 20_000), 14],
+    ['takes calls 30 seconds apart one by one', burst(0, 2, 30_000), 20],
+    ['spans a pause of two hours', minutes(0, 120), 4800],
+    ['forgets calls before a longer pause', minutes(0, 1, 121.1), 200],
+    ['forgets calls that a clock set back puts in the future', minutes(60, 61, 2), 200],
+  ])('for the fortieth group %s', (_, calls, expected) => {
+    expect(waitAfter(calls, 40)).toBe(expected);
   });
+});
+
+test("a ticket's link gives back its ticket and key", () => {
+  const held = { ticketId: crypto.randomUUID(), key: 'a-B_9' };
+  expect(readTicketLink(ticketLinkOf('https://door.example/j/ABC123', held))).toEqual(held);
+  expect(readTicketLink('https://door.example/j/ABC123')).toBeNull();
 });

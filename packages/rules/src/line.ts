@@ -1,5 +1,5 @@
-import type { TicketStatus } from '@vqc/models';
-import { HOUR_MS, MAX_LINE_LENGTH, MINUTE_MS } from '@vqc/models/limits';
+import type { Calling, TicketStatus } from '@vqc/models';
+import { HOUR_MS, MAX_LINE_LENGTH, MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
 
 export interface Gate {
   queueOpen: boolean;
@@ -7,6 +7,7 @@ export interface Gate {
   present: number;
   maxCapacity: number;
   waiting: number;
+  maxWaiting?: number | null;
 }
 
 export interface JoinRefusal {
@@ -16,8 +17,8 @@ export interface JoinRefusal {
 
 const NOT_OPEN = 'Queue not open — walk up to the entrance';
 
-export function lineFullRefusal(waiting: number): JoinRefusal | null {
-  if (waiting < MAX_LINE_LENGTH) return null;
+export function lineFullRefusal(waiting: number, maxWaiting?: number | null): JoinRefusal | null {
+  if (waiting < (maxWaiting ?? MAX_LINE_LENGTH)) return null;
   return { code: 'line_full', message: 'The line is full. Try again in a few minutes.' };
 }
 
@@ -25,7 +26,7 @@ export function lineFullRefusal(waiting: number): JoinRefusal | null {
 export function joinRefusal(gate: Gate): JoinRefusal | null {
   if (!gate.queueOpen) return { code: 'queue_not_open', message: NOT_OPEN };
   if (gate.queueBelowCapacity || gate.present >= gate.maxCapacity) {
-    return lineFullRefusal(gate.waiting);
+    return lineFullRefusal(gate.waiting, gate.maxWaiting);
   }
   const message = gate.waiting > 0 ? `${NOT_OPEN}. ${gate.waiting} still waiting.` : NOT_OPEN;
   return { code: 'queue_not_open', message };
@@ -33,6 +34,34 @@ export function joinRefusal(gate: Gate): JoinRefusal | null {
 
 export function isLive(status: TicketStatus): boolean {
   return status === 'waiting' || status === 'called';
+}
+
+const JUST_MISSED_MS = 3 * HOUR_MS;
+
+/** From when a missed turn counts as tonight's, also where nobody has reset since last night. */
+export function missedSince(sessionStartedAt: number, now: number): number {
+  return Math.max(sessionStartedAt, now - JUST_MISSED_MS);
+}
+
+export function callingOf(line: { autoCall: boolean; callAhead: boolean }): Calling {
+  if (line.callAhead) return 'ahead';
+  return line.autoCall ? 'auto' : 'hand';
+}
+
+/** What a ticket's link holds. The key is a bearer token for that ticket alone. */
+export interface TicketKey {
+  ticketId: string;
+  key: string;
+}
+
+/** Browsers send no fragment, so the key reaches no log. */
+export function ticketLinkOf(joinUrl: string, { ticketId, key }: TicketKey): string {
+  return `${joinUrl}#ticket=${ticketId}&key=${key}`;
+}
+
+export function readTicketLink(link: string): TicketKey | null {
+  const [, ticketId, key] = /#ticket=([\da-f-]{36})&key=([\w-]+)/.exec(link) ?? [];
+  return ticketId && key ? { ticketId, key } : null;
 }
 
 /** People who could still be called. Negative when the venue and the called exceed capacity. */
@@ -52,15 +81,47 @@ export function thoseWhoFit<T extends { partySize: number }>(line: Iterable<T>, 
   return fitting;
 }
 
-export const CALL_PAUSE_MS = 2 * HOUR_MS;
+const CALL_PAUSE_MS = 2 * HOUR_MS;
 const CALLS_IN_ESTIMATE = 5;
 const DEFAULT_GROUP_MS = 5 * MINUTE_MS;
+const ROUND = { gapMs: 30 * SECOND_MS, longestMs: MINUTE_MS };
 
-/** The call times that the estimate uses: the last five, and none from before a long pause. */
-export function callsInEstimate(callTimes: readonly number[], now: number): number[] {
-  const last = callTimes.at(-1);
-  if (last === undefined || now - last > CALL_PAUSE_MS) return [];
-  return callTimes.slice(-CALLS_IN_ESTIMATE);
+/** Group calls in quick succession. */
+export interface CallRound {
+  groups: number;
+  spanMs: number;
+  endedAt: number;
+}
+
+/** After a long pause, earlier calls say nothing about the pace. */
+export function roundsLapseAt(rounds: readonly CallRound[]): number {
+  return (rounds.at(-1)?.endedAt ?? Infinity) + CALL_PAUSE_MS + 1;
+}
+
+/** The rounds that the estimate needs, after a group call at `now`. */
+export function withCall(rounds: readonly CallRound[], now: number): CallRound[] {
+  const alone: CallRound = { groups: 1, spanMs: 0, endedAt: now };
+  const last = rounds.at(-1);
+  if (!last || now < last.endedAt || now >= roundsLapseAt(rounds)) return [alone];
+
+  const gapMs = now - last.endedAt;
+  const spanMs = last.spanMs + gapMs;
+  if (gapMs >= ROUND.gapMs || spanMs > ROUND.longestMs) {
+    return [...rounds, alone].slice(-CALLS_IN_ESTIMATE);
+  }
+  return [...rounds.slice(0, -1), { groups: last.groups + 1, spanMs, endedAt: now }];
+}
+
+/** The last five calls, with each round's groups spread over the time since the round before. */
+export function evenCallTimes(rounds: readonly CallRound[]): number[] {
+  const times = rounds.slice(0, 1).map(({ endedAt }) => endedAt);
+  rounds.slice(1).forEach(({ groups, endedAt }, before) => {
+    const gapMs = Math.floor((endedAt - (rounds[before] as CallRound).endedAt) / groups);
+    for (let call = 0; call < Math.min(groups, CALLS_IN_ESTIMATE); call += 1) {
+      times.push(Number(times.at(-1)) + Math.max(1, gapMs));
+    }
+  });
+  return times.slice(-CALLS_IN_ESTIMATE);
 }
 
 export function estimateWaitMin(

@@ -8,12 +8,31 @@ const rising = (a: number, b: number): number => a - b;
 
 /** A venue's live tickets, indexed so that no question about one walks the line. */
 export class LiveTickets {
-  private readonly bySeq = new Map<number, TicketRow>();
-  private readonly byGuest = new Map<string, TicketRow>();
-  private readonly byNumber = new Map<number, TicketRow>();
-  private readonly calledBySeq = new Map<number, TicketRow>();
-  private waitingSeqs: number[] = [];
-  calledPeople = 0;
+  private readonly bySeq: Map<number, TicketRow>;
+  private readonly byGuest: Map<string, TicketRow>;
+  private readonly byNumber: Map<number, TicketRow>;
+  private readonly calledBySeq: Map<number, TicketRow>;
+  private readonly onceLate: Set<TicketRow>;
+  /** Called tickets that a scan has told to wait by the door. */
+  readonly atDoor: Set<TicketRow>;
+  private waitingSeqs: number[];
+  calledPeople: number;
+
+  constructor(original?: LiveTickets) {
+    this.bySeq = new Map(original?.bySeq);
+    this.byGuest = new Map(original?.byGuest);
+    this.byNumber = new Map(original?.byNumber);
+    this.calledBySeq = new Map(original?.calledBySeq);
+    this.onceLate = new Set(original?.onceLate);
+    this.atDoor = new Set(original?.atDoor);
+    this.waitingSeqs = original?.waitingSeqs.slice() ?? [];
+    this.calledPeople = original?.calledPeople ?? 0;
+  }
+
+  /** Shares the rows, which are never changed in place. */
+  copy(): LiveTickets {
+    return new LiveTickets(this);
+  }
 
   get waiting(): number {
     return this.waitingSeqs.length;
@@ -52,6 +71,19 @@ export class LiveTickets {
     return this.waitingSeqs.slice(start, end).map((seq) => this.bySeq.get(seq) as TicketRow);
   }
 
+  /** The waiting tickets that calls pass over, because their guests are running late. */
+  late(now: number): TicketRow[] {
+    return [...this.onceLate].filter(({ lateUntil }) => Number(lateUntil) > now);
+  }
+
+  /** The next `count` waiting tickets that a call would take. */
+  callable(now: number, count: number): TicketRow[] {
+    const late = new Set(this.late(now));
+    return this.slice(0, count + late.size)
+      .filter((ticket) => !late.has(ticket))
+      .slice(0, count);
+  }
+
   /** Takes in the newest rows of some tickets; those that have ended leave. */
   apply(tickets: readonly TicketRow[]): void {
     const resort = tickets.length >= RESORT_FROM;
@@ -82,7 +114,9 @@ export class LiveTickets {
     this.bySeq.set(ticket.seq, ticket);
     this.byNumber.set(ticket.number, ticket);
     if (ticket.customerId) this.byGuest.set(ticket.customerId, ticket);
+    if (ticket.status === 'waiting' && ticket.lateUntil !== null) this.onceLate.add(ticket);
     if (ticket.status !== 'called') return;
+    if (ticket.atDoorAt !== null) this.atDoor.add(ticket);
     this.calledBySeq.set(ticket.seq, ticket);
     this.calledPeople += ticket.partySize;
   }
@@ -90,6 +124,8 @@ export class LiveTickets {
   private remove(ticket: TicketRow): void {
     const { seq, number, customerId } = ticket;
     this.bySeq.delete(seq);
+    this.onceLate.delete(ticket);
+    this.atDoor.delete(ticket);
     // A newer ticket in the same change may already have the number or the guest.
     if (this.byNumber.get(number) === ticket) this.byNumber.delete(number);
     if (customerId && this.byGuest.get(customerId) === ticket) this.byGuest.delete(customerId);

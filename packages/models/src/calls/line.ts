@@ -1,8 +1,9 @@
 import { object, string } from 'yup';
-import { integer } from '../fields';
+import { integer, words } from '../fields';
+import { holdChangeSchema, holdSchema } from '../line-settings';
 import * as queue from '../queue';
 import type { lineRoutes } from '../routes/line';
-import { action, type CallSchemas } from './call';
+import { action, type CallSchemas, nothing } from './call';
 
 const endedTickets = object({ ended: integer });
 
@@ -16,6 +17,24 @@ export const lineCalls = {
   },
   getTicket: { summary: "Read one's own ticket", reply: queue.ticketSchema },
   leaveLine: { summary: 'Leave the line', reply: queue.ticketSchema },
+  runLate: {
+    summary: 'Give a call back, once, and keep the place',
+    input: action,
+    reply: queue.ticketSchema,
+  },
+  linkTicket: {
+    summary: 'Make a link to this ticket; the key in its fragment is a token for that ticket alone',
+    reply: object({ link: words }),
+  },
+  getQueue: {
+    summary: "Read the line's forecast, and what needs staff's attention",
+    reply: queue.queueStatusSchema,
+  },
+  changeQueue: {
+    summary: 'Hold or resume the line, or change its notice',
+    input: holdChangeSchema,
+    reply: holdSchema,
+  },
   listTickets: {
     summary: 'List live tickets in order',
     input: queue.ticketQuerySchema,
@@ -48,18 +67,24 @@ export const lineCalls = {
   undoNoShow: {
     summary: 'Give no-shows their places back',
     input: queue.ticketActionSchema,
-    reply: queue.ticketListSchema,
+    reply: queue.ticketListSchema.shape({ leftOut: queue.leftOut }),
   },
   callAgain: {
     summary: 'Call no-show or expired tickets as a new group',
     input: queue.ticketActionSchema,
-    reply: queue.groupSchema,
+    reply: queue.groupSchema.shape({ leftOut: queue.leftOut }),
   },
   removeRange: {
     summary: 'Remove a range of places from the line',
     input: queue.removeRangeSchema,
     reply: endedTickets,
   },
+  removeBurst: {
+    summary: 'Remove the tickets of a burst of joins from one network',
+    input: action,
+    reply: endedTickets,
+  },
+  allowBurst: { summary: 'Let the network behind a burst go on, without limit', reply: nothing },
   endLine: {
     summary: 'Close the queue and expire its tickets',
     input: action,

@@ -1,8 +1,10 @@
+import { missedSince } from '@vqc/rules';
+import { sql } from 'kysely';
 import type { Draft } from '../../core/draft';
 import type { LiveTickets } from '../../core/live-tickets';
 import { notFound } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
-import type { Db, TicketRow } from '../../db/tables';
+import type { Db, TicketRow, VenueRow } from '../../db/tables';
 
 const SAME_NUMBER_SHOWN = 10;
 
@@ -26,23 +28,54 @@ export function ticketsNumbered(db: Db, venueId: string, number: number): Promis
     .execute();
 }
 
-/** A guest's live ticket at a venue, or else the last that they held. */
+/** A guest's token is owned by their id, and a link's key by the id of its one ticket. */
+export function isHeldBy(ticket: TicketRow, ownerId: string): boolean {
+  return ticket.customerId === ownerId || (ticket.id === ownerId && ticket.customerId !== null);
+}
+
+/** What a guest token shows at a venue: its live ticket, or else the last that it held. */
 export async function newestTicket(
   db: Db,
   state: VenueState,
-  customerId: string,
+  ownerId: string,
 ): Promise<TicketRow | undefined> {
+  const { line, venue } = state;
   const stored =
-    state.line.ofGuest(customerId) ??
+    line.ofGuest(ownerId) ??
     (await db
       .selectFrom('tickets')
       .selectAll()
-      .where('customerId', '=', customerId)
-      .where('venueId', '=', state.venue.id)
+      .where('customerId', '=', ownerId)
+      .where('venueId', '=', venue.id)
       .orderBy('seq', 'desc')
       .limit(1)
-      .executeTakeFirst());
-  return state.line.ofGuest(customerId) ?? stored;
+      .executeTakeFirst()) ??
+    (await findTicket(db, 'id', ownerId));
+  const held = stored?.venueId === venue.id && isHeldBy(stored, ownerId) ? stored : undefined;
+  return line.ofGuest(ownerId) ?? (held && line.get(held.seq)) ?? held;
+}
+
+/** Tonight's no-shows and lapsed calls, newest first. */
+export function missedTickets(
+  db: Db,
+  venue: VenueRow,
+  now: number,
+  limit: number,
+): Promise<TicketRow[]> {
+  return (
+    db
+      .selectFrom('tickets')
+      .selectAll()
+      .where('venueId', '=', venue.id)
+      // Spelt out, because a partial index does not serve bound values.
+      .where(sql<boolean>`(status = 'noshow' or "expiryCause" = 'window')`)
+      .where('endedAt', '>=', missedSince(venue.sessionStartedAt, now))
+      .where('seq', '>', venue.lineEndedSeq)
+      .orderBy('endedAt', 'desc')
+      .orderBy('seq')
+      .limit(limit)
+      .execute()
+  );
 }
 
 /** This venue's tickets with these ids, in line order. */
@@ -66,8 +99,9 @@ export function livePage(
   afterSeq: number,
   limit: number,
   status?: 'waiting' | 'called',
+  skip = 0,
 ): TicketPage {
-  const start = line.aheadOf(afterSeq + 1);
+  const start = line.aheadOf(afterSeq + 1) + skip;
   const waiting = status === 'called' ? [] : line.slice(start, start + limit + 1);
   const called = status === 'waiting' ? [] : line.called().filter(({ seq }) => seq > afterSeq);
   const following = [...called, ...waiting].sort((a, b) => a.seq - b.seq);

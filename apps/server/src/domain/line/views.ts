@@ -1,17 +1,30 @@
-import type { Board, LineFigures, LineTicket, Ticket } from '@vqc/models';
-import { estimateWaitMin, joinRefusal } from '@vqc/rules';
+import type { Board, Hold, LineFigures, LineTicket, Ticket } from '@vqc/models';
+import { type CallRound, estimateWaitMin, evenCallTimes, joinRefusal } from '@vqc/rules';
 import { iso, isoOrNull } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
 import type { TicketRow, VenueRow } from '../../db/tables';
+import { forecastFor } from './forecast';
+import { holdView } from './settings';
 
-const GROUPS_ON_BOARD = 20;
+/** Worked out once for each state of a venue, rather than for each of its guests. */
+const callTimes = new WeakMap<VenueRow, number[]>();
 
 export function joinUrlOf(venue: VenueRow, publicUrl: string): string {
   return `${publicUrl}/j/${venue.joinCode}`;
 }
 
+export function callRoundsOf(venue: VenueRow): CallRound[] {
+  return JSON.parse(venue.callRounds);
+}
+
 export function callTimesOf(venue: VenueRow): number[] {
-  return JSON.parse(venue.callTimes);
+  const times = callTimes.get(venue) ?? evenCallTimes(callRoundsOf(venue));
+  callTimes.set(venue, times);
+  return times;
+}
+
+function waitMinAt(venue: VenueRow, position: number): number {
+  return estimateWaitMin(position, venue.groupSize, callTimesOf(venue));
 }
 
 export function positionOf(state: VenueState, ticket: TicketRow): number | null {
@@ -31,6 +44,8 @@ function lineTicketView(state: VenueState, ticket: TicketRow): LineTicket {
     calledAt: isoOrNull(ticket.calledAt),
     groupNo,
     expiresAt: isoOrNull(ticket.expiresAt),
+    atDoorAt: isoOrNull(ticket.atDoorAt),
+    lateUntil: isoOrNull(ticket.lateUntil),
     endedAt: isoOrNull(ticket.endedAt),
     expiryCause,
     position: positionOf(state, ticket),
@@ -41,38 +56,61 @@ export function lineTicketViews(state: VenueState, tickets: TicketRow[]): LineTi
   return tickets.map((ticket) => lineTicketView(state, ticket));
 }
 
+export type Place = Pick<Ticket, 'position' | 'estimatedWaitMin' | 'turnAt' | 'lookAgainAt'>;
+
+/** All of a ticket that moves with the line. */
+export function placeView(state: VenueState, position: number | null): Place {
+  const { turnAt, lookAgainAt } = forecastFor(state, position);
+  const estimatedWaitMin = position && waitMinAt(state.venue, position);
+  return { position, estimatedWaitMin, turnAt, lookAgainAt };
+}
+
+type TicketVenue = Hold &
+  Pick<Ticket, 'venueName' | 'groupSize' | 'arrivalWindowMin'> &
+  Pick<VenueRow, 'lineEndedSeq'>;
+
+/** All of a venue that its tickets depend on. When it changes, every guest must be told. */
+export function ticketVenueView(venue: VenueRow): TicketVenue {
+  const { name: venueName, groupSize, arrivalWindowMin, lineEndedSeq } = venue;
+  return { ...holdView(venue), venueName, groupSize, arrivalWindowMin, lineEndedSeq };
+}
+
 export function ticketView(state: VenueState, ticket: TicketRow): Ticket {
-  const { venue } = state;
   const shared = lineTicketView(state, ticket);
+  const { lineEndedSeq, ...venue } = ticketVenueView(state.venue);
   return {
     ...shared,
+    ...venue,
+    ...placeView(state, shared.position),
     token: ticket.token,
     customerId: ticket.customerId,
     pushTarget: ticket.pushTarget,
-    venueName: venue.name,
-    groupSize: venue.groupSize,
-    estimatedWaitMin:
-      shared.position && estimateWaitMin(shared.position, venue.groupSize, callTimesOf(venue)),
-    version: venue.lineVersion,
+    lineEnded: ticket.seq <= lineEndedSeq,
+    version: state.venue.lineVersion,
   };
 }
 
-export function lineFigures({ venue, counter, line }: VenueState): LineFigures {
+export function lineFigures(state: VenueState): LineFigures {
+  const { venue, counter, line } = state;
   const refusal = joinRefusal({
     queueOpen: venue.queueOpen === 1,
     queueBelowCapacity: venue.queueBelowCapacity === 1,
     present: counter.present,
     maxCapacity: venue.maxCapacity,
     waiting: line.waiting,
+    maxWaiting: venue.maxWaiting,
   });
   return {
+    ...holdView(venue),
     venueId: venue.id,
     name: venue.name,
     accepting: !refusal,
     refusal,
     waiting: line.waiting,
-    estimatedWaitMin: estimateWaitMin(line.waiting + 1, venue.groupSize, callTimesOf(venue)),
+    estimatedWaitMin: waitMinAt(venue, line.waiting + 1),
+    turnAt: forecastFor(state, line.waiting + 1).turnAt,
     maxPartySize: venue.maxPartySize,
+    lineEnded: venue.lineEnded === 1,
   };
 }
 
@@ -80,11 +118,8 @@ export function boardView(state: VenueState, publicUrl: string): Board {
   const groups = new Map<number, Board['called'][number]>();
   for (const ticket of state.line.called().sort((a, b) => a.seq - b.seq)) {
     const groupNo = Number(ticket.groupNo);
-    const group = groups.get(groupNo) ?? {
-      groupNo,
-      expiresAt: iso(Number(ticket.expiresAt)),
-      numbers: [],
-    };
+    const group = groups.get(groupNo) ?? { groupNo, expiresAt: null, numbers: [] };
+    if (ticket.atDoorAt === null) group.expiresAt ??= isoOrNull(ticket.expiresAt);
     group.numbers.push(ticket.number);
     groups.set(groupNo, group);
   }
@@ -92,6 +127,6 @@ export function boardView(state: VenueState, publicUrl: string): Board {
     ...lineFigures(state),
     joinCode: state.venue.joinCode,
     joinUrl: joinUrlOf(state.venue, publicUrl),
-    called: [...groups.values()].sort((a, b) => b.groupNo - a.groupNo).slice(0, GROUPS_ON_BOARD),
+    called: [...groups.values()].sort((a, b) => b.groupNo - a.groupNo),
   };
 }

@@ -8,7 +8,10 @@ import type { EventRow, TicketRow } from '../../db/tables';
 import { doorOf } from '../../domain/count/doors';
 import { madeAt, NO_DOOR, recordPress, recordUndo } from '../../domain/count/ledger';
 import { positionOf } from '../../domain/line/views';
+import { mustWaitForRoom, waitByDoor } from './at-door';
+import { callTickets } from './calling';
 import { endTickets } from './endings';
+import { canBeCalledAgain } from './second-chance';
 
 export const UNKNOWN_TICKET: ScanResult = { result: 'invalid', reason: 'unknown' };
 
@@ -16,6 +19,7 @@ export interface Scan {
   userId: string;
   deviceId?: string;
   early?: boolean;
+  anyway?: boolean;
 }
 
 function resultFor(draft: Draft, ticket: TicketRow, verdict: ScanResult): ScanResult {
@@ -28,7 +32,37 @@ async function scanEventOf(draft: Draft, ticket: TicketRow): Promise<EventRow> {
   return events.where('venueId', '=', ticket.venueId).executeTakeFirstOrThrow();
 }
 
-/** The one place that decides who gets in. The ticket and the count change together. */
+async function alreadyUsed(draft: Draft, ticket: TicketRow): Promise<ScanResult> {
+  const { at, deviceId } = await scanEventOf(draft, ticket);
+  const usedDoor = draft.state.doors.get(deviceId)?.name ?? undefined;
+  return resultFor(draft, ticket, { result: 'invalid', reason: 'used', usedAt: iso(at), usedDoor });
+}
+
+/** The ticket and the count change together. */
+async function letIn(draft: Draft, ticket: TicketRow, scan: Scan): Promise<ScanResult> {
+  const { userId, deviceId = NO_DOOR } = scan;
+  const author = { id: newId(), userId, deviceId, at: madeAt(draft, draft.now) };
+  await recordPress(draft, author, 'scan', ticket.partySize);
+  await endTickets(draft, [ticket], { status: 'admitted', scanEventId: author.id });
+  if (deviceId !== NO_DOOR) {
+    draft.putDoor({ ...doorOf(draft, deviceId), counting: 1, lastContactAt: draft.now });
+  }
+  return resultFor(draft, ticket, { result: 'admit' });
+}
+
+async function scanWaiting(draft: Draft, ticket: TicketRow, scan: Scan): Promise<ScanResult> {
+  if (scan.early) return letIn(draft, ticket, scan);
+  const position = positionOf(draft.state, ticket) ?? undefined;
+  return resultFor(draft, ticket, { result: 'not-called', position });
+}
+
+async function scanCalled(draft: Draft, ticket: TicketRow, scan: Scan): Promise<ScanResult> {
+  if (scan.anyway || !mustWaitForRoom(draft.state, ticket)) return letIn(draft, ticket, scan);
+  await waitByDoor(draft, [ticket]);
+  return resultFor(draft, ticket, { result: 'not-called', reason: 'full', canAdmitAnyway: true });
+}
+
+/** The one place that decides who gets in. */
 export async function admit(
   draft: Draft,
   ticket: TicketRow | undefined,
@@ -38,30 +72,15 @@ export async function admit(
     return { ...UNKNOWN_TICKET, present: draft.state.counter.present };
   }
   const { status } = ticket;
-  if (status === 'admitted') {
-    const { at, deviceId } = await scanEventOf(draft, ticket);
-    const usedDoor = draft.state.doors.get(deviceId)?.name ?? undefined;
-    return resultFor(draft, ticket, {
-      result: 'invalid',
-      reason: 'used',
-      usedAt: iso(at),
-      usedDoor,
-    });
-  }
-  if (status !== 'waiting' && status !== 'called') {
-    return resultFor(draft, ticket, { result: 'invalid', reason: status });
-  }
-  const position = positionOf(draft.state, ticket);
-  if (position && !scan.early) return resultFor(draft, ticket, { result: 'not-called', position });
+  if (status === 'called') return scanCalled(draft, ticket, scan);
+  if (status === 'waiting') return scanWaiting(draft, ticket, scan);
+  if (status === 'admitted') return alreadyUsed(draft, ticket);
+  if (status === 'left') return resultFor(draft, ticket, { result: 'invalid', reason: status });
 
-  const { userId, deviceId = NO_DOOR } = scan;
-  const author = { id: newId(), userId, deviceId, at: madeAt(draft, draft.now) };
-  await recordPress(draft, author, 'scan', ticket.partySize);
-  await endTickets(draft, [ticket], { status: 'admitted', scanEventId: author.id });
-  if (deviceId !== NO_DOOR) {
-    draft.putDoor({ ...doorOf(draft, deviceId), counting: 1, lastContactAt: draft.now });
-  }
-  return resultFor(draft, ticket, { result: 'admit' });
+  const canAdmitAnyway = await canBeCalledAgain(draft, ticket);
+  const [again] = canAdmitAnyway && scan.anyway ? await callTickets(draft, [ticket]) : [];
+  if (again) return letIn(draft, again, scan);
+  return resultFor(draft, ticket, { result: 'invalid', reason: status, canAdmitAnyway });
 }
 
 /** Replaces a scan with a smaller one at the same time. The first stays in the log, undone. */

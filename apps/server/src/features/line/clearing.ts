@@ -1,7 +1,11 @@
+import type { RemoveRange } from '@vqc/models';
 import { MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
 import type { Draft } from '../../core/draft';
+import { badInput } from '../../core/refusals';
 import type { Writer } from '../../core/writer';
 import type { TicketRow } from '../../db/tables';
+import { findBurst, withBurst } from '../../domain/line/bursts';
+import { endedLine } from '../../domain/line/settings';
 import { expire } from './endings';
 
 /** A stretch of the line that is to end, as it stood at `version`. */
@@ -10,6 +14,8 @@ interface Stretch {
   firstSeq: number;
   lastSeq: number;
   version: number;
+  /** Only the tickets of this burst, called ones included. */
+  burstId?: string;
 }
 
 /** Stored as the action's outcome, so that a retry finishes what a crash cut short. */
@@ -20,6 +26,8 @@ interface Clearing {
 
 function ticketsIn({ state: { line } }: Draft, stretch: Stretch): TicketRow[] {
   const waiting = line.slice(line.aheadOf(stretch.firstSeq), line.aheadOf(stretch.lastSeq + 1));
+  if (stretch.burstId)
+    return [...line.called(), ...waiting].filter(({ burstId }) => burstId === stretch.burstId);
   if (stretch.cause === 'removed')
     return waiting.filter(({ version }) => version <= stretch.version);
   return [...waiting, ...line.called().filter(({ seq }) => seq <= stretch.lastSeq)];
@@ -37,17 +45,36 @@ async function clearSome(draft: Draft, stretch: Stretch): Promise<Clearing> {
 
 export function startEndingLine(draft: Draft): Promise<Clearing> {
   const { lastSeq } = draft.venue;
-  draft.setLine({ queueOpen: 0, autoCall: 0, lineEndedSeq: lastSeq, callTimes: '[]' });
+  draft.setLine(endedLine(draft.venue));
   const { version } = draft.state.counter;
   return clearSome(draft, { cause: 'line_ended', firstSeq: 0, lastSeq, version });
 }
 
-/** Places count from 1, and both are included. */
-export function startRemoving(draft: Draft, from: number, to: number): Promise<Clearing> {
-  const { line, counter } = draft.state;
-  const tickets = line.slice(from - 1, to);
-  const [firstSeq, lastSeq] = [tickets[0]?.seq ?? 0, tickets.at(-1)?.seq ?? 0];
-  return clearSome(draft, { cause: 'removed', firstSeq, lastSeq, version: counter.version });
+/** Places count from 1, and both ends are included. */
+function seqsOf({ state }: Draft, { from, to, fromSeq, toSeq }: RemoveRange): [number, number] {
+  if (fromSeq && toSeq) {
+    if (toSeq < fromSeq) throw badInput('toSeq', 'toSeq must not be less than fromSeq');
+    return [fromSeq, toSeq];
+  }
+  if (!from || !to) throw badInput(from ? 'to' : 'from', 'Give from and to, or fromSeq and toSeq');
+  if (to < from) throw badInput('to', 'to must not be less than from');
+  const tickets = state.line.slice(from - 1, to);
+  return [tickets[0]?.seq ?? 0, tickets.at(-1)?.seq ?? 0];
+}
+
+export function startRemoving(draft: Draft, range: RemoveRange): Promise<Clearing> {
+  const [firstSeq, lastSeq] = seqsOf(draft, range);
+  const { version } = draft.state.counter;
+  return clearSome(draft, { cause: 'removed', firstSeq, lastSeq, version });
+}
+
+/** A burst that another administrator has already answered is left as it is. */
+export async function startRemovingBurst(draft: Draft, burstId: string): Promise<Clearing> {
+  const { venue, counter } = draft.state;
+  if (findBurst(venue, burstId)?.allowed !== false) return { ended: 0 };
+  draft.setVenue({ bursts: withBurst(venue, burstId) });
+  const whole = { firstSeq: 0, lastSeq: venue.lastSeq, version: counter.version };
+  return clearSome(draft, { cause: 'removed', ...whole, burstId });
 }
 
 export async function finishClearing(

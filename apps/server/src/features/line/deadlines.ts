@@ -1,10 +1,23 @@
 import { DAY_MS } from '@vqc/models/limits';
-import { CALL_PAUSE_MS, callsInEstimate } from '@vqc/rules';
+import { roundsLapseAt } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
-import { callTimesOf } from '../../domain/line/views';
+import type { TicketRow } from '../../db/tables';
+import { callRoundsOf } from '../../domain/line/views';
+import { mustWaitForRoom, waitByDoor } from './at-door';
 import { expire } from './endings';
+import { windowClock } from './hold';
 
 const LONGEST_WAIT_MS = DAY_MS;
+
+async function closeWindows(draft: Draft): Promise<void> {
+  const { state } = draft;
+  const isOverdue = ({ expiresAt }: TicketRow): boolean =>
+    expiresAt !== null && expiresAt <= windowClock(draft);
+  // A party by the door is not at fault if others have taken the room that it was offered.
+  const shutOut = [...state.line.atDoor].filter((ticket) => mustWaitForRoom(state, ticket));
+  await waitByDoor(draft, shutOut.filter(isOverdue));
+  await expire(draft, state.line.called().filter(isOverdue), 'window');
+}
 
 /** Runs before any command, so that none can act on a ticket whose time is up. */
 export async function passDeadlines(draft: Draft): Promise<void> {
@@ -12,13 +25,11 @@ export async function passDeadlines(draft: Draft): Promise<void> {
   const { line } = draft.state;
   if (venue.dueAt === null || venue.dueAt > now) return;
 
-  const overdue = line.called().filter((ticket) => Number(ticket.expiresAt) <= now);
-  await expire(draft, overdue, 'window');
-  const stale = line.slice(0).filter((ticket) => ticket.joinedAt + LONGEST_WAIT_MS <= now);
-  await expire(draft, stale, 'day');
+  await closeWindows(draft);
+  const isStale = (ticket: TicketRow): boolean => ticket.joinedAt + LONGEST_WAIT_MS <= now;
+  if (line.slice(0, 1).some(isStale)) await expire(draft, line.slice(0).filter(isStale), 'day');
 
-  const callTimes = JSON.stringify(callsInEstimate(callTimesOf(venue), now));
-  if (callTimes !== venue.callTimes) draft.setLine({ callTimes });
+  if (roundsLapseAt(callRoundsOf(venue)) <= now) draft.setLine({ callRounds: '[]' });
   const paused = Number(venue.autoCallPausedUntil) > now;
   draft.setVenue({ autoCallPausedUntil: paused ? venue.autoCallPausedUntil : null });
 }
@@ -29,9 +40,12 @@ export function noteNextDeadline(draft: Draft): void {
   const { venue, line } = draft.state;
   let dueAt = Math.min(
     (line.slice(0, 1)[0]?.joinedAt ?? Infinity) + LONGEST_WAIT_MS,
-    (callTimesOf(venue).at(-1) ?? Infinity) + CALL_PAUSE_MS + 1,
+    roundsLapseAt(callRoundsOf(venue)),
     venue.autoCallPausedUntil ?? Infinity,
   );
-  for (const ticket of line.called()) dueAt = Math.min(dueAt, Number(ticket.expiresAt));
+  if (venue.heldAt === null) {
+    for (const { expiresAt } of line.called()) dueAt = Math.min(dueAt, expiresAt ?? Infinity);
+    for (const { lateUntil } of line.late(draft.now)) dueAt = Math.min(dueAt, Number(lateUntil));
+  }
   draft.setVenue({ dueAt: dueAt === Infinity ? null : dueAt });
 }
