@@ -9,7 +9,7 @@ const PRIVATE_IPV6 = /^\[(f[cd]..|fe[89ab].):/;
 const PRIVATE_NAME = /^[^.:]+$|\.(local|localdomain|lan|home|home\.arpa|internal|test)$/;
 
 export function reachOf(url: string): Reach {
-  const host = new URL(url).hostname.replace(/\.$/, '');
+  const host = new URL(url).hostname.toLowerCase().replace(/\.$/, '');
   if (THIS_MACHINE.test(host)) return 'machine';
   return [PRIVATE_IPV4, PRIVATE_IPV6, PRIVATE_NAME].some((kind) => kind.test(host))
     ? 'wifi'

@@ -1,4 +1,5 @@
-import { createTransport } from 'nodemailer';
+import { reachOf } from '@vqc/rules';
+import { createTransport, type Transporter } from 'nodemailer';
 import { CODE_LIFETIME_MIN, type SignInCodes } from './codes';
 
 export interface MailSettings {
@@ -15,15 +16,28 @@ async function printCode(email: string, code: string): Promise<string> {
   return `This server sends no mail, so its terminal shows the code. Ask whoever runs it. ${LIFETIME}`;
 }
 
-export function createCodeSender({ smtpUrl, mailFrom }: MailSettings): SignInCodes['send'] {
-  if (!smtpUrl) return printCode;
+/** The password and the codes cross a network in the clear only if the URL asks for that. */
+function needsTls(smtpUrl: string): boolean {
+  const { searchParams } = new URL(smtpUrl);
+  const urlDecides = searchParams.has('requireTLS') || searchParams.has('ignoreTLS', 'true');
+  return !urlDecides && reachOf(smtpUrl) !== 'machine';
+}
 
-  const transport = createTransport({
+export function mailTransport(smtpUrl: string): Transporter {
+  return createTransport({
     url: smtpUrl,
+    requireTLS: needsTls(smtpUrl),
+    dnsTimeout: STEP_TIMEOUT_MS,
     connectionTimeout: STEP_TIMEOUT_MS,
     greetingTimeout: STEP_TIMEOUT_MS,
     socketTimeout: STEP_TIMEOUT_MS,
   });
+}
+
+export function createCodeSender({ smtpUrl, mailFrom }: MailSettings): SignInCodes['send'] {
+  if (!smtpUrl) return printCode;
+
+  const transport = mailTransport(smtpUrl);
   return async (email, code) => {
     await transport.sendMail({
       from: mailFrom,
