@@ -1,10 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { networkInterfaces } from 'node:os';
 
-export function isLoopback(host: string): boolean {
-  return host === 'localhost' || host === '::1' || host.startsWith('127.');
-}
-
 /** The address at which a server listening on `host` can be opened; on all interfaces, the LAN's. */
 export function reachableUrl(host: string, port: number): string {
   if (host !== '0.0.0.0' && host !== '::')

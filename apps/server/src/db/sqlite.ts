@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
@@ -15,8 +15,8 @@ import { countersNamed, eventsNamed } from './opening';
 import { withQuickRows } from './sqlite-statement';
 import type { Tables } from './tables';
 
-const DATA_FILE = 'counter.sqlite';
-const LOCK_FILE = 'server.lock';
+export const DATA_FILE = 'counter.sqlite';
+export const LOCK_FILE = 'server.lock';
 
 /** SQLite can roll back a failed migration, though Kysely assumes otherwise. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -51,10 +51,11 @@ export function openSqlite(dataDir?: string): Database {
     // Taking the write lock up front makes a commit wait for `plan grant` instead of failing.
     memoMethod: (sql) => withQuickRows(file.prepare(sql === 'begin' ? 'begin immediate' : sql)),
   });
+  // On a full disk SQLite has rolled back by itself. A second rollback would fail, and hide why.
+  const prepare = (sql: string): SqliteStatement =>
+    statements.memo(sql === 'rollback' && !file.inTransaction ? 'select 1' : sql);
   const db = new Kysely<Tables>({
-    dialect: new Dialect({
-      database: { prepare: (sql) => statements.memo(sql), close: () => file.close() },
-    }),
+    dialect: new Dialect({ database: { prepare, close: () => file.close() } }),
   });
 
   const savers = new Map<SavedTable, (row: object) => void>();
@@ -93,7 +94,10 @@ export function openSqlite(dataDir?: string): Database {
 }
 
 /** Keeps other servers off a folder until released. The system frees it if the process dies. */
-export function claimFolder(dataDir: string): () => void {
+export function claimFolder(
+  dataDir: string,
+  advice = 'Stop it, or set DATABASE_URL to share PostgreSQL.',
+): () => void {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const lock = new Sqlite(join(dataDir, LOCK_FILE), { timeout: 0 });
   try {
@@ -102,19 +106,7 @@ export function claimFolder(dataDir: string): () => void {
   } catch (error) {
     lock.close();
     if (!(error instanceof Sqlite.SqliteError) || error.code !== 'SQLITE_BUSY') throw error;
-    throw new Error(
-      `Another server is already using ${dataDir}. Stop it, or set DATABASE_URL to share PostgreSQL.`,
-    );
+    throw new Error(`Another server is already using ${dataDir}. ${advice}`);
   }
   return () => lock.close();
-}
-
-/** Copies one consistent moment of the database, while a server goes on writing to it. */
-export function copySqlite(dataDir: string, target: string): void {
-  const source = join(dataDir, DATA_FILE);
-  if (!existsSync(source)) throw new Error(`There is no database in ${dataDir}. Set DATA_DIR.`);
-  if (existsSync(target)) throw new Error(`${target} already exists. Choose a new file name.`);
-  const file = new Sqlite(source, { readonly: true });
-  file.prepare('vacuum into ?').run(target);
-  file.close();
 }
