@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/hooks/use-colors';
+import { Path, Svg } from '@/platform/svg';
 
 const cell = 40;
 

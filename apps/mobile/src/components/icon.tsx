@@ -1,7 +1,7 @@
 import { type IconName, iconPaths, iconStroke } from '@vqc/ui/icons';
 import type { ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/hooks/use-colors';
+import { Path, Svg } from '@/platform/svg';
 import type { Tone } from './tone';
 
 interface IconProps {

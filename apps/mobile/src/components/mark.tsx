@@ -1,7 +1,7 @@
 import { mark } from '@vqc/ui/mark';
 import type { ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/hooks/use-colors';
+import { Path, Svg } from '@/platform/svg';
 
 interface MarkProps {
   size: number;

@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLazyModule } from '@/hooks/use-lazy-module';
+import { loadQrDrawing } from '@/platform/qr-drawing';
 import { ErrorState } from './states';
-
-const loadDrawing = (): Promise<typeof import('react-native-qrcode-svg')> =>
-  import('react-native-qrcode-svg');
-
-/** Four modules of the smallest QR, which has 21 across: no larger one gets fewer. */
-const marginShare = 4 / 21;
 
 interface QrCodeProps {
   value: string;
@@ -19,7 +14,7 @@ interface QrCodeProps {
 
 /** Black on white in every theme, because scanners expect that. */
 export function QrCode({ value, size, label }: QrCodeProps): ReactNode {
-  const { data: drawing, error, reload } = useLazyModule(loadDrawing);
+  const { data: draw, error, reload } = useLazyModule(loadQrDrawing);
   if (error) return <ErrorState error={error} onRetry={reload} />;
   return (
     <View
@@ -29,7 +24,7 @@ export function QrCode({ value, size, label }: QrCodeProps): ReactNode {
       className="rounded-control self-center overflow-hidden bg-white"
       style={{ width: size, height: size }}
     >
-      {drawing && <drawing.default value={value} size={size} quietZone={size * marginShare} />}
+      {draw?.(value, size)}
     </View>
   );
 }

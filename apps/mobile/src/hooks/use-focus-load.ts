@@ -3,7 +3,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { onForeground } from '@/platform/foreground';
 
-type Load<Data> = () => Promise<Result<Data>>;
+/** The signal tells when the answer is no longer wanted. */
+type Load<Data> = (signal: AbortSignal) => Promise<Result<Data>>;
 
 interface Outcome<Data> {
   /** Null until the first answer. A failed reload keeps it, beside the error. */
@@ -22,14 +23,15 @@ export interface Loaded<Data> extends Outcome<Data> {
  */
 export function useFocusLoad<Data>(load: Load<Data>, everyMs?: number): Loaded<Data> {
   const [held, setHeld] = useState<Outcome<Data> & { load: Load<Data> }>();
-  const latest = useRef(0);
+  const latest = useRef<AbortController>(null);
 
   const reload = useCallback(async () => {
-    latest.current += 1;
-    const turn = latest.current;
+    latest.current?.abort();
+    latest.current = new AbortController();
+    const { signal } = latest.current;
     setHeld((before) => (before?.data ? before : undefined));
-    const [error, data] = await load();
-    if (turn !== latest.current) return;
+    const [error, data] = await load(signal);
+    if (signal.aborted) return;
     setHeld((before) => ({
       load,
       error,
@@ -43,6 +45,7 @@ export function useFocusLoad<Data>(load: Load<Data>, everyMs?: number): Loaded<D
       const timer = everyMs ? setInterval(reload, everyMs) : undefined;
       const stopListening = onForeground(reload);
       return () => {
+        latest.current?.abort();
         clearInterval(timer);
         stopListening();
       };

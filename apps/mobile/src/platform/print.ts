@@ -18,3 +18,8 @@ export const sharePage: SharePage | null = async (html, title) => {
   const { uri } = await printToFileAsync({ html });
   await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
 };
+
+/** Only a browser has a Print command of its own. */
+export function offerToPrint(_page: () => string): () => void {
+  return () => {};
+}

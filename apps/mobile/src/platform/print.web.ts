@@ -12,10 +12,10 @@ function putAway(): void {
 }
 
 /**
- * Prints a document in place of the app. A frame will not do, since Chrome on Android prints the
+ * Puts a document on paper in place of the app. A frame will not do, since Chrome on Android prints the
  * page around it. A shadow root keeps the document's styles and the app's apart.
  */
-export async function printPage(html: string): Promise<void> {
+function layOut(html: string): void {
   putAway();
   const printout = document.body.appendChild(document.createElement('div'));
   printout.id = 'printout';
@@ -29,7 +29,23 @@ export async function printPage(html: string): Promise<void> {
   printout.appendChild(document.createElement('style')).append(ON_PAPER_ALONE, ...pageRules);
   // Android fires `afterprint` at once, and lays the page out anew for each choice in its dialog.
   addEventListener('pointerdown', putAway, { capture: true, once: true });
+}
+
+export async function printPage(html: string): Promise<void> {
+  layOut(html);
   print();
+}
+
+/** Until the returned function is called, the browser's own Print command prints this document. */
+export function offerToPrint(page: () => string): () => void {
+  const onPaper = matchMedia('print');
+  const offer = new AbortController();
+  addEventListener('beforeprint', () => layOut(page()), offer);
+  onPaper.addEventListener('change', ({ matches }) => matches && layOut(page()), offer);
+  return () => {
+    offer.abort();
+    putAway();
+  };
 }
 
 /** A browser's print dialog saves a PDF itself. */

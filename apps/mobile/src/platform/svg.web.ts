@@ -1,0 +1,18 @@
+// A browser draws SVG by itself, which keeps react-native-svg out of the first load.
+import { createElement, type ReactNode } from 'react';
+
+interface ShapeProps {
+  testID?: string;
+}
+
+function element(tag: keyof SVGElementTagNameMap): (props: ShapeProps) => ReactNode {
+  return ({ testID, ...props }) => createElement(tag, { 'data-testid': testID, ...props });
+}
+
+export const Circle = element('circle');
+export const ClipPath = element('clipPath');
+export const Defs = element('defs');
+export const G = element('g');
+export const Path = element('path');
+export const Rect = element('rect');
+export const Svg = element('svg');
