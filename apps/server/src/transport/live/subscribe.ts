@@ -1,4 +1,5 @@
-import { type StreamAuth, streamAuthSchema } from '@vqc/models';
+import { streamAuthSchema } from '@vqc/models';
+import type { WebSocket } from 'ws';
 import { checkBody, checkParams } from '../../core/input';
 import { signInRequired } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
@@ -9,35 +10,64 @@ import type { Context } from '../../domain/context';
 import { noteContact } from '../../domain/count/doors';
 import { newestTicket } from '../../domain/line/tickets';
 import type { Audience } from './audiences';
-import type { WiredSocket } from './send';
+import { planTeller } from './plan-news';
+
+interface Listening {
+  /** A screen is a board or a display. A guest with no live ticket is ticketless. */
+  listener: 'staff' | 'screen' | 'guest' | 'ticketless';
+  addTo: (audience: Audience, socket: WebSocket) => () => void;
+  /** Throws a refusal once the caller's access has ended. */
+  onPing?: () => void;
+}
 
 /** What a socket's first message entitles it to. */
-export interface Subscription {
+export interface Subscription extends Listening {
   state: VenueState;
   /** Missing for a board. */
   caller?: TokenRow;
   /** What the limit on sockets counts by. */
   key: string;
-  addTo: (audience: Audience, socket: WiredSocket) => () => void;
-  onPing?: () => void;
 }
 
-function memberSubscription(
+function asMember(
   context: Context,
   state: VenueState,
-  caller: TokenRow,
-  { deviceId }: StreamAuth,
-): Subscription {
-  const member = (): MemberRow => requireMember(state, caller.ownerId, 'member', context.now());
+  { ownerId, scope }: TokenRow,
+  deviceId?: string,
+): Listening {
+  const member = (): MemberRow => requireMember(state, ownerId, 'member', context.now());
+  const noteAlive = (): void => noteSeen(context, member(), context.now());
+  if (scope === 'sensor') throw beyondPass(scope);
+  noteAlive();
+  if (scope === 'display') {
+    return {
+      listener: 'screen',
+      addTo: ({ displays }, socket) => displays.add(socket, ownerId),
+      onPing: noteAlive,
+    };
+  }
+
+  let tellPlan: (() => void) | undefined;
   return {
-    state,
-    caller,
-    key: caller.hash,
-    addTo: ({ members }, socket) => members.add(socket, member(), deviceId),
-    onPing: () => {
-      noteSeen(context, member(), context.now());
-      if (deviceId) noteContact(context, state, deviceId);
+    listener: 'staff',
+    addTo({ members }, socket) {
+      tellPlan = planTeller(context, state, socket);
+      return members.add(socket, member(), deviceId);
     },
+    onPing() {
+      noteAlive();
+      if (deviceId) noteContact(context, state, deviceId);
+      tellPlan?.();
+    },
+  };
+}
+
+async function asGuest(context: Context, state: VenueState, guestId: string): Promise<Listening> {
+  const ticket = await newestTicket(context.db, state, guestId);
+  return {
+    listener: ticket?.endedAt === null ? 'guest' : 'ticketless',
+    addTo: ({ guests }, socket) =>
+      guests.add(socket, guestId, state.line.ofGuest(guestId) ?? ticket),
   };
 }
 
@@ -46,24 +76,22 @@ export async function readSubscription(
   venueId: string,
   message: unknown,
 ): Promise<Subscription> {
-  const auth = checkBody(streamAuthSchema, message);
+  const { token, deviceId } = checkBody(streamAuthSchema, message);
   const { id } = checkParams({ id: venueId });
-  const caller = await context.tokens.find(auth.token);
+  const caller = await context.tokens.find(token);
   const state = await context.mirror.read(String(id));
   if (!caller) {
-    if (auth.token !== state.venue.boardKey) throw signInRequired();
-    return { state, key: auth.token, addTo: ({ boards }, socket) => boards.add(socket) };
+    if (token !== state.venue.boardKey) throw signInRequired();
+    return {
+      state,
+      key: token,
+      listener: 'screen',
+      addTo: ({ boards }, socket) => boards.add(socket),
+    };
   }
-  if (caller.scope === 'sensor' || caller.scope === 'display') throw beyondPass(caller.scope);
-  if (caller.kind === 'user') return memberSubscription(context, state, caller, auth);
-
-  const { ownerId, hash } = caller;
-  const ticket = await newestTicket(context.db, state, ownerId);
-  return {
-    state,
-    caller,
-    key: hash,
-    addTo: ({ guests }, socket) =>
-      guests.add(socket, ownerId, state.line.ofGuest(ownerId) ?? ticket),
-  };
+  const listening =
+    caller.kind === 'user'
+      ? asMember(context, state, caller, deviceId)
+      : await asGuest(context, state, caller.ownerId);
+  return { ...listening, state, caller, key: caller.hash };
 }
