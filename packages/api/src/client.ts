@@ -3,6 +3,7 @@ import { type CallName, type ParamsOf, routes } from '@vqc/models/routes';
 import { ask } from './ask';
 import type { ApiOptions } from './options';
 import type { Result } from './result';
+import { createServerClock, type ServerClock } from './server-clock';
 import { openStream, type Stream, type StreamOptions } from './stream';
 
 type PathArgs<Name extends CallName> = keyof ParamsOf<Name> extends never
@@ -22,7 +23,8 @@ export interface Api extends Calls {
   /** `getVenue`, as it answers a guest. */
   getVenueAsGuest: (params: ParamsOf<'getVenue'>) => Promise<Result<GuestVenue>>;
   openStream: <Event>(options: StreamOptions<Event>) => Stream;
-  /** The server's clock, as of its last answer, in epoch milliseconds. */
+  clock: ServerClock;
+  /** The time on the server's clock, in epoch milliseconds. */
   serverNow: () => number;
 }
 
@@ -32,11 +34,7 @@ function queryOf(fields: object = {}): string {
 }
 
 export function createApi(options: ApiOptions): Api {
-  let clockOffsetMs = 0;
-
-  function setServerTime(now: number): void {
-    clockOffsetMs = now - Date.now();
-  }
+  const clock = createServerClock();
 
   async function send(name: CallName, args: unknown[]): Promise<Result<unknown>> {
     const [method, path, access] = routes[name];
@@ -53,7 +51,7 @@ export function createApi(options: ApiOptions): Api {
       method === 'GET'
         ? { method, token, url: url + queryOf(input) }
         : { method, token, url, body: JSON.stringify(input ?? {}) },
-      setServerTime,
+      clock,
     );
     if (result[0]?.status === 401 && token) options.onUnauthorized?.(token);
     return result;
@@ -66,7 +64,8 @@ export function createApi(options: ApiOptions): Api {
   return {
     ...calls,
     getVenueAsGuest: (params) => send('getVenue', [params]) as Promise<Result<GuestVenue>>,
-    openStream: (stream) => openStream(options, setServerTime, stream),
-    serverNow: () => Date.now() + clockOffsetMs,
+    openStream: (stream) => openStream(options, clock, stream),
+    clock,
+    serverNow: () => clock.read().at,
   };
 }

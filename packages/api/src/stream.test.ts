@@ -50,7 +50,7 @@ afterEach(() => vi.useRealTimers());
 test('sends the token in the first message and never in the address', () => {
   open();
   sockets[0].accept();
-  expect(sockets[0].url).toBe('wss://door.test/venues/club/stream');
+  expect(sockets[0].url).toBe('wss://door.test/venues/club/stream?door');
   expect(sockets[0].sent[0]).toEqual({ type: 'auth', token: 'secret', deviceId: 'main' });
 });
 
@@ -58,9 +58,22 @@ test('passes events on, and takes the clock from a pong', () => {
   const { api, onEvent } = open();
   sockets[0].accept();
   sockets[0].say({ type: 'count', present: 3 });
+  vi.advanceTimersByTime(5000);
   sockets[0].say({ type: 'pong', now: Date.now() + 60_000 });
-  expect(onEvent.mock.calls).toEqual([[{ type: 'count', present: 3 }]]);
+  expect(onEvent.mock.calls.map(([event]) => event)).toEqual([{ type: 'count', present: 3 }]);
   expect(api.serverNow()).toBe(Date.now() + 60_000);
+});
+
+test("lets each connection's first event of a type win, and no later one", () => {
+  const { onEvent, stream } = open();
+  for (const connection of [0, 1]) {
+    sockets[connection].accept();
+    for (const type of ['count', 'doors', 'count']) sockets[connection].say({ type });
+    sockets[connection].drop();
+    stream.wake();
+  }
+  const once = [Infinity, Infinity, 0];
+  expect(onEvent.mock.calls.map(([, heldWhenAsked]) => heldWhenAsked)).toEqual([...once, ...once]);
 });
 
 test('keeps a socket that answers, and never polls beside it', () => {

@@ -2,6 +2,7 @@ import type { PongEvent, StreamAuth } from '@vqc/models';
 import { STREAM_CLOSE_BASE } from '@vqc/models/routes';
 import { backoffMs } from './backoff';
 import type { ApiOptions } from './options';
+import type { ServerClock } from './server-clock';
 
 export interface StreamOptions<Event> {
   venueId: string;
@@ -10,7 +11,12 @@ export interface StreamOptions<Event> {
   boardKey?: string;
   /** The time between pings. A dead socket is found within this plus 8 seconds. */
   heartbeatMs?: number;
-  onEvent: (event: Event) => void;
+  /**
+   * `heldWhenAsked` is for `supersedes`, and lets a connection's first state win. With
+   * `heldVersion`, that state still yields to a reply that overtook it.
+   */
+  onEvent: (event: Event, heldWhenAsked: number) => void;
+  heldVersion?: () => number | undefined;
   /** True with every message, a pong included, and false whenever the socket is lost. */
   onContact: (connected: boolean) => void;
   /**
@@ -35,7 +41,7 @@ type Timer = ReturnType<typeof setTimeout> | undefined;
 /** Keeps a venue's stream open until `close`, and polls while it cannot. */
 export function openStream<Event>(
   api: ApiOptions,
-  setServerTime: (now: number) => void,
+  clock: ServerClock,
   options: StreamOptions<Event>,
 ): Stream {
   let socket: WebSocket | null = null;
@@ -44,6 +50,10 @@ export function openStream<Event>(
   let nextStep: Timer;
   let deadline: Timer;
   let polling: Timer;
+  let heldAtOpening = 0;
+  let typesHeard = new Set<string>();
+  /** What takes the time from each ping's pong, oldest first. */
+  let pings: ((serverTime: number) => void)[] = [];
 
   function expectAnswer(): void {
     deadline ??= setTimeout(lose, ANSWER_WITHIN_MS);
@@ -61,6 +71,7 @@ export function openStream<Event>(
 
   function ping(): void {
     clearTimeout(nextStep);
+    pings.push(clock.ask());
     socket?.send('{"type":"ping"}');
     expectAnswer();
     nextStep = setTimeout(ping, options.heartbeatMs ?? DEFAULT_HEARTBEAT_MS);
@@ -91,18 +102,23 @@ export function openStream<Event>(
     stopPolling();
     failures = 0;
     const event: PongEvent = JSON.parse(data);
-    if (event.type === 'pong') setServerTime(event.now);
-    else options.onEvent(event as Event);
+    if (event.type === 'pong') pings.shift()?.(event.now);
+    else options.onEvent(event as Event, typesHeard.has(event.type) ? 0 : heldAtOpening);
+    typesHeard.add(event.type);
     if (!closed) options.onContact(true);
   }
 
   function connect(): void {
     hangUp();
     const address = `${api.baseUrl().replace(/^http/, 'ws')}/venues/${options.venueId}/stream`;
-    socket = new (api.WebSocket ?? WebSocket)(address);
+    // A door's socket goes ahead of a crowd of guests who are connecting.
+    socket = new (api.WebSocket ?? WebSocket)(options.deviceId ? `${address}?door` : address);
     socket.onopen = () => {
       const token = options.boardKey ?? api.token() ?? '';
       const auth: StreamAuth = { type: 'auth', token, deviceId: options.deviceId };
+      heldAtOpening = options.heldVersion?.() ?? Infinity;
+      typesHeard = new Set();
+      pings = [];
       socket?.send(JSON.stringify(auth));
       stopWaiting();
       ping();
