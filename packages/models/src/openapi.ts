@@ -1,7 +1,6 @@
-import { ArraySchema, ObjectSchema, type Schema } from 'yup';
+import { ObjectSchema, type Schema } from 'yup';
 import * as models from './index';
-
-type Json = Record<string, unknown>;
+import { fieldsOf, type Json, jsonSchemaOf } from './json-schema';
 
 const ACCESS: Record<models.Access, string> = {
   anyone: 'Needs no token.',
@@ -31,45 +30,15 @@ const componentNames = new Map<unknown, string>(
     ]),
 );
 
-function fieldsOf(schema: Schema | undefined): [string, Schema][] {
-  return schema instanceof ObjectSchema
-    ? Object.entries(schema.fields as Record<string, Schema>)
-    : [];
-}
-
 /** The OpenAPI description of every call and the stream, made from the schemas that check them. */
 export function openApiDocument(info: { title: string; version: string }): Json {
   const schemas: Json = {};
 
   function refer(schema: Schema): Json {
     const name = componentNames.get(schema);
-    if (!name) return describe(schema);
-    schemas[name] ??= describe(schema);
+    if (!name) return jsonSchemaOf(schema, refer);
+    schemas[name] ??= jsonSchemaOf(schema, refer);
     return { $ref: `#/components/schemas/${name}` };
-  }
-
-  function describe(schema: Schema): Json {
-    const { type, nullable, oneOf, tests, meta } = schema.describe();
-    const params = Object.assign({}, ...tests.map((test) => test.params));
-    const has = (name: string): boolean => tests.some((test) => test.name === name);
-    const jsonType = has('integer') ? 'integer' : type.replace('mixed', 'object');
-    const [least, most] = type === 'array' ? ['minItems', 'maxItems'] : ['minimum', 'maximum'];
-    const fields = fieldsOf(schema);
-    const required = fields.filter(([, field]) => !field.spec.optional).map(([name]) => name);
-    return {
-      type: nullable ? [jsonType, 'null'] : jsonType,
-      ...meta,
-      [least]: params.min,
-      [most]: params.max,
-      ...(has('datetime') && { format: 'date-time' }),
-      ...(params.regex === models.UUID_PATTERN && { format: 'uuid' }),
-      ...(oneOf.length > 0 && { enum: nullable ? [...oneOf, null] : oneOf }),
-      ...(schema instanceof ArraySchema && { items: refer(schema.innerType as Schema) }),
-      ...(required.length > 0 && { required }),
-      ...(fields.length > 0 && {
-        properties: Object.fromEntries(fields.map(([name, field]) => [name, refer(field)])),
-      }),
-    };
   }
 
   function content(...choices: Schema[]): Json {
@@ -84,7 +53,8 @@ export function openApiDocument(info: { title: string; version: string }): Json 
   }
 
   function operation(name: models.CallName): Json {
-    const [method, path, access] = models.routes[name];
+    const [method, path, access, ...passes]: models.Route = models.routes[name];
+    const forPasses = passes.length > 0 ? ` Also for a ${passes.join(' or ')} pass.` : '';
     const { summary, input, reply }: models.CallSchemas = models.calls[name];
     const query = fieldsOf(method === 'GET' ? input : undefined).map(([key, field]) => ({
       name: key,
@@ -96,7 +66,7 @@ export function openApiDocument(info: { title: string; version: string }): Json 
     return {
       operationId: name,
       summary,
-      description: ACCESS[access],
+      description: ACCESS[access] + forPasses,
       security: access === 'anyone' ? [] : [{ bearer: [] }],
       parameters: [...pathParameters(path), ...query],
       ...(input &&

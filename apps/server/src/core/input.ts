@@ -1,5 +1,6 @@
 import { deviceId, UUID_PATTERN } from '@vqc/models';
 import { type AnyObjectSchema, type InferType, ValidationError } from 'yup';
+import { isSurelyValid } from './quick-check';
 import { badInput, notFound, Refusal } from './refusals';
 
 function check<Schema extends AnyObjectSchema>(
@@ -15,6 +16,7 @@ function check<Schema extends AnyObjectSchema>(
   for (const field in given) {
     if (Object.hasOwn(schema.fields, field)) declared[field] = given[field as keyof object];
   }
+  if (strict && isSurelyValid(schema, declared)) return declared;
   try {
     return schema.validateSync(declared, { strict, disableStackTrace: true });
   } catch (error) {
