@@ -1,16 +1,12 @@
 import type { Database } from '../db/database';
-import type { CounterRow, Db } from '../db/tables';
+import { readChange, readCounter, withLiveTickets } from './read-venue';
 import { notFound } from './refusals';
-import { type Change, dropUnused, readChange, VenueState } from './venue-state';
+import { type Change, dropUnused, type VenueState } from './venue-state';
 
 interface Sync {
   done: Promise<VenueState | undefined>;
   /** Shared by everyone who asked after `done` had begun to read. */
   next?: Promise<VenueState | undefined>;
-}
-
-function readCounter(db: Db, venueId: string): Promise<CounterRow | undefined> {
-  return db.selectFrom('counters').selectAll().where('venueId', '=', venueId).executeTakeFirst();
 }
 
 /** Venues as last committed: what replies and streams are made from. */
@@ -65,25 +61,33 @@ export class Mirror {
   }
 
   private async catchUp(venueId: string): Promise<VenueState | undefined> {
-    const { db } = this.database;
-    const known = this.peek(venueId);
-    if (known && (await readCounter(db, venueId))?.version === known.counter.version) return known;
+    const state = this.peek(venueId) ?? (await this.load(venueId));
+    if (!state) return undefined;
+    if ((await readCounter(this.database.db, venueId))?.version !== state.counter.version) {
+      const change = await this.readSnapshot(venueId, state);
+      if (!change) {
+        this.states.delete(venueId);
+        return undefined;
+      }
+      if (change.counter.version > state.counter.version) this.advance(state, change);
+    }
+    this.states.set(venueId, state);
+    return state;
+  }
 
-    const change = await db
+  private async load(venueId: string): Promise<VenueState | undefined> {
+    const rest = await this.readSnapshot(venueId);
+    return rest && withLiveTickets(this.database.db, rest);
+  }
+
+  private readSnapshot(venueId: string, known?: VenueState): Promise<Change | undefined> {
+    return this.database.db
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute(async (trx) => {
         const counter = await readCounter(trx, venueId);
         return counter && readChange(trx, counter, known);
       });
-    if (!change) {
-      this.states.delete(venueId);
-      return undefined;
-    }
-    const state = known ?? new VenueState(change);
-    this.states.set(venueId, state);
-    if (change.counter.version > state.counter.version) this.advance(state, change);
-    return state;
   }
 
   private advance(state: VenueState, change: Change): void {

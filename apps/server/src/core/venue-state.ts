@@ -1,4 +1,4 @@
-import type { CounterRow, Db, DoorRow, MemberRow, TicketRow, VenueRow } from '../db/tables';
+import type { CounterRow, DoorRow, MemberRow, TicketRow, VenueRow } from '../db/tables';
 import { LiveTickets } from './live-tickets';
 
 /** The rows of a venue that changed after version `since`. Rows are replaced, never mutated. */
@@ -19,10 +19,12 @@ export class VenueState {
   readonly members = new Map<string, MemberRow>();
   /** By device id. */
   readonly doors = new Map<string, DoorRow>();
-  readonly line = new LiveTickets();
   used = true;
 
-  constructor(whole: Change) {
+  constructor(
+    whole: Change,
+    readonly line = new LiveTickets(),
+  ) {
     this.counter = whole.counter;
     this.venue = whole.venue;
     this.apply(whole);
@@ -35,6 +37,13 @@ export class VenueState {
     for (const door of change.doors) this.doors.set(door.deviceId, door);
     this.line.apply(change.tickets);
   }
+
+  /** A state of its own, which shares this one's rows. */
+  copy(): VenueState {
+    const { counter, venue, members, doors, line } = this;
+    const rows = { counter, venue, members: [...members.values()], doors: [...doors.values()] };
+    return new VenueState({ ...rows, since: -1, tickets: [] }, line.copy());
+  }
 }
 
 /** Forgets the venues that nothing has used since the last call. */
@@ -43,35 +52,4 @@ export function dropUnused(states: Map<string, VenueState>): void {
     if (state.used) state.used = false;
     else states.delete(venueId);
   }
-}
-
-/** Reads what `known` lacks, or everything. `trx` must see the venue as it was at `counter`. */
-export async function readChange(
-  trx: Db,
-  counter: CounterRow,
-  known?: VenueState,
-): Promise<Change> {
-  const { venueId } = counter;
-  const since = known?.counter.version ?? -1;
-  const members = trx.selectFrom('members').selectAll().where('venueId', '=', venueId);
-  const doors = trx.selectFrom('doors').selectAll().where('venueId', '=', venueId);
-  const tickets = trx.selectFrom('tickets').selectAll().where('venueId', '=', venueId);
-  const lineVersion = known?.venue.lineVersion;
-  const venue = await trx
-    .selectFrom('venues')
-    .selectAll()
-    .where('id', '=', venueId)
-    .executeTakeFirstOrThrow();
-  const wanted = known
-    ? tickets.where('version', '>', since)
-    : tickets.where('endedAt', 'is', null);
-
-  return {
-    since,
-    counter,
-    venue,
-    members: await members.where('version', '>', since).execute(),
-    doors: await doors.where('version', '>', since).execute(),
-    tickets: venue.lineVersion === lineVersion ? [] : await wanted.execute(),
-  };
 }

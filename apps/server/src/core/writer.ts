@@ -4,8 +4,10 @@ import type { CommitScope } from '../db/opening';
 import type { CounterRow, Db } from '../db/tables';
 import { Commit } from './commit';
 import type { Draft } from './draft';
+import type { Mirror } from './mirror';
+import { readChange, withLiveTickets } from './read-venue';
 import { Refusal } from './refusals';
-import { type Change, dropUnused, readChange, VenueState } from './venue-state';
+import { type Change, dropUnused, type VenueState } from './venue-state';
 
 /** A feature's work on each locked venue: before the commit's first command, and after its last. */
 export interface CommitSteps {
@@ -48,9 +50,12 @@ export class Writer {
   private readonly states = new Map<string, VenueState>();
   private readonly waiting: Job[] = [];
   private draining: Promise<void> | undefined;
+  /** How many commits could not be saved. */
+  failures = 0;
 
   constructor(
     private readonly database: Database,
+    private readonly mirror: Mirror,
     private readonly hooks: WriterHooks,
   ) {}
 
@@ -69,6 +74,25 @@ export class Writer {
     command: (commit: Commit) => T | Promise<T>,
     eventIds: readonly string[] = [],
   ): Promise<T> {
+    const enqueue = (): Promise<T> => this.enqueue({ venueIds, eventIds }, command);
+    const unread = venueIds.filter((id) => !this.states.has(id) && !this.mirror.peek(id));
+    if (unread.length === 0) return enqueue();
+    // Read inside the commit, a long line would keep every other venue waiting.
+    return Promise.all(unread.map((id) => this.mirror.sync(id))).then(enqueue);
+  }
+
+  async idle(): Promise<void> {
+    await this.draining;
+  }
+
+  dropUnused(): void {
+    dropUnused(this.states);
+  }
+
+  private enqueue<T>(
+    { venueIds, eventIds }: CommitScope,
+    command: (commit: Commit) => T | Promise<T>,
+  ): Promise<T> {
     return new Promise<T>((resolve, fail) => {
       async function run(commit: Commit): Promise<() => void> {
         const { writes } = commit;
@@ -84,14 +108,6 @@ export class Writer {
       this.waiting.push({ venueIds, eventIds, run, fail });
       this.draining ??= this.drain();
     });
-  }
-
-  async idle(): Promise<void> {
-    await this.draining;
-  }
-
-  dropUnused(): void {
-    dropUnused(this.states);
   }
 
   private async drain(): Promise<void> {
@@ -138,8 +154,10 @@ export class Writer {
       // One command may have spoilt it for the rest. A failed COMMIT is never tried again here:
       // it may have gone through, and only the sender's id makes a repeat harmless.
       const isUndone = error instanceof RolledBack;
+      const cause = isUndone ? error.cause : error;
+      if (!(cause instanceof Refusal)) this.failures += 1;
       if (isUndone && jobs.length > 1) for (const job of jobs) await this.commit([job]);
-      else for (const job of jobs) job.fail(isUndone ? error.cause : error);
+      else for (const job of jobs) job.fail(cause);
       return;
     }
     this.hooks.onCommit(changes, jobs.length, (performance.now() - startedAt) / 1000);
@@ -157,7 +175,9 @@ export class Writer {
     const states: VenueState[] = [];
     for (const counter of counters) {
       const state =
-        this.states.get(counter.venueId) ?? new VenueState(await readChange(trx, counter));
+        this.states.get(counter.venueId) ??
+        this.mirror.peek(counter.venueId)?.copy() ??
+        (await withLiveTickets(trx, await readChange(trx, counter)));
       if (state.counter.version !== counter.version) {
         state.apply(await readChange(trx, counter, state));
       }
