@@ -7,6 +7,7 @@ import { counterSteps } from '../features/counter/steps';
 import { lineSteps } from '../features/line/steps';
 import { Audiences } from '../transport/live/audiences';
 import { Streams } from '../transport/live/streams';
+import type { Traffic } from '../transport/traffic';
 import type { Metrics } from './metrics';
 
 type Surroundings = Omit<Context, 'db' | 'writer' | 'mirror' | 'tokens' | 'log'>;
@@ -21,6 +22,7 @@ export interface Core {
 export function assemble(
   app: FastifyInstance,
   surroundings: Surroundings,
+  traffic: Traffic,
   metrics?: Metrics,
 ): Core {
   const { database, now } = surroundings;
@@ -29,7 +31,7 @@ export function assemble(
 
   const audiences = new Audiences();
   const mirror = new Mirror(database, (change) => audiences.publish(change));
-  const writer = new Writer(database, {
+  const writer = new Writer(database, mirror, {
     now,
     steps: [counterSteps, lineSteps],
     onCommit: (changes, commands, seconds) => {
@@ -40,7 +42,7 @@ export function assemble(
   });
   const tokens = new Tokens(database, writer, now, () => streams.closeSignedOut().catch(warn));
   const context: Context = { ...surroundings, db: database.db, writer, mirror, tokens, log };
-  const streams: Streams = new Streams(context, audiences, app.server);
+  const streams: Streams = new Streams(context, audiences, traffic, app.server);
 
   database.listen((notice) => {
     if ('signedOut' in notice) return tokens.forgetAll();

@@ -8,12 +8,15 @@ import { createCodeSender } from '../features/accounts/mail';
 import type { ReceiptVerifier } from '../features/billing/verifier';
 import { createApp } from '../transport/http/app';
 import { serveCalls } from '../transport/http/dispatch';
+import { holdPageLoads } from '../transport/http/page-loads';
 import { createThrottle } from '../transport/http/throttle';
 import { pages } from '../transport/pages';
 import { pageSources } from '../transport/pages/sources';
+import { watchTraffic } from '../transport/traffic';
 import { reachableUrl } from './address';
 import { assemble } from './assemble';
 import { allHandlers } from './handlers';
+import { healthHandlers } from './health';
 import { createMetrics, type Metrics } from './metrics';
 import type { Settings } from './settings';
 import { startUpkeep, type Upkeep } from './upkeep';
@@ -70,21 +73,23 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       publicUrl: () => settings.publicUrl ?? url,
       owners: settings.owners ?? [],
     };
-    const { context, audiences, streams } = assemble(app, surroundings, metrics);
+    const traffic = watchTraffic(app.server, settings, app.log);
+    const { context, audiences, streams } = assemble(app, surroundings, traffic, metrics);
     await options.prepare?.(context);
     const upkeep = startUpkeep(context, audiences, streams);
     closers.push(() => context.writer.idle(), upkeep.stop);
 
-    serveCalls(
-      app,
-      context,
-      allHandlers(context, {
-        codes: options.codes ?? oneTimeCodes(createCodeSender(settings)),
-        verifier: options.verifier,
-      }),
-      settings.rateLimits ? await createThrottle(app) : null,
-    );
-    await app.register(pages, { webDir: options.webRoot, ...pageSources(context) });
+    const { codes = oneTimeCodes(createCodeSender(settings)), verifier } = options;
+    const handlers = {
+      ...allHandlers(context, { codes, verifier }),
+      ...healthHandlers(context, traffic.connections.limit),
+    };
+    const throttle = settings.rateLimits ? await createThrottle(app, traffic) : null;
+    serveCalls(app, context, handlers, traffic, throttle);
+    await app.register(async (scope) => {
+      holdPageLoads(scope, traffic, throttle);
+      await pages(scope, { webDir: options.webRoot, ...pageSources(context) });
+    });
     closers.push(async () => {
       streams.close();
       // A request under way finishes; its connection must not then be kept alive.

@@ -1,7 +1,8 @@
-import type { AnyObjectSchema, InferType } from 'yup';
+import { type AnyObjectSchema, type InferType, object } from 'yup';
+import { integer, yesNo } from '../fields';
 import type { CallName } from '../routes';
 import { accountCalls } from './accounts';
-import { type CallSchemas, nothing } from './call';
+import type { CallSchemas } from './call';
 import { counterCalls } from './counter';
 import { historyCalls } from './history';
 import { lineCalls } from './line';
@@ -10,8 +11,15 @@ import { venueCalls } from './venues';
 
 export { type CallSchemas, type ErrorReply, errorSchema } from './call';
 
+const healthSchema = object({
+  /** This request came through a proxy that `TRUST_PROXY` does not name. */
+  untrustedProxy: yesNo,
+  /** The process's limit, if it has one. */
+  openFiles: integer.nullable(),
+});
+
 export const calls = {
-  health: { summary: 'Answer once the server can serve', reply: nothing },
+  health: { summary: 'Answer once the server can serve', reply: healthSchema },
   ...accountCalls,
   ...venueCalls,
   ...counterCalls,

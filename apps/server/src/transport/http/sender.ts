@@ -1,16 +1,24 @@
 import type { FastifyReply } from 'fastify';
 import type { Sender } from '../../features/call';
-import { networkOf } from '../network';
+import type { Traffic } from '../traffic';
 
 /** Few calls ask about their sender, so nothing is worked out until one does. */
 export class HttpSender implements Sender {
   constructor(
     private readonly reply: FastifyReply,
-    readonly limited: boolean,
+    private readonly traffic: Traffic,
   ) {}
 
+  get limited(): boolean {
+    return this.traffic.limited;
+  }
+
   get network(): string {
-    return networkOf(this.reply.request.ip);
+    return this.traffic.networkOf(this.reply.request.raw);
+  }
+
+  get viaUntrustedProxy(): boolean {
+    return this.traffic.isViaUntrustedProxy(this.reply.request.raw);
   }
 
   get signal(): AbortSignal {

@@ -1,10 +1,10 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { type RateLimitOptions } from '@fastify/rate-limit';
 import type { CallName } from '@vqc/models';
 import { MINUTE_MS } from '@vqc/models/limits';
-import { cleanEmail } from '@vqc/rules';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '../../core/refusals';
 import type { TokenRow } from '../../db/tables';
+import type { Networks } from '../network';
 import { CALL_LIMITS, type Limit } from './call-limits';
 
 declare module 'fastify' {
@@ -14,54 +14,65 @@ declare module 'fastify' {
 }
 
 // A whole line may share one carrier's address, and a whole staff one account.
-const PUBLIC: Limit = { per: 'address', max: 120_000, timeWindow: MINUTE_MS };
-const GUEST: Limit = { per: 'caller', max: 300, timeWindow: MINUTE_MS };
-const USER: Limit = { per: 'caller', max: 12_000, timeWindow: MINUTE_MS };
+const CALLERS = {
+  nobody: { per: 'address', max: 120_000, timeWindow: MINUTE_MS },
+  guest: { per: 'caller', max: 300, timeWindow: MINUTE_MS },
+  user: { per: 'caller', max: 60_000, timeWindow: MINUTE_MS },
+} satisfies Record<string, Limit>;
+
+// Counted apart, so that guests on the venue's Wi-Fi cannot keep staff from loading the app.
+const LOADS = {
+  guestPage: { per: 'address', max: 3000, timeWindow: MINUTE_MS },
+  guestFile: { per: 'address', max: 20_000, timeWindow: MINUTE_MS },
+  app: { per: 'address', max: 9000, timeWindow: MINUTE_MS },
+} satisfies Record<string, Limit>;
 
 /** Counts are kept in memory only, so no address is ever stored. */
-const KEYS_KEPT = 50_000;
-const KEY_GENERATORS = {
-  address: {},
-  caller: { keyGenerator: (request: FastifyRequest): string => String(request.caller?.ownerId) },
-  email: {
-    keyGenerator: (request: FastifyRequest): string =>
-      cleanEmail((request.body as { email: string }).email),
-  },
-};
+const KEYS_KEPT = 200_000;
+
+type Hold = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
 export interface Throttle {
   /** Counts every request, also one that is about to be refused for its token or its input. */
-  caller: (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
-  /** A call's own limits, some of which go by its checked input. */
-  call: (name: CallName, request: FastifyRequest, reply: FastifyReply) => Promise<void>;
+  caller: Hold;
+  calls: Partial<Record<CallName, Hold[]>>;
+  loads: Record<keyof typeof LOADS, Hold>;
 }
 
-export async function createThrottle(app: FastifyInstance): Promise<Throttle> {
-  await app.register(rateLimit, { global: false, cache: KEYS_KEPT });
-  const meters = new Map(
-    [PUBLIC, GUEST, USER, ...Object.values(CALL_LIMITS).flat()].map((limit) => {
-      const { per, max, timeWindow } = limit;
-      return [limit, app.createRateLimit({ max, timeWindow, ...KEY_GENERATORS[per] })];
-    }),
-  );
+function mapValues<Key extends string, From, To>(
+  record: Partial<Record<Key, From>>,
+  change: (value: From) => To,
+): Record<Key, To> {
+  const entries = Object.entries(record).map(([key, value]) => [key, change(value as From)]);
+  return Object.fromEntries(entries);
+}
 
-  async function hold(
-    limits: Limit[],
-    request: FastifyRequest,
-    reply: FastifyReply,
-  ): Promise<void> {
-    for (const limit of limits) {
-      const reading = await meters.get(limit)?.(request);
-      if (!reading || reading.isAllowed || !reading.isExceeded) continue;
+export async function createThrottle(app: FastifyInstance, networks: Networks): Promise<Throttle> {
+  await app.register(rateLimit, { global: false });
+
+  function holdTo({ per, max, timeWindow }: Limit): Hold {
+    // A limiter does not inherit the plugin's `cache`.
+    const options: RateLimitOptions = {
+      max,
+      timeWindow,
+      cache: KEYS_KEPT,
+      keyGenerator: ({ raw, caller }) =>
+        per === 'address' ? networks.networkOf(raw) : String(caller?.ownerId),
+    };
+    const meter = app.createRateLimit(options);
+    return async (request, reply) => {
+      const reading = await meter(request);
+      if (reading.isAllowed || !reading.isExceeded) return;
       reply.header('retry-after', reading.ttlInSeconds);
       const minutes = Math.max(1, Math.ceil(reading.ttl / MINUTE_MS));
       throw new Refusal(429, 'too_fast', `Too many tries. Try again in ${minutes} min.`);
-    }
+    };
   }
 
-  const general = { nobody: [PUBLIC], guest: [GUEST], user: [USER] };
+  const callers = mapValues(CALLERS, holdTo);
   return {
-    caller: (request, reply) => hold(general[request.caller?.kind ?? 'nobody'], request, reply),
-    call: (name, request, reply) => hold(CALL_LIMITS[name] ?? [], request, reply),
+    caller: (request, reply) => callers[request.caller?.kind ?? 'nobody'](request, reply),
+    calls: mapValues(CALL_LIMITS, (limits) => limits.map(holdTo)),
+    loads: mapValues(LOADS, holdTo),
   };
 }

@@ -1,17 +1,6 @@
 import type { Change, VenueState } from '../../core/venue-state';
 import type { Context } from '../../domain/context';
-import { BoardFeed } from './board-feed';
-import { DisplayFeed } from './display-feed';
-import { GuestFeed } from './guest-feed';
-import { MemberFeed } from './member-feed';
-
-export interface Audience {
-  members: MemberFeed;
-  guests: GuestFeed;
-  boards: BoardFeed;
-  displays: DisplayFeed;
-  size: number;
-}
+import { Audience } from './audience';
 
 /** Who is listening to each venue on this process. */
 export class Audiences {
@@ -32,27 +21,21 @@ export class Audiences {
     subscribe: (audience: Audience) => () => void,
   ): () => void {
     const venueId = state.venue.id;
-    const audience = this.byVenue.get(venueId) ?? {
-      members: new MemberFeed(context, state),
-      guests: new GuestFeed(state),
-      boards: new BoardFeed(context, state),
-      displays: new DisplayFeed(context, state),
-      size: 0,
-    };
+    const audience = this.byVenue.get(venueId) ?? new Audience(context, state);
     const unsubscribe = subscribe(audience);
     audience.size += 1;
     this.byVenue.set(venueId, audience);
     return () => {
       unsubscribe();
-      if (--audience.size === 0) this.byVenue.delete(venueId);
+      if (--audience.size > 0) return;
+      audience.close();
+      this.byVenue.delete(venueId);
     };
   }
 
   publish(change: Change): void {
-    const audience = this.byVenue.get(change.venue.id);
-    audience?.guests.publish(change);
-    audience?.members.publish(change);
-    audience?.boards.publish();
-    audience?.displays.publish();
+    this.byVenue.get(change.venue.id)?.publish(change);
   }
 }
+
+export type { Audience };

@@ -1,14 +1,15 @@
 import type { BoardEvent } from '@vqc/models';
 import type { WebSocket } from 'ws';
+import { signInRequired } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
 import type { Context } from '../../domain/context';
 import { boardView } from '../../domain/line/views';
-import { send } from './send';
+import { refuse, send } from './send';
 
 /** Keeps a venue's now-calling boards up to date. */
 export class BoardFeed {
-  /** Each board, with what it was last sent. */
-  private readonly boards = new Map<WebSocket, string>();
+  /** Each board, with the key that it showed and what it was last sent. */
+  private readonly boards = new Map<WebSocket, { key: string; sent?: string }>();
 
   constructor(
     private readonly context: Context,
@@ -16,7 +17,7 @@ export class BoardFeed {
   ) {}
 
   add(socket: WebSocket): () => void {
-    this.boards.set(socket, '');
+    this.boards.set(socket, { key: this.state.venue.boardKey });
     this.publish();
     return () => this.boards.delete(socket);
   }
@@ -26,10 +27,10 @@ export class BoardFeed {
     const board = boardView(this.state, this.context.publicUrl());
     const event: BoardEvent = { type: 'board', version: this.state.venue.lineVersion, ...board };
     const message = JSON.stringify(event);
-    for (const [socket, last] of this.boards) {
-      if (last === message) continue;
-      this.boards.set(socket, message);
-      send(socket, message, 'staff');
+    for (const [socket, screen] of this.boards) {
+      if (screen.key !== this.state.venue.boardKey) refuse(socket, signInRequired());
+      else if (screen.sent !== message) send(socket, message, 'staff');
+      screen.sent = message;
     }
   }
 }

@@ -1,8 +1,9 @@
-import type { MemberEvent } from '@vqc/models';
-import { DEFAULT_PAGE_SIZE, MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
+import type { Door, MemberEvent } from '@vqc/models';
+import { DEFAULT_PAGE_SIZE, MAX_TICKETS_AT_ONCE, SECOND_MS } from '@vqc/models/limits';
 import type { WebSocket } from 'ws';
 import type { Change, VenueState } from '../../core/venue-state';
 import type { MemberRow, VenueRow } from '../../db/tables';
+import { accessRemoved, hasAccess } from '../../domain/access/members';
 import type { Context } from '../../domain/context';
 import { doorViews } from '../../domain/count/doors';
 import { marksView } from '../../domain/count/marks';
@@ -10,6 +11,7 @@ import { countView } from '../../domain/count/views';
 import { livePage } from '../../domain/line/tickets';
 import { lineTicketViews } from '../../domain/line/views';
 import { settingsView } from '../../domain/venue/views';
+import { doorsNews } from './doors-news';
 import { paced } from './pace';
 import { refuse, send } from './send';
 
@@ -21,7 +23,10 @@ interface Device {
   lastCount?: string;
 }
 
-function accessEvent({ status, role }: MemberRow): MemberEvent {
+/** Each press goes to every device, so the more there are, the more counts are merged into one. */
+const COUNT_GAP = { msPerDevice: 5, mostMs: 250 };
+
+function accessEvent({ status, role }: Pick<MemberRow, 'status' | 'role'>): MemberEvent {
   return { type: 'access', status, role };
 }
 
@@ -29,10 +34,20 @@ function accessEvent({ status, role }: MemberRow): MemberEvent {
 export class MemberFeed {
   private readonly devices = new Set<Device>();
   private venue: VenueRow;
-  /** Every press changes a door. */
-  private readonly sendDoors = paced(() => this.send(this.devices, this.doorsEvent()));
+  private readonly sendCounts = paced(
+    () => this.sendCount(this.devices),
+    () => Math.min(COUNT_GAP.mostMs, COUNT_GAP.msPerDevice * this.devices.size),
+  );
+  private readonly sendDoors = doorsNews(
+    () => this.doors(),
+    () => this.context.now(),
+    (doors) => this.send(this.devices, this.doorsEvent(doors)),
+  );
   /** Ticket by ticket, the end of a long line would be megabytes for each device. */
-  private readonly sendLine = paced(() => this.send(this.devices, this.lineEvent()));
+  private readonly sendLine = paced(
+    () => this.send(this.devices, this.lineEvent()),
+    () => SECOND_MS,
+  );
 
   constructor(
     private readonly context: Context,
@@ -48,7 +63,7 @@ export class MemberFeed {
     this.sendCount([device]);
     for (const event of [
       this.settingsEvent(),
-      this.doorsEvent(),
+      this.doorsEvent(this.doors()),
       accessEvent(member),
       this.lineEvent(),
     ]) {
@@ -69,7 +84,7 @@ export class MemberFeed {
     ) {
       this.send(this.devices, this.settingsEvent());
     }
-    this.sendCount(this.devices);
+    this.sendCounts();
     if (change.tickets.length >= MAX_TICKETS_AT_ONCE) this.sendLine();
     else if (change.tickets.length > 0) {
       const tickets = lineTicketViews(this.state, change.tickets);
@@ -80,17 +95,24 @@ export class MemberFeed {
 
   private send(devices: Iterable<Device>, event: MemberEvent): void {
     const message = JSON.stringify(event);
-    for (const { socket } of devices) send(socket, message, 'staff');
+    const now = this.context.now();
+    for (const device of devices) {
+      // A pass runs out by the clock, with no change to tell of it.
+      const member = this.state.members.get(device.userId);
+      if (hasAccess(member, now)) send(device.socket, message, 'staff');
+      else this.dismiss(device, member?.role ?? 'staff');
+    }
+  }
+
+  private dismiss(device: Device, role: MemberRow['role']): void {
+    this.devices.delete(device);
+    send(device.socket, JSON.stringify(accessEvent({ status: 'revoked', role })), 'staff');
+    refuse(device.socket, accessRemoved());
   }
 
   private sendAccess(member: MemberRow): void {
     const own = [...this.devices].filter((device) => device.userId === member.userId);
     this.send(own, accessEvent(member));
-    if (member.status === 'active') return;
-    for (const device of own) {
-      this.devices.delete(device);
-      refuse(device.socket, { status: 403, code: 'access_removed' });
-    }
   }
 
   private sendCount(devices: Iterable<Device>): void {
@@ -119,8 +141,11 @@ export class MemberFeed {
     };
   }
 
-  private doorsEvent(): MemberEvent {
-    const doors = doorViews(this.state, this.context.now());
+  private doors(): Door[] {
+    return doorViews(this.state, this.context.now());
+  }
+
+  private doorsEvent(doors: Door[]): MemberEvent {
     return { type: 'doors', version: this.state.counter.version, doors };
   }
 

@@ -1,7 +1,8 @@
-import { SECOND_MS } from '@vqc/models/limits';
-
-/** Returns a way to ask for `work`. It runs soon, and at most once a second however often it is asked. */
-export function paced(work: () => void): () => void {
+/**
+ * Returns a way to ask for `work`. After a quiet spell it runs at once. However often it is asked
+ * for within `gapMs` of that, it then runs once more.
+ */
+export function paced(work: () => void, gapMs: () => number): () => void {
   let ranAt = -Infinity;
   let isDue = false;
   function run(): void {
@@ -10,7 +11,10 @@ export function paced(work: () => void): () => void {
     work();
   }
   return () => {
-    if (!isDue) setTimeout(run, Math.max(0, ranAt + SECOND_MS - performance.now())).unref();
+    if (isDue) return;
+    const waitMs = ranAt + gapMs() - performance.now();
+    if (waitMs <= 0) return run();
     isDue = true;
+    setTimeout(run, waitMs).unref();
   };
 }
