@@ -1,14 +1,26 @@
 import { type InferType, object } from 'yup';
-import { instant, integer, mustBe, oneOf, text, words, yesNo } from './fields';
+import { deviceId, instant, integer, mustBe, oneOf, text, typedCode, words, yesNo } from './fields';
 
-const EMAIL_PATTERN = /^\s*[^\s@,;:<>()[\]"\\]+[@＠][\p{L}\p{M}\p{N}.．-]+\s*$/u;
-const email = text({ min: 3, max: 254 })
-  .matches(EMAIL_PATTERN, mustBe('an address like name@example.com'))
-  .required();
+const ADDRESS = /^\s*[^\s@,;:<>()[\]"\\]+[@＠][\p{L}\p{M}\p{N}\p{Cf}.．-]+\s*$/u;
+const DOTTED_DOMAIN = /[@＠][^.．]+([.．][^\s.．]+)+\s*$/;
+const notAnAddress = mustBe('an address like name@example.com');
+const email = text({ min: 3, max: 254 }).matches(ADDRESS, notAnAddress).required();
 
-export const codeRequestSchema = object({ email });
+/** What a new account's address must be. An account that exists may have one like `me@localhost`. */
+export const newEmail = email.matches(DOTTED_DOMAIN, notAnAddress).label('email');
+
+export const codeRequestSchema = object({
+  email,
+  /** On a server with `OWNERS`, what lets a newcomer sign in. */
+  invite: typedCode,
+});
+export const linkRequestSchema = object({ key: typedCode.required() });
 export const verifyRequestSchema = object({ email, code: text({ min: 1, max: 40 }).required() });
-export const signOutRequestSchema = object({ everywhere: yesNo.optional() });
+export const signOutRequestSchema = object({
+  everywhere: yesNo.optional(),
+  /** The door to sign off. */
+  deviceId,
+});
 
 /** `notice` says where the code went, in words to show. */
 export const codeSentSchema = object({ notice: words });

@@ -24,6 +24,9 @@ export function wholeNumber({ min, max }: Bounds): NumberSchema<number | undefin
 /** Control characters other than tab and line breaks, and halves of a surrogate pair. */
 const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
+/** Anything but spaces, zero-width characters, lone accents and the blank of Braille. */
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{M}\u2800]/u;
+
 /** Text that a person types. Its length counts characters, without the spaces around it. */
 export function text({ min, max }: Bounds): StringSchema<string | undefined> {
   const message = mustBe(min > 0 ? `${min} to ${max} characters` : `at most ${max} characters`);
@@ -34,8 +37,11 @@ export function text({ min, max }: Bounds): StringSchema<string | undefined> {
       if (typeof value !== 'string') return true;
       const { length } = [...value.trim()];
       if (length < min || length > max) return context.createError({ message });
-      if (!UNPRINTABLE.test(value)) return true;
-      return context.createError({ message: mustBe('free of control characters') });
+      if (UNPRINTABLE.test(value)) {
+        return context.createError({ message: mustBe('free of control characters') });
+      }
+      if (length === 0 || VISIBLE.test(value)) return true;
+      return context.createError({ message: mustBe('more than invisible characters') });
     });
 }
 

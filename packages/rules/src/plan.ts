@@ -10,14 +10,10 @@ export type PlanLimit = 'venues' | 'members' | 'history' | 'export';
 
 export const PLAN_LIMIT_MESSAGES: Record<PlanLimit, string> = {
   venues: `The free plan has ${FREE_PLAN.venues} venue. Upgrade to Pro for more.`,
-  members: `The free plan has ${FREE_PLAN.members} members a venue. Upgrade to Pro for more.`,
+  members: `The free plan has ${FREE_PLAN.members} members a venue, door and sensor passes included. Upgrade to Pro for more.`,
   history: `The free plan shows the last ${FREE_PLAN.historyDays} days. Older sessions are kept, and Pro opens them.`,
   export: 'CSV export is part of Pro.',
 };
-
-export function planAt(proUntil: number | null, now: number): Plan {
-  return proUntil !== null && proUntil > now ? 'pro' : 'free';
-}
 
 export function mayAdd(plan: Plan, what: 'venues' | 'members', inUse: number): boolean {
   return plan === 'pro' || inUse < FREE_PLAN[what];

@@ -12,6 +12,7 @@ import { memberHandlers } from '../features/staff/member-handlers';
 import { passHandlers } from '../features/staff/pass-handlers';
 import { venueHandlers } from '../features/venues/handlers';
 import { deleteAccount } from './delete-account';
+import { startDeletingVenue } from './delete-venue';
 
 export interface HandlerOptions extends AccountOptions {
   verifier?: ReceiptVerifier;
@@ -25,6 +26,11 @@ export function allHandlers(context: Context, options: HandlerOptions): Handlers
     },
     async deleteAccount({ caller }) {
       await deleteAccount(context, caller.ownerId);
+      return {};
+    },
+    async deleteVenue({ write }) {
+      const finish = await write((draft) => startDeletingVenue(context, draft));
+      await finish();
       return {};
     },
     ...accountHandlers(context, options),

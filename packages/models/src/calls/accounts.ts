@@ -15,6 +15,11 @@ export const accountCalls = {
     input: account.verifyRequestSchema,
     reply: account.signInSchema,
   },
+  verifyLink: {
+    summary: 'Trade the key of a link that `setup` printed for a token',
+    input: account.linkRequestSchema,
+    reply: account.signInSchema,
+  },
   startGuest: { summary: 'Get an anonymous token', reply: account.tokenSchema },
   signOut: {
     summary: 'End this sign-in, or all of them',

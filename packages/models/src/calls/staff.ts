@@ -18,7 +18,11 @@ const inviteCode = object({ code: typedCode.required() });
 export const staffCalls = {
   listMembers: {
     summary: 'List members',
-    reply: object({ members: array(memberSchema).required() }),
+    reply: object({
+ members: array(memberSchema).required(),
+ /** The administrators through whom the venue has Pro. */
+ proUserIds: array(words).required(),
+ }),
   },
   changeRole: {
     summary: "Change a member's role",
@@ -26,6 +30,7 @@ export const staffCalls = {
     reply: memberSchema,
   },
   removeMember: { summary: 'Remove a member', reply: memberSchema },
+  leaveVenue: { summary: 'Leave a venue', reply: nothing },
   listInvites: {
     summary: 'List open invites',
     reply: object({ invites: array(inviteSchema).required() }),

@@ -3,6 +3,7 @@ import type { Route } from './route';
 export const accountRoutes = {
   requestCode: ['POST', '/auth/request-code', 'anyone'],
   verifyCode: ['POST', '/auth/verify', 'anyone'],
+  verifyLink: ['POST', '/auth/link', 'anyone'],
   startGuest: ['POST', '/auth/anonymous', 'anyone'],
   signOut: ['POST', '/auth/sign-out', 'user', 'door'],
   deleteAccount: ['DELETE', '/account', 'user'],

@@ -4,6 +4,7 @@ export const staffRoutes = {
   listMembers: ['GET', '/venues/:id/members', 'admin'],
   changeRole: ['PATCH', '/venues/:id/members/:memberId', 'admin'],
   removeMember: ['DELETE', '/venues/:id/members/:memberId', 'admin'],
+  leaveVenue: ['POST', '/venues/:id/leave', 'member'],
   listInvites: ['GET', '/venues/:id/invites', 'admin'],
   createInvite: ['POST', '/venues/:id/invites', 'admin'],
   withdrawInvite: ['DELETE', '/venues/:id/invites/:code', 'admin'],

@@ -4,13 +4,19 @@ export interface UserRow {
   id: string;
   email: string;
   proUntil: number | null;
+  /** A date to which `plan grant` gave Pro. It ends by each venue's own clock. */
+  proLastDay: string | null;
   createdAt: number;
 }
 
 export interface SignInCodeRow {
   email: string;
+  /** The tag of the network that asked for it. */
+  asker: string;
   hash: string;
   guesses: number;
+  /** JSON: a tag for each of those guesses that came from another network. */
+  strangers: string;
   expiresAt: number;
 }
 

@@ -1,7 +1,11 @@
 import type { Draft } from '../../core/draft';
+import { Refusal } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
 import type { MemberRow } from '../../db/tables';
+import type { Context } from '../context';
 import { activeMembers } from './members';
+import { mayHoldAnother } from './plans';
+import { readUser } from './users';
 
 /** Longest-standing first. */
 function admins(state: VenueState): MemberRow[] {
@@ -15,23 +19,53 @@ export function isLastAdmin(state: VenueState, member: MemberRow): boolean {
   return first?.id === member.id && !second;
 }
 
-/** Changes a role or revokes. Who stops being an administrator loses their invites and the plan. */
+/** Ends a pass, or any membership of a venue that is being deleted. */
+export async function revoke(draft: Draft, userId: string): Promise<void> {
+  const member = draft.state.members.get(userId);
+  if (member?.status !== 'active') return;
+  await draft.putMember({ ...member, status: 'revoked', roleSince: draft.now });
+}
+
+/** They know these codes, and could otherwise let themselves back in. */
+async function withdrawCodes(draft: Draft, { venueId, userId }: MemberRow): Promise<void> {
+  const { trx } = draft.commit;
+  await trx
+    .deleteFrom('invites')
+    .where('venueId', '=', venueId)
+    .where('createdBy', '=', userId)
+    .execute();
+  const unused = await trx
+    .selectFrom('passes')
+    .select('id')
+    .where('venueId', '=', venueId)
+    .where('createdBy', '=', userId)
+    .where('deviceId', 'is', null)
+    .execute();
+  for (const { id } of unused) await revoke(draft, id);
+}
+
+/** The venue goes to the longest-standing administrator whose plan has room for it. */
+async function handOver(context: Context, draft: Draft): Promise<void> {
+  const inCommit = { ...context, db: draft.commit.trx };
+  const { name, timeZone } = draft.venue;
+  for (const { userId } of admins(draft.state)) {
+    if (await mayHoldAnother(inCommit, await readUser(inCommit, userId), timeZone)) {
+      return draft.setVenue({ holderId: userId });
+    }
+  }
+  const message = `${name} needs another administrator who has Pro or no venue of their own, since the free plan has 1 venue.`;
+  throw new Refusal(403, 'plan_limit', message);
+}
+
+/** Changes a person's role, or removes them. The venue must have another administrator. */
 export async function setStanding(
+  context: Context,
   draft: Draft,
   before: MemberRow,
   changes: Partial<Pick<MemberRow, 'role' | 'status'>>,
-): Promise<MemberRow> {
+): Promise<void> {
   const member = await draft.putMember({ ...before, ...changes, roleSince: draft.now });
-  if (member.status === 'active' && member.role === 'admin') return member;
-
-  await draft.commit.trx
-    .deleteFrom('invites')
-    .where('venueId', '=', member.venueId)
-    .where('createdBy', '=', member.userId)
-    .execute();
-  const [successor] = admins(draft.state);
-  if (successor && draft.venue.holderId === member.userId) {
-    draft.setVenue({ holderId: successor.userId });
-  }
-  return member;
+  if (member.status === 'active' && member.role === 'admin') return;
+  await withdrawCodes(draft, member);
+  if (draft.venue.holderId === member.userId) await handOver(context, draft);
 }

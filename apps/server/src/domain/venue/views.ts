@@ -3,7 +3,7 @@ import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
 import type { VenueRow } from '../../db/tables';
 import { requireMember } from '../access/members';
-import { planOf } from '../access/plans';
+import { venuePlan } from '../access/plans';
 import type { Context } from '../context';
 import { doorViews } from '../count/doors';
 import { countView } from '../count/views';
@@ -35,7 +35,7 @@ export async function venueView(
   userId: string,
   deviceId?: string,
 ): Promise<Venue> {
-  const plan = await planOf(context.db, state.venue, context.now());
+  const plan = await venuePlan(context, state.venue);
   return {
     ...settingsView(state.venue, context.publicUrl()),
     ...countView(state, deviceId),

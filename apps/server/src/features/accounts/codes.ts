@@ -1,46 +1,90 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, MINUTE_MS } from '@vqc/models/limits';
 import { hashOf } from '../../core/secrets';
-import type { Db } from '../../db/tables';
+import type { Db, SignInCodeRow } from '../../db/tables';
+
+/** When, and from where, a code is asked for or tried. */
+interface Occasion {
+  now: number;
+  network: string;
+}
 
 /** How a person proves that an address is theirs. */
 export interface SignInCodes {
-  /** Replaces any earlier code for this address. */
-  issue: (trx: Db, email: string, now: number) => Promise<string>;
+  issue: () => Promise<string>;
   /** Resolves to where its owner finds it, in words to show them. */
   send: (email: string, code: string) => Promise<string>;
-  spend: (trx: Db, email: string, code: string, now: number) => Promise<boolean>;
+  spend: (trx: Db, email: string, code: string, occasion: Occasion) => Promise<boolean>;
 }
 
 export const CODE_LIFETIME_MIN = 10;
-const MAX_GUESSES = 5;
+/**
+ * Guesses at one code. A phone may change network on its way to the mailbox, so other networks get
+ * some of them, but never so many that whoever asked is left with none.
+ */
+const MAX_GUESSES = { all: 5, strangers: 3, oneStranger: 2 };
 
-const issue: SignInCodes['issue'] = async (trx, email, now) => {
-  const code = String(randomInt(1, 10 ** CODE_LENGTH.signIn)).padStart(CODE_LENGTH.signIn, '0');
+/** Tells networks apart, yet is too short to give one away: 16,000 IPv4 addresses share each tag. */
+function tagOf(email: string, network: string): string {
+  return hashOf(`${email} ${network}`).slice(0, 3);
+}
+
+/** Replaces the code that this network last asked for, and leaves those of other networks good. */
+export async function keepCode(
+  trx: Db,
+  email: string,
+  code: string,
+  { now, network }: Occasion,
+): Promise<void> {
   const expiresAt = now + CODE_LIFETIME_MIN * MINUTE_MS;
-  const fresh = { hash: hashOf(code + email), guesses: 0, expiresAt };
+  const fresh = { hash: hashOf(code + email), guesses: 0, strangers: '[]', expiresAt };
   await trx
     .insertInto('signInCodes')
-    .values({ email, ...fresh })
-    .onConflict((same) => same.column('email').doUpdateSet(fresh))
+    .values({ email, asker: tagOf(email, network), ...fresh })
+    .onConflict((same) => same.columns(['email', 'asker']).doUpdateSet(fresh))
     .execute();
-  return code;
+}
+
+/** Counts a guess against a code, unless this network has none left at it. */
+async function takeGuess(trx: Db, row: SignInCodeRow, tag: string): Promise<boolean> {
+  const strangers: string[] = JSON.parse(row.strangers);
+  if (tag !== row.asker) strangers.push(tag);
+  const isAllowed =
+    row.guesses < MAX_GUESSES.all &&
+    strangers.length <= MAX_GUESSES.strangers &&
+    strangers.filter((each) => each === tag).length <= MAX_GUESSES.oneStranger;
+  if (!isAllowed) return false;
+  const { numUpdatedRows } = await trx
+    .updateTable('signInCodes')
+    .set({ guesses: row.guesses + 1, strangers: JSON.stringify(strangers) })
+    .where('email', '=', row.email)
+    .where('asker', '=', row.asker)
+    // Another server may have taken the same guess since the row was read.
+    .where('guesses', '=', row.guesses)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+const spend: SignInCodes['spend'] = async (trx, email, code, { now, network }) => {
+  const open = await trx
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('email', '=', email)
+    .where('expiresAt', '>', now)
+    .orderBy('asker')
+    .execute();
+  for (const row of open) {
+    const counts = await takeGuess(trx, row, tagOf(email, network));
+    if (!counts || row.hash !== hashOf(code + email)) continue;
+    await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
+    return true;
+  }
+  return false;
 };
 
-/** Counts the guess before judging it, so that guesses sent together cannot pass the cap. */
-const spend: SignInCodes['spend'] = async (trx, email, code, now) => {
-  const open = await trx
-    .updateTable('signInCodes')
-    .set((row) => ({ guesses: row('guesses', '+', 1) }))
-    .where('email', '=', email)
-    .where('guesses', '<', MAX_GUESSES)
-    .where('expiresAt', '>', now)
-    .returning('hash')
-    .executeTakeFirst();
-  if (open?.hash !== hashOf(code + email)) return false;
-  await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
-  return true;
-};
+async function issue(): Promise<string> {
+  return String(randomInt(1, 10 ** CODE_LENGTH.signIn)).padStart(CODE_LENGTH.signIn, '0');
+}
 
 export function oneTimeCodes(send: SignInCodes['send']): SignInCodes {
   return { issue, send, spend };

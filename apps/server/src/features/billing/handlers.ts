@@ -1,10 +1,11 @@
-import { planAt } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
 import { refused } from '../../core/refusals';
 import { hashOf } from '../../core/secrets';
 import { isoOrNull } from '../../core/time';
 import { countSeats, requireMember } from '../../domain/access/members';
-import { countVenuesHeld, FOREVER } from '../../domain/access/plans';
+import { countVenuesHeld, FOREVER, proAdminsOf, proEndOf } from '../../domain/access/plans';
+import { readUser } from '../../domain/access/users';
+import type { UserRow } from '../../db/tables';
 import type { Context } from '../../domain/context';
 import type { Handlers } from '../call';
 import type { Purchase, ReceiptVerifier } from './verifier';
@@ -37,19 +38,19 @@ export function billingHandlers(
   context: Context,
   verifier?: ReceiptVerifier,
 ): Handlers<'getPlan' | 'verifyReceipt'> {
-  const { db } = context;
   return {
     async getPlan({ state }) {
-      const { email, proUntil, id } = await db
-        .selectFrom('users')
-        .selectAll()
-        .where('id', '=', state.venue.holderId)
-        .executeTakeFirstOrThrow();
+      const { holderId, timeZone } = state.venue;
+      const endOf = (user: UserRow): number => proEndOf(context, user, timeZone) ?? 0;
+      const withPro = await proAdminsOf(context, state.venue);
+      const holder = [await readUser(context, holderId), ...withPro].reduce((best, user) =>
+        endOf(user) > endOf(best) ? user : best,
+      );
       return {
-        plan: planAt(proUntil, context.now()),
-        proUntil: proUntil === FOREVER ? null : isoOrNull(proUntil),
-        holderEmail: email,
-        venuesHeld: await countVenuesHeld(db, id),
+        plan: withPro.length > 0 ? 'pro' : 'free',
+        proUntil: endOf(holder) === FOREVER ? null : isoOrNull(endOf(holder) || null),
+        holderEmail: holder.email,
+        venuesHeld: await countVenuesHeld(context.db, holder.id),
         members: countSeats(state, context.now()),
         purchasesAvailable: verifier !== undefined,
       };

@@ -30,14 +30,17 @@ async function findInvite(db: Db, typed: string, userId: string, now: number): P
   return invite;
 }
 
-async function accept(draft: Draft, typed: string, userId: string): Promise<void> {
+async function accept(context: Context, draft: Draft, typed: string, userId: string): Promise<void> {
   const { trx, now } = draft.commit;
   const { code, role, venueId, usedBy } = await findInvite(trx, typed, userId, now);
   const earlier = draft.state.members.get(userId);
-  // An administrator who opens their own link does not use it up.
-  if (earlier?.status === 'active') return;
-  if (usedBy) throw noSuchInvite();
-  await requireFreeSeat(draft);
+  if (earlier?.status === 'active') {
+    // An invite never demotes, and is not used up by someone to whom it gives nothing.
+    if (usedBy || role === 'staff' || earlier.role === 'admin') return;
+  } else {
+    if (usedBy) throw noSuchInvite();
+    await requireFreeSeat(context, draft);
+  }
 
   await trx.updateTable('invites').set({ usedBy: userId }).where('code', '=', code).execute();
   const id = earlier?.id ?? randomUUID();
@@ -79,7 +82,7 @@ export function inviteHandlers(
 
     createInvite: ({ write, params, input, caller }) =>
       write(async (draft) => {
-        await requireFreeSeat(draft);
+        await requireFreeSeat(context, draft);
         const invite: InviteRow = {
           code: randomCode(CODE_LENGTH.invite),
           venueId: params.id,
@@ -111,7 +114,7 @@ export function inviteHandlers(
 
     async acceptInvite({ input, caller }) {
       const { venueId } = await findInvite(db, input.code, caller.ownerId, now());
-      await context.writer.run(venueId, (draft) => accept(draft, input.code, caller.ownerId));
+      await context.writer.run(venueId, (draft) => accept(context, draft, input.code, caller.ownerId));
       return venueView(context, await mirror.read(venueId), caller.ownerId);
     },
   };

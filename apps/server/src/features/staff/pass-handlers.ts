@@ -7,7 +7,7 @@ import { notFound, Refusal, refused } from '../../core/refusals';
 import { randomCode, readCode } from '../../core/secrets';
 import { isoOrNull } from '../../core/time';
 import type { Db, MemberRow, PassRow } from '../../db/tables';
-import { setStanding } from '../../domain/access/standing';
+import { revoke } from '../../domain/access/standing';
 import type { Context } from '../../domain/context';
 import { doorOf } from '../../domain/count/doors';
 import type { Handlers } from '../call';
@@ -49,7 +49,6 @@ async function create(
   createdBy: string,
   { kind, name, hours = DOOR_PASS_HOURS }: InputOf<'createPass'>,
 ): Promise<LivePass> {
-  if (kind !== 'display') await requireFreeSeat(draft);
   const [id, venueId] = [randomUUID(), draft.venue.id];
   const code = randomCode(PASS_CODE_LENGTH);
   const pass: PassRow = { id, venueId, name: cleanName(name), code, createdBy, deviceId: null };
@@ -109,13 +108,15 @@ export function passHandlers(
     },
 
     createPass: ({ act, input, caller }) =>
-      act(input.id, async (draft) => passView(await create(draft, caller.ownerId, input))),
+      act(input.id, async (draft) => {
+ if (input.kind !== 'display') await requireFreeSeat(context, draft);
+ return passView(await create(draft, caller.ownerId, input));
+}),
 
     removePass: ({ write, params }) =>
       write(async (draft) => {
-        const pass = draft.state.members.get(params.passId);
-        if (!pass?.passKind) throw notFound('Pass');
-        if (pass.status === 'active') await setStanding(draft, pass, { status: 'revoked' });
+        if (!draft.state.members.get(params.passId)?.passKind) throw notFound('Pass');
+ await revoke(draft, params.passId);
         return {};
       }),
 

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { NewVenue } from '@vqc/models';
+import type { InputOf, NewVenue } from '@vqc/models';
 import { CODE_LENGTH } from '@vqc/models/limits';
 import { cleanName } from '@vqc/rules';
+import { v5 as derivedId } from 'uuid';
+import { planLimit, Refusal } from '../../core/refusals';
+import { mayHoldAnother } from '../../domain/access/plans';
+import { readUser } from '../../domain/access/users';
+import type { Context } from '../../domain/context';
 import { randomCode } from '../../core/secrets';
-import type { Db, VenueRow } from '../../db/tables';
+import type { Db, UserRow, VenueRow } from '../../db/tables';
 import { startSession } from '../../domain/count/sessions';
 import { NEW_LINE } from '../../domain/line/settings';
 import { freeJoinCode } from '../../domain/venue/lookup';
@@ -14,8 +19,8 @@ export async function insertVenue(
   userId: string,
   given: NewVenue,
   now: number,
+  venueId: string = randomUUID(),
 ): Promise<VenueRow> {
-  const venueId = randomUUID();
   const { maxCapacity } = given;
   const venue: VenueRow = {
     id: venueId,
@@ -57,4 +62,37 @@ export async function insertVenue(
     })
     .execute();
   return venue;
+}
+
+/** Why this user may not create one more venue, if they may not. */
+export async function createRefusal(
+  context: Context,
+  user: UserRow,
+  timeZone = 'UTC',
+): Promise<Refusal | null> {
+  const { owners } = context;
+  if (owners.length > 0 && !owners.includes(user.email)) {
+    const message = 'Only the owners of this server create venues. Ask one of them for an invite.';
+    return new Refusal(403, 'admin_only', message);
+  }
+  return (await mayHoldAnother(context, user, timeZone)) ? null : planLimit('venues');
+}
+
+/** Resolves to the venue's id. That follows from the action's id, so a retry finds the same venue. */
+export async function createVenue(
+  context: Context,
+  userId: string,
+  { id, ...given }: InputOf<'createVenue'>,
+): Promise<string> {
+  const venueId = id ? derivedId(id.toLowerCase(), userId) : randomUUID();
+  await context.writer.runAcross([], async ({ trx, now }) => {
+    const inCommit = { ...context, db: trx };
+    const user = await readUser(inCommit, userId);
+    const earlier = trx.selectFrom('venues').select('id').where('id', '=', venueId);
+    if (await earlier.executeTakeFirst()) return;
+    const refusal = await createRefusal(inCommit, user, given.timeZone?.trim());
+    if (refusal) throw refusal;
+    await insertVenue(trx, userId, given, now, venueId);
+  });
+  return venueId;
 }

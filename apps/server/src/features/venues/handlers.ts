@@ -1,9 +1,13 @@
 import type { Venue, VenueChange } from '@vqc/models';
-import { cleanName, mayAdd, planAt } from '@vqc/rules';
-import type { Draft } from '../../core/draft';
-import { planLimit } from '../../core/refusals';
+import { setImmediate } from 'node:timers/promises';
+import { CODE_LENGTH } from '@vqc/models/limits';
+import { cleanName } from '@vqc/rules';
+import type { Command, Draft } from '../../core/draft';
+import { Refusal } from '../../core/refusals';
+import { randomCode } from '../../core/secrets';
+import { chunks } from '../../db/bulk';
 import type { VenueRow } from '../../db/tables';
-import { countVenuesHeld } from '../../domain/access/plans';
+import { readUser } from '../../domain/access/users';
 import type { Context } from '../../domain/context';
 import { noteContact } from '../../domain/count/doors';
 import { withLineRules } from '../../domain/line/settings';
@@ -11,8 +15,17 @@ import { newestTicket } from '../../domain/line/tickets';
 import { lineFigures, ticketView } from '../../domain/line/views';
 import { freeJoinCode, venueIdsOf } from '../../domain/venue/lookup';
 import { displayView, venueView } from '../../domain/venue/views';
-import type { Handlers } from '../call';
-import { insertVenue } from './create';
+import type { Handlers, VenueCall } from '../call';
+import { createRefusal, createVenue } from './create';
+
+/** A long list is read a few venues to each turn of the event loop, so that no door waits for it. */
+const VENUES_PER_TURN = 5;
+
+/** A venue that is deleted or left while the list is being read is simply not on it. */
+function unlessJustLost(error: unknown): [] {
+  if (error instanceof Refusal) return [];
+  throw error;
+}
 
 function stored(value: string | number | boolean | undefined): string | number | undefined {
   if (typeof value === 'boolean') return Number(value);
@@ -37,29 +50,34 @@ async function changeSettings(draft: Draft, given: VenueChange): Promise<void> {
 
 export function venueHandlers(
   context: Context,
-): Handlers<'listVenues' | 'createVenue' | 'getVenue' | 'changeVenue' | 'changeJoinCode'> {
-  const { db, database, mirror, writer } = context;
+): Handlers<'listVenues' | 'createVenue' | 'getVenue' | 'changeVenue' | 'changeJoinCode' | 'changeBoardKey'> {
+  const { db, mirror } = context;
 
   async function show(venueId: string, userId: string): Promise<Venue> {
     return venueView(context, await mirror.read(venueId), userId);
   }
 
+  async function change({ write, state, caller }: VenueCall, command: Command<void>): Promise<Venue> {
+    await write(command);
+    return show(state.venue.id, caller.ownerId);
+  }
+
   return {
     async listVenues({ caller: { ownerId } }) {
-      const venueIds = await venueIdsOf(db, ownerId);
-      return { venues: await Promise.all(venueIds.map((venueId) => show(venueId, ownerId))) };
+      const venues: Venue[] = [];
+      for (const some of chunks(await venueIdsOf(db, ownerId), VENUES_PER_TURN)) {
+        const shown = await Promise.all(some.map((id) => show(id, ownerId).catch(unlessJustLost)));
+        venues.push(...shown.flat());
+        await setImmediate();
+      }
+      const user = await readUser(context, ownerId);
+      const refusal = await createRefusal(context, user, venues[0]?.timeZone);
+      if (!refusal) return { venues };
+      return { venues, createRefusal: { code: refusal.code, message: refusal.message } };
     },
 
     async createVenue({ input, caller: { ownerId } }) {
-      const venue = await writer.runAcross([], async ({ trx, now }) => {
-        const { proUntil } = await database
-          .locking(trx.selectFrom('users').select('proUntil').where('id', '=', ownerId))
-          .executeTakeFirstOrThrow();
-        const held = await countVenuesHeld(trx, ownerId);
-        if (!mayAdd(planAt(proUntil, now), 'venues', held)) throw planLimit('venues');
-        return insertVenue(trx, ownerId, input, now);
-      });
-      return show(venue.id, ownerId);
+      return show(await createVenue(context, ownerId, input), ownerId);
     },
 
     async getVenue({ state, input, caller }) {
@@ -76,16 +94,14 @@ export function venueHandlers(
       };
     },
 
-    async changeVenue({ write, params, input, caller }) {
-      await write((draft) => changeSettings(draft, input));
-      return show(params.id, caller.ownerId);
-    },
+    changeVenue: (call) => change(call, (draft) => changeSettings(draft, call.input)),
 
-    async changeJoinCode({ write, params, caller }) {
-      await write(async (draft) =>
+    changeJoinCode: (call) =>
+      change(call, async (draft) =>
         draft.setLine({ joinCode: await freeJoinCode(draft.commit.trx) }),
-      );
-      return show(params.id, caller.ownerId);
-    },
+      ),
+
+    changeBoardKey: (call) =>
+      change(call, (draft) => draft.setLine({ boardKey: randomCode(CODE_LENGTH.boardKey) })),
   };
 }

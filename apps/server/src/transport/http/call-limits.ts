@@ -1,8 +1,8 @@
 import type { CallName } from '@vqc/models';
-import { DAY_MS, MINUTE_MS } from '@vqc/models/limits';
+import { MINUTE_MS } from '@vqc/models/limits';
 
 export interface Limit {
-  per: 'address' | 'caller' | 'email';
+  per: 'address' | 'caller';
   max: number;
   timeWindow: number;
 }
@@ -14,11 +14,7 @@ const INVITE_GUESSES: Limit[] = [
 
 /** What some calls are held to, besides the limit on every caller. */
 export const CALL_LIMITS: Partial<Record<CallName, Limit[]>> = {
-  requestCode: [
-    { per: 'address', max: 100, timeWindow: 10 * MINUTE_MS },
-    { per: 'email', max: 8, timeWindow: 10 * MINUTE_MS },
-    { per: 'email', max: 40, timeWindow: DAY_MS },
-  ],
+  requestCode: [{ per: 'address', max: 100, timeWindow: 10 * MINUTE_MS }],
   verifyCode: [{ per: 'address', max: 500, timeWindow: 10 * MINUTE_MS }],
   startGuest: [{ per: 'address', max: 30_000, timeWindow: 5 * MINUTE_MS }],
   previewInvite: INVITE_GUESSES,

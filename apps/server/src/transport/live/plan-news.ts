@@ -2,7 +2,7 @@ import type { Plan, PlanEvent } from '@vqc/models';
 import { SECOND_MS } from '@vqc/models/limits';
 import type { WebSocket } from 'ws';
 import type { VenueState } from '../../core/venue-state';
-import { planOf } from '../../domain/access/plans';
+import { venuePlan } from '../../domain/access/plans';
 import type { Context } from '../../domain/context';
 import { send } from './send';
 
@@ -13,7 +13,7 @@ function recentPlan(context: Context, state: VenueState): Promise<Plan> {
   const now = context.now();
   const last = lastRead.get(state);
   if (last && Math.abs(now - last.at) < SECOND_MS) return last.plan;
-  const plan = planOf(context.db, state.venue, now);
+  const plan = venuePlan(context, state.venue);
   lastRead.set(state, { at: now, plan });
   return plan;
 }

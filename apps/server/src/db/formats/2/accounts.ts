@@ -10,6 +10,15 @@ create table passes (
 );
 create index "passesByVenue" on passes ("venueId");
 
+alter table users add column "proLastDay" text;
+
+alter table "signInCodes" rename to "formerCodes";
+create table "signInCodes" (
+  email text not null, asker text not null, hash text not null, guesses integer not null,
+  strangers text not null, "expiresAt" bigint not null, primary key (email, asker)
+);
+insert into "signInCodes" select email, '', hash, guesses, '[]', "expiresAt" from "formerCodes";
+drop table "formerCodes";
 create table "signInLinks" (
   email text primary key, hash text not null unique, "expiresAt" bigint not null
 )
