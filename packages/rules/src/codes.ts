@@ -41,7 +41,11 @@ export function codeProblem(code: string, length: number): string | null {
 }
 
 export function cleanEmail(typed: string): string {
-  return typed.normalize('NFKC').replace(/\p{Cf}/gu, '').trim().toLowerCase();
+  return typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
 }
 
 /** Reads `1200`, `1 200`, `1,200` and `١٢٠٠`. Anything else, such as `-5` or `2.5`, is null. */

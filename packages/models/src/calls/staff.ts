@@ -19,10 +19,10 @@ export const staffCalls = {
   listMembers: {
     summary: 'List members',
     reply: object({
- members: array(memberSchema).required(),
- /** The administrators through whom the venue has Pro. */
- proUserIds: array(words).required(),
- }),
+      members: array(memberSchema).required(),
+      /** The administrators through whom the venue has Pro. */
+      proUserIds: array(words).required(),
+    }),
   },
   changeRole: {
     summary: "Change a member's role",

@@ -8,12 +8,16 @@ export const venueCalls = {
   listVenues: {
     summary: "List the user's venues",
     reply: object({
- venues: array(venueSchema).required(),
- /** Why creating one more would be refused, if it would. */
- createRefusal: errorSchema.optional(),
- }),
+      venues: array(venueSchema).required(),
+      /** Why creating one more would be refused, if it would. */
+      createRefusal: errorSchema.optional(),
+    }),
   },
-  createVenue: { summary: 'Create a venue', input: newVenueSchema.shape({ id: uuid }), reply: venueSchema },
+  createVenue: {
+    summary: 'Create a venue',
+    input: newVenueSchema.shape({ id: uuid }),
+    reply: venueSchema,
+  },
   getVenue: {
     summary: "Read a venue; a guest gets only the line's figures and their ticket",
     input: object({ deviceId }),

@@ -13,7 +13,8 @@ interface End extends Pick<UserRow, 'proUntil' | 'proLastDay'> {
 }
 
 function readEnd(until: string | undefined): End {
-  if (until === undefined) return { proUntil: FOREVER, proLastDay: null, words: 'with no end date' };
+  if (until === undefined)
+    return { proUntil: FOREVER, proLastDay: null, words: 'with no end date' };
   const end = DateTime.fromISO(until, { zone: 'utc' });
   if (!/^\d{4}-\d\d-\d\d/.test(until) || !end.isValid) {
     throw new Error(`--until must be a date like 2030-12-31, not "${until}"`);

@@ -30,7 +30,12 @@ async function findInvite(db: Db, typed: string, userId: string, now: number): P
   return invite;
 }
 
-async function accept(context: Context, draft: Draft, typed: string, userId: string): Promise<void> {
+async function accept(
+  context: Context,
+  draft: Draft,
+  typed: string,
+  userId: string,
+): Promise<void> {
   const { trx, now } = draft.commit;
   const { code, role, venueId, usedBy } = await findInvite(trx, typed, userId, now);
   const earlier = draft.state.members.get(userId);
@@ -114,7 +119,9 @@ export function inviteHandlers(
 
     async acceptInvite({ input, caller }) {
       const { venueId } = await findInvite(db, input.code, caller.ownerId, now());
-      await context.writer.run(venueId, (draft) => accept(context, draft, input.code, caller.ownerId));
+      await context.writer.run(venueId, (draft) =>
+        accept(context, draft, input.code, caller.ownerId),
+      );
       return venueView(context, await mirror.read(venueId), caller.ownerId);
     },
   };

@@ -109,14 +109,14 @@ export function passHandlers(
 
     createPass: ({ act, input, caller }) =>
       act(input.id, async (draft) => {
- if (input.kind !== 'display') await requireFreeSeat(context, draft);
- return passView(await create(draft, caller.ownerId, input));
-}),
+        if (input.kind !== 'display') await requireFreeSeat(context, draft);
+        return passView(await create(draft, caller.ownerId, input));
+      }),
 
     removePass: ({ write, params }) =>
       write(async (draft) => {
         if (!draft.state.members.get(params.passId)?.passKind) throw notFound('Pass');
- await revoke(draft, params.passId);
+        await revoke(draft, params.passId);
         return {};
       }),
 

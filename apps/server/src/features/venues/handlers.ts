@@ -1,5 +1,5 @@
-import type { Venue, VenueChange } from '@vqc/models';
 import { setImmediate } from 'node:timers/promises';
+import type { Venue, VenueChange } from '@vqc/models';
 import { CODE_LENGTH } from '@vqc/models/limits';
 import { cleanName } from '@vqc/rules';
 import type { Command, Draft } from '../../core/draft';
@@ -10,6 +10,7 @@ import type { VenueRow } from '../../db/tables';
 import { readUser } from '../../domain/access/users';
 import type { Context } from '../../domain/context';
 import { noteContact } from '../../domain/count/doors';
+import { renewForecast } from '../../domain/line/forecast';
 import { withLineRules } from '../../domain/line/settings';
 import { newestTicket } from '../../domain/line/tickets';
 import { lineFigures, ticketView } from '../../domain/line/views';
@@ -27,7 +28,7 @@ function unlessJustLost(error: unknown): [] {
   throw error;
 }
 
-function stored(value: string | number | boolean | undefined): string | number | undefined {
+function stored(value: unknown): unknown {
   if (typeof value === 'boolean') return Number(value);
   return typeof value === 'string' ? cleanName(value) : value;
 }
@@ -45,19 +46,24 @@ async function changeSettings(draft: Draft, given: VenueChange): Promise<void> {
       .onConflict((same) => same.columns(['venueId', 'at']).doUpdateSet({ maxCapacity }))
       .execute();
   }
-  draft.setLine(withLineRules(changes));
+  draft.setLine(withLineRules(changes, draft.venue));
 }
 
 export function venueHandlers(
   context: Context,
-): Handlers<'listVenues' | 'createVenue' | 'getVenue' | 'changeVenue' | 'changeJoinCode' | 'changeBoardKey'> {
+): Handlers<
+  'listVenues' | 'createVenue' | 'getVenue' | 'changeVenue' | 'changeJoinCode' | 'changeBoardKey'
+> {
   const { db, mirror } = context;
 
   async function show(venueId: string, userId: string): Promise<Venue> {
     return venueView(context, await mirror.read(venueId), userId);
   }
 
-  async function change({ write, state, caller }: VenueCall, command: Command<void>): Promise<Venue> {
+  async function change(
+    { write, state, caller }: VenueCall,
+    command: Command<void>,
+  ): Promise<Venue> {
     await write(command);
     return show(state.venue.id, caller.ownerId);
   }
@@ -86,6 +92,7 @@ export function venueHandlers(
         if (input.deviceId) noteContact(context, state, input.deviceId);
         return venueView(context, state, caller.ownerId, input.deviceId);
       }
+      await renewForecast(context, state);
       const ticket = await newestTicket(db, state, caller.ownerId);
       return {
         ...lineFigures(state),

@@ -1,7 +1,15 @@
 import { deleteInSteps } from '../../core/in-steps';
 import type { Context } from '../../domain/context';
 
-const SMALL_TABLES = ['sessions', 'doors', 'invites', 'passes', 'capacities', 'members', 'counters'] as const;
+const SMALL_TABLES = [
+  'sessions',
+  'doors',
+  'invites',
+  'passes',
+  'capacities',
+  'members',
+  'counters',
+] as const;
 
 /** Erases all that is stored of a venue, in steps small enough for others to keep counting. */
 export async function purgeVenue({ writer, mirror }: Context, id: string): Promise<void> {

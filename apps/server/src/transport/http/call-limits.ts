@@ -20,5 +20,4 @@ export const CALL_LIMITS: Partial<Record<CallName, Limit[]>> = {
   previewInvite: INVITE_GUESSES,
   acceptInvite: INVITE_GUESSES,
   acceptPass: [{ per: 'address', max: 600, timeWindow: 10 * MINUTE_MS }],
-  scanManually: [{ per: 'caller', max: 30, timeWindow: MINUTE_MS }],
 };
