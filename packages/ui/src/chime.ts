@@ -12,8 +12,8 @@ let speaker: AudioContext | undefined;
 
 /** Plays notes in a browser; 0 is a rest. With no notes, during a tap, it unlocks sound for later. */
 export async function chime(notesHz: number[], type: OscillatorType = 'triangle'): Promise<void> {
-  // An iPhone's mute switch silences every other kind of session.
-  if (navigator.audioSession) navigator.audioSession.type = 'playback';
+  // An iPhone's mute switch silences any other kind. This one stops music, so it waits for a note.
+  if (navigator.audioSession && notesHz.length > 0) navigator.audioSession.type = 'playback';
   speaker ??= new AudioContext();
   const dueAt = Date.now();
   // On a page that was never tapped this waits for the first tap, which may be far too late.

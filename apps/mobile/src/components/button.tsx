@@ -26,6 +26,8 @@ interface ButtonProps {
   /** Shows progress and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** Counts every tap. */
+  repeats?: boolean;
   /** A fuller name for screen readers, which should contain the label. */
   accessibilityLabel?: string;
   className?: string;
@@ -39,6 +41,7 @@ export function Button({
   large = false,
   busy = false,
   disabled = false,
+  repeats,
   accessibilityLabel,
   className,
 }: ButtonProps): ReactNode {
@@ -49,6 +52,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={busy}
       disabled={disabled}
+      repeats={repeats}
       // Not `disabled` while busy, which would drop the keyboard's focus.
       onPress={() => busy || onPress()}
       className={clsx(

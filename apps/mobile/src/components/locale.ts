@@ -6,6 +6,8 @@ export interface LocaleValue {
   dir: 'ltr' | 'rtl';
   back: string;
   close: string;
+  /** For scripts that the pixel face lacks, or that spaced letters would tear apart. */
+  plainHeadings?: boolean;
 }
 
 /** The language of the screens and sheets inside. Only a guest's are not in English. */

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { createContext, type ReactNode, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { growAtMost } from '@/platform/text-scale';
+import { Locale } from './locale';
 import { type Tone, textTones } from './tone';
 
 /** Each size's class, and its points at the usual text setting. */
@@ -76,11 +77,12 @@ export function Figure({ size = '2xl', ...props }: StyledTextProps): ReactNode {
 
 /** Small capitals, above a heading or a figure. */
 export function Label({ tone = 'quiet', className, ...props }: StyledTextProps): ReactNode {
+  const { plainHeadings } = use(Locale);
   return (
     <Prose
       tone={tone}
       size="xs"
-      className={clsx('tracking-wider uppercase', className)}
+      className={clsx('uppercase', !plainHeadings && 'tracking-wider', className)}
       {...props}
     />
   );
@@ -103,6 +105,7 @@ export function Heading({
   className,
   ...props
 }: HeadingProps): ReactNode {
+  const isPlain = use(Locale).plainHeadings || plain;
   // The pixel face's 2 reads as an 8, so runs of digits are set in the plain one.
   const runs = [...children.matchAll(/(\d+)|\D+/g)].map((run) => {
     if (!run[1]) return run[0];
@@ -118,10 +121,10 @@ export function Heading({
       aria-level={level}
       size={size}
       maxFontSizeMultiplier={DISPLAY_GROWTH}
-      className={clsx(plain ? 'font-strong' : 'font-display', className)}
+      className={clsx(isPlain ? 'font-strong' : 'font-display', className)}
       {...props}
     >
-      {plain ? children : runs}
+      {isPlain ? children : runs}
     </StyledText>
   );
 }

@@ -6,9 +6,15 @@ import { createActionIds } from '../action-ids';
 /** What a guest showed: a QR, or the number and characters beneath it. */
 export type Shown = { token: string } | { number: number; lastFour: string };
 
+/** Staff's word to admit a ticket before its call, or one that is too late or does not fit. */
+type Override = 'early' | 'anyway';
+
+/** How many of the party came, or whether to admit anyway. */
+type Question = 'party' | 'anyway';
+
 export interface Scan {
   shown: Shown;
-  early: boolean;
+  override?: Override;
   /** The server's verdict, or why there is none. A failure says nothing about the ticket. */
   answer: Result<ScanResult>;
 }
@@ -19,7 +25,12 @@ export interface ScannerState {
   scan: Scan | null;
   /** The last admission here, whose party can still be corrected. */
   admitted: ScanResult | null;
-  check: (shown: Shown, early?: boolean) => Promise<void>;
+  /** By the server's clock. */
+  admittedAt: number;
+  /** The next scan drops it, so that no answer goes to another ticket. */
+  question: Question | null;
+  ask: (question: Question | null) => void;
+  check: (shown: Shown, override?: Override) => Promise<void>;
   correctParty: (partySize: number) => Promise<Result<ScanResult>>;
   dismiss: () => void;
 }
@@ -35,10 +46,10 @@ const NOBODY_ADMITTED: ApiError = {
 export function createScanner(api: Api, venueId: string, deviceId: string): Scanner {
   const withId = createActionIds();
 
-  function send(shown: Shown, early: boolean): Promise<Result<ScanResult>> {
-    // `early` is no part of the key: showing a ticket again repeats an unanswered early admission.
+  function send(shown: Shown, override?: Override): Promise<Result<ScanResult>> {
+    // The override is no part of the key: showing a ticket again repeats an unanswered admission.
     return withId(JSON.stringify(shown), (id) => {
-      const options = { id, deviceId, early };
+      const options = { id, deviceId, early: override === 'early', anyway: override === 'anyway' };
       if ('token' in shown) return api.scan({ ...shown, ...options, venueId });
       return api.scanManually({ id: venueId }, { ...shown, ...options });
     });
@@ -48,15 +59,19 @@ export function createScanner(api: Api, venueId: string, deviceId: string): Scan
     checking: false,
     scan: null,
     admitted: null,
+    admittedAt: 0,
+    question: null,
 
-    check: async (shown, early = false) => {
+    ask: (question) => set({ question }),
+
+    check: async (shown, override) => {
       if (get().checking) return;
       // The last guest's green must not stand for this one while the answer is on its way.
-      set({ checking: true, scan: null });
-      const answer = await send(shown, early);
+      set({ checking: true, scan: null, question: null });
+      const answer = await send(shown, override);
       const [, verdict] = answer;
-      const admitted = verdict?.result === 'admit' ? verdict : get().admitted;
-      set({ checking: false, scan: { shown, early, answer }, admitted });
+      if (verdict?.result === 'admit') set({ admitted: verdict, admittedAt: api.serverNow() });
+      set({ checking: false, scan: { shown, override, answer } });
     },
 
     correctParty: async (partySize) => {
@@ -65,10 +80,11 @@ export function createScanner(api: Api, venueId: string, deviceId: string): Scan
       const answer = await withId(`party ${ticketId} ${partySize}`, (id) =>
         api.correctParty({ id: venueId, ticketId }, { id, partySize }),
       );
-      if (answer[1]) set({ admitted: answer[1], scan: null });
+      const isLast = get().admitted?.ticketId === ticketId;
+      if (answer[1] && isLast) set({ admitted: answer[1], scan: null, question: null });
       return answer;
     },
 
-    dismiss: () => set({ scan: null }),
+    dismiss: () => set({ scan: null, question: null }),
   }));
 }

@@ -1,16 +1,17 @@
 import { formatCount } from '@vqc/ui/format';
-import { useConnection, useVenue } from '@/hooks/use-venue';
+import { useConnection, usePresses, useVenue } from '@/hooks/use-venue';
 
 interface Occupancy {
   words: string;
   over: boolean;
 }
 
-/** The live count. With the stream down, the count in a scan's own answer is newer. */
+/** The Counter's figure. With the stream down, the count in a scan's own answer is newer. */
 export function useOccupancy(answered?: number): Occupancy {
-  const venue = useVenue(({ present, maxCapacity }) => ({ present, maxCapacity }));
-  const present = useConnection() === 'live' ? venue.present : (answered ?? venue.present);
-  const over = present > venue.maxCapacity;
-  const inside = `${formatCount(present)} of ${formatCount(venue.maxCapacity)} inside`;
+  const capacity = useVenue(({ maxCapacity }) => maxCapacity);
+  const shown = usePresses((state) => state.present);
+  const present = useConnection() === 'live' ? shown : (answered ?? shown);
+  const over = present > capacity;
+  const inside = `${formatCount(present)} of ${formatCount(capacity)} inside`;
   return { over, words: over ? `${inside}, over capacity` : inside };
 }

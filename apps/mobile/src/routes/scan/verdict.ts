@@ -1,6 +1,6 @@
 import type { ScanResult } from '@vqc/models';
 import type { Scan } from '@vqc/stores/line/scanner';
-import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
+import { formatCount, formatDay, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
 
 export interface Verdict {
@@ -11,17 +11,27 @@ export interface Verdict {
   detail?: string;
 }
 
-function refusal({ reason, usedAt, usedDoor }: ScanResult, timeZone: string): string {
+function refusal(
+  { reason, usedAt, usedDoor }: ScanResult,
+  timeZone: string,
+  tonightSince: number,
+): string {
   if (reason === 'expired') return 'Expired';
   if (reason === 'left') return 'Left the line';
   if (reason === 'noshow') return 'Marked no-show';
   if (reason !== 'used') return 'Invalid';
-  const used = usedAt ? `Already used at ${formatTime(usedAt, timeZone)}` : 'Already used';
+  if (!usedAt) return 'Already used';
+  const day = Date.parse(usedAt) < tonightSince ? ` on ${formatDay(usedAt, timeZone)}` : '';
+  const used = `Already used${day} at ${formatTime(usedAt, timeZone)}`;
   return usedDoor ? `${used}, ${usedDoor}` : used;
 }
 
 /** What the door reads at arm's length. */
-export function verdictOf({ shown, answer: [error, scan] }: Scan, timeZone: string): Verdict {
+export function verdictOf(
+  { shown, answer: [error, scan] }: Scan,
+  timeZone: string,
+  tonightSince: number,
+): Verdict {
   if (error?.status === 0) {
     const detail = 'The ticket was not checked. Trying again never counts it twice.';
     return { hue: 'quiet', icon: 'offline', title: 'No connection', detail };
@@ -32,7 +42,7 @@ export function verdictOf({ shown, answer: [error, scan] }: Scan, timeZone: stri
       'token' in shown
         ? 'This is not a ticket for this venue.'
         : 'No ticket has that number and those characters.';
-    return { hue: 'stop', icon: 'cross', title: refusal(scan, timeZone), detail };
+    return { hue: 'stop', icon: 'cross', title: refusal(scan, timeZone, tonightSince), detail };
   }
 
   const number = formatTicketNumber(scan.number);
@@ -42,7 +52,10 @@ export function verdictOf({ shown, answer: [error, scan] }: Scan, timeZone: stri
   }
   const detail = party ? `${number} · ${party}` : number;
   if (scan.result === 'invalid') {
-    return { hue: 'stop', icon: 'cross', title: refusal(scan, timeZone), detail };
+    return { hue: 'stop', icon: 'cross', title: refusal(scan, timeZone, tonightSince), detail };
+  }
+  if (scan.reason === 'full') {
+    return { hue: 'wait', icon: 'door', title: 'Full: wait by the door', detail };
   }
   const title = `Not called yet, position ${formatCount(scan.position ?? 0)}`;
   return { hue: 'wait', icon: 'clock', title, detail };

@@ -1,1 +1,1 @@
-export { ScanRoute as default } from '@/routes/scan/route';
+export { DeferredScan as default } from '@/routes/line/route';

@@ -29,7 +29,19 @@ export function ManualEntry({ scanner }: ManualEntryProps): ReactNode {
     [scanner],
   );
 
+  /** A hardware scanner types a whole token into whichever field has the focus. */
+  function takeScanned(): boolean {
+    const scanned = [cleanCode(form.number), lastFour].find(
+      ({ length }) => length >= CODE_LENGTH.token,
+    );
+    if (!scanned) return false;
+    setForm(blank);
+    scanner.getState().check({ token: scanned.slice(-CODE_LENGTH.token) });
+    return true;
+  }
+
   function submit(): void {
+    if (takeScanned()) return;
     setForm({ ...form, tried: true });
     if (number === null || lastFourProblem) return;
     Keyboard.dismiss();
@@ -49,7 +61,7 @@ export function ManualEntry({ scanner }: ManualEntryProps): ReactNode {
           value={form.number}
           error={form.tried && number === null ? 'Use digits, like 42' : undefined}
           onChangeText={(typed) => setForm({ ...form, number: typed })}
-          onSubmitEditing={() => lastFourInput.current?.focus()}
+          onSubmitEditing={() => takeScanned() || lastFourInput.current?.focus()}
         />
         <Field
           code

@@ -8,20 +8,17 @@ import { showToast } from '@/lib/toast';
 
 interface PartySheetProps {
   scanner: Scanner;
-  onClose: () => void;
 }
 
-export function PartySheet({ scanner, onClose }: PartySheetProps): ReactNode {
-  const [{ admitted, correctParty }] = useState(scanner.getState);
+export function PartySheet({ scanner }: PartySheetProps): ReactNode {
+  const [{ admitted, ask, correctParty }] = useState(scanner.getState);
   const counted = admitted?.partySize ?? 1;
   const number = formatTicketNumber(admitted?.number ?? 0);
   const [came, setCame] = useState(counted - 1);
   const correct = useAction(correctParty);
 
   async function confirm(): Promise<void> {
-    if (!(await correct.run(came))) return;
-    onClose();
-    showToast(`${number} now counts as ${came}`, 'success');
+    if (await correct.run(came)) showToast(`${number} now counts as ${came}`, 'success');
   }
 
   return (
@@ -33,7 +30,7 @@ export function PartySheet({ scanner, onClose }: PartySheetProps): ReactNode {
       busy={correct.busy}
       error={correct.error?.message}
       onConfirm={confirm}
-      onClose={onClose}
+      onClose={() => ask(null)}
     >
       <Stepper label="People" value={came} min={1} max={counted - 1} onChange={setCame} />
     </ConfirmSheet>

@@ -5,7 +5,9 @@ import { Card, Divider } from '@/components/card';
 import { Segmented } from '@/components/segmented';
 import { Stepper } from '@/components/stepper';
 import { Prose } from '@/components/text';
+import { Toggle } from '@/components/toggle';
 import { device } from '@/lib/stores';
+import { scannerNeedsSetting } from '@/platform/scanner-keys';
 import { DoorNameField } from '@/routes/venue/door-name-field';
 
 const buttonChoices = [
@@ -26,7 +28,7 @@ const themes = [
 ] as const;
 
 export function DeviceCard(): ReactNode {
-  const { showPlus, showMinus, orientation, step, theme } = useStore(device);
+  const { showPlus, showMinus, orientation, step, theme, hardwareScanner } = useStore(device);
   const onlyButton = showPlus ? 'plus' : 'minus';
   return (
     <Card label="This device" title="Counter buttons">
@@ -62,6 +64,14 @@ export function DeviceCard(): ReactNode {
         value={theme}
         onChange={(chosen) => device.setState({ theme: chosen })}
       />
+      {scannerNeedsSetting && (
+        <Toggle
+          label="Hardware scanner"
+          hint="Takes its scans on Counter, Queue and Scan."
+          value={hardwareScanner}
+          onChange={(wanted) => device.setState({ hardwareScanner: wanted })}
+        />
+      )}
     </Card>
   );
 }

@@ -1,1 +1,1 @@
-export { QueueRoute as default } from '@/routes/queue/route';
+export { DeferredQueue as default } from '@/routes/line/route';

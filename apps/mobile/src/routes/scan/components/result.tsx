@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
-import { Overlay } from '@/components/overlay';
-import { LoadingState } from '@/components/states';
-import { BAR_GROWTH, Figure, Prose, TextGrowth } from '@/components/text';
+import { Figure, Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
+import { giveSignal } from '@/platform/scan-signal';
 import { useOccupancy } from '../use-occupancy';
+import { useTonightSince } from '../use-tonight-since';
 import { verdictOf } from '../verdict';
 
 /** A signal, the same in both themes: the light one's amber is too dark to tell from its red. */
@@ -24,17 +24,16 @@ const ROOMY = { width: 380, height: 480 };
 
 interface ResultProps {
   scanner: Scanner;
-  /** Keeps a green result up. */
-  held: boolean;
-  onCorrect: () => void;
+  scan: Scan;
 }
 
-function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }): ReactNode {
-  const { check, dismiss } = scanner.getState();
+export function Result({ scanner, scan }: ResultProps): ReactNode {
+  const { question, ask, check, dismiss } = useStore(scanner);
   const { top, bottom } = useSafeAreaInsets();
   const { hue, icon, title, detail } = verdictOf(
     scan,
     useVenue(({ timeZone }) => timeZone),
+    useTonightSince(),
   );
   const [error, answer] = scan.answer;
   const occupancy = useOccupancy(answer?.present);
@@ -45,9 +44,13 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
   const backgroundColor = error ? signal.raised : signal[hue];
 
   useEffect(() => {
-    const timer = hue === 'admit' && !held ? setTimeout(dismiss, GREEN_MS) : undefined;
+    if (hue !== 'quiet') giveSignal(hue);
+  }, [hue]);
+
+  useEffect(() => {
+    const timer = hue === 'admit' && !question ? setTimeout(dismiss, GREEN_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [hue, held, dismiss]);
+  }, [hue, question, dismiss]);
 
   return (
     <View
@@ -95,36 +98,18 @@ function Result({ scanner, scan, held, onCorrect }: ResultProps & { scan: Scan }
           <Button
             label="Try again"
             variant="primary"
-            onPress={() => check(scan.shown, scan.early)}
+            onPress={() => check(scan.shown, scan.override)}
           />
         )}
-        {hue === 'wait' && <Button label="Admit early" onPress={() => check(scan.shown, true)} />}
+        {hue === 'wait' && !answer?.reason && (
+          <Button label="Admit early" onPress={() => check(scan.shown, 'early')} />
+        )}
+        {answer?.canAdmitAnyway && <Button label="Admit anyway" onPress={() => ask('anyway')} />}
         {hue === 'admit' && (answer?.partySize ?? 1) > 1 && (
-          <Button label="Fewer came" onPress={onCorrect} />
+          <Button label="Fewer came" onPress={() => ask('party')} />
         )}
         <Button large label="Next guest" icon="scan" onPress={dismiss} />
       </View>
     </View>
-  );
-}
-
-interface ScanResultScreenProps extends ResultProps {
-  /** A sheet over the result. */
-  children: ReactNode;
-}
-
-/** Covers the viewfinder, which goes on reading: the next guest's QR replaces the result. */
-export function ScanResultScreen({ children, ...props }: ScanResultScreenProps): ReactNode {
-  const { scan, dismiss } = useStore(props.scanner);
-  return (
-    <Overlay label="Scan result" onClose={dismiss}>
-      <TextGrowth value={BAR_GROWTH}>{scan && <Result {...props} scan={scan} />}</TextGrowth>
-      {!scan && (
-        <View className="bg-ground flex-1">
-          <LoadingState label="Checking the ticket" />
-        </View>
-      )}
-      {children}
-    </Overlay>
   );
 }
