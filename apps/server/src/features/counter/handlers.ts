@@ -6,6 +6,7 @@ import type { EventRow } from '../../db/tables';
 import type { Context } from '../../domain/context';
 import { doorOf, doorView, pacedDoors } from '../../domain/count/doors';
 import { sessionView } from '../../domain/count/session-records';
+import { withSettledCurve } from '../../domain/count/settled-curve';
 import { countView } from '../../domain/count/views';
 import type { Handlers, VenueCall } from '../call';
 import { refreshOffer, settleOffer } from './offered-exits';
@@ -19,7 +20,6 @@ import {
   type Sender,
 } from './presses';
 import { recount, reset } from './restart';
-import { withSettledCurve } from './settled-curve';
 
 export function counterHandlers(
   context: Context,

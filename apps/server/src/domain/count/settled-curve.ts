@@ -1,8 +1,8 @@
 import type { Command } from '../../core/draft';
-import type { Context } from '../../domain/context';
-import { scratchOf } from '../../domain/count/scratch';
-import { sessionStartedBy } from '../../domain/count/sessions';
-import { curveStartingAt, followCurve, UNSETTLED_MS } from '../../domain/curve/curve';
+import type { Context } from '../context';
+import { curveStartingAt, followCurve, UNSETTLED_MS } from '../curve/curve';
+import { scratchOf } from './scratch';
+import { sessionStartedBy } from './sessions';
 
 /**
  * For a command that will make its commit follow a session's curve. The part before `changesFrom` is
