@@ -1,20 +1,23 @@
 // Compiles the guests' ICU messages to plain functions. Each module carries its language's plural
 // rule, so a page loads no parser, and Hermes needs no Intl.PluralRules.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import MessageFormat from '@messageformat/core';
-import compileModule from '@messageformat/core/compile-module.js';
 import { parse } from '@messageformat/parser';
 import { build } from 'esbuild';
 
 /** @typedef {Record<string, Record<string, string>>} Catalogue Messages by section and name. */
+
+/** @type {typeof import('@messageformat/core/lib/compile-module').default} */
+const compileModule = createRequire(import.meta.url)('@messageformat/core/compile-module');
 
 const SOURCE = join(import.meta.dirname, '../src/messages');
 /** The sections in each module, which is all that one kind of screen loads. */
 const MODULES = { start: ['start'], line: ['line'], signs: ['signs'], app: ['line', 'app'] };
 
 /**
- * @param {ReturnType<typeof parse> | import('@messageformat/parser').Token[]} tokens
+ * @param {import('@messageformat/parser').Token[]} tokens
  * @returns {string[]}
  */
 function placeholdersIn(tokens) {
