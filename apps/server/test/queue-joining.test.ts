@@ -126,6 +126,24 @@ test('the estimate follows the last five calls, and starts afresh after a long p
   expect(await estimate()).toBe(4 * 5);
 });
 
+test('a burst of calls is one round, so the estimate does not fall to a minute', async () => {
+  const line = await openLine(server, { groupSize: 5, arrivalWindowMin: 60 });
+  await line.fill(224);
+  const last = await line.join();
+  async function callRound() {
+    for (const _ of [1, 2, 3, 4, 5]) {
+      await line.call();
+      await server.advance(1000);
+    }
+  }
+
+  await callRound();
+  expect(await read(last)).toMatchObject({ position: 200, estimatedWaitMin: 40 * 5 });
+  await server.advance(10 * MINUTE_MS - 5000);
+  await callRound();
+  expect(await read(last)).toMatchObject({ position: 175, estimatedWaitMin: 35 * 2 });
+});
+
 test('a reset keeps every place, and new numbers pass over those still held', async () => {
   const line = await openLine(server);
   const [first, second, third, fourth] = await line.parties(1, 1, 1, 1);

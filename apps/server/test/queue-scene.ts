@@ -7,6 +7,8 @@ export async function refusalOf(call: Promise<Result<unknown>>): Promise<ApiErro
   return (await call)[0];
 }
 
+type Listed = 'waiting' | 'called' | 'missed';
+
 export const numbersOf = (tickets: LineTicket[]) => tickets.map((ticket) => ticket.number);
 
 /** A venue with an open line (capacity 100, groups of 3, five minutes to arrive), and its door. */
@@ -14,6 +16,7 @@ export async function openLine(host: Host, change: VenueChange = {}) {
   const { owner, venue } = await newVenue(host, { ...OPEN_LINE, ...change });
   const { api } = owner;
   const { joinCode } = venue;
+  const boardKey = String(venue.boardUrl.split('/').at(-1));
   const idsOf = (guests: Guest[]) => ({ ticketIds: guests.map(({ ticket }) => ticket.id) });
 
   async function newcomer() {
@@ -41,7 +44,7 @@ export async function openLine(host: Host, change: VenueChange = {}) {
     }
   }
 
-  async function live(status?: 'waiting' | 'called', cursor?: string): Promise<LineTicket[]> {
+  async function live(status?: Listed, cursor?: string): Promise<LineTicket[]> {
     const { tickets, next } = await ok(api.listTickets(venue, { status, cursor, limit: 500 }));
     return next ? [...tickets, ...(await live(status, next))] : tickets;
   }
@@ -50,19 +53,24 @@ export async function openLine(host: Host, change: VenueChange = {}) {
     owner,
     api,
     venue,
+    boardKey,
     newcomer,
     join,
     parties,
     fill,
     live,
-    numbers: async (status?: 'waiting' | 'called') => numbersOf(await live(status)),
+    numbers: async (status?: Listed) => numbersOf(await live(status)),
     now: () => ok(api.getVenue(venue)),
+    figures: () => ok(api.getLine({ joinCode })),
+    board: () => ok(api.getBoard({ key: boardKey })),
+    hold: (held: boolean) => ok(api.changeQueue(venue, { held })),
     set: (settings: VenueChange) => ok(api.changeVenue(venue, settings)),
     count: (delta: number) => ok(count(api, venue, delta)),
     call: () => ok(api.callGroup(venue, { id: randomUUID() })),
+    callChosen: (...guests: Guest[]) => api.callGroup(venue, idsOf(guests)),
     scan: (
       { ticket }: Pick<Guest, 'ticket'>,
-      more: { id?: string; early?: boolean; deviceId?: string } = {},
+      more: { id?: string; early?: boolean; anyway?: boolean; deviceId?: string } = {},
     ) => ok(api.scan({ token: ticket.token, venueId: venue.id, ...more })),
     noShow: (...guests: Guest[]) => ok(api.markNoShow(venue, idsOf(guests))),
     undo: (...guests: Guest[]) => api.undoNoShow(venue, idsOf(guests)),
@@ -73,4 +81,6 @@ export async function openLine(host: Host, change: VenueChange = {}) {
 export type LineScene = Awaited<ReturnType<typeof openLine>>;
 
 export const read = ({ api, ticket }: Guest) => ok(api.getTicket({ ticketId: ticket.id }));
+export const later = ({ api, ticket }: Guest, id?: string) =>
+  api.runLate({ ticketId: ticket.id }, { id });
 export const leave = ({ api, ticket }: Guest) => ok(api.leaveLine({ ticketId: ticket.id }));

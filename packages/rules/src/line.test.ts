@@ -1,4 +1,4 @@
-import { HOUR_MS, MAX_LINE_LENGTH, MINUTE_MS } from '@vqc/models/limits';
+import { MAX_LINE_LENGTH, MINUTE_MS } from '@vqc/models/limits';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {

@@ -93,7 +93,7 @@ export async function correctParty(
   if (ticket.status !== 'admitted')
     throw refused('wrong_status', 'This ticket has not been admitted');
   if (partySize > ticket.partySize) {
-    throw badInput('partySize', `partySize can be at most ${ticket.partySize}, as on the ticket`);
+    throw badInput('partySize', `The ticket is for at most ${ticket.partySize}`);
   }
   if (partySize < ticket.partySize) {
     const first = await scanEventOf(draft, ticket);

@@ -1,3 +1,4 @@
+import type { ScanResult } from '@vqc/models';
 import { CODE_LENGTH } from '@vqc/models/limits';
 import { cleanCode, codeProblem } from '@vqc/rules';
 import { once } from '../../core/once';
@@ -8,6 +9,7 @@ import type { Context } from '../../domain/context';
 import { findTicket, requireTickets, ticketsNumbered } from '../../domain/line/tickets';
 import type { Handlers } from '../call';
 import { admit, correctParty, UNKNOWN_TICKET } from './admission';
+import { limitGuesses } from './guesses';
 
 async function ticketOfQr(db: Db, content: string): Promise<TicketRow | undefined> {
   const token = cleanCode(content);
@@ -18,7 +20,9 @@ export function scanHandlers({
   db,
   mirror,
   writer,
+  now,
 }: Context): Handlers<'scan' | 'scanManually' | 'correctParty'> {
+  const asGuess = limitGuesses(now);
   return {
     async scan({ input, caller: { ownerId: userId } }) {
       const venueId = input.venueId?.toLowerCase() ?? (await ticketOfQr(db, input.token))?.venueId;
@@ -30,15 +34,17 @@ export function scanHandlers({
       );
     },
 
-    scanManually({ act, params, input, caller }) {
+    scanManually({ act, params, input, caller, sender }) {
       const lastFour = cleanCode(input.lastFour);
       const problem = codeProblem(lastFour, CODE_LENGTH.lastFour);
       if (problem) throw badInput('lastFour', problem);
-      return act(input.id, async (draft) => {
-        const tickets = await ticketsNumbered(await draft.query(), params.id, input.number);
-        const ticket = tickets.find(({ token }) => token.endsWith(lastFour));
-        return admit(draft, ticket, { ...input, userId: caller.ownerId });
-      });
+      const check = (): Promise<ScanResult> =>
+        act(input.id, async (draft) => {
+          const tickets = await ticketsNumbered(await draft.query(), params.id, input.number);
+          const ticket = tickets.find(({ token }) => token.endsWith(lastFour));
+          return admit(draft, ticket, { ...input, userId: caller.ownerId });
+        });
+      return sender.limited ? asGuess(caller.ownerId, check) : check();
     },
 
     correctParty: ({ act, params, input, caller }) =>
