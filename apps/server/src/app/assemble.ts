@@ -2,15 +2,15 @@ import type { FastifyInstance } from 'fastify';
 import { Mirror } from '../core/mirror';
 import { Writer } from '../core/writer';
 import type { Context } from '../domain/context';
+import { ClockWatch } from '../domain/count/clock-watch';
 import { Tokens } from '../domain/tokens';
-import { counterSteps } from '../features/counter/steps';
-import { lineSteps } from '../features/line/steps';
 import { Audiences } from '../transport/live/audiences';
 import { Streams } from '../transport/live/streams';
 import type { Traffic } from '../transport/traffic';
+import { commitSteps } from './commit-steps';
 import type { Metrics } from './metrics';
 
-type Surroundings = Omit<Context, 'db' | 'writer' | 'mirror' | 'tokens' | 'log'>;
+type Surroundings = Omit<Context, 'db' | 'writer' | 'mirror' | 'tokens' | 'log' | 'clockWatch'>;
 
 export interface Core {
   context: Context;
@@ -31,9 +31,10 @@ export function assemble(
 
   const audiences = new Audiences();
   const mirror = new Mirror(database, (change) => audiences.publish(change));
+  const clockWatch = new ClockWatch(now);
   const writer = new Writer(database, mirror, {
     now,
-    steps: [counterSteps, lineSteps],
+    steps: commitSteps(clockWatch),
     onCommit: (changes, commands, seconds) => {
       if (changes.length > 0) database.announce({ changed: changes.map(({ venue }) => venue.id) });
       for (const change of changes) mirror.accept(change).catch(warn);
@@ -41,7 +42,15 @@ export function assemble(
     },
   });
   const tokens = new Tokens(database, writer, now, () => streams.closeSignedOut().catch(warn));
-  const context: Context = { ...surroundings, db: database.db, writer, mirror, tokens, log };
+  const context: Context = {
+    ...surroundings,
+    db: database.db,
+    writer,
+    mirror,
+    tokens,
+    log,
+    clockWatch,
+  };
   const streams: Streams = new Streams(context, audiences, traffic, app.server);
 
   database.listen((notice) => {
