@@ -6,7 +6,10 @@ export interface VenueClock {
 }
 
 /** A device that does not know the zone keeps to its own, which at the door is the venue's. */
-export function dateFormat(locale: string, options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+export function dateFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
   try {
     return new Intl.DateTimeFormat(locale, options);
   } catch {

@@ -18,7 +18,7 @@ export function DatePicker({ label, day, latest, onChange }: DatePickerProps): R
         if (target.validity.valid) onChange(target.value);
       }}
       onBlur={() => setUnfinished(null)}
-      className="rounded-control border-outline bg-raised font-strong text-ink min-h-12 w-full min-w-0 border px-2 text-sm"
+      className="rounded-control border-outline bg-raised font-strong text-ink min-h-12 w-full min-w-0 border px-2 text-base"
     />
   );
 }

@@ -2,7 +2,7 @@ import { object } from 'yup';
 import { words } from '../fields';
 import * as history from '../history';
 import type { historyRoutes } from '../routes/history';
-import type { CallSchemas } from './call';
+import { type CallSchemas, nothing } from './call';
 
 export const historyCalls = {
   listSessions: {
@@ -25,6 +25,16 @@ export const historyCalls = {
     input: history.sessionChangeSchema,
     reply: object({ name: words.nullable(), note: words.nullable() }),
   },
+  strikeRecount: {
+    summary: 'Strike a mistaken recount out of the history',
+    input: history.strikeRequestSchema,
+    reply: nothing,
+  },
+  getWeekPattern: {
+    summary: 'Read how full the venue is by weekday and hour',
+    input: history.rangeQuerySchema,
+    reply: history.weekPatternSchema,
+  },
   listEvents: {
     summary: "List a day's events",
     input: history.eventQuerySchema,
@@ -35,10 +45,16 @@ export const historyCalls = {
     input: history.rangeQuerySchema,
     reply: history.analyticsSchema,
   },
-  exportEvents: { summary: 'Export events', input: history.rangeQuerySchema, reply: words },
+  exportEvents: { summary: 'Export events', input: history.fileQuerySchema, reply: words },
   exportSessions: {
     summary: 'Export sessions',
-    input: history.sortedRangeQuerySchema,
+    input: history.sortedFileQuerySchema,
+    reply: words,
+  },
+  exportNights: { summary: 'Export nights', input: history.sortedFileQuerySchema, reply: words },
+  exportAllNights: {
+    summary: 'Export the nights of all your Pro venues',
+    input: history.sortedFileQuerySchema,
     reply: words,
   },
 } satisfies Record<keyof typeof historyRoutes, CallSchemas>;

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
+import { useCsvExport } from '@/hooks/use-csv-export';
 import { useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
+import { api } from '@/lib/stores';
 import { PanesScroll, useRoomForPanes } from './components/columns';
 import { PlanRefusal } from './components/plan-notice';
-import { useCsvExport } from './hooks/use-csv-export';
 import { useToday } from './hooks/use-today';
 import { Naming } from './report/naming';
 import { Report } from './report/report';
@@ -22,7 +23,7 @@ const tabs = [
 ] as const;
 
 export function AnalyticsScreen(): ReactNode {
-  const { name, plan } = useVenue(({ name, plan }) => ({ name, plan }));
+  const { id, name, plan } = useVenue(({ id, name, plan }) => ({ id, name, plan }));
   const today = useToday();
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>('today');
   // Null follows the clock, so a screen left open overnight moves on to the new day.
@@ -35,8 +36,9 @@ export function AnalyticsScreen(): ReactNode {
   const day = pickedDay ?? today;
   const range = rangeQuery(choice, today);
   function exportTable(): void {
-    if (tab === 'today') csv.run('events', { from: day, to: day });
-    else csv.run('sessions', { ...range, ...sorting });
+    if (tab === 'today')
+      csv.run(`events-${day}.csv`, () => api.exportEvents({ id }, { from: day, to: day }));
+    else csv.run('sessions.csv', () => api.exportSessions({ id }, { ...range, ...sorting }));
   }
 
   const tabChoice = (

@@ -1,31 +1,40 @@
-import type { SessionRecord } from '@vqc/models';
+import type { ListedSession, SessionRecord } from '@vqc/models';
+import { type VenueClock, venueDay } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
 import { iso } from '../../core/time';
-import type { SessionRow } from '../../db/tables';
+import type { NightColumns, SessionRow } from '../../db/tables';
 import { curveStartingAt, followCurve } from '../curve/curve';
+import { nightOf } from '../curve/night';
+import { forgetSumsFrom } from '../curve/quarters';
 import { scratchOf } from './scratch';
 import type { EndedSession } from './sessions';
 
-/** Stores an ended session's totals, with its peak worked out afresh from its events. */
+export type RecordedSession = EndedSession & NightColumns;
+
+/** Stores an ended session's totals, with its peak and night worked out afresh from its events. */
 export async function saveSession(
   draft: Draft,
   id: string,
   session: Omit<Partial<SessionRow>, 'id'> & Pick<EndedSession, 'startedAt' | 'endedAt'>,
-): Promise<EndedSession> {
+): Promise<RecordedSession> {
   const trx = await draft.query();
   const { startedAt, endedAt, entries, exits, presentAtEnd, recountedAt, resetBy, amended } =
     session;
   const { settledCurve } = scratchOf(draft);
-  const known = settledCurve?.from === startedAt ? settledCurve : curveStartingAt(startedAt);
-  const { peak } = await followCurve(trx, draft.venue.id, known, endedAt);
+  const isOwn = settledCurve?.from === startedAt && settledCurve.to <= endedAt;
+  const known = isOwn ? settledCurve : curveStartingAt(startedAt);
+  const curve = await followCurve(trx, draft.venue.id, known, endedAt);
+  const { breaches: _, ...night } = nightOf(curve, 'ended');
+  forgetSumsFrom(draft, endedAt);
   draft.setVenue({ historyVersion: draft.venue.historyVersion + 1 });
   const row = await trx
     .updateTable('sessions')
-    .set({ endedAt, entries, exits, peak, presentAtEnd, recountedAt, resetBy, amended })
+    .set({ endedAt, entries, exits, presentAtEnd, recountedAt, resetBy, amended })
+    .set({ peak: curve.peak, ...night })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...row, endedAt };
+  return { ...row, ...night, endedAt };
 }
 
 export async function saveAmendments(draft: Draft): Promise<void> {
@@ -48,5 +57,22 @@ export function sessionView(session: EndedSession): SessionRecord {
     amended: session.amended === 1,
     name,
     note,
+  };
+}
+
+/** The night is not stored, so that it follows a change of the venue's zone or start of day. */
+export function sessionRecord(session: RecordedSession, clock: VenueClock): ListedSession {
+  const { entries, exits, peak, capacity, overCapacityMs, mostOver } = session;
+  const night = venueDay(session.openedAt, clock);
+  return {
+    ...sessionView(session),
+    openedAt: iso(session.openedAt),
+    closedAt: iso(session.closedAt),
+    night,
+    day: night,
+    quiet: entries + exits + peak === 0,
+    capacity,
+    overCapacityMs,
+    mostOver,
   };
 }

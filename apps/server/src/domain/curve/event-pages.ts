@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { Refusal } from '../../core/refusals';
 import type { Db, EventRow } from '../../db/tables';
 
 const PAGE_SIZE = 1000;
@@ -11,21 +12,26 @@ export interface TimeRange {
 
 export interface EventSpan extends TimeRange {
   venueId: string;
+  /** Stops the reading once nobody waits for it. */
+  signal?: AbortSignal;
 }
 
 type Ordered<Column extends keyof EventRow> = Pick<EventRow, Column | 'at' | 'version'>;
 
-/**
- * A venue's events in the order in which they were made. SQLite reads on the event loop, so other
- * work gets its turn between pages.
- */
+/** SQLite reads on the event loop, so a long reading lets other work have a turn between pages. */
+export async function giveWay(signal?: AbortSignal): Promise<void> {
+  await setImmediate();
+  if (signal?.aborted) throw new Refusal(499, 'abandoned', 'Nobody waits for this answer');
+}
+
+/** A venue's events in the order in which they were made. */
 export async function* eventPages<Column extends keyof EventRow>(
   db: Db,
-  { venueId, from, to }: EventSpan,
+  { venueId, from, to, signal }: EventSpan,
   columns: readonly Column[],
 ): AsyncGenerator<Ordered<Column>[]> {
   const selection = new Set<keyof EventRow>([...columns, 'at', 'version']);
-  for (let last = { at: from, version: -1 }; ; await setImmediate()) {
+  for (let last = { at: from, version: -1 }; ; await giveWay(signal)) {
     const page: Ordered<Column>[] = await db
       .selectFrom('events')
       .select([...selection])

@@ -1,22 +1,30 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
-import type { RangeQuery, SortedRangeQuery } from '@vqc/models';
+import type { FileQuery, SortedFileQuery } from '@vqc/models';
+import { MINUTE_MS } from '@vqc/models/limits';
+import { venueDay } from '@vqc/rules';
 import { stringify } from 'csv-stringify/sync';
 import { planLimit, Refusal } from '../../core/refusals';
-import { eventPages, type TimeRange } from '../../domain/curve/event-pages';
-import { readDoorNames } from './analytics';
-import { localTimes } from './clock';
+import type { RecordedSession } from '../../domain/count/session-records';
+import { timeWriter } from '../../domain/curve/clock';
+import { eventPages, giveWay, type TimeRange } from '../../domain/curve/event-pages';
+import type { CsvFile } from '../call';
+import { readDoorNames } from './door-names';
 import { CORRECTIONS } from './events';
 import { endOfNow, readRange, type Scope } from './range';
-import { sessionsIn, sorted } from './sessions';
+import { isCounted, type Sessions, sessionsIn, sorted } from './sessions';
 
 /** Numbers must stay numbers: as text, a negative one would be escaped like a formula. */
 type Page = (string | number)[][];
 
 const SESSIONS_PER_PAGE = 500;
+const HEADERS = {
+  events: 'timestamp,kind,delta,present_after,device',
+  sessions: 'started,ended,entries,exits,peak',
+  nights: 'venue,night,name,opened,closed,entries,exits,peak,capacity,minutes_over,joined,admitted',
+};
 
 /** The next page is read only when the client has taken this one, so memory stays flat. */
-async function csvFile(columns: string[], pages: AsyncGenerator<Page>): Promise<Readable> {
+async function csvFile(table: keyof typeof HEADERS, pages: AsyncGenerator<Page>): Promise<CsvFile> {
   const { value: first } = await pages.next();
   if (!first?.length) throw new Refusal(404, 'no_data', 'No data for this period');
   const format = {
@@ -25,23 +33,23 @@ async function csvFile(columns: string[], pages: AsyncGenerator<Page>): Promise<
     quoted_match: /[\r\n;\t]/,
   } as const;
   async function* text(): AsyncGenerator<string> {
-    yield stringify([columns, ...first], { ...format, bom: true });
+    yield stringify([HEADERS[table].split(','), ...first], { ...format, bom: true });
     for await (const page of pages) yield stringify(page, format);
   }
-  return Readable.from(text(), { objectMode: false });
+  return { fileName: `${table}.csv`, content: Readable.from(text(), { objectMode: false }) };
 }
 
-/** It ends at the moment of asking, or a busy door could keep a file growing. */
-function exportedRange(query: RangeQuery, scope: Scope): TimeRange {
+function exportedRange(query: FileQuery, scope: Scope): TimeRange {
   if (scope.plan !== 'pro') throw planLimit('export');
-  const { from, to } = readRange(query, scope);
-  return { from, to: Math.min(to, endOfNow(scope)) };
+  return readRange(query, scope);
 }
 
-export async function exportEvents(scope: Scope, query: RangeQuery): Promise<Readable> {
-  const span = { venueId: scope.venue.id, ...exportedRange(query, scope) };
+export async function exportEvents(scope: Scope, query: FileQuery): Promise<CsvFile> {
+  const { from, to } = exportedRange(query, scope);
+  // It ends at the moment of asking, or a busy door could keep the file growing.
+  const span = { venueId: scope.venue.id, from, to: Math.min(to, endOfNow(scope)) };
   const names = await readDoorNames(scope);
-  const local = localTimes(scope.venue.timeZone);
+  const time = timeWriter(scope.venue.timeZone, query.times);
   async function* pages(): AsyncGenerator<Page> {
     for await (const page of eventPages(scope.db, span, [
       'kind',
@@ -52,7 +60,7 @@ export async function exportEvents(scope: Scope, query: RangeQuery): Promise<Rea
       const rows = page
         .filter(({ kind, delta }) => delta !== 0 || CORRECTIONS.includes(kind))
         .map(({ at, kind, delta, presentAfter, deviceId }) => [
-          local(at),
+          time(at),
           kind,
           delta,
           presentAfter,
@@ -61,29 +69,83 @@ export async function exportEvents(scope: Scope, query: RangeQuery): Promise<Rea
       if (rows.length > 0) yield rows;
     }
   }
-  return csvFile(['timestamp', 'kind', 'delta', 'present_after', 'device'], pages());
+  return csvFile('events', pages());
 }
 
-export async function exportSessions(scope: Scope, query: SortedRangeQuery): Promise<Readable> {
-  const sessions = sessionsIn(scope, exportedRange(query, scope)).where(
-    'endedAt',
-    '<',
-    endOfNow(scope),
-  );
-  const local = localTimes(scope.venue.timeZone);
+/** Those that had ended by the moment of asking: a reset would shift the pages. */
+async function* sessionPages(
+  scope: Scope,
+  sessions: Sessions,
+  query: SortedFileQuery,
+): AsyncGenerator<RecordedSession[]> {
+  const ended = sorted(sessions.where('endedAt', '<', endOfNow(scope)), query);
+  for (let offset = 0; ; offset += SESSIONS_PER_PAGE) {
+    const page = await ended.limit(SESSIONS_PER_PAGE).offset(offset).execute();
+    if (page.length > 0) yield page;
+    if (page.length < SESSIONS_PER_PAGE) return;
+    await giveWay();
+  }
+}
+
+export async function exportSessions(scope: Scope, query: SortedFileQuery): Promise<CsvFile> {
+  const sessions = sessionsIn(scope, exportedRange(query, scope));
+  const time = timeWriter(scope.venue.timeZone, query.times);
   async function* pages(): AsyncGenerator<Page> {
-    for (let offset = 0; ; offset += SESSIONS_PER_PAGE) {
-      const page = await sorted(sessions, query).limit(SESSIONS_PER_PAGE).offset(offset).execute();
-      yield page.map(({ startedAt, endedAt, entries, exits, peak }) => [
-        local(startedAt),
-        local(endedAt),
-        entries,
-        exits,
-        peak,
+    for await (const page of sessionPages(scope, sessions, query)) {
+      yield page.map((row) => [
+        time(row.startedAt),
+        time(row.endedAt),
+        row.entries,
+        row.exits,
+        row.peak,
       ]);
-      if (page.length < SESSIONS_PER_PAGE) return;
-      await setImmediate();
     }
   }
-  return csvFile(['started', 'ended', 'entries', 'exits', 'peak'], pages());
+  return csvFile('sessions', pages());
+}
+
+async function countTickets({ db }: Scope, sessionId: string): Promise<number[]> {
+  const { joined, admitted } = await db
+    .selectFrom('tickets')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('joined'),
+      fn.countAll<number>().filterWhere('status', '=', 'admitted').as('admitted'),
+    ])
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirstOrThrow();
+  await giveWay();
+  return [joined, admitted];
+}
+
+async function* nightPages(scope: Scope, query: SortedFileQuery): AsyncGenerator<Page> {
+  const { venue } = scope;
+  const sessions = sessionsIn(scope, exportedRange(query, scope)).where(isCounted);
+  const time = timeWriter(venue.timeZone, query.times);
+  for await (const page of sessionPages(scope, sessions, query)) {
+    const rows: Page = [];
+    for (const { id, name, openedAt, closedAt, ...night } of page) {
+      rows.push([
+        venue.name,
+        venueDay(openedAt, venue),
+        name ?? '',
+        time(openedAt),
+        time(closedAt),
+        night.entries,
+        night.exits,
+        night.peak,
+        night.capacity,
+        Math.ceil(night.overCapacityMs / MINUTE_MS),
+        ...(await countTickets(scope, id)),
+      ]);
+    }
+    yield rows;
+  }
+}
+
+/** One venue after another, each on its own clock. */
+export async function exportNights(scopes: Scope[], query: SortedFileQuery): Promise<CsvFile> {
+  async function* pages(): AsyncGenerator<Page> {
+    for (const scope of scopes) yield* nightPages(scope, query);
+  }
+  return csvFile('nights', pages());
 }

@@ -1,17 +1,41 @@
-import type { SelectQueryBuilder } from 'kysely';
-import type { Db, EventRow, Tables } from '../../db/tables';
-import type { EventSpan } from '../../domain/curve/event-pages';
-
-export function eventsIn(
-  db: Db,
-  { venueId, from, to }: EventSpan,
-): SelectQueryBuilder<Tables, 'events', object> {
-  return db
-    .selectFrom('events')
-    .where('venueId', '=', venueId)
-    .where('at', '>=', from)
-    .where('at', '<', to);
-}
+import type { InputOf, ReplyOf } from '@vqc/models';
+import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
+import { iso } from '../../core/time';
+import type { EventRow } from '../../db/tables';
+import { readDoorNames } from './door-names';
+import { readDay, type Scope, visiblePart } from './range';
 
 /** These are rows of a table or a file even when they changed nothing. A press refused whole is not. */
 export const CORRECTIONS: readonly EventRow['kind'][] = ['undo', 'recount'];
+
+/** The rows of the day's CSV file. */
+export async function listEvents(
+  scope: Scope,
+  query: InputOf<'listEvents'>,
+): Promise<ReplyOf<'listEvents'>> {
+  const { date, offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
+  const { from, to } = visiblePart(readDay(date, scope), scope);
+  const listed = scope.db
+    .selectFrom('events')
+    .where('venueId', '=', scope.venue.id)
+    .where('at', '>=', from)
+    .where('at', '<', to)
+    .where((event) => event('delta', '<>', 0).or('kind', 'in', CORRECTIONS));
+  const rows = await listed
+    .select(['id', 'at', 'kind', 'delta', 'presentAfter', 'deviceId'])
+    .orderBy('at')
+    .orderBy('version')
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  const { total } = await listed
+    .select(({ fn }) => fn.countAll<number>().as('total'))
+    .executeTakeFirstOrThrow();
+  const names = await readDoorNames(scope);
+  const events = rows.map((row) => ({
+    ...row,
+    at: iso(row.at),
+    device: names.get(row.deviceId) ?? row.deviceId,
+  }));
+  return { events, offset, total };
+}

@@ -1,43 +1,84 @@
-import { setImmediate } from 'node:timers/promises';
-import type { LineReport, TicketStatus } from '@vqc/models';
-import { sql } from 'kysely';
-import type { Db } from '../../db/tables';
+import type { LineCost, LineReport, TicketStatus } from '@vqc/models';
+import type { TicketRow } from '../../db/tables';
+import { giveWay, type TimeRange } from '../../domain/curve/event-pages';
+import { median } from './median';
+import type { Scope } from './range';
 
-/** A wait ends at the call, or at the door for someone admitted before it. */
-const waitMs = sql<number>`coalesce("calledAt", case when status = 'admitted' then "endedAt" end) - "joinedAt"`;
+const TICKETS_PER_PAGE = 2000;
+const COLUMNS = [
+  'seq',
+  'status',
+  'joinedAt',
+  'calledAt',
+  'endedAt',
+  'expiryCause',
+  'turnAtJoining',
+] as const;
+type PastTicket = Pick<TicketRow, (typeof COLUMNS)[number]>;
+
+export interface LineHistory {
+  figures: LineReport;
+  cost: Omit<LineCost, 'percentFull'>;
+  /** The spans in which anyone was waiting, oldest first. */
+  waits: TimeRange[];
+}
+
+async function* ticketPages(scope: Scope, sessionId: string): AsyncGenerator<PastTicket[]> {
+  for (let after = 0; ; await giveWay(scope.signal)) {
+    const page = await scope.db
+      .selectFrom('tickets')
+      .select(COLUMNS)
+      .where('sessionId', '=', sessionId)
+      .where('seq', '>', after)
+      .orderBy('seq')
+      .limit(TICKETS_PER_PAGE)
+      .execute();
+    yield page;
+    const last = page[TICKETS_PER_PAGE - 1];
+    if (!last) return;
+    after = last.seq;
+  }
+}
 
 /** What became of the tickets that joined during a session. */
-export async function reportLine(db: Db, sessionId: string): Promise<LineReport> {
-  const tickets = db.selectFrom('tickets').where('sessionId', '=', sessionId);
-  const groups = await tickets
-    .select(({ fn }) => [
-      'status',
-      fn.countAll<number>().as('count'),
-      fn.count<number>(waitMs).as('waits'),
-      fn.max<number | null>(waitMs).as('longest'),
-    ])
-    .groupBy('status')
-    .execute();
-  const countOf = (status: TicketStatus): number =>
-    groups.find((group) => group.status === status)?.count ?? 0;
-  const waits = groups.reduce((sum, group) => sum + group.waits, 0);
+export async function readLine(scope: Scope, sessionId: string): Promise<LineHistory> {
+  const counts = new Map<TicketStatus, number>();
+  const waits: TimeRange[] = [];
+  const waitsMs: number[] = [];
+  const errorsMs: number[] = [];
+  let [joined, stayedAway] = [0, 0];
 
-  // A line of 50,000 takes SQLite a while, so presses get a turn between its two readings.
-  await setImmediate();
-  const middle = await tickets
-    .select(waitMs.as('ms'))
-    .where(waitMs, 'is not', null)
-    .orderBy('ms')
-    .limit(2 - (waits % 2))
-    .offset(Math.max(0, Math.floor((waits - 1) / 2)))
-    .execute();
-  return {
-    joined: groups.reduce((sum, group) => sum + group.count, 0),
+  function add(ticket: PastTicket): void {
+    const { status, joinedAt, calledAt, endedAt, turnAtJoining } = ticket;
+    joined += 1;
+    counts.set(status, (counts.get(status) ?? 0) + 1);
+    if (status === 'expired' && ticket.expiryCause === 'window') stayedAway += 1;
+    // A wait ends at the call, or at the door for someone admitted before it.
+    const turnAt = calledAt ?? (status === 'admitted' ? endedAt : null);
+    if (turnAt !== null) waitsMs.push(turnAt - joinedAt);
+    if (calledAt !== null && turnAtJoining !== null)
+      errorsMs.push(Math.abs(calledAt - turnAtJoining));
+
+    const to = calledAt ?? endedAt ?? Infinity;
+    const newest = waits.at(-1);
+    if (newest && joinedAt <= newest.to) newest.to = Math.max(newest.to, to);
+    else waits.push({ from: joinedAt, to });
+  }
+  for await (const page of ticketPages(scope, sessionId)) page.forEach(add);
+
+  const countOf = (status: TicketStatus): number => counts.get(status) ?? 0;
+  const figures = {
+    joined,
     admitted: countOf('admitted'),
     noShows: countOf('noshow'),
     left: countOf('left'),
     expired: countOf('expired'),
-    medianWaitMs: waits > 0 ? middle.reduce((sum, { ms }) => sum + ms, 0) / middle.length : null,
-    longestWaitMs: waits > 0 ? Math.max(...groups.map(({ longest }) => longest ?? 0)) : null,
+    medianWaitMs: median(waitsMs),
+    longestWaitMs: waitsMs.length > 0 ? waitsMs.reduce((most, ms) => Math.max(most, ms)) : null,
   };
+  const cost = {
+    gaveUp: countOf('left') + countOf('noshow') + stayedAway,
+    medianForecastErrorMs: median(errorsMs),
+  };
+  return { figures, cost, waits };
 }

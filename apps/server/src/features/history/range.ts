@@ -4,8 +4,8 @@ import { addDays, daysBetween, venueDay } from '@vqc/rules';
 import { DateTime } from 'luxon';
 import { badInput, planLimit } from '../../core/refusals';
 import type { Db, VenueRow } from '../../db/tables';
+import { dayStart, daysLater, hourStart } from '../../domain/curve/clock';
 import type { TimeRange } from '../../domain/curve/event-pages';
-import { dayStart, daysLater, hourStart } from './clock';
 
 /** A venue as one request sees it. */
 export interface Scope {
@@ -13,6 +13,8 @@ export interface Scope {
   venue: VenueRow;
   plan: Plan;
   now: number;
+  /** Aborts once nobody waits for the answer. */
+  signal: AbortSignal;
 }
 
 export const ALL_TIME: TimeRange = { from: -8.64e15, to: 8.64e15 };
@@ -75,11 +77,15 @@ export function horizon({ plan, now, venue }: Scope): number {
   return hourStart(now - FREE_PLAN.historyDays * DAY_MS, venue.timeZone);
 }
 
-/** The part of a range that the plan shows. A range that it hides altogether is refused. */
-export function visiblePart({ from, to }: TimeRange, scope: Scope): TimeRange {
-  const earliest = horizon(scope);
-  if (to <= earliest) throw planLimit('history');
-  return { from: Math.max(from, earliest), to };
+/** Refuses a range that the plan hides altogether. */
+export function unlessHidden(range: TimeRange, scope: Scope): TimeRange {
+  if (range.to <= horizon(scope)) throw planLimit('history');
+  return range;
+}
+
+export function visiblePart(range: TimeRange, scope: Scope): TimeRange {
+  const { from, to } = unlessHidden(range, scope);
+  return { from: Math.max(from, horizon(scope)), to };
 }
 
 /** Moves a time back by the length of a range: in whole days of the venue's clock for dates. */

@@ -1,96 +1,106 @@
-import type { Correction, ListedSession, SessionReport } from '@vqc/models';
-import { daysBetween, venueDay } from '@vqc/rules';
+import type { SessionReport } from '@vqc/models';
 import { iso, isoOrNull } from '../../core/time';
-import { readDoorNames } from './analytics';
-import { readCapacities } from './capacities';
-import { drawCurve, listPeriods } from './curve';
-import { CORRECTIONS } from './events';
-import { reportLine } from './line-report';
+import type { VenueState } from '../../core/venue-state';
+import { readAuthorNames } from '../../domain/access/names';
+import { listCorrections } from './corrections';
+import { readDoorNames } from './door-names';
+import { drawCurve, listPeriods } from './graph';
 import { horizon, type Scope } from './range';
-import { firstEntryAt, sessionsIn, sorted, toListed } from './sessions';
+import { readUsual } from './usual';
 import { type WalkedSession, walkSession } from './walked-session';
 
-/** Over a year of nights, or a fortnight of a venue that resets every hour. */
-const SESSIONS_SEARCHED = 400;
-
-async function previousOnWeekday(
+async function reportDoors(
   scope: Scope,
-  { row, session }: WalkedSession,
-): Promise<ListedSession | null> {
-  const earlier = await sorted(sessionsIn(scope, { from: horizon(scope), to: row.startedAt }), {})
-    .select(firstEntryAt)
-    .where('entries', '>', 0)
-    .limit(SESSIONS_SEARCHED)
-    .execute();
-  const found = earlier.find((each) => {
-    const days = daysBetween(venueDay(each.firstEntryAt, scope.venue), session.day);
-    return days > 0 && days % 7 === 0;
-  });
-  return found ? toListed(found, scope) : null;
-}
+  state: VenueState,
+  { log, night }: WalkedSession,
+): Promise<Pick<SessionReport, 'doors' | 'shifts' | 'silences'>> {
+  const earliest = horizon(scope);
+  const names = await readDoorNames(scope);
+  const door = (deviceId: string) => ({ deviceId, name: names.get(deviceId) ?? null });
+  const shifts = [...log.shifts.values()].flat().filter(({ last }) => last >= earliest);
+  const authors = await readAuthorNames(
+    scope.db,
+    shifts.map(({ userId }) => userId),
+  );
+  const open = { from: Math.max(night.openedAt, earliest), to: night.closedAt };
+  const silences: { deviceId: string; from: number; to: number | null }[] = state && open ? [] : []; // SILENCES
 
-async function listCorrections(scope: Scope, times: number[]): Promise<Correction[]> {
-  if (times.length === 0) return [];
-  const rows = await scope.db
-    .selectFrom('events')
-    .leftJoin('users', 'users.id', 'events.userId')
-    .select(['events.id', 'kind', 'at', 'delta', 'presentAfter', 'email'])
-    .where('venueId', '=', scope.venue.id)
-    .where('at', 'in', times)
-    .where('kind', 'in', CORRECTIONS)
-    .$narrowType<{ kind: Correction['kind'] }>()
-    .orderBy('at', 'desc')
-    .orderBy('version', 'desc')
-    .limit(times.length)
-    .execute();
-  return rows.map((row) => ({ ...row, at: iso(row.at) }));
+  return {
+    doors: [...log.shifts]
+      .map(([deviceId, own]) => ({
+        ...door(deviceId),
+        entries: own.reduce((sum, shift) => sum + shift.entries, 0),
+        exits: own.reduce((sum, shift) => sum + shift.exits, 0),
+      }))
+      .sort((one, next) => next.entries - one.entries || next.exits - one.exits),
+    shifts: shifts
+      .sort((one, next) => one.first - next.first)
+      .map(({ deviceId, userId, first, last, entries, exits }) => ({
+        ...door(deviceId),
+        author: authors.get(userId)?.name ?? null,
+        from: iso(first),
+        to: iso(last),
+        entries,
+        exits,
+      })),
+    silences: silences.map(({ deviceId, from, to }) => ({
+      ...door(deviceId),
+      from: iso(from),
+      to: isoOrNull(to),
+    })),
+  };
 }
 
 /** Totals and the verdict on capacity always cover the whole session, even where the plan hides its start. */
 export async function reportSession(
   scope: Scope,
+  state: VenueState,
   sessionId: string,
   compare?: string,
 ): Promise<SessionReport> {
-  const capacities = await readCapacities(scope);
-  const own = await walkSession(scope, sessionId, capacities);
-  const other = compare ? await walkSession(scope, compare, capacities) : null;
-  const { row, line, session } = own;
+  const own = await walkSession(scope, sessionId);
+  const other = compare ? await walkSession(scope, compare) : null;
+  const { row, session, curve, log, night, line } = own;
+  const { waited, refusedExits, latePresses } = log;
   const earliest = horizon(scope);
-  const names = await readDoorNames(scope);
-  const resetter = await scope.db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', row.resetBy)
-    .executeTakeFirst();
-  const { capacityAtPeak, overCapacityMs, mostOver, undos, recounts, refusedExits, latePresses } =
-    line;
+  const [resetter] = (await readAuthorNames(scope.db, [row.resetBy])).values();
+  const graph = drawCurve(scope, own, other);
+  const corrections = await listCorrections(scope, log);
+  const undos = corrections.filter(({ kind }) => kind === 'undo').length;
 
   return {
     session,
+    noteLocked: row.noteRole === 'admin',
+    resetByName: resetter?.name ?? null,
     resetByEmail: resetter?.email ?? null,
-    firstPressAt: isoOrNull(line.firstPressAt),
-    lastPressAt: isoOrNull(line.lastPressAt),
-    peakAt: isoOrNull(line.peakAt),
-    capacityAtPeak,
-    overCapacityMs,
-    mostOver,
-    ...drawCurve(scope, own, other),
+    firstPressAt: isoOrNull(curve.stretches[0]?.first ?? null),
+    lastPressAt: isoOrNull(curve.stretches.at(-1)?.last ?? null),
+    peakAt: isoOrNull(curve.peakAt),
+    capacityAtPeak: curve.capacityAtPeak,
+    overCapacityMs: night.overCapacityMs,
+    mostOver: night.mostOver,
+    breaches: night.breaches.map(({ from, to, most, capacity, countingStopped }) => ({
+      from: iso(from),
+      to: iso(to),
+      most,
+      capacity,
+      countingStopped,
+    })),
+    ...graph,
     ...listPeriods(scope, own),
-    doors: [...line.doors]
-      .map(([deviceId, flow]) => ({ deviceId, name: names.get(deviceId) ?? null, ...flow }))
-      .sort((one, next) => next.entries - one.entries || next.exits - one.exits),
+    ...(await readUsual(scope, own, graph.curveResolution)),
+    ...(await reportDoors(scope, state, own)),
     undos,
-    recounts,
-    corrections: await listCorrections(
-      scope,
-      line.correctedAt.filter((at) => at >= earliest),
-    ),
+    recounts: corrections.length - undos,
+    corrections,
     refusedExits,
     latePresses,
-    line: await reportLine(scope.db, sessionId),
+    line: line.figures,
+    lineCost: {
+      ...line.cost,
+      percentFull: waited.ms > 0 ? Math.round((100 * waited.fullMs) / waited.ms) : null,
+    },
     compared: other?.session ?? null,
-    previousOnWeekday: await previousOnWeekday(scope, own),
-    shownFrom: (line.firstPressAt ?? earliest) < earliest ? iso(earliest) : undefined,
+    shownFrom: night.openedAt < earliest ? iso(earliest) : undefined,
   };
 }

@@ -1,60 +1,60 @@
-import type { ListedSession, SessionPage, SessionQuery, SortedRangeQuery } from '@vqc/models';
-import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
-import { venueDay } from '@vqc/rules';
+import type { ListedSession, SessionPage, SessionQuery } from '@vqc/models';
+import { DAY_MS, DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
-import { badInput } from '../../core/refusals';
+import { badInput, notFound, planLimit } from '../../core/refusals';
 import type { SessionRow, Tables } from '../../db/tables';
-import { sessionView } from '../../domain/count/session-records';
-import type { EndedSession } from '../../domain/count/sessions';
+import { type RecordedSession, sessionRecord } from '../../domain/count/session-records';
 import type { TimeRange } from '../../domain/curve/event-pages';
-import { ALL_TIME, readRange, type Scope, visiblePart } from './range';
+import { ALL_TIME, horizon, readRange, type Scope, unlessHidden } from './range';
 
-type Sessions = SelectQueryBuilder<Tables, 'sessions', object>;
+export type Sessions = SelectQueryBuilder<Tables, 'sessions', object>;
+type Sorting = Pick<SessionQuery, 'sort' | 'order'>;
 
-/** The ended sessions that have a part in a range. */
-export function sessionsIn({ db, venue }: Scope, { from, to }: TimeRange): Sessions {
-  return db
-    .selectFrom('sessions')
-    .where('venueId', '=', venue.id)
+export const isCounted = sql<SqlBool>`entries + exits + peak > 0`;
+
+function sessionsOf({ db, venue }: Scope): Sessions {
+  return db.selectFrom('sessions').where('venueId', '=', venue.id);
+}
+
+/** The ended sessions that opened in a range, less those that closed before the plan's horizon. */
+export function sessionsIn(scope: Scope, { from, to }: TimeRange): Sessions {
+  return sessionsOf(scope)
     .where('startedAt', '<', to)
-    .where('endedAt', '>=', from);
+    .where('openedAt', '>=', from)
+    .where('openedAt', '<', to)
+    .where('closedAt', '>=', horizon(scope));
+}
+
+/** A session of this venue that the plan shows, ended or running. */
+export async function findSession(scope: Scope, sessionId: string): Promise<SessionRow> {
+  const row = await sessionsOf(scope).selectAll().where('id', '=', sessionId).executeTakeFirst();
+  if (!row) throw notFound('Session');
+  if (row.closedAt !== null && row.closedAt < horizon(scope)) throw planLimit('history');
+  return row;
 }
 
 /** Sessions follow one another, so the order of their starts is also that of their ends. */
-function sortKeys({ sort = 'ended' }: SortedRangeQuery): (keyof SessionRow)[] {
+function sortKeys({ sort = 'ended' }: Sorting): (keyof SessionRow)[] {
   return sort === 'started' || sort === 'ended' ? ['startedAt', 'id'] : [sort, 'startedAt', 'id'];
 }
 
 export function sorted(
   sessions: Sessions,
-  query: SortedRangeQuery,
-): SelectQueryBuilder<Tables, 'sessions', EndedSession> {
+  query: Sorting,
+): SelectQueryBuilder<Tables, 'sessions', RecordedSession> {
   const ordered = sortKeys(query).reduce(
     (sofar, key) => sofar.orderBy(key, query.order ?? 'desc'),
     sessions,
   );
-  return ordered.selectAll().$castTo<EndedSession>();
+  return ordered.selectAll().$castTo<RecordedSession>();
 }
 
-/** When the first or the last person of each session came in. Without entries, its start. */
-function entryTime(order: 'asc' | 'desc') {
-  return sql<number>`coalesce((
-    select at from events
-    where events."venueId" = sessions."venueId" and at >= sessions."startedAt"
-      and at < coalesce(sessions."endedAt", ${sql.lit(ALL_TIME.to)})
-      and kind in ('in', 'scan') and "undoneAt" is null
-    order by at ${sql.raw(order)} limit 1
-  ), sessions."startedAt")`;
-}
-
-export const firstEntryAt = entryTime('asc').as('firstEntryAt');
-export const lastEntryAt = entryTime('desc').as('lastEntryAt');
-
-export function toListed(
-  row: EndedSession & { firstEntryAt: number },
-  { venue }: Scope,
-): ListedSession {
-  return { ...sessionView(row), day: venueDay(row.firstEntryAt, venue) };
+/** A session of several days that opened before a range, and was still counting in it. */
+export async function spanningInto(scope: Scope, range: TimeRange): Promise<ListedSession | null> {
+  const earlier = sessionsIn(scope, { from: ALL_TIME.from, to: range.from });
+  const row = await sorted(earlier, {}).limit(1).executeTakeFirst();
+  const spans = row && row.closedAt >= Math.max(range.from, row.openedAt + DAY_MS);
+  return spans ? sessionRecord(row, scope.venue) : null;
 }
 
 async function countOf(sessions: Sessions): Promise<number> {
@@ -69,7 +69,7 @@ async function placeOf(
   query: SessionQuery,
   field: 'cursor' | 'holding',
 ): Promise<number> {
-  const row = await sessionsIn(scope, ALL_TIME)
+  const row = await sessionsOf(scope)
     .selectAll()
     .where('id', '=', query[field] ?? '')
     .executeTakeFirst();
@@ -86,17 +86,21 @@ async function placeOf(
 /** A cursor is the last session seen, so a reset between two pages repeats nothing. */
 export async function listSessions(scope: Scope, query: SessionQuery): Promise<SessionPage> {
   const { limit = DEFAULT_PAGE_SIZE } = query;
-  const matching = sessionsIn(scope, visiblePart(readRange(query, scope), scope));
+  const range = unlessHidden(readRange(query, scope), scope);
+  const inRange = sessionsIn(scope, range);
+  const matching = query.without === 'quiet' ? inRange.where(isCounted) : inRange;
   let { offset = 0 } = query;
   if (query.cursor) offset = (await placeOf(scope, matching, query, 'cursor')) + 1;
   if (query.holding)
     offset = limit * Math.floor((await placeOf(scope, matching, query, 'holding')) / limit);
 
   const page = sorted(matching, query).clearSelect().select('id').limit(limit).offset(offset);
-  const rows = await sorted(scope.db.selectFrom('sessions').where('id', 'in', page), query)
-    .select(firstEntryAt)
-    .execute();
+  const rows = await sorted(
+    scope.db.selectFrom('sessions').where('id', 'in', page),
+    query,
+  ).execute();
   const total = await countOf(matching);
   const next = offset + limit < total ? rows.at(-1)?.id : undefined;
-  return { sessions: rows.map((row) => toListed(row, scope)), offset, total, next };
+  const sessions = rows.map((row) => sessionRecord(row, scope.venue));
+  return { sessions, spanning: await spanningInto(scope, range), offset, total, next };
 }

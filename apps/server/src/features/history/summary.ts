@@ -2,21 +2,19 @@ import type { InputOf, Metric, SessionSummary, SessionSums } from '@vqc/models';
 import { sql } from 'kysely';
 import { iso } from '../../core/time';
 import { chunks } from '../../db/bulk';
+import type { CounterRow } from '../../db/tables';
+import { sessionRecord } from '../../domain/count/session-records';
 import type { TimeRange } from '../../domain/curve/event-pages';
-import { highestCapacity, readCapacities } from './capacities';
-import { horizon, periodEarlier, readRange, type Scope, visiblePart } from './range';
-import { firstEntryAt, lastEntryAt, sessionsIn, sorted, toListed } from './sessions';
+import { horizon, periodEarlier, readRange, type Scope, unlessHidden } from './range';
+import { isCounted, sessionsIn, sorted, spanningInto } from './sessions';
 
 const METRICS: Metric[] = ['entries', 'exits', 'peak'];
+const RANKED = [...METRICS, 'mostOver'] as const;
 const DEFAULT_BARS = 60;
 
-async function sumsIn(
-  scope: Scope,
-  range: TimeRange,
-  endedBy = Number.MAX_SAFE_INTEGER,
-): Promise<SessionSums> {
+async function sumsIn(scope: Scope, range: TimeRange): Promise<SessionSums> {
   return sessionsIn(scope, range)
-    .where('endedAt', '<=', endedBy)
+    .where(isCounted)
     .select(({ fn }) => fn.countAll<number>().as('sessions'))
     .select(METRICS.map((metric) => sql<number>`coalesce(sum(${sql.ref(metric)}), 0)`.as(metric)))
     .executeTakeFirstOrThrow();
@@ -29,38 +27,38 @@ async function sumsIn(
 export async function summarize(
   scope: Scope,
   query: InputOf<'getSessionSummary'>,
+  counter: CounterRow,
 ): Promise<SessionSummary> {
-  const asked = readRange(query, scope);
-  const range = visiblePart(asked, scope);
+  const range = unlessHidden(readRange(query, scope), scope);
   const rows = await sorted(sessionsIn(scope, range), { order: 'asc' })
     .clearSelect()
-    .select(['id', 'endedAt', ...METRICS])
+    .select(['id', 'endedAt', ...RANKED])
+    .$narrowType<{ mostOver: number }>()
     .execute();
   const sessionsPerBar = Math.max(1, Math.ceil(rows.length / (query.bars ?? DEFAULT_BARS)));
   const groups = [...chunks(rows, sessionsPerBar)].map((group) => ({
     lastEndedAt: iso(group.at(-1)?.endedAt ?? 0),
-    ids: METRICS.map(
-      (metric) => group.reduce((best, row) => (row[metric] >= best[metric] ? row : best)).id,
-    ),
+    ids: RANKED.flatMap((figure) => {
+      const best = group.reduce((most, row) => (row[figure] >= most[figure] ? row : most));
+      return figure === 'mostOver' && best.mostOver === 0 ? [] : best.id;
+    }),
   }));
 
   const ids = [...new Set(groups.flatMap((group) => group.ids))];
   const picked = sorted(scope.db.selectFrom('sessions').where('id', 'in', ids), { order: 'asc' });
-  const capacities = await readCapacities(scope);
-  const graphed = (
-    ids.length > 0 ? await picked.select([firstEntryAt, lastEntryAt]).execute() : []
-  ).map((row) => ({
-    ...toListed(row, scope),
-    capacity: highestCapacity(capacities, row.firstEntryAt, row.lastEntryAt),
-  }));
+  const graphed = (ids.length > 0 ? await picked.execute() : []).map((row) =>
+    sessionRecord(row, scope.venue),
+  );
 
-  // Compared with the range as it looked one period ago, so half a day never stands against a whole one.
-  const earlier = periodEarlier(query, asked, scope);
-  const before = { from: earlier(asked.from), to: asked.from };
+  // The earlier period ends where this one's records do, so half a week never meets a whole one.
+  const earlier = periodEarlier(query, range, scope);
+  const recordedTo = counter.entries > 0 ? scope.venue.sessionStartedAt : scope.now;
+  const before = { from: earlier(range.from), to: Math.min(range.from, earlier(recordedTo)) };
   const comparable = query.from !== undefined && before.from >= horizon(scope);
   return {
     sums: await sumsIn(scope, range),
-    sumsBefore: comparable ? await sumsIn(scope, before, earlier(scope.now)) : null,
+    sumsBefore: comparable ? await sumsIn(scope, before) : null,
+    spanning: await spanningInto(scope, range),
     sessionsPerBar,
     bars: groups.map(({ lastEndedAt, ids: own }) => ({
       lastEndedAt,

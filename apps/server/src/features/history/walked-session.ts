@@ -1,72 +1,101 @@
-import type { SessionReport } from '@vqc/models';
-import { drawnLevel } from '@vqc/rules';
+import type { ReportedSession } from '@vqc/models';
 import { LRUCache } from 'lru-cache';
-import { notFound, planLimit } from '../../core/refusals';
 import type { SessionRow } from '../../db/tables';
-import { UNSETTLED_MS } from '../../domain/curve/curve';
-import type { Capacities } from './capacities';
+import { sessionRecord } from '../../domain/count/session-records';
+import { type Curve, curveStartingAt, followCurve, UNSETTLED_MS } from '../../domain/curve/curve';
+import type { TimeRange } from '../../domain/curve/event-pages';
+import { type Night, nightOf, PAUSE_MS } from '../../domain/curve/night';
+import { drawnLevel, isTurn } from '../../domain/curve/walk';
+import { type DoorLog, emptyLog, LOGGED_COLUMNS, logEvent, logWaiting } from './door-log';
+import { type LineHistory, readLine } from './line-report';
 import { endOfNow, horizon, type Scope } from './range';
-import { firstEntryAt, toListed } from './sessions';
-import { copyTimeline, startTimeline, type Timeline, walk } from './timeline';
+import { findSession } from './sessions';
+import { partOf, quartersAround, readTimeline, type Timeline } from './timeline';
 
-export interface WalkedSession {
-  row: SessionRow & { firstEntryAt: number };
-  session: SessionReport['session'];
-  line: Timeline;
+interface Walk {
+  curve: Curve;
+  log: DoorLog;
 }
 
-const EVENTS_WORTH_KEEPING = 50_000;
+/** A session, ended or running, with all that its events and tickets say. */
+export interface WalkedSession extends Walk {
+  row: SessionRow;
+  session: ReportedSession;
+  night: Night;
+  /** As far as the plan shows it. */
+  timeline: Timeline;
+  line: LineHistory;
+}
 
-/** For venues that never reset: the settled part of a long walk, to be taken up where it stopped. */
-const longWalks = new LRUCache<string, { historyVersion: number; line: Timeline }>({
-  maxSize: 500_000,
-  sizeCalculation: ({ line }) => line.quarters.length,
-});
+const EVENTS_WORTH_KEEPING = 2000;
 
-async function walkWhole(scope: Scope, row: SessionRow, capacities: Capacities): Promise<Timeline> {
+/** The settled part of a long walk, to be taken up where it stopped. */
+const longWalks = new LRUCache<string, Walk & { historyVersion: number }>({ max: 200 });
+
+async function walkOn(scope: Scope, known: Walk, to: number, waits: TimeRange[]): Promise<Walk> {
+  if (to <= known.curve.to) return known;
+  const log = structuredClone(known.log);
+  const ahead = waits.toReversed();
+  const curve = await followCurve(scope.db, scope.venue.id, known.curve, to, {
+    columns: LOGGED_COLUMNS,
+    signal: scope.signal,
+    see(step, before) {
+      logWaiting(log, ahead, step.at, before);
+      if (!isTurn(step)) logEvent(log, step);
+    },
+  });
+  return { curve, log };
+}
+
+async function walkWhole(scope: Scope, row: SessionRow, waits: TimeRange[]): Promise<Walk> {
   const { historyVersion } = scope.venue;
   const end = row.endedAt ?? endOfNow(scope);
+  const settledTo = Math.min(end, scope.now - UNSETTLED_MS);
   const kept = longWalks.get(row.id);
-  const line =
-    kept?.historyVersion === historyVersion
-      ? copyTimeline(kept.line)
-      : startTimeline(row.startedAt, 0, capacities);
-  await walk(scope, line, Math.min(end, scope.now - UNSETTLED_MS), capacities);
-  if (line.events >= EVENTS_WORTH_KEEPING)
-    longWalks.set(row.id, { historyVersion, line: copyTimeline(line) });
-  return walk(scope, line, end, capacities);
+  const known =
+    kept?.historyVersion === historyVersion && kept.curve.to <= settledTo
+      ? kept
+      : { curve: curveStartingAt(row.startedAt), log: emptyLog(row.startedAt) };
+  const settled = await walkOn(scope, known, settledTo, waits);
+  if (settled.log.events >= EVENTS_WORTH_KEEPING)
+    longWalks.set(row.id, { ...settled, historyVersion });
+
+  const { curve, log: untilLastStep } = await walkOn(scope, settled, end, waits);
+  const log = { ...untilLastStep, waited: { ...untilLastStep.waited } };
+  logWaiting(log, waits.toReversed(), end, curve);
+  return { curve, log };
 }
 
-/** A session of this venue that the plan shows, ended or running. */
-export async function findSession(scope: Scope, sessionId: string): Promise<WalkedSession['row']> {
-  const row = await scope.db
-    .selectFrom('sessions')
-    .selectAll()
-    .select(firstEntryAt)
-    .where('id', '=', sessionId)
-    .where('venueId', '=', scope.venue.id)
-    .executeTakeFirst();
-  if (!row) throw notFound('Session');
-  if (row.endedAt !== null && row.endedAt < horizon(scope)) throw planLimit('history');
-  return row;
-}
-
-export async function walkSession(
-  scope: Scope,
-  sessionId: string,
-  capacities: Capacities,
-): Promise<WalkedSession> {
-  const row = await findSession(scope, sessionId);
-  const line = await walkWhole(scope, row, capacities);
-  const listed = toListed({ ...row, endedAt: row.endedAt ?? line.at }, scope);
-  if (row.endedAt !== null) return { row, line, session: listed };
-
-  const doors = [...line.doors.values()];
+function runningView(scope: Scope, row: SessionRow, walk: Walk, night: Night): ReportedSession {
+  const { curve, log } = walk;
+  const shifts = [...log.shifts.values()].flat();
   const sofar = {
-    entries: doors.reduce((sum, door) => sum + door.entries, 0),
-    exits: doors.reduce((sum, door) => sum + door.exits, 0),
-    peak: line.peak,
-    presentAtEnd: drawnLevel(line.level),
+    entries: shifts.reduce((sum, shift) => sum + shift.entries, 0),
+    exits: shifts.reduce((sum, shift) => sum + shift.exits, 0),
+    peak: curve.peak,
+    presentAtEnd: drawnLevel(curve.level),
   };
-  return { row, line, session: { ...listed, ...sofar, endedAt: null, resetBy: null } };
+  const record = sessionRecord({ ...row, ...night, ...sofar, endedAt: curve.to }, scope.venue);
+  return {
+    ...record,
+    endedAt: null,
+    resetBy: null,
+    openedAt: curve.stretches.length > 0 ? record.openedAt : null,
+    closedAt: curve.to - night.closedAt >= PAUSE_MS ? record.closedAt : null,
+  };
+}
+
+export async function walkSession(scope: Scope, sessionId: string): Promise<WalkedSession> {
+  const row = await findSession(scope, sessionId);
+  const { endedAt } = row;
+  const line = await readLine(scope, sessionId);
+  const walk = await walkWhole(scope, row, line.waits);
+  const night = nightOf(walk.curve, endedAt === null ? 'running' : 'ended');
+  const session =
+    endedAt === null
+      ? runningView(scope, row, walk, night)
+      : sessionRecord({ ...row, ...night, endedAt }, scope.venue);
+  const shown = quartersAround(Math.max(row.startedAt, horizon(scope)), walk.curve.to);
+  const timeline = partOf(await readTimeline(scope, shown), row);
+  return { ...walk, row, session, night, timeline, line };
 }

@@ -1,7 +1,7 @@
-import type { GraphedSession, ListedSession, Metric, SessionSummary } from '@vqc/models';
+import type { ListedSession, Metric, SessionSummary } from '@vqc/models';
 
 /** Of equals, the newest. */
-export function highest(sessions: GraphedSession[], metric: Metric): GraphedSession {
+export function highest(sessions: ListedSession[], metric: Metric): ListedSession {
   return sessions.reduce((best, session) => (session[metric] >= best[metric] ? session : best));
 }
 

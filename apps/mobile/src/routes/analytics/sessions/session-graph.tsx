@@ -1,4 +1,4 @@
-import type { GraphedSession, Metric } from '@vqc/models';
+import type { ListedSession, Metric } from '@vqc/models';
 import { daysBetween } from '@vqc/rules';
 import { formatDate, formatQuantity } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
@@ -17,10 +17,10 @@ const faded = '99';
 
 interface SessionGraphProps {
   room: Room;
-  sessions: GraphedSession[];
+  sessions: ListedSession[];
   metric: Metric;
   chosen: number;
-  onChoose: (session: GraphedSession) => void;
+  onChoose: (session: ListedSession) => void;
 }
 
 export function SessionGraph({

@@ -1,0 +1,17 @@
+import type { CapacityRow, Db } from '../../db/tables';
+
+export type Capacities = Pick<CapacityRow, 'at' | 'maxCapacity'>[];
+
+/** Oldest first. The first also holds for anything earlier. */
+export function readCapacities(db: Db, venueId: string): Promise<Capacities> {
+  return db
+    .selectFrom('capacities')
+    .select(['at', 'maxCapacity'])
+    .where('venueId', '=', venueId)
+    .orderBy('at')
+    .execute();
+}
+
+export function capacityAt(capacities: Capacities, at: number): number {
+  return (capacities.findLast((change) => change.at <= at) ?? capacities[0])?.maxCapacity ?? 0;
+}

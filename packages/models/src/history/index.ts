@@ -1,0 +1,4 @@
+export * from './days';
+export * from './ranges';
+export * from './report';
+export * from './sessions';
