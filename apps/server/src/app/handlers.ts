@@ -18,12 +18,11 @@ export interface HandlerOptions extends AccountOptions {
   verifier?: ReceiptVerifier;
 }
 
-export function allHandlers(context: Context, options: HandlerOptions): Handlers<CallName> {
+export function allHandlers(
+  context: Context,
+  options: HandlerOptions,
+): Handlers<Exclude<CallName, 'health'>> {
   return {
-    async health() {
-      await context.db.selectFrom('counters').select('version').limit(1).execute();
-      return {};
-    },
     async deleteAccount({ caller }) {
       await deleteAccount(context, caller.ownerId);
       return {};

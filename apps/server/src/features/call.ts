@@ -19,7 +19,7 @@ export interface Sender {
   /** Whether the limits on one network hold, which they do unless `RATE_LIMITS` is off. */
   readonly limited: boolean;
   /** It came through a proxy that `TRUST_PROXY` does not name. */
-  readonly viaUntrustedProxy?: boolean;
+  readonly viaUntrustedProxy: boolean;
   /** Aborts once nobody waits for the answer. */
   readonly signal: AbortSignal;
 }

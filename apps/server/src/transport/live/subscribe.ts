@@ -9,7 +9,7 @@ import { beyondPass, requireMember } from '../../domain/access/members';
 import type { Context } from '../../domain/context';
 import { noteContact } from '../../domain/count/doors';
 import { newestTicket } from '../../domain/line/tickets';
-import type { Audience } from './audiences';
+import type { Audience } from './audience';
 import { planTeller } from './plan-news';
 
 interface Listening {
