@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { pnpm, root, run, withProgress } from './commands.js';
+import { buildMessages } from './messages.js';
 import { whenChanged } from './stamps.js';
 
 const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf|wasm|webmanifest)$/;
@@ -95,6 +96,7 @@ const PARTS = {
  * @returns {Promise<void>}
  */
 export async function buildParts(names = []) {
+  await buildMessages();
   const known = Object.keys(PARTS);
   for (const name of names.length > 0 ? names : known) {
     const part = PARTS[name];
