@@ -8,7 +8,26 @@ import { freePort } from '../../../scripts/lib/ports.js';
 import { apiAt, ok } from './people';
 import { type Program, startProgram } from './program';
 
-export const COMMAND = join(root, 'bin/virtual-queue-counter.js');
+/** `npm run test:install` names the one that it has installed. */
+export const COMMAND = process.env.TEST_COMMAND ?? join(root, 'bin/virtual-queue-counter.js');
+
+/** Settings under which a command finds every name on loopback. */
+export const LOOPBACK_NAMES = {
+  NODE_OPTIONS: `--import=${new URL('loopback-names.js', import.meta.url)}`,
+};
+
+export interface Outcome {
+  code: number | null;
+  output: string;
+}
+
+async function outcomeOf(program: Program): Promise<Outcome> {
+  return { code: await program.exited, output: program.output() };
+}
+
+export function runCommand(args: string[], env?: NodeJS.ProcessEnv): Promise<Outcome> {
+  return outcomeOf(startProgram([COMMAND, ...args], env));
+}
 
 export interface ServerProcess {
   url: string;
@@ -25,7 +44,7 @@ export interface ServerProcess {
   /** Signs in with the code that the server prints. */
   signIn(email?: string): Promise<SignIn>;
   /** Runs another command, such as `backup FILE`, with the same settings. */
-  run(...args: string[]): Promise<{ code: number | null; output: string }>;
+  run(...args: string[]): Promise<Outcome>;
   /** Kills it and deletes its folder. */
   close(): Promise<void>;
 }
@@ -39,7 +58,7 @@ export async function startServerProcess(
   const env = { DATA_DIR: folder, PORT: `${await freePort()}`, RATE_LIMITS: 'off', ...settings };
   const url = `http://127.0.0.1:${env.PORT}`;
   const api = apiAt(url);
-  let aheadMs = 0;
+  let aheadMs = Number(settings.CLOCK_AHEAD_MS ?? 0);
 
   function startCommand(...args: string[]): Program {
     const clock = ['--import', new URL('moved-clock.js', import.meta.url).href];
@@ -74,10 +93,7 @@ export async function startServerProcess(
       const [code] = await Promise.all([server.nextCode(email), ok(api.requestCode({ email }))]);
       return ok(api.verifyCode({ email, code }));
     },
-    async run(...args) {
-      const program = startCommand(...args);
-      return { code: await program.exited, output: program.output() };
-    },
+    run: (...args) => outcomeOf(startCommand(...args)),
     async close() {
       await server.program.stop('SIGKILL');
       await rm(folder, { recursive: true, force: true });
