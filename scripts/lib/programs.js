@@ -32,6 +32,19 @@ export async function findOrInstall({ debianPackage, advice, find }) {
   return path;
 }
 
+/**
+ * @param {string} name
+ * @param {string} [debianPackage]
+ * @returns {Promise<string>}
+ */
+export function programPath(name, debianPackage = name) {
+  return findOrInstall({
+    debianPackage,
+    advice: `${name} was not found. Install it, and put it on PATH.`,
+    find: () => findProgram([name]),
+  });
+}
+
 /** @returns {Promise<string>} The browser that tests, benchmarks and pictures drive. */
 export function chromiumPath() {
   return findOrInstall({

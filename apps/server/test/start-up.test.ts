@@ -17,9 +17,15 @@ async function expectRefusal(env, pattern, args = ['serve']) {
 test('--help lists the commands and --version prints the release', async () => {
   const server = await realServer();
   const help = await server.run('--help');
-  for (const command of ['serve', 'demo', 'plan grant', 'backup'])
+  for (const command of ['serve', 'demo', 'setup', 'check', 'plan grant', 'backup', 'restore'])
     expect(help.output).toContain(command);
   expect(await server.run('--version')).toEqual({ code: 0, output: `${version}\n` });
+});
+
+test('a command with a missing word or a stray option is refused', async () => {
+  for (const args of [['restore'], ['setup', 'door.example.com'], ['serve', '--keep', '3']]) {
+    await expectRefusal({}, /--help/, args);
+  }
 });
 
 test('a bad setting gets one line that names it', async () => {
@@ -30,6 +36,7 @@ test('a bad setting gets one line that names it', async () => {
     PUBLIC_URL: 'door.example.com',
     DATABASE_URL: 'mysql://127.0.0.1/db',
     SMTP_URL: '127.0.0.1',
+    OWNERS: 'ana@example.com; bo@example.com',
     TRUST_PROXY: 'my proxy',
     RATE_LIMITS: 'maybe',
     METRICS_PORT: '70000',

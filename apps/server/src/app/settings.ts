@@ -1,6 +1,6 @@
 import { isIP, isIPv4 } from 'node:net';
 import { resolve } from 'node:path';
-import { codeRequestSchema } from '@vqc/models';
+import { newEmail } from '@vqc/models';
 import { cleanEmail } from '@vqc/rules';
 import { type InferType, object, string } from 'yup';
 
@@ -21,7 +21,7 @@ function listedEmails(list: string): string[] {
 
 function listsEmails(list: string): boolean {
   const emails = listedEmails(list);
-  return emails.length > 0 && emails.every((email) => codeRequestSchema.isValidSync({ email }));
+  return emails.length > 0 && emails.every((email) => newEmail.isValidSync(email));
 }
 
 const port = string().test(

@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import { codeRequestSchema } from '@vqc/models';
+import { newEmail } from '@vqc/models';
 import { cleanEmail } from '@vqc/rules';
 
 export interface Site {
@@ -34,6 +34,6 @@ function readDomain(typed: string): string {
 export function readSite(domain: string, email: string): Site {
   return {
     domain: readDomain(domain),
-    email: cleanEmail(codeRequestSchema.validateSync({ email }).email),
+    email: newEmail.label('EMAIL').validateSync(cleanEmail(email)),
   };
 }
