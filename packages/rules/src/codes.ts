@@ -1,6 +1,8 @@
 /** Crockford's base 32: no I, L, O or U, so nothing in it looks like anything else in it. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
+/** How long a sign-in code works. */
+export const SIGN_IN_CODE_MINUTES = 10;
 /** Longer than an invite's, since anyone may try one with no account. */
 export const PASS_CODE_LENGTH = 12;
 

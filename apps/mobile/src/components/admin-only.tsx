@@ -7,13 +7,21 @@ interface AdminOnlyProps {
   children: ReactNode;
 }
 
-/** Leads staff to the Counter, whether they came by a link or have just lost the role. */
-export function AdminOnly({ children }: AdminOnlyProps): ReactNode {
-  const { id, role } = useVenue((venue) => ({ id: venue.id, role: venue.role }));
+interface OnlyIfProps extends AdminOnlyProps {
+  allowed: boolean;
+}
+
+/** Leads anyone else to the Counter, whether they came by a link or have just lost the role. */
+export function OnlyIf({ allowed, children }: OnlyIfProps): ReactNode {
+  const id = useVenue((venue) => venue.id);
   useFocusEffect(
     useCallback(() => {
-      if (role !== 'admin') router.navigate(venuePath(id, 'counter'));
-    }, [id, role]),
+      if (!allowed) router.navigate(venuePath(id, 'counter'));
+    }, [id, allowed]),
   );
-  return role === 'admin' && children;
+  return allowed && children;
+}
+
+export function AdminOnly({ children }: AdminOnlyProps): ReactNode {
+  return <OnlyIf allowed={useVenue(({ role }) => role === 'admin')}>{children}</OnlyIf>;
 }

@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from '@vqc/models/limits';
-import { cleanCode, codeProblem } from '@vqc/rules';
+import { cleanCode, codeProblem, PASS_CODE_LENGTH } from '@vqc/rules';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Button, type ButtonVariant } from './button';
@@ -18,11 +18,13 @@ export function InviteCodeForm({ variant, autoFocus, onLeave }: InviteCodeFormPr
 
   function submit(): void {
     const code = cleanCode(typed);
-    const found = codeProblem(code, CODE_LENGTH.invite);
+    // With a character too few or too many, it is still nearer to the length that was meant.
+    const isPass = code.length > (CODE_LENGTH.invite + PASS_CODE_LENGTH) / 2;
+    const found = codeProblem(code, isPass ? PASS_CODE_LENGTH : CODE_LENGTH.invite);
     setProblem(found);
     if (found) return;
     onLeave?.();
-    router.push(`/invite/${code}`);
+    router.push(isPass ? `/pass/${code}` : `/invite/${code}`);
   }
 
   return (
@@ -30,7 +32,7 @@ export function InviteCodeForm({ variant, autoFocus, onLeave }: InviteCodeFormPr
       <Field
         code
         label="Invite code"
-        hint={`${CODE_LENGTH.invite} characters, or paste the link.`}
+        hint="The code of an invite or a door pass, or its link."
         error={problem ?? undefined}
         value={typed}
         autoFocus={autoFocus}

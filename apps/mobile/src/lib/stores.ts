@@ -1,12 +1,13 @@
 import '@/platform/random';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Api, createApi } from '@vqc/api';
-import { createAccountStore } from '@vqc/stores/account/account';
+import { ACCOUNT_KEY, createAccountStore } from '@vqc/stores/account/account';
 import { createDeviceStore } from '@vqc/stores/account/device';
 import { createVenueListStore } from '@vqc/stores/account/venue-list';
 import { createVenueHub, type VenueHub } from '@vqc/stores/counter/venue-hub';
 import { onForeground } from '@/platform/foreground';
 import { onNetworkChange } from '@/platform/network';
+import { onOtherTabSaved } from '@/platform/other-tabs';
 import { builtServerUrl } from '@/platform/server-url';
 
 export function serverUrl(): string {
@@ -20,7 +21,15 @@ export const api: Api = createApi({
   onUnauthorized: (token) => account.expire(token),
 });
 
-export const account = createAccountStore(api, AsyncStorage);
+export const account = createAccountStore({
+  api,
+  storage: AsyncStorage,
+  sendFarewell: (farewell) =>
+    createApi({
+      baseUrl: () => farewell.serverUrl ?? builtServerUrl,
+      token: () => farewell.token,
+    }).signOut({ deviceId: device.getState().deviceId }),
+});
 export const device = createDeviceStore(AsyncStorage);
 export const venueList = createVenueListStore({
   api,
@@ -40,13 +49,19 @@ export function venueHub(): VenueHub {
       userId: account.getState().user?.userId ?? 'nobody',
       deviceId: device.getState().deviceId,
     },
-    venueList.refresh,
+    // A pass has no list of venues.
+    account.getState().pass ? undefined : venueList.refresh,
   );
   return hub;
 }
 
 function wake(): void {
   if (account.getState().user) venueHub().wake();
+}
+
+function catchUp(): void {
+  wake();
+  account.sendFarewells();
 }
 
 account.subscribe((now, before) => {
@@ -57,10 +72,11 @@ account.subscribe((now, before) => {
 
 /** The root layout shows no screen until this is done. */
 export async function loadStores(): Promise<void> {
-  await Promise.all([account.load(), device.load(), venueList.load()]);
+  await Promise.all([account.load().then(venueList.load), device.load()]);
   // From here on, pending presses are delivered whichever screen is showing.
-  wake();
+  catchUp();
   account.subscribe(wake);
-  onForeground(wake);
-  onNetworkChange(wake);
+  onForeground(catchUp);
+  onNetworkChange(catchUp);
+  onOtherTabSaved(ACCOUNT_KEY, account.load);
 }

@@ -1,13 +1,13 @@
-import { formatQuantity } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
-import { Banner } from '@/components/banner';
+import { UnsentPresses } from './unsent-presses';
 import { Card, Divider } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { LinkRow } from '@/components/link-row';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { account, venueHub } from '@/lib/stores';
+import { showToast } from '@/lib/toast';
 
 const PRESSES_WAIT =
   'Unsent presses stay on this device, and count only once you sign in here again.';
@@ -31,7 +31,7 @@ const questions = {
     message:
       'You leave every venue. A venue with no other member is deleted, with its history. This cannot be undone.',
     confirmLabel: 'Delete my account',
-    pendingFate: 'Unsent presses will never count.',
+    pendingFate: undefined,
   },
 };
 
@@ -51,9 +51,10 @@ export function AccountCard(): ReactNode {
     else setAsked({ question, pending });
   }
 
-  function confirm(question: Question): void {
-    if (question === 'here') account.signOut();
-    else leave.run(question);
+  async function confirm(question: Question): Promise<void> {
+    if (question === 'here') return account.signOut();
+    const done = await leave.run(question);
+    if (done && question === 'delete') showToast('Your account is deleted', 'success');
   }
 
   return (
@@ -75,12 +76,7 @@ export function AccountCard(): ReactNode {
           onConfirm={() => confirm(asked.question)}
           onClose={() => setAsked(null)}
         >
-          {asked.pending > 0 && (
-            <Banner
-              tone="wait"
-              message={`${formatQuantity(asked.pending, 'press', 'presses')} not sent yet. ${questions[asked.question].pendingFate}`}
-            />
-          )}
+          <UnsentPresses count={asked.pending} fate={questions[asked.question].pendingFate} />
         </ConfirmSheet>
       )}
     </Card>

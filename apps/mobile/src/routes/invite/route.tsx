@@ -13,6 +13,7 @@ import { Screen } from '@/components/screen';
 import { SignedIn } from '@/components/signed-in';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
 import { Prose } from '@/components/text';
+import { usePass } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { venuePath } from '@/lib/paths';
@@ -20,10 +21,20 @@ import { account, api, venueList } from '@/lib/stores';
 
 export function InviteRoute(): ReactNode {
   const code = cleanCode(useLocalSearchParams<{ code: string }>().code);
+  const pass = usePass();
   return (
-    <SignedIn otherwise={{ pathname: '/sign-in', params: { invite: code } }}>
+    <SignedIn venueId={pass?.venueId} otherwise={{ pathname: '/sign-in', params: { invite: code } }}>
       <Screen title="Join venue" back="/venues">
-        <Invitation code={code} />
+        {!pass && <Invitation code={code} />}
+        {pass && (
+          <EmptyState
+            icon="mail"
+            title="An invite needs an account"
+            message={`Signing in ends the door pass ${pass.name} on this device.`}
+          >
+            <Button label="Sign in" variant="primary" onPress={account.signOut} />
+          </EmptyState>
+        )}
       </Screen>
     </SignedIn>
   );
@@ -62,7 +73,7 @@ function Invitation({ code }: InvitationProps): ReactNode {
   if (error && !data) return <ErrorState error={error} onRetry={reload} />;
   if (!data) return <LoadingState />;
   return (
-    <Card label="You are invited to" title={data.venueName}>
+    <Card label="You are invited to" plainTitle title={data.venueName}>
       <Badge label={roleNames[data.role]} tone="live" icon="staff" className="self-start" />
       <Prose tone="quiet">{roleAbilities[data.role]}</Prose>
       <Prose tone="quiet">You join as {email}.</Prose>
@@ -71,6 +82,7 @@ function Invitation({ code }: InvitationProps): ReactNode {
         <Prose tone="quiet">Ask an administrator to upgrade. Your invite stays valid.</Prose>
       )}
       <Button label="Join venue" variant="primary" busy={accept.busy} onPress={join} />
+      <Button label="Use another account" variant="plain" onPress={account.signOut} />
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import type { Result } from '@vqc/api';
-import type { PlanStatus } from '@vqc/models';
 import { formatDate } from '@vqc/ui/format';
 import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
@@ -19,6 +18,9 @@ import { billing, type Product } from '@/platform/billing';
 import { planLimits, planNames } from './plans';
 import { usePurchase } from './use-purchase';
 
+/** Whoever has this screen open is often waiting for `plan grant` to be run. */
+const REFRESH_MS = 5000;
+
 export function PlanRoute(): ReactNode {
   const { id, name } = useVenue(({ id, name }) => ({ id, name }));
   return (
@@ -30,12 +32,8 @@ export function PlanRoute(): ReactNode {
   );
 }
 
-async function loadPlan(id: string): Promise<Result<PlanStatus & { products: Product[] }>> {
-  const [[error, status], products] = await Promise.all([
-    api.getPlan({ id }),
-    billing.products().catch(() => []),
-  ]);
-  return error ? [error, null] : [null, { ...status, products }];
+async function loadProducts(): Promise<Result<Product[]>> {
+  return [null, await billing.products().catch(() => [])];
 }
 
 interface PlanDetailsProps {
@@ -44,7 +42,9 @@ interface PlanDetailsProps {
 
 function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
   const { venue } = useOpenVenue();
-  const { data, error, reload } = useFocusLoad(useCallback(() => loadPlan(venueId), [venueId]));
+  const timeZone = useVenue((current) => current.timeZone);
+  const { data, error, reload } = useFocusLoad(useCallback(() => api.getPlan({ id: venueId }), [venueId]), REFRESH_MS);
+  const products = useFocusLoad(loadProducts).data;
   const { upgrade, restore } = usePurchase(venueId, () => Promise.all([reload(), venue.refresh()]));
 
   if (!data) return error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />;
@@ -62,13 +62,13 @@ function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
       {plan === 'free' && proUntil && (
         <Banner
           tone="wait"
-          message={`Pro ended on ${formatDate(proUntil)}. All data is kept, and every door still counts.`}
+          message={`Pro ended on ${formatDate(proUntil, timeZone)}. All data is kept, and every door still counts.`}
         />
       )}
       <Card label="Current plan" title={planNames[plan]}>
         <Prose tone="quiet">
           Held by {holderEmail}
-          {plan === 'pro' && proUntil && ` until ${formatDate(proUntil)}`}.
+          {plan === 'pro' && proUntil && ` until ${formatDate(proUntil, timeZone)}`}.
         </Prose>
         <Divider />
         {Object.entries(uses).map(([name, use]) => (
@@ -92,7 +92,7 @@ function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
             </>
           )}
           {purchasesAvailable &&
-            data.products.map(({ id, description }) => (
+            products?.map(({ id, description }) => (
               <View key={id} className="gap-3">
                 <Prose tone="quiet">{description}</Prose>
                 <Button

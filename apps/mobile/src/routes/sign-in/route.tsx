@@ -9,24 +9,26 @@ import { EmailStep } from './components/email-step';
 
 export function SignInRoute(): ReactNode {
   const { invite } = useLocalSearchParams<{ invite?: string }>();
-  const { user, expired } = useStore(account);
-  const [email, setEmail] = useState('');
-  const [notice, setNotice] = useState<string | null>(null);
+  const { user, pass, expired, awaitedCode } = useStore(account);
+  const [openedAt] = useState(Date.now);
+  const awaited = awaitedCode && awaitedCode.until > openedAt ? awaitedCode : null;
+  const [email, setEmail] = useState(awaited?.email ?? '');
 
   if (user) return <Redirect href={invite ? `/invite/${encodeURIComponent(invite)}` : '/venues'} />;
   return (
     <Screen title="Sign in" back="/">
-      {expired && (
+      {expired && !pass && (
         <Banner
           tone="wait"
           message="You were signed out. Sign in again, and any pending presses will be sent."
         />
       )}
-      {invite && <Banner tone="live" icon="mail" message="Sign in to accept your invite." />}
-      {notice === null && <EmailStep email={email} onChange={setEmail} onSent={setNotice} />}
-      {notice !== null && (
-        <CodeStep email={email} notice={notice} onChangeEmail={() => setNotice(null)} />
+      {expired && pass && (
+        <Banner tone="stop" icon="lock" message="Access removed. Ask for a new door pass." />
       )}
+      {invite && <Banner tone="live" icon="mail" message="Sign in to accept your invite." />}
+      {!awaited && <EmailStep email={email} invite={invite} onChange={setEmail} />}
+      {awaited && <CodeStep email={awaited.email} notice={awaited.notice} invite={invite} />}
     </Screen>
   );
 }

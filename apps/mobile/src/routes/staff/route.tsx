@@ -1,7 +1,8 @@
 import type { Result } from '@vqc/api';
-import type { Invite, Member } from '@vqc/models';
+import type { ReplyOf } from '@vqc/models';
 import { type ReactNode, useCallback, useState } from 'react';
-import { AdminOnly } from '@/components/admin-only';
+import { PassesCard } from './components/passes-card';
+import { ReachNotice } from '@/components/reach-notice';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Panes } from '@/components/panes';
@@ -19,31 +20,23 @@ import { MemberRow } from './components/member-row';
 /** The stream carries no members, and whoever has just sent an invite is waiting to see it used. */
 const REFRESH_MS = 10_000;
 
-interface Staff {
-  members: Member[];
-  invites: Invite[];
+interface Staff extends ReplyOf<'listMembers'>, ReplyOf<'listInvites'>, ReplyOf<'listPasses'> {
   loadedAt: number;
 }
 
 async function loadStaff(id: string): Promise<Result<Staff>> {
-  const [[membersError, members], [invitesError, invites]] = await Promise.all([
+  const [members, invites, passes] = await Promise.all([
     api.listMembers({ id }),
     api.listInvites({ id }),
+    api.listPasses({ id }),
   ]);
-  if (membersError) return [membersError, null];
-  if (invitesError) return [invitesError, null];
-  return [null, { ...members, ...invites, loadedAt: api.serverNow() }];
+  if (members[0]) return members;
+  if (invites[0]) return invites;
+  if (passes[0]) return passes;
+  return [null, { ...members[1], ...invites[1], ...passes[1], loadedAt: api.serverNow() }];
 }
 
 export function StaffRoute(): ReactNode {
-  return (
-    <AdminOnly>
-      <StaffScreen />
-    </AdminOnly>
-  );
-}
-
-function StaffScreen(): ReactNode {
   const { id, name } = useVenue(({ id, name }) => ({ id, name }));
   const { data, error, reload } = useFocusLoad(
     useCallback(() => loadStaff(id), [id]),
@@ -61,24 +54,26 @@ function StaffScreen(): ReactNode {
       {data && <Refusal error={error} />}
       {data && (
         <Panes
-          first={
+          first={<PassesCard passes={data.passes} now={data.loadedAt} onChanged={reload} />}
+          second={
+            <>
             <Card label="Members">
               {data.members.map((member) => (
-                <MemberRow key={member.id} member={member} now={data.loadedAt} onChanged={reload} />
+                <MemberRow key={member.id} member={member} proUserIds={data.proUserIds} now={data.loadedAt} onChanged={reload} />
               ))}
             </Card>
-          }
-          second={
             <Card label="Open invites">
               {data.invites.length === 0 && (
                 <Prose tone="quiet">
                   None. An invite sends the counter to someone's own phone.
                 </Prose>
               )}
+              {data.invites[0] && !inviting && <ReachNotice url={data.invites[0].link} />}
               {data.invites.map((open) => (
                 <InviteRow key={open.code} invite={open} onChanged={reload} />
               ))}
             </Card>
+            </>
           }
         />
       )}

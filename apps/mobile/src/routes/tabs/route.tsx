@@ -4,18 +4,22 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
+import { OnlyIf } from '@/components/admin-only';
 import { TabBar } from './tab-bar';
+import { useTabs } from './use-tabs';
 
 const screenOptions = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };
 
 interface TabPageProps {
+  name: string;
   children: ReactNode;
 }
 
 /** A browser only stacks the other tabs behind this one, where they would show and take focus. */
-function TabPage({ children }: TabPageProps): ReactNode {
+function TabPage({ name, children }: TabPageProps): ReactNode {
   const focused = useIsFocused();
-  return <View className={clsx('flex-1', !focused && 'web:invisible')}>{children}</View>;
+  const isOffered = useTabs().some((tab) => tab.name === name);
+  return <View className={clsx('flex-1', !focused && 'web:invisible')}><OnlyIf allowed={isOffered}>{children}</OnlyIf></View>;
 }
 
 /** Android's back button leads from any tab to the Counter, which is the first. */
@@ -24,7 +28,7 @@ export function TabsLayout(): ReactNode {
     <Backdrop>
       <Tabs
         screenOptions={screenOptions}
-        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
         tabBar={(bar) => <TabBar {...bar} />}
       >
         <Tabs.Screen name="counter" />

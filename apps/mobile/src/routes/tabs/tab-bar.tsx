@@ -1,21 +1,13 @@
-import type { IconName } from '@vqc/ui/icons';
 import { clsx } from 'clsx';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { CHARACTER_WIDTH, Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
-import { pressOnSpace } from '@/platform/space-key';
+import { Touchable } from '@/components/touchable';
+import { useTabs } from './use-tabs';
 import { useTextScale } from '@/platform/text-scale';
-
-const tabs: { name: string; label: string; icon: IconName; adminOnly?: boolean }[] = [
-  { name: 'counter', label: 'Counter', icon: 'counter' },
-  { name: 'queue', label: 'Queue', icon: 'queue' },
-  { name: 'analytics', label: 'Analytics', icon: 'chart' },
-  { name: 'staff', label: 'Staff', icon: 'staff', adminOnly: true },
-  { name: 'settings', label: 'Settings', icon: 'settings' },
-];
 
 const LABEL_SIZE = 10;
 const PILL_WIDTH = 480;
@@ -31,9 +23,9 @@ function useLabelSize(labels: string[]): number {
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const [id, isAdmin] = useVenue((venue) => [venue.id, venue.role === 'admin'] as const);
+  const id = useVenue((venue) => venue.id);
   const current = state.routes[state.index]?.name;
-  const shown = tabs.filter(({ adminOnly }) => isAdmin || !adminOnly);
+  const shown = useTabs();
   const fontSize = useLabelSize(shown.map(({ label }) => label));
   return (
     <View role="navigation" className="items-center px-2 pt-1 pb-2">
@@ -44,16 +36,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       >
         {shown.map(({ name, label, icon }) => {
           const chosen = name === current;
-          const open = (): void => navigation.navigate(name, { id });
           return (
-            <Pressable
+            <Touchable
               key={name}
               role="tab"
               aria-selected={chosen}
-              onPress={open}
-              {...pressOnSpace(open)}
+              onPress={() => navigation.navigate(name, { id })}
               className={clsx(
-                'min-h-13 min-w-12 grow items-center justify-center gap-0.5 rounded-full px-1 active:opacity-70',
+                'min-h-13 min-w-12 grow items-center justify-center gap-0.5 rounded-full px-1',
                 chosen && 'bg-chosen',
               )}
             >
@@ -67,7 +57,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               >
                 {label}
               </Prose>
-            </Pressable>
+            </Touchable>
           );
         })}
       </View>

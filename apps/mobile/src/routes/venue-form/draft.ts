@@ -3,17 +3,20 @@ import { readWholeNumber } from '@vqc/rules';
 import { ValidationError } from 'yup';
 import { readZone } from './time-zones';
 
-export type FieldName = Exclude<keyof NewVenue, 'dailyClose'>;
+export type FieldName = Exclude<keyof NewVenue, 'dailyClose' | 'maxPartySize'>;
+type Texts = Record<FieldName, string>;
 /** The form's fields as typed. */
-type Draft = Record<FieldName, string>;
-type Problems = Partial<Draft>;
+export type Draft = Texts & { dailyClose: boolean };
+type Problems = Partial<Texts>;
 
-export const fieldLabels: Draft = {
+/** Late enough for a night to be over, so that one which runs past midnight stays in one day. */
+const USUAL_DAY_START_HOUR = 6;
+
+export const fieldLabels: Texts = {
   name: 'Name',
   maxCapacity: 'Max capacity',
   groupSize: 'Group size',
   arrivalWindowMin: 'Arrival window',
-  maxPartySize: 'Max party size',
   timeZone: 'Time zone',
   dayStartHour: 'Start of day',
 };
@@ -24,9 +27,9 @@ export function draftOf(venue?: NewVenue): Draft {
     maxCapacity: String(venue?.maxCapacity ?? ''),
     groupSize: String(venue?.groupSize ?? 5),
     arrivalWindowMin: String(venue?.arrivalWindowMin ?? 10),
-    maxPartySize: String(venue?.maxPartySize ?? 1),
     timeZone: venue?.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
-    dayStartHour: String(venue?.dayStartHour ?? 0),
+    dayStartHour: String(venue?.dayStartHour ?? USUAL_DAY_START_HOUR),
+    dailyClose: venue?.dailyClose ?? false,
   };
 }
 
@@ -42,9 +45,9 @@ export function readDraft(draft: Draft): [Problems, null] | [null, NewVenue] {
     maxCapacity: wholeNumberOf(draft.maxCapacity),
     groupSize: wholeNumberOf(draft.groupSize),
     arrivalWindowMin: wholeNumberOf(draft.arrivalWindowMin),
-    maxPartySize: wholeNumberOf(draft.maxPartySize),
     timeZone: readZone(draft.timeZone),
-    dayStartHour: wholeNumberOf(draft.dayStartHour.replace(/:00\s*$/, '')),
+    dayStartHour: wholeNumberOf(draft.dayStartHour.replace(/[:.]00\s*$/, '')),
+    dailyClose: draft.dailyClose,
   };
   try {
     return [null, newVenueSchema.validateSync(settings, { strict: true, abortEarly: false })];

@@ -8,7 +8,7 @@ import { VenueProvider } from './venue-provider';
 export function VenueLayout(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <SignedIn>
+    <SignedIn venueId={id}>
       <VenueProvider venueId={id}>
         <VenueScreens />
       </VenueProvider>

@@ -6,6 +6,8 @@ import { Screen } from '@/components/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
 import { VenueContext } from '@/hooks/use-venue';
 import { venueHub, venueList } from '@/lib/stores';
+import { usePass } from '@/hooks/use-account';
+import { PassEnded } from './pass-ended';
 
 interface VenueProviderProps {
   venueId: string;
@@ -22,6 +24,7 @@ function OpenedVenue({ venueId, children }: VenueProviderProps): ReactNode {
     const listed = venueList.getState().venues?.find(({ id }) => id === venueId);
     return venueHub().open(venueId, listed);
   });
+  const pass = usePass();
   const hasVenue = useStore(open.venue, ({ venue }) => venue !== null);
   const removed = useStore(open.venue, (state) => state.removed);
   const ready = useStore(open.presses, (state) => state.ready);
@@ -40,8 +43,9 @@ function OpenedVenue({ venueId, children }: VenueProviderProps): ReactNode {
   }
   const leave = (): void => router.replace('/venues');
   return (
-    <Screen title="Venue" actions={!removed && <Button label="Venues" onPress={leave} />}>
-      {removed && (
+    <Screen title="Venue" actions={!removed && !pass && <Button label="Venues" onPress={leave} />}>
+      {removed && pass && <PassEnded pass={pass} />}
+      {removed && !pass && (
         <EmptyState
           icon="lock"
           tone="stop"

@@ -15,7 +15,11 @@ import { venueList } from '@/lib/stores';
 import { AccountCard } from '@/routes/account/account-card';
 import { InviteCodeSheet } from '@/routes/invite/code-sheet';
 import { HeldTickets } from '@/routes/welcome/components/held-tickets';
+import { AllVenues } from './components/all-venues';
 import { VenuePages } from './components/venue-pages';
+
+/** Only the cards that show have sockets, and the total is of all. */
+const REFRESH_MS = 20_000;
 
 const createVenue = (): void => router.push('/venues/new');
 
@@ -30,7 +34,7 @@ export function VenuesRoute(): ReactNode {
 }
 
 function VenueCards(): ReactNode {
-  const { error, reload } = useFocusLoad(venueList.refresh);
+  const { error, reload } = useFocusLoad(venueList.refresh, REFRESH_MS);
   const { venues, removed } = useStore(venueList);
 
   if (!venues) return error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />;
@@ -41,6 +45,7 @@ function VenueCards(): ReactNode {
           <Button label="Dismiss" onPress={() => venueList.setState({ removed: [] })} />
         </Banner>
       )}
+      {venues.length > 1 && <AllVenues venues={venues} stale={error !== null} />}
       <VenuePages venues={venues} />
       {venues.some(({ role }) => role === 'admin') && (
         <Button label="+ New venue" variant="primary" onPress={createVenue} />

@@ -1,5 +1,5 @@
 import type { Venue } from '@vqc/models';
-import { newerVenue } from '@vqc/stores/account/venue-list';
+import { useStore } from 'zustand';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { venueList } from '@/lib/stores';
@@ -13,13 +13,13 @@ interface LiveVenue {
 /** Keeps a listed venue live, by a socket of its own, while the screen is the one showing. */
 export function useLiveVenue(listed: Venue): LiveVenue {
   const { id } = listed;
-  const [heard, setHeard] = useState<Venue>();
+  const heard = useStore(venueList.heard, (venues) => venues[id]);
   const [connected, setConnected] = useState<boolean | null>(null);
   useFocusEffect(
     useCallback(() => {
       setConnected(null);
-      return venueList.watch(id, { onChange: setHeard, onContact: setConnected });
+      return venueList.watch(id, setConnected);
     }, [id]),
   );
-  return { venue: newerVenue(listed, heard), connected };
+  return { venue: heard ?? listed, connected };
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, MINUTE_MS } from '@vqc/models/limits';
+import { SIGN_IN_CODE_MINUTES } from '@vqc/rules';
 import { hashOf } from '../../core/secrets';
 import type { Db, SignInCodeRow } from '../../db/tables';
 
@@ -17,7 +18,7 @@ export interface SignInCodes {
   spend: (trx: Db, email: string, code: string, occasion: Occasion) => Promise<boolean>;
 }
 
-export const CODE_LIFETIME_MIN = 10;
+export const CODE_LIFETIME_MIN = SIGN_IN_CODE_MINUTES;
 /**
  * Guesses at one code. A phone may change network on its way to the mailbox, so other networks get
  * some of them, but never so many that whoever asked is left with none.
@@ -36,7 +37,7 @@ export async function keepCode(
   code: string,
   { now, network }: Occasion,
 ): Promise<void> {
-  const expiresAt = now + CODE_LIFETIME_MIN * MINUTE_MS;
+  const expiresAt = now + SIGN_IN_CODE_MINUTES * MINUTE_MS;
   const fresh = { hash: hashOf(code + email), guesses: 0, strangers: '[]', expiresAt };
   await trx
     .insertInto('signInCodes')

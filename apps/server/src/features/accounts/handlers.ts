@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { SignIn } from '@vqc/models';
 import { CODE_LENGTH, DAY_MS, MINUTE_MS } from '@vqc/models/limits';
-import { cleanCode, cleanEmail, cleanTyped } from '@vqc/rules';
+import { cleanCode, cleanEmail, cleanTyped, SIGN_IN_CODE_MINUTES } from '@vqc/rules';
 import { badInput, Refusal } from '../../core/refusals';
 import type { Db } from '../../db/tables';
 import type { Context } from '../../domain/context';
 import type { Handlers } from '../call';
-import { CODE_LIFETIME_MIN, keepCode, type SignInCodes } from './codes';
+import { keepCode, type SignInCodes } from './codes';
 import { spendSignInLink } from './links';
 import { Ration } from './ration';
 import { signOut } from './sign-out';
@@ -19,7 +19,7 @@ export interface AccountOptions {
 /** The same for everyone, so that it does not tell who works here. */
 const CLOSED_NOTICE =
   'This server sends a code only to its owners, their staff and people with an invite: by mail, ' +
-  `or to its log if it has no mail. It works once, for ${CODE_LIFETIME_MIN} minutes.`;
+  `or to its log if it has no mail. It works once, for ${SIGN_IN_CODE_MINUTES} minutes.`;
 
 export function accountHandlers(
   context: Context,

@@ -1,6 +1,6 @@
 import { isUnanswered } from '@vqc/api';
 import { CODE_LENGTH } from '@vqc/models/limits';
-import { cleanEmail, cleanTyped } from '@vqc/rules';
+import { cleanTyped } from '@vqc/rules';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -8,21 +8,21 @@ import { Field } from '@/components/field';
 import { Refusal } from '@/components/refusal';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { account, api } from '@/lib/stores';
+import { account } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 
 interface CodeStepProps {
   email: string;
   /** The server's word on where the code went. */
   notice: string;
-  onChangeEmail: () => void;
+  invite?: string;
 }
 
-export function CodeStep({ email, notice, onChangeEmail }: CodeStepProps): ReactNode {
+export function CodeStep({ email, notice, invite }: CodeStepProps): ReactNode {
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
   const verify = useAction(account.signIn);
-  const resend = useAction(api.requestCode);
+  const resend = useAction(account.requestCode);
   const unanswered = verify.error !== null && isUnanswered(verify.error);
   const refusal = unanswered ? undefined : verify.error?.message;
 
@@ -34,7 +34,7 @@ export function CodeStep({ email, notice, onChangeEmail }: CodeStepProps): React
   }
 
   async function sendAgain(): Promise<void> {
-    if (!(await resend.run({ email: cleanEmail(email) }))) return;
+    if (!(await resend.run(email, invite))) return;
     verify.clearError();
     setCode('');
     showToast('A new code is on its way', 'success');
@@ -43,7 +43,7 @@ export function CodeStep({ email, notice, onChangeEmail }: CodeStepProps): React
   return (
     <>
       <Card label="Step 2 of 2" title="Your code">
-        <Prose strong>{cleanEmail(email)}</Prose>
+        <Prose strong>{email}</Prose>
         <Prose tone="quiet">{notice}</Prose>
         <Field
           code
@@ -66,7 +66,7 @@ export function CodeStep({ email, notice, onChangeEmail }: CodeStepProps): React
         />
       </Card>
       <Button label="Send a new code" variant="plain" busy={resend.busy} onPress={sendAgain} />
-      <Button label="Use another email" variant="plain" onPress={onChangeEmail} />
+      <Button label="Use another email" variant="plain" onPress={() => account.setState({ awaitedCode: null })} />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { isUnanswered } from '@vqc/api';
-import { cleanEmail } from '@vqc/rules';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -7,27 +6,22 @@ import { Field } from '@/components/field';
 import { Refusal } from '@/components/refusal';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { api } from '@/lib/stores';
+import { account } from '@/lib/stores';
 
 interface EmailStepProps {
   email: string;
+  invite?: string;
   onChange: (email: string) => void;
-  onSent: (notice: string) => void;
 }
 
-export function EmailStep({ email, onChange, onSent }: EmailStepProps): ReactNode {
-  const { run, busy, error } = useAction(api.requestCode);
+export function EmailStep({ email, invite, onChange }: EmailStepProps): ReactNode {
+  const { run: send, busy, error } = useAction(() => account.requestCode(email, invite));
   const mistyped = error?.status === 400;
-
-  async function send(): Promise<void> {
-    const sent = await run({ email: cleanEmail(email) });
-    if (sent) onSent(sent.notice);
-  }
 
   return (
     <Card label="Step 1 of 2" title="Your email">
       <Prose tone="quiet">
-        We send you a one-time code. There is no password, and a new address gets an account.
+        We send you a one-time code. There is no password, and nothing to fill in first.
       </Prose>
       <Field
         autoFocus

@@ -2,10 +2,9 @@ import type { Invite } from '@vqc/models';
 import { formatDay } from '@vqc/ui/format';
 import { roleNames } from '@vqc/ui/roles';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Refusal } from '@/components/refusal';
-import { Figure, Prose } from '@/components/text';
+import { StaffRow } from './staff-row';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
@@ -22,16 +21,8 @@ export function InviteRow({ invite, onChanged }: InviteRowProps): ReactNode {
   const venueName = useVenue(({ name }) => name);
   const withdraw = useAction(() => api.withdrawInvite({ id: venueId, code }));
   return (
-    <View className="border-edge gap-2 border-t pt-3">
-      <View className="gap-0.5">
-        <Figure selectable size="lg">
-          {code}
-        </Figure>
-        <Prose tone="quiet" size="xs">
-          {roleNames[role]} · until {formatDay(expiresAt)}
-        </Prose>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+    <>
+<StaffRow title={code} detail={`${roleNames[role]} · until ${formatDay(expiresAt)}`}>
         <Button
           label="Share"
           icon="share"
@@ -46,8 +37,8 @@ export function InviteRow({ invite, onChanged }: InviteRowProps): ReactNode {
           busy={withdraw.busy}
           onPress={() => withdraw.run().then(onChanged)}
         />
-      </View>
+      </StaffRow>
       <Refusal error={withdraw.error} />
-    </View>
+    </>
   );
 }

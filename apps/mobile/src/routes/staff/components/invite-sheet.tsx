@@ -3,18 +3,17 @@ import { formatDay } from '@vqc/ui/format';
 import { roleAbilities, roleNames } from '@vqc/ui/roles';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
-import { QrCode } from '@/components/qr-code';
+import { CodeToShare } from './code-to-share';
 import { Refusal } from '@/components/refusal';
 import { Segmented } from '@/components/segmented';
 import { Sheet } from '@/components/sheet';
-import { Figure, Prose } from '@/components/text';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
 import { api } from '@/lib/stores';
 import { inviteMessage } from '../invite-message';
 
-const QR_SIZE = 176;
 const roleOptions = (['staff', 'admin'] as const).map((value) => ({
   value,
   label: roleNames[value],
@@ -52,16 +51,7 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
       )}
       {invite && (
         <>
-          <QrCode value={invite.link} size={QR_SIZE} label="QR code of the invite" />
-          <Figure selectable size="3xl" tone="live" className="text-center tracking-widest">
-            {invite.code}
-          </Figure>
-          <Prose selectable size="xs" className="text-center">
-            {invite.link}
-          </Prose>
-          <Prose tone="quiet" className="text-center">
-            Scan it, or send the link. It works once, until {formatDay(invite.expiresAt)}.
-          </Prose>
+          <CodeToShare of="invite" code={invite.code} link={invite.link} advice={`Scan it, or send the link. It works once, until ${formatDay(invite.expiresAt)}.`} />
           <Button
             label="Share invite"
             icon="share"

@@ -2,21 +2,22 @@ import type { Member } from '@vqc/models';
 import { formatAgo } from '@vqc/ui/format';
 import { roleAbilities, roleNames } from '@vqc/ui/roles';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { Prose } from '@/components/text';
+import { StaffRow } from './staff-row';
+import { ProWarning } from '@/routes/plan/pro-warning';
 import { useAction } from '@/hooks/use-action';
 import { account, api } from '@/lib/stores';
 
 interface MemberRowProps {
   member: Member;
+  proUserIds: string[];
   now: number;
   onChanged: () => void;
 }
 
-export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode {
+export function MemberRow({ member, proUserIds, now, onChanged }: MemberRowProps): ReactNode {
   const { email, role } = member;
   const isMe = useStore(account, ({ user }) => user?.userId === member.userId);
   // The role is fixed when the question is asked, so a refresh cannot turn the answer around.
@@ -43,16 +44,11 @@ export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode
     error: change.error?.message,
     onConfirm: confirm,
     onClose: close,
+    children: <ProWarning proUserIds={proUserIds} userId={member.userId} />,
   };
   return (
-    <View className="border-edge gap-2 border-t pt-3">
-      <View className="gap-0.5">
-        <Prose strong>{isMe ? `${email} (you)` : email}</Prose>
-        <Prose tone="quiet" size="xs">
-          {roleNames[role]} · last seen {formatAgo(member.lastSeenAt, now)}
-        </Prose>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+    <>
+<StaffRow title={isMe ? `${email} (you)` : email} detail={`${roleNames[role]} · last seen ${formatAgo(member.lastSeenAt, now)}`}>
         <Button
           label="Change role"
           accessibilityLabel={`Change role of ${email}`}
@@ -65,7 +61,7 @@ export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode
           className="grow"
           onPress={() => setAsked('remove')}
         />
-      </View>
+      </StaffRow>
       {asked === 'remove' && (
         <ConfirmSheet
           {...sheet}
@@ -83,6 +79,6 @@ export function MemberRow({ member, now, onChanged }: MemberRowProps): ReactNode
           confirmLabel={`Make ${roleNames[asked].toLowerCase()}`}
         />
       )}
-    </View>
+    </>
   );
 }

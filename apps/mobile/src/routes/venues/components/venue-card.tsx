@@ -5,7 +5,8 @@ import { formatCount } from '@vqc/ui/format';
 import { roleNames } from '@vqc/ui/roles';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Touchable } from '@/components/touchable';
 import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { Figure, Heading, Label, Prose } from '@/components/text';
@@ -22,15 +23,14 @@ export function VenueCard({ listed }: VenueCardProps): ReactNode {
   const room = fullness(present, maxCapacity);
   const liveTone = room === 'over' ? 'stop' : 'live';
   return (
-    <Pressable
-      role="button"
+    <Touchable
       onPress={() => router.push(venuePath(id, 'counter'))}
-      className="rounded-card border-edge bg-card gap-3 border p-4 active:opacity-70"
+      className="rounded-card border-edge bg-card gap-3 border p-4"
     >
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
           <Label>{roleNames[listed.role]}</Label>
-          <Heading>{venue.name}</Heading>
+          <Heading plain>{venue.name}</Heading>
         </View>
         <Icon name="forward" tone="live" />
       </View>
@@ -64,6 +64,6 @@ export function VenueCard({ listed }: VenueCardProps): ReactNode {
           />
         )}
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

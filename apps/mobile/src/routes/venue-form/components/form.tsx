@@ -9,11 +9,14 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Field } from '@/components/field';
+import { LinkRow } from '@/components/link-row';
+import { Toggle } from '@/components/toggle';
+import { useDraft } from '@/platform/draft';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
 import { useAction } from '@/hooks/use-action';
 import { useUnloadGuard } from '@/platform/unload-guard';
-import { draftOf, type FieldName, fieldLabels, readDraft } from '../draft';
+import { type Draft, draftOf, type FieldName, fieldLabels, readDraft } from '../draft';
 import { ZoneField } from './zone-field';
 
 interface VenueFormProps {
@@ -21,7 +24,7 @@ interface VenueFormProps {
   back: Href;
   saveLabel: string;
   /** The settings to start from. Later changes to it leave the form alone. */
-  venue?: NewVenue;
+  venue?: Venue;
   planVenueId?: string;
   /** `changed` holds only the fields that were edited here. */
   save: (settings: NewVenue, changed: Partial<NewVenue>) => Promise<Result<Venue>>;
@@ -41,14 +44,15 @@ export function VenueForm({
 }: VenueFormProps): ReactNode {
   const navigation = useNavigation();
   const [initial] = useState(() => draftOf(venue));
-  const [draft, setDraft] = useState(initial);
+  const [draft, setDraft] = useDraft(`venue:${venue?.id ?? 'new'}`, initial);
+  const [unfolded, setUnfolded] = useState(draft.timeZone !== initial.timeZone || draft.dayStartHour !== initial.dayStartHour);
   const [submitted, setSubmitted] = useState(false);
   const [saved, setSaved] = useState<Venue | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const saving = useAction(save);
 
   const [problems, settings] = readDraft(draft);
-  const edited = (Object.keys(draft) as FieldName[]).filter(
+  const edited = (Object.keys(draft) as (keyof Draft)[]).filter(
     (name) => draft[name] !== initial[name],
   );
   const faulty = submitted ? (Object.keys(problems ?? {}) as FieldName[]) : [];
@@ -64,6 +68,7 @@ export function VenueForm({
 
   async function submit(): Promise<void> {
     setSubmitted(true);
+    if (problems?.timeZone || problems?.dayStartHour) setUnfolded(true);
     if (!settings) return;
     const changed = Object.fromEntries(edited.map((name) => [name, settings[name]]));
     setSaved(await saving.run(settings, changed));
@@ -108,16 +113,32 @@ export function VenueForm({
             `Minutes to reach the door once called, ${range(BOUNDS.arrivalWindowMin)}.`,
           )}
         />
-        <Field {...field('maxPartySize', `People on one ticket, ${range(BOUNDS.partySize)}.`)} />
       </Card>
-      <Card label="The clock">
-        <ZoneField {...field('timeZone', 'Type a city or a country, and choose its zone.')} />
-        <Field
-          {...field(
-            'dayStartHour',
-            `The hour, ${range(BOUNDS.dayStartHour)}. With 6, a night stays in one piece in Analytics.`,
-          )}
+      <Card label="Each night">
+        <Toggle
+          label="Close each day automatically"
+          hint="At the start of the day the count resets and the line ends, so nothing carries over."
+          value={draft.dailyClose}
+          onChange={(dailyClose) => setDraft((before) => ({ ...before, dailyClose }))}
         />
+        {!unfolded && (
+          <LinkRow
+            label="More settings"
+            hint={`The day starts at ${draft.dayStartHour.padStart(2, '0')}:00, ${draft.timeZone}`}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
+        {unfolded && (
+          <>
+            <ZoneField autoFocus {...field('timeZone', 'Type a city or a country, and choose its zone.')} />
+            <Field
+              {...field(
+                'dayStartHour',
+                `The hour, ${range(BOUNDS.dayStartHour)}. With 6, a night stays in one piece in Analytics.`,
+              )}
+            />
+          </>
+        )}
       </Card>
       {leaving && (
         <ConfirmSheet

@@ -1,0 +1,1 @@
+export { PassRoute as default } from '@/routes/arrival/route';

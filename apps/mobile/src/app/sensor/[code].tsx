@@ -1,0 +1,1 @@
+export { SensorRoute as default } from '@/routes/sensor/route';

@@ -1,0 +1,1 @@
+export { SignInLinkRoute as default } from '@/routes/arrival/route';
