@@ -17,7 +17,8 @@ export function SignedIn({ children, venueId, otherwise = '/sign-in' }: SignedIn
   const userId = useStore(account, ({ user }) => user?.userId);
   const pass = usePass();
   if (!userId) return <Redirect href={otherwise} />;
-  if (pass && pass.venueId !== venueId) return <Redirect href={venuePath(pass.venueId, 'counter')} />;
+  if (pass && pass.venueId !== venueId)
+    return <Redirect href={venuePath(pass.venueId, 'counter')} />;
   // Nothing on screen outlives the person it was drawn for.
   return <Fragment key={userId}>{children}</Fragment>;
 }

@@ -1,6 +1,6 @@
 /** Calls back when another tab may have changed what is stored under this key. */
 export function onOtherTabSaved(key: string, listener: () => void): void {
-  addEventListener('storage', (event) => event.key === key && listener());
+  window.addEventListener('storage', (event) => event.key === key && listener());
   // A page in the browser's back-forward cache is told nothing.
-  addEventListener('pageshow', (event) => event.persisted && listener());
+  window.addEventListener('pageshow', (event) => event.persisted && listener());
 }

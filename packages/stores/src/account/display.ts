@@ -1,4 +1,11 @@
-import { type ApiError, type ApiOptions, createApi, isUnanswered, type Result, type Stream } from '@vqc/api';
+import {
+  type ApiError,
+  type ApiOptions,
+  createApi,
+  isUnanswered,
+  type Result,
+  type Stream,
+} from '@vqc/api';
 import type { Display, DisplayEvent } from '@vqc/models';
 import { cleanCode } from '@vqc/rules';
 import { v4 as uuid } from 'uuid';
@@ -31,9 +38,18 @@ export function createDisplayStore(
   storage: DeviceStorage,
 ): DisplayStore {
   const code = cleanCode(typedCode);
-  const pass = createSavedStore(`vqc.display:${code}`, storage, { deviceId: '', token: '', venueId: '' });
+  const pass = createSavedStore(`vqc.display:${code}`, storage, {
+    deviceId: '',
+    token: '',
+    venueId: '',
+  });
   const api = createApi({ ...options, token: () => pass.getState().token });
-  const store = createStore<DisplayState>(() => ({ display: null, live: null, heardAt: 0, refusal: null }));
+  const store = createStore<DisplayState>(() => ({
+    display: null,
+    live: null,
+    heardAt: 0,
+    refusal: null,
+  }));
   let stream: Stream | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let streaming = false;

@@ -100,7 +100,9 @@ function Sign({ display, staleSince }: SignProps): JSX.Element {
             <p class="text-quiet">
               or type <b class="text-ink text-[1.25em]">{joinCode}</b> at {typingAddress(joinUrl)}
             </p>
-            {reachOf(joinUrl) !== 'public' && <p class="text-wait text-[.8em]">{reachWarning(joinUrl)}</p>}
+            {reachOf(joinUrl) !== 'public' && (
+              <p class="text-wait text-[.8em]">{reachWarning(joinUrl)}</p>
+            )}
           </section>
         )}
       </div>

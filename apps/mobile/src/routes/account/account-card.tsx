@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
-import { UnsentPresses } from './unsent-presses';
 import { Card, Divider } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { LinkRow } from '@/components/link-row';
@@ -8,6 +7,7 @@ import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { account, venueHub } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
+import { UnsentPresses } from './unsent-presses';
 
 const PRESSES_WAIT =
   'Unsent presses stay on this device, and count only once you sign in here again.';

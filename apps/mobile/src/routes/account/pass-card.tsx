@@ -1,13 +1,13 @@
 import type { DoorPass } from '@vqc/stores/account/account';
 import { formatDayAndTime } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
-import { UnsentPresses } from './unsent-presses';
 import { Card, Divider } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { LinkRow } from '@/components/link-row';
 import { Prose } from '@/components/text';
 import { usePresses } from '@/hooks/use-venue';
 import { account } from '@/lib/stores';
+import { UnsentPresses } from './unsent-presses';
 
 interface PassCardProps {
   pass: DoorPass;

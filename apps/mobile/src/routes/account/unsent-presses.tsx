@@ -8,7 +8,10 @@ interface UnsentPressesProps {
   fate?: string;
 }
 
-export function UnsentPresses({ count, fate = 'Unsent presses will never count.' }: UnsentPressesProps): ReactNode {
+export function UnsentPresses({
+  count,
+  fate = 'Unsent presses will never count.',
+}: UnsentPressesProps): ReactNode {
   const message = `${formatQuantity(count, 'press', 'presses')} not sent yet. ${fate}`;
   return count > 0 && <Banner tone="wait" message={message} />;
 }

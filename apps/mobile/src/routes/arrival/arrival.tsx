@@ -22,7 +22,8 @@ async function costOfChanging(): Promise<string | null> {
   await venueHub().wake();
   const { pending } = venueHub().getState();
   const signsOut = `Using it here signs ${pass?.name ?? user.email} out of this device.`;
-  if (pending > 0) return `${signsOut} ${formatQuantity(pending, 'press', 'presses')} not sent yet.`;
+  if (pending > 0)
+    return `${signsOut} ${formatQuantity(pending, 'press', 'presses')} not sent yet.`;
   return pass ? null : signsOut;
 }
 

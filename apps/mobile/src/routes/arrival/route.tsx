@@ -9,5 +9,9 @@ export function PassRoute(): ReactNode {
 }
 
 export function SignInLinkRoute(): ReactNode {
-  return <DeferredScreen load={loadScreens}>{({ SignInLinkScreen }) => <SignInLinkScreen />}</DeferredScreen>;
+  return (
+    <DeferredScreen load={loadScreens}>
+      {({ SignInLinkScreen }) => <SignInLinkScreen />}
+    </DeferredScreen>
+  );
 }

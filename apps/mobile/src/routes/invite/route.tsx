@@ -23,7 +23,10 @@ export function InviteRoute(): ReactNode {
   const code = cleanCode(useLocalSearchParams<{ code: string }>().code);
   const pass = usePass();
   return (
-    <SignedIn venueId={pass?.venueId} otherwise={{ pathname: '/sign-in', params: { invite: code } }}>
+    <SignedIn
+      venueId={pass?.venueId}
+      otherwise={{ pathname: '/sign-in', params: { invite: code } }}
+    >
       <Screen title="Join venue" back="/venues">
         {!pass && <Invitation code={code} />}
         {pass && (

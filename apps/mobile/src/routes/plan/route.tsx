@@ -43,7 +43,10 @@ interface PlanDetailsProps {
 function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
   const { venue } = useOpenVenue();
   const timeZone = useVenue((current) => current.timeZone);
-  const { data, error, reload } = useFocusLoad(useCallback(() => api.getPlan({ id: venueId }), [venueId]), REFRESH_MS);
+  const { data, error, reload } = useFocusLoad(
+    useCallback(() => api.getPlan({ id: venueId }), [venueId]),
+    REFRESH_MS,
+  );
   const products = useFocusLoad(loadProducts).data;
   const { upgrade, restore } = usePurchase(venueId, () => Promise.all([reload(), venue.refresh()]));
 

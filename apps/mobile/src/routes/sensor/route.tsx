@@ -31,7 +31,9 @@ export function SensorRoute(): ReactNode {
     <Screen title="Sensor pass" back="/">
       {!command && (
         <Card>
-          <Prose>A turnstile, beam or script counts by sending one web request for each person.</Prose>
+          <Prose>
+            A turnstile, beam or script counts by sending one web request for each person.
+          </Prose>
           <Refusal error={error} />
           <Button
             label="Get the command"
@@ -51,7 +53,12 @@ export function SensorRoute(): ReactNode {
             tone="wait"
             message="Keep it now, and keep it secret. Once the sensor has counted, it is not shown again."
           />
-          <Button label="Share command" icon="share" variant="primary" onPress={() => share(command)} />
+          <Button
+            label="Share command"
+            icon="share"
+            variant="primary"
+            onPress={() => share(command)}
+          />
         </Card>
       )}
     </Screen>

@@ -1,11 +1,10 @@
 import type { Result } from '@vqc/api';
 import type { ReplyOf } from '@vqc/models';
 import { type ReactNode, useCallback, useState } from 'react';
-import { PassesCard } from './components/passes-card';
-import { ReachNotice } from '@/components/reach-notice';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Panes } from '@/components/panes';
+import { ReachNotice } from '@/components/reach-notice';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
 import { ErrorState, LoadingState } from '@/components/states';
@@ -16,6 +15,7 @@ import { api } from '@/lib/stores';
 import { InviteRow } from './components/invite-row';
 import { InviteSheet } from './components/invite-sheet';
 import { MemberRow } from './components/member-row';
+import { PassesCard } from './components/passes-card';
 
 /** The stream carries no members, and whoever has just sent an invite is waiting to see it used. */
 const REFRESH_MS = 10_000;
@@ -57,22 +57,28 @@ export function StaffRoute(): ReactNode {
           first={<PassesCard passes={data.passes} now={data.loadedAt} onChanged={reload} />}
           second={
             <>
-            <Card label="Members">
-              {data.members.map((member) => (
-                <MemberRow key={member.id} member={member} proUserIds={data.proUserIds} now={data.loadedAt} onChanged={reload} />
-              ))}
-            </Card>
-            <Card label="Open invites">
-              {data.invites.length === 0 && (
-                <Prose tone="quiet">
-                  None. An invite sends the counter to someone's own phone.
-                </Prose>
-              )}
-              {data.invites[0] && !inviting && <ReachNotice url={data.invites[0].link} />}
-              {data.invites.map((open) => (
-                <InviteRow key={open.code} invite={open} onChanged={reload} />
-              ))}
-            </Card>
+              <Card label="Members">
+                {data.members.map((member) => (
+                  <MemberRow
+                    key={member.id}
+                    member={member}
+                    proUserIds={data.proUserIds}
+                    now={data.loadedAt}
+                    onChanged={reload}
+                  />
+                ))}
+              </Card>
+              <Card label="Open invites">
+                {data.invites.length === 0 && (
+                  <Prose tone="quiet">
+                    None. An invite sends the counter to someone's own phone.
+                  </Prose>
+                )}
+                {data.invites[0] && !inviting && <ReachNotice url={data.invites[0].link} />}
+                {data.invites.map((open) => (
+                  <InviteRow key={open.code} invite={open} onChanged={reload} />
+                ))}
+              </Card>
             </>
           }
         />

@@ -3,8 +3,8 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Backdrop } from '@/components/backdrop';
 import { OnlyIf } from '@/components/admin-only';
+import { Backdrop } from '@/components/backdrop';
 import { TabBar } from './tab-bar';
 import { useTabs } from './use-tabs';
 
@@ -19,7 +19,11 @@ interface TabPageProps {
 function TabPage({ name, children }: TabPageProps): ReactNode {
   const focused = useIsFocused();
   const isOffered = useTabs().some((tab) => tab.name === name);
-  return <View className={clsx('flex-1', !focused && 'web:invisible')}><OnlyIf allowed={isOffered}>{children}</OnlyIf></View>;
+  return (
+    <View className={clsx('flex-1', !focused && 'web:invisible')}>
+      <OnlyIf allowed={isOffered}>{children}</OnlyIf>
+    </View>
+  );
 }
 
 /** Android's back button leads from any tab to the Counter, which is the first. */

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { CHARACTER_WIDTH, Prose } from '@/components/text';
-import { useVenue } from '@/hooks/use-venue';
 import { Touchable } from '@/components/touchable';
-import { useTabs } from './use-tabs';
+import { useVenue } from '@/hooks/use-venue';
 import { useTextScale } from '@/platform/text-scale';
+import { useTabs } from './use-tabs';
 
 const LABEL_SIZE = 10;
 const PILL_WIDTH = 480;

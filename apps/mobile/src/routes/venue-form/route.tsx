@@ -4,8 +4,7 @@ import { DeferredScreen } from '@/components/deferred-screen';
 import { SignedIn } from '@/components/signed-in';
 
 // Loaded on demand, to keep yup out of the code that a browser needs before it can count.
-const loadForms = (): Promise<typeof import('./venue-form')> =>
-  import('./venue-form');
+const loadForms = (): Promise<typeof import('./venue-form')> => import('./venue-form');
 
 export function NewVenueRoute(): ReactNode {
   return (
@@ -18,7 +17,9 @@ export function NewVenueRoute(): ReactNode {
 export function EditVenueRoute(): ReactNode {
   return (
     <AdminOnly>
-      <DeferredScreen load={loadForms}>{({ EditVenueScreen }) => <EditVenueScreen />}</DeferredScreen>
+      <DeferredScreen load={loadForms}>
+        {({ EditVenueScreen }) => <EditVenueScreen />}
+      </DeferredScreen>
     </AdminOnly>
   );
 }

@@ -4,7 +4,6 @@ import { foldName } from '@vqc/ui/search';
 import { router } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useStore } from 'zustand';
-import { UnsentPresses } from '@/routes/account/unsent-presses';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Field } from '@/components/field';
 import { type Action, useAction } from '@/hooks/use-action';
@@ -12,6 +11,7 @@ import { useFocusLoad } from '@/hooks/use-focus-load';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
 import { account, api, venueList } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
+import { UnsentPresses } from '@/routes/account/unsent-presses';
 import { ProWarning } from '@/routes/plan/pro-warning';
 
 interface PartingSheetProps {

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
+import { usePass } from '@/hooks/use-account';
 import { VenueContext } from '@/hooks/use-venue';
 import { venueHub, venueList } from '@/lib/stores';
-import { usePass } from '@/hooks/use-account';
 import { PassEnded } from './pass-ended';
 
 interface VenueProviderProps {

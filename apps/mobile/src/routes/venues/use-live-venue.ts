@@ -1,7 +1,7 @@
 import type { Venue } from '@vqc/models';
-import { useStore } from 'zustand';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
 import { venueList } from '@/lib/stores';
 
 interface LiveVenue {

@@ -1,8 +1,9 @@
 import type { Bit } from './bit';
 import type { CounterColumns } from './counter';
 import type { LineColumns } from './line';
+import type { HistoryColumns } from './sessions';
 
-export interface VenueRow extends CounterColumns, LineColumns {
+export interface VenueRow extends CounterColumns, LineColumns, HistoryColumns {
   id: string;
   name: string;
   maxCapacity: number;

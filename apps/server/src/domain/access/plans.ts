@@ -45,10 +45,6 @@ export async function venuePlan(source: PlanSource, venue: PlacedVenue): Promise
   return (await proAdminsOf(source, venue)).length > 0 ? 'pro' : 'free';
 }
 
-export function planOf(db: Db, venue: VenueRow, now: number): Promise<Plan> {
-  return venuePlan({ db, owners: [], now: () => now }, venue);
-}
-
 export async function countVenuesHeld(db: Db, userId: string): Promise<number> {
   const { held } = await db
     .selectFrom('venues')

@@ -38,6 +38,7 @@ export async function insertVenue(
     createdAt: now,
     ...(await startSession(trx, venueId, now)),
     historyVersion: 0,
+    summedTo: 0,
     ...NEW_LINE,
   };
   await trx.insertInto('venues').values(venue).execute();

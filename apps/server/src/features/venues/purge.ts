@@ -2,7 +2,7 @@ import { deleteInSteps } from '../../core/in-steps';
 import type { Context } from '../../domain/context';
 
 const SMALL_TABLES = [
-  'sessions',
+  'sessions', 'strikes',
   'doors',
   'invites',
   'passes',
@@ -16,6 +16,7 @@ export async function purgeVenue({ writer, mirror }: Context, id: string): Promi
   await deleteInSteps(writer, 'events', ['id', 'venueId'], ['venueId', '=', id]);
   await deleteInSteps(writer, 'actions', ['id', 'venueId'], ['venueId', '=', id]);
   await deleteInSteps(writer, 'tickets', ['id'], ['venueId', '=', id]);
+  await deleteInSteps(writer, 'quarters', ['venueId', 'at'], ['venueId', '=', id]);
   await writer.runAcross([], async ({ trx }) => {
     const passes = trx.selectFrom('passes').select('id').where('venueId', '=', id);
     await trx.deleteFrom('tokens').where('ownerId', 'in', passes).execute();

@@ -66,7 +66,11 @@ export function CodeStep({ email, notice, invite }: CodeStepProps): ReactNode {
         />
       </Card>
       <Button label="Send a new code" variant="plain" busy={resend.busy} onPress={sendAgain} />
-      <Button label="Use another email" variant="plain" onPress={() => account.setState({ awaitedCode: null })} />
+      <Button
+        label="Use another email"
+        variant="plain"
+        onPress={() => account.setState({ awaitedCode: null })}
+      />
     </>
   );
 }

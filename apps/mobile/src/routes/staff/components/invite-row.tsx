@@ -4,12 +4,12 @@ import { roleNames } from '@vqc/ui/roles';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Refusal } from '@/components/refusal';
-import { StaffRow } from './staff-row';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
 import { api } from '@/lib/stores';
 import { inviteMessage } from '../invite-message';
+import { StaffRow } from './staff-row';
 
 interface InviteRowProps {
   invite: Invite;
@@ -22,7 +22,7 @@ export function InviteRow({ invite, onChanged }: InviteRowProps): ReactNode {
   const withdraw = useAction(() => api.withdrawInvite({ id: venueId, code }));
   return (
     <>
-<StaffRow title={code} detail={`${roleNames[role]} · until ${formatDay(expiresAt)}`}>
+      <StaffRow title={code} detail={`${roleNames[role]} · until ${formatDay(expiresAt)}`}>
         <Button
           label="Share"
           icon="share"

@@ -3,7 +3,6 @@ import { formatDay } from '@vqc/ui/format';
 import { roleAbilities, roleNames } from '@vqc/ui/roles';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
-import { CodeToShare } from './code-to-share';
 import { Refusal } from '@/components/refusal';
 import { Segmented } from '@/components/segmented';
 import { Sheet } from '@/components/sheet';
@@ -13,6 +12,7 @@ import { useVenue } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
 import { api } from '@/lib/stores';
 import { inviteMessage } from '../invite-message';
+import { CodeToShare } from './code-to-share';
 
 const roleOptions = (['staff', 'admin'] as const).map((value) => ({
   value,
@@ -51,7 +51,12 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
       )}
       {invite && (
         <>
-          <CodeToShare of="invite" code={invite.code} link={invite.link} advice={`Scan it, or send the link. It works once, until ${formatDay(invite.expiresAt)}.`} />
+          <CodeToShare
+            of="invite"
+            code={invite.code}
+            link={invite.link}
+            advice={`Scan it, or send the link. It works once, until ${formatDay(invite.expiresAt)}.`}
+          />
           <Button
             label="Share invite"
             icon="share"

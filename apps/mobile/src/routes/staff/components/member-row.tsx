@@ -5,10 +5,10 @@ import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { StaffRow } from './staff-row';
-import { ProWarning } from '@/routes/plan/pro-warning';
 import { useAction } from '@/hooks/use-action';
 import { account, api } from '@/lib/stores';
+import { ProWarning } from '@/routes/plan/pro-warning';
+import { StaffRow } from './staff-row';
 
 interface MemberRowProps {
   member: Member;
@@ -48,7 +48,10 @@ export function MemberRow({ member, proUserIds, now, onChanged }: MemberRowProps
   };
   return (
     <>
-<StaffRow title={isMe ? `${email} (you)` : email} detail={`${roleNames[role]} · last seen ${formatAgo(member.lastSeenAt, now)}`}>
+      <StaffRow
+        title={isMe ? `${email} (you)` : email}
+        detail={`${roleNames[role]} · last seen ${formatAgo(member.lastSeenAt, now)}`}
+      >
         <Button
           label="Change role"
           accessibilityLabel={`Change role of ${email}`}

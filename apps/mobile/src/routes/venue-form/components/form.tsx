@@ -10,11 +10,11 @@ import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Field } from '@/components/field';
 import { LinkRow } from '@/components/link-row';
-import { Toggle } from '@/components/toggle';
-import { useDraft } from '@/platform/draft';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
+import { Toggle } from '@/components/toggle';
 import { useAction } from '@/hooks/use-action';
+import { useDraft } from '@/platform/draft';
 import { useUnloadGuard } from '@/platform/unload-guard';
 import { type Draft, draftOf, type FieldName, fieldLabels, readDraft } from '../draft';
 import { ZoneField } from './zone-field';
@@ -45,7 +45,9 @@ export function VenueForm({
   const navigation = useNavigation();
   const [initial] = useState(() => draftOf(venue));
   const [draft, setDraft] = useDraft(`venue:${venue?.id ?? 'new'}`, initial);
-  const [unfolded, setUnfolded] = useState(draft.timeZone !== initial.timeZone || draft.dayStartHour !== initial.dayStartHour);
+  const [unfolded, setUnfolded] = useState(
+    draft.timeZone !== initial.timeZone || draft.dayStartHour !== initial.dayStartHour,
+  );
   const [submitted, setSubmitted] = useState(false);
   const [saved, setSaved] = useState<Venue | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -130,7 +132,10 @@ export function VenueForm({
         )}
         {unfolded && (
           <>
-            <ZoneField autoFocus {...field('timeZone', 'Type a city or a country, and choose its zone.')} />
+            <ZoneField
+              autoFocus
+              {...field('timeZone', 'Type a city or a country, and choose its zone.')}
+            />
             <Field
               {...field(
                 'dayStartHour',

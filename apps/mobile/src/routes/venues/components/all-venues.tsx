@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/card';
 import { Figure, Prose } from '@/components/text';
-import { venueList } from '@/lib/stores';
+import { Button } from '@/components/button';
+import { Refusal } from '@/components/refusal';
+import { useCsvExport } from '@/hooks/use-csv-export';
+import { api, venueList } from '@/lib/stores';
 
 interface AllVenuesProps {
   venues: Venue[];
@@ -14,6 +17,7 @@ interface AllVenuesProps {
 }
 
 export function AllVenues({ venues, stale }: AllVenuesProps): ReactNode {
+  const csv = useCsvExport();
   const inside = useStore(venueList.heard, (heard) =>
     venues.reduce((sum, venue) => sum + (heard[venue.id] ?? venue).present, 0),
   );
@@ -27,6 +31,15 @@ export function AllVenues({ venues, stale }: AllVenuesProps): ReactNode {
           inside all {formatCount(venues.length)} venues{stale && ', last known'}
         </Prose>
       </View>
+      {venues.some(({ plan }) => plan === 'pro') && (
+        <Button
+          label="Export nights"
+          icon="download"
+          busy={csv.busy}
+          onPress={() => csv.run('nights.csv', () => api.exportAllNights({ times: 'local' }))}
+        />
+      )}
+      <Refusal error={csv.error} />
     </Card>
   );
 }

@@ -6,10 +6,10 @@ import { roleNames } from '@vqc/ui/roles';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '@/components/touchable';
 import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { Figure, Heading, Label, Prose } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { venuePath } from '@/lib/paths';
 import { useLiveVenue } from '../use-live-venue';
 
