@@ -6,6 +6,7 @@ import type { Context } from '../domain/context';
 import { oneTimeCodes, type SignInCodes } from '../features/accounts/codes';
 import { createCodeSender } from '../features/accounts/mail';
 import type { ReceiptVerifier } from '../features/billing/verifier';
+import { catchUpHistory } from '../features/history/upkeep';
 import { createApp } from '../transport/http/app';
 import { serveCalls } from '../transport/http/dispatch';
 import { holdPageLoads } from '../transport/http/page-loads';
@@ -45,6 +46,8 @@ export interface RunningServer {
 
 /** Room for a whole line to reconnect at once. The system may cap it lower. */
 const BACKLOG = 16_384;
+/** After an upgrade there are nights to work out. What is left after this long, the upkeep does. */
+const HISTORY_AT_START_MS = 8000;
 const GRACE_MS = 3000;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
@@ -76,6 +79,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const traffic = watchTraffic(app.server, settings, app.log);
     const { context, audiences, streams } = assemble(app, surroundings, traffic, metrics);
     await options.prepare?.(context);
+    await catchUpHistory(context, HISTORY_AT_START_MS);
     const upkeep = startUpkeep(context, audiences, streams);
     closers.push(() => context.writer.idle(), upkeep.stop);
 

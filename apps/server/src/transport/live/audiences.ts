@@ -37,5 +37,3 @@ export class Audiences {
     this.byVenue.get(change.venue.id)?.publish(change);
   }
 }
-
-export type { Audience };
