@@ -1,10 +1,8 @@
+import type { ReplyOf } from '@vqc/models';
 import { SECOND_MS } from '@vqc/models/limits';
 import { SERVER_TIME_HEADER } from '@vqc/models/routes';
 
-export interface Health {
-  untrustedProxy: boolean;
-  openFiles: number | null;
-}
+export type Health = ReplyOf<'health'>;
 
 export const ANSWER_WITHIN_MS = 8 * SECOND_MS;
 

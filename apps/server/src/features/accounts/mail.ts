@@ -1,6 +1,6 @@
-import { reachOf } from '@vqc/rules';
+import { reachOf, SIGN_IN_CODE_MINUTES } from '@vqc/rules';
 import { createTransport, type Transporter } from 'nodemailer';
-import { CODE_LIFETIME_MIN, type SignInCodes } from './codes';
+import type { SignInCodes } from './codes';
 
 export interface MailSettings {
   smtpUrl?: string;
@@ -9,7 +9,7 @@ export interface MailSettings {
 
 /** Short enough that a failure is reported before the app stops waiting at 15 s. */
 const STEP_TIMEOUT_MS = 6000;
-const LIFETIME = `It works once, for ${CODE_LIFETIME_MIN} minutes.`;
+const LIFETIME = `It works once, for ${SIGN_IN_CODE_MINUTES} minutes.`;
 
 async function printCode(email: string, code: string): Promise<string> {
   console.log(`Sign-in code for ${email}: ${code}`);
