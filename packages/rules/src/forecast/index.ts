@@ -1,1 +1,5 @@
+export * from './night';
+export { fitNight, outlookOf } from './outlook';
+export type { Traffic } from './stays';
 export * from './times';
+export * from './timetable';

@@ -1,0 +1,2 @@
+export * from './how-many';
+export * from './turnout';
