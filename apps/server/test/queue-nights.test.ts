@@ -45,6 +45,7 @@ describe('the missed tickets', () => {
     await server.advance(MINUTE_MS);
     await line.noShow(absent);
     await leave(gone);
+    await server.advance(MINUTE_MS);
     return line;
   }
 

@@ -103,8 +103,8 @@ export type Board = InferType<typeof boardSchema>;
 
 /** What the Queue manager shows beside the tickets. */
 export const queueStatusSchema = lineFiguresSchema.shape({
-  /** The first waiting parties that are larger than the venue. */
-  neverFit: array(lineTicketSchema).required(),
+  /** The first waiting party that is larger than the venue. */
+  neverFits: lineTicketSchema.nullable().defined(),
   /** Bursts of joins from one network, with how many of their tickets are live. */
   bursts: array(object({ id: words, tickets: integer, since: instant })).required(),
 });
@@ -125,7 +125,7 @@ export const ticketQuerySchema = object({
   ...pageQuery,
   /** `missed` lists tonight's no-shows and lapsed calls instead, newest first, on one page. */
   status: oneOf(['waiting', 'called', 'missed']),
-  /** Leaves out this many waiting tickets after the cursor. */
+  /** Leaves out this many waiting tickets after the cursor, though never the last. */
   skip: wholeNumber({ min: 0, max: MAX_LINE_LENGTH }),
   /** Finds the newest tickets with this number instead, live or ended. */
   number: ticketNumber,

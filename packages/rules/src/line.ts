@@ -36,11 +36,11 @@ export function isLive(status: TicketStatus): boolean {
   return status === 'waiting' || status === 'called';
 }
 
-const JUST_MISSED_MS = 3 * HOUR_MS;
+const SURELY_TONIGHT_MS = 8 * HOUR_MS;
 
-/** From when a missed turn counts as tonight's, also where nobody has reset since last night. */
-export function missedSince(sessionStartedAt: number, now: number): number {
-  return Math.max(sessionStartedAt, now - JUST_MISSED_MS);
+/** What happened to a ticket before this is last night's, also where nobody has reset since. */
+export function tonightSince(sessionStartedAt: number, now: number): number {
+  return Math.max(sessionStartedAt, now - SURELY_TONIGHT_MS);
 }
 
 export function callingOf(line: { autoCall: boolean; callAhead: boolean }): Calling {

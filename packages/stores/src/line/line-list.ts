@@ -8,7 +8,7 @@ export interface LineList {
   waiting: LineTicket[];
   /** The `seq` up to which `waiting` is complete: Infinity once it holds the whole line. */
   heldThrough: number;
-  /** The latest no-shows and lapsed calls that this device saw, newest first. */
+  /** The latest no-shows and lapsed calls, newest first. */
   missed: LineTicket[];
 }
 
@@ -19,7 +19,7 @@ export interface CalledGroup {
 }
 
 export const EMPTY_LINE: LineList = { called: [], waiting: [], heldThrough: 0, missed: [] };
-const MISSED_KEPT = 6;
+export const MISSED_KEPT = 100;
 
 function isMissed({ status, expiryCause }: LineTicket): boolean {
   return status === 'noshow' || expiryCause === 'window';
@@ -30,6 +30,8 @@ export function peopleOn(tickets: readonly LineTicket[]): number {
 }
 
 const inJoinOrder = (a: LineTicket, b: LineTicket): number => a.seq - b.seq;
+const latestEndFirst = (a: LineTicket, b: LineTicket): number =>
+  Date.parse(b.endedAt ?? '') - Date.parse(a.endedAt ?? '') || inJoinOrder(a, b);
 
 /** Puts the new state of some tickets in. A part that they do not touch keeps its identity. */
 export function withTickets(list: LineList, changed: readonly LineTicket[]): LineList {
@@ -52,14 +54,38 @@ export function withTickets(list: LineList, changed: readonly LineTicket[]): Lin
     heldThrough,
     called: update(list.called, ({ status }) => status === 'called', sort),
     waiting: update(list.waiting, (t) => t.status === 'waiting' && t.seq <= heldThrough, sort),
-    missed: update(list.missed, isMissed, (tickets) => tickets.slice(0, MISSED_KEPT)),
+    missed: update(list.missed, isMissed, (tickets) =>
+      tickets.sort(latestEndFirst).slice(0, MISSED_KEPT),
+    ),
   };
 }
 
-/** The groups that are due at the door, the one with least time left first. */
+/** Whether a no-show's call still stands, so that an undo turns its ticket green again. */
+export function isStillDue({ calledAt, expiresAt }: LineTicket, now: number): boolean {
+  return calledAt !== null && (expiresAt === null || Date.parse(expiresAt) > now);
+}
+
+export function isRunningLate({ status, lateUntil }: LineTicket, now: number): boolean {
+  return status === 'waiting' && lateUntil !== null && Date.parse(lateUntil) > now;
+}
+
+/** The called parties that found the venue full, in the order in which they came. */
+export function partiesByDoor(
+  called: readonly LineTicket[],
+  freePlaces: number,
+): Record<'fitting' | 'waiting', LineTicket[]> {
+  const parties = called
+    .filter(({ atDoorAt }) => atDoorAt !== null)
+    .sort((a, b) => Date.parse(a.atDoorAt ?? '') - Date.parse(b.atDoorAt ?? ''));
+  const fits = (party: LineTicket): boolean =>
+    party.expiresAt !== null && party.partySize <= freePlaces;
+  return { fitting: parties.filter(fits), waiting: parties.filter((party) => !fits(party)) };
+}
+
+/** The groups that are on their way to the door, the one with least time left first. */
 export function calledGroups(called: readonly LineTicket[]): CalledGroup[] {
   const groups = new Map<string, CalledGroup>();
-  for (const ticket of called) {
+  for (const ticket of called.filter(({ atDoorAt }) => atDoorAt === null)) {
     const key = `${ticket.groupNo} ${ticket.expiresAt}`;
     const group = groups.get(key) ?? {
       groupNo: ticket.groupNo ?? 0,
@@ -88,9 +114,9 @@ interface RoomFigures {
   groupSize: number;
 }
 
-export function nextCall(waiting: readonly LineTicket[], venue: RoomFigures): NextCall {
+export function nextCall(callable: readonly LineTicket[], venue: RoomFigures): NextCall {
   const room = roomLeft(venue.maxCapacity, venue.present, venue.calledPeople);
-  const group = waiting.slice(0, venue.groupSize);
-  const fitting = thoseWhoFit(waiting.slice(0, MAX_TICKETS_AT_ONCE), room);
+  const group = callable.slice(0, venue.groupSize);
+  const fitting = thoseWhoFit(callable.slice(0, MAX_TICKETS_AT_ONCE), room);
   return { room, group, groupFits: fitting.length >= group.length, fitting };
 }

@@ -2,7 +2,7 @@ import type { Api, ApiError, Result } from '@vqc/api';
 import type { LineTicket, MemberEvent } from '@vqc/models';
 import { BOUNDS } from '@vqc/models/limits';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { EMPTY_LINE, type LineList, withTickets } from './line-list';
+import { EMPTY_LINE, type LineList, MISSED_KEPT, withTickets } from './line-list';
 
 export type TicketsEvent = Extract<MemberEvent, { type: 'ticket' }>;
 
@@ -47,13 +47,15 @@ export function createLineStore(api: Api, venueId: string): StoreApi<LineState> 
   }
 
   async function readFront(limit: number): Promise<Result<Update>> {
-    const [[error, addWaiting], [calledError, called]] = await Promise.all([
+    const [[error, addWaiting], [calledError, called], [missedError, missed]] = await Promise.all([
       readWaiting(0, limit),
       readCalled(),
+      api.listTickets(venue, { status: 'missed', limit: MISSED_KEPT }),
     ]);
     if (error) return [error, null];
     if (calledError) return [calledError, null];
-    return [null, ({ missed }) => withTickets(addWaiting({ ...EMPTY_LINE, missed }), called)];
+    if (missedError) return [missedError, null];
+    return [null, () => [called, missed.tickets].reduce(withTickets, addWaiting(EMPTY_LINE))];
   }
 
   return createStore<LineState>((set, get) => {

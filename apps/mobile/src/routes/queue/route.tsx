@@ -10,27 +10,32 @@ import { useTwoPanes } from '@/hooks/use-two-panes';
 import { useVenue } from '@/hooks/use-venue';
 import { CalledGroups } from './components/called-groups';
 import { Dock } from './components/dock';
-import { FindSheet } from './components/find-sheet';
-import { JoinSheet } from './components/join-sheet';
+import { DoorParties } from './components/door-parties';
 import { LineFigures } from './components/line-figures';
 import { LineNotices } from './components/line-notices';
 import { MissedTickets } from './components/missed-tickets';
-import { PaperSheet } from './components/paper-sheet';
+import { OpenSheet } from './components/open-sheet';
 import { RoomAdvice } from './components/room-advice';
-import { SettingsSheet } from './components/settings-sheet';
-import { TicketSheet } from './components/ticket-sheet';
 import { UndoBar } from './components/undo-bar';
 import { WaitingList } from './components/waiting-list';
-import { LineContext, type QueueSheet, useLiveLine } from './use-line';
+import {
+  LineContext,
+  QueueScreenContext,
+  type QueueSheet,
+  useLiveLine,
+  useQueueScreen,
+} from './use-line';
+import { QueueStatusContext, useQueueStatus } from './use-queue-status';
 
-export function QueueRoute(): ReactNode {
+interface QueueManagerProps {
+  undoable: LineTicket[];
+}
+
+function QueueManager({ undoable }: QueueManagerProps): ReactNode {
   const { name, isAdmin } = useVenue(({ name, role }) => ({ name, isAdmin: role === 'admin' }));
   const twoPanes = useTwoPanes();
   const cramped = useCramped();
-  const [sheet, openSheet] = useState<QueueSheet | null>(null);
-  const [undoable, offerUndo] = useState<LineTicket[]>([]);
-  const line = useLiveLine({ openSheet, offerUndo });
-  const close = (): void => openSheet(null);
+  const { openSheet } = useQueueScreen();
   useKeepAwake();
 
   const actions = (
@@ -39,6 +44,9 @@ export function QueueRoute(): ReactNode {
       <IconButton icon="qr" label="Venue QR" onPress={() => openSheet('join')} />
       {isAdmin && (
         <IconButton icon="settings" label="Line settings" onPress={() => openSheet('settings')} />
+      )}
+      {!isAdmin && (
+        <IconButton icon="pause" label="Hold and notice" onPress={() => openSheet('hold')} />
       )}
     </>
   );
@@ -50,6 +58,7 @@ export function QueueRoute(): ReactNode {
       <LineNotices />
       <LineFigures />
       {cramped && <RoomAdvice />}
+      <DoorParties />
       <CalledGroups />
       <MissedTickets />
     </View>
@@ -62,33 +71,50 @@ export function QueueRoute(): ReactNode {
   );
 
   return (
-    <LineContext value={line}>
-      <Screen {...header} bare={cramped} wide={twoPanes} scroll={false}>
-        {!twoPanes && (
+    <Screen {...header} bare={cramped} wide={twoPanes} scroll={false}>
+      {!twoPanes && (
+        <View className="flex-1 gap-2">
+          <View className="flex-1">
+            <WaitingList above={overview} />
+          </View>
+          {dock}
+        </View>
+      )}
+      {twoPanes && (
+        <View className="flex-1 flex-row gap-6">
           <View className="flex-1 gap-2">
-            <View className="flex-1">
-              <WaitingList above={overview} />
-            </View>
+            <ScrollView tabIndex={0}>{overview}</ScrollView>
             {dock}
           </View>
-        )}
-        {twoPanes && (
-          <View className="flex-1 flex-row gap-6">
-            <View className="flex-1 gap-2">
-              <ScrollView tabIndex={0}>{overview}</ScrollView>
-              {dock}
-            </View>
-            <View className="flex-1">
-              <WaitingList />
-            </View>
+          <View className="flex-1">
+            <WaitingList />
           </View>
-        )}
-      </Screen>
-      {sheet === 'find' && <FindSheet onClose={close} />}
-      {sheet === 'join' && <JoinSheet onClose={close} />}
-      {sheet === 'settings' && isAdmin && <SettingsSheet onClose={close} />}
-      {sheet && typeof sheet === 'object' && <TicketSheet ticket={sheet} onClose={close} />}
-      {sheet === 'paper' && <PaperSheet onClose={close} />}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export function QueueRoute(): ReactNode {
+  const [sheet, openSheet] = useState<QueueSheet | null>(null);
+  const [undoable, offerUndo] = useState<LineTicket[]>([]);
+  const [screen] = useState({ openSheet, offerUndo });
+  const line = useLiveLine();
+  const status = useQueueStatus();
+
+  function close(): void {
+    line.actions.forget();
+    openSheet(null);
+  }
+
+  return (
+    <LineContext value={line}>
+      <QueueScreenContext value={screen}>
+        <QueueStatusContext value={status}>
+          <QueueManager undoable={undoable} />
+        </QueueStatusContext>
+        {sheet && <OpenSheet sheet={sheet} onClose={close} />}
+      </QueueScreenContext>
     </LineContext>
   );
 }

@@ -1,18 +1,15 @@
 import type { Ticket } from '@vqc/models';
 import { CODE_LENGTH } from '@vqc/models/limits';
 import { formatDayAndTime, formatTicketNumber } from '@vqc/ui/format';
-import { renderSVG } from 'uqr';
+import { asText } from '@/lib/html';
 
 export function lastFourOf({ token }: Ticket): string {
   return token.slice(-CODE_LENGTH.lastFour);
 }
 
-function asText(text: string): string {
-  return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 /** A page that fits a 58 mm receipt roll, and sits in the corner of any larger paper. */
-export function slipPage(ticket: Ticket, timeZone: string): string {
+export async function slipPage(ticket: Ticket, timeZone: string): Promise<string> {
+  const { renderSVG } = await import('@/lib/qr');
   const number = formatTicketNumber(ticket.number);
   return `<!doctype html>
 <html lang="en">

@@ -1,8 +1,26 @@
-import { type NextCall, nextCall } from '@vqc/stores/line/line-list';
+import type { LineTicket } from '@vqc/models';
+import { isRunningLate, type NextCall, nextCall } from '@vqc/stores/line/line-list';
 import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-now';
 import { useVenue } from '@/hooks/use-venue';
+import { api } from '@/lib/stores';
 import { useLine, useOpenLine } from './use-line';
 import { announceCall, toastFailure } from './wording';
+
+const LATENESS_STEP_MS = 5000;
+
+/** The time that arrival windows go by. It stands still during a hold. */
+export function useWindowClock(): number {
+  const heldAt = useVenue((venue) => venue.heldAt);
+  const now = useNow(api.serverNow);
+  return heldAt ? Date.parse(heldAt) : now;
+}
+
+/** The waiting tickets that calls do not pass over. */
+export function useCallable(): LineTicket[] {
+  const now = useNow(api.serverNow, LATENESS_STEP_MS);
+  return useLine((line) => line.waiting).filter((ticket) => !isRunningLate(ticket, now));
+}
 
 /** Whom each kind of call would take now. */
 export function useNextCall(): NextCall {
@@ -12,8 +30,7 @@ export function useNextCall(): NextCall {
     calledPeople,
     groupSize,
   }));
-  const waiting = useLine((line) => line.waiting);
-  return nextCall(waiting, venue);
+  return nextCall(useCallable(), venue);
 }
 
 interface Calling {

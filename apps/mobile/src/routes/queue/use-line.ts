@@ -6,24 +6,27 @@ import { type StoreApi, useStore } from 'zustand';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 
-export type QueueSheet = 'find' | 'join' | 'paper' | 'settings' | LineTicket;
+export type QueueSheet = 'find' | 'gate' | 'hold' | 'join' | 'paper' | 'settings' | LineTicket;
 
 interface OpenLine {
   store: StoreApi<LineState>;
   actions: LineActions;
+}
+
+interface QueueScreen {
   openSheet: (sheet: QueueSheet) => void;
   /** Offers to take a no-show back. */
   offerUndo: (tickets: LineTicket[]) => void;
 }
 
 export const LineContext = createContext<OpenLine | null>(null);
+export const QueueScreenContext = createContext<QueueScreen | null>(null);
 
 /** Keeps the open venue's line live for as long as the caller is mounted. */
-export function useLiveLine(screen: Pick<OpenLine, 'openSheet' | 'offerUndo'>): OpenLine {
+export function useLiveLine(): OpenLine {
   const { venue } = useOpenVenue();
   const venueId = useVenue(({ id }) => id);
   const [line] = useState(() => ({
-    ...screen,
     store: createLineStore(api, venueId),
     actions: createLineActions(api, venueId, () => {
       // With no stream to bring the change, the next poll could be 10 s away.
@@ -42,8 +45,14 @@ export function useLiveLine(screen: Pick<OpenLine, 'openSheet' | 'offerUndo'>): 
 
 export function useOpenLine(): OpenLine {
   const line = use(LineContext);
-  if (!line) throw new Error('This belongs inside the Queue manager');
+  if (!line) throw new Error('This belongs inside a LineContext');
   return line;
+}
+
+export function useQueueScreen(): QueueScreen {
+  const screen = use(QueueScreenContext);
+  if (!screen) throw new Error('This belongs inside the Queue manager');
+  return screen;
 }
 
 export function useLine<Part>(select: (state: LineState) => Part): Part {

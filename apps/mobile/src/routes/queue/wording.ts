@@ -24,7 +24,7 @@ export function sizeUp(tickets: LineTicket[]): string {
 }
 
 /** `6 people, room for 4` */
-export function formatShortage({ group, room }: NextCall): string {
+export function formatShortage({ group, room }: Pick<NextCall, 'group' | 'room'>): string {
   const left = room > 0 ? `room for ${formatCount(room)}` : 'no room';
   return `${formatPeople(peopleOn(group))}, ${left}`;
 }
@@ -39,6 +39,10 @@ export function announceCall({ groupNo, tickets }: Group): void {
     return;
   }
   showToast(`Called group ${groupNo}: ${nameTickets(tickets)}`, 'success');
+}
+
+export function announceRemoval({ ended }: { ended: number }): void {
+  showToast(`Removed ${formatQuantity(ended, 'ticket')}`, 'success');
 }
 
 /** For an action that has no sheet to show its failure in. */

@@ -47,7 +47,7 @@ function callingAfter(changes: Partial<VenueRow>, line: LineColumns): Calling | 
 }
 
 /** A change of settings, with what follows from it for the line. */
-export function withLineRules(changes: Partial<VenueRow>, line = NEW_LINE): Partial<VenueRow> {
+export function withLineRules(changes: Partial<VenueRow>, line: LineColumns): Partial<VenueRow> {
   const calling = callingAfter(changes, line);
   return {
     ...changes,

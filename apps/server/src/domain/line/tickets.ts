@@ -1,4 +1,4 @@
-import { missedSince } from '@vqc/rules';
+import { tonightSince } from '@vqc/rules';
 import { sql } from 'kysely';
 import type { Draft } from '../../core/draft';
 import type { LiveTickets } from '../../core/live-tickets';
@@ -69,7 +69,7 @@ export function missedTickets(
       .where('venueId', '=', venue.id)
       // Spelt out, because a partial index does not serve bound values.
       .where(sql<boolean>`(status = 'noshow' or "expiryCause" = 'window')`)
-      .where('endedAt', '>=', missedSince(venue.sessionStartedAt, now))
+      .where('endedAt', '>=', tonightSince(venue.sessionStartedAt, now))
       .where('seq', '>', venue.lineEndedSeq)
       .orderBy('endedAt', 'desc')
       .orderBy('seq')
@@ -101,7 +101,8 @@ export function livePage(
   status?: 'waiting' | 'called',
   skip = 0,
 ): TicketPage {
-  const start = line.aheadOf(afterSeq + 1) + skip;
+  const first = line.aheadOf(afterSeq + 1);
+  const start = Math.max(first, Math.min(first + skip, line.waiting - 1));
   const waiting = status === 'called' ? [] : line.slice(start, start + limit + 1);
   const called = status === 'waiting' ? [] : line.called().filter(({ seq }) => seq > afterSeq);
   const following = [...called, ...waiting].sort((a, b) => a.seq - b.seq);

@@ -31,7 +31,7 @@ export function positionOf(state: VenueState, ticket: TicketRow): number | null 
   return ticket.status === 'waiting' ? state.line.aheadOf(ticket.seq) + 1 : null;
 }
 
-function lineTicketView(state: VenueState, ticket: TicketRow): LineTicket {
+export function lineTicketView(state: VenueState, ticket: TicketRow): LineTicket {
   const { id, venueId, number, seq, status, partySize, groupNo, expiryCause } = ticket;
   return {
     id,

@@ -1,17 +1,17 @@
-import type { QueueStatus } from '@vqc/models';
+import type { LineTicket, QueueStatus } from '@vqc/models';
 import { BOUNDS } from '@vqc/models/limits';
 import { neverFits } from '@vqc/rules';
 import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
 import type { TicketRow } from '../../db/tables';
 import { openBurstIds } from '../../domain/line/bursts';
-import { lineFigures, lineTicketViews } from '../../domain/line/views';
+import { lineFigures, lineTicketView } from '../../domain/line/views';
 
-const NEVER_FIT_SHOWN = 10;
-
-function tooLargeParties({ venue, line }: VenueState): TicketRow[] {
-  if (venue.maxCapacity >= BOUNDS.partySize.max) return [];
-  return line.slice(0).filter((ticket) => neverFits(ticket, venue.maxCapacity));
+function tooLargeParty(state: VenueState): LineTicket | null {
+  const { maxCapacity } = state.venue;
+  if (maxCapacity >= BOUNDS.partySize.max) return null;
+  const party = state.line.slice(0).find((ticket) => neverFits(ticket, maxCapacity));
+  return party ? lineTicketView(state, party) : null;
 }
 
 function liveBursts({ venue, line }: VenueState): QueueStatus['bursts'] {
@@ -33,7 +33,7 @@ function liveBursts({ venue, line }: VenueState): QueueStatus['bursts'] {
 export function queueStatus(state: VenueState): QueueStatus {
   return {
     ...lineFigures(state),
-    neverFit: lineTicketViews(state, tooLargeParties(state).slice(0, NEVER_FIT_SHOWN)),
+    neverFits: tooLargeParty(state),
     bursts: liveBursts(state),
   };
 }

@@ -6,25 +6,30 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
+import { RowText } from '@/components/row-text';
 import { Heading, Prose } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useAction } from '@/hooks/use-action';
-import { useNow } from '@/hooks/use-now';
-import { useOpenVenue } from '@/hooks/use-venue';
-import { useLine, useOpenLine } from '../use-line';
+import { useVenue } from '@/hooks/use-venue';
+import { useWindowClock } from '../use-call';
+import { useLine, useOpenLine, useQueueScreen } from '../use-line';
 import { toastFailure } from '../wording';
 import { TicketChips } from './ticket-chips';
 
-const GROUPS_AT_A_TIME = 5;
+/** Any more would push the waiting line off the screen. */
+const UNFOLDED = { groups: 3, tickets: 15 };
+const GROUPS_AT_A_TIME = 10;
 
 interface GroupCardProps {
   group: CalledGroup;
 }
 
 function GroupCard({ group }: GroupCardProps): ReactNode {
-  const { actions, offerUndo } = useOpenLine();
+  const { actions } = useOpenLine();
+  const { offerUndo } = useQueueScreen();
   const name = `Group ${group.groupNo}`;
-  const leftMs = group.expiresAt - useNow(useOpenVenue().venue.serverNow);
-  const windowMs = group.expiresAt - Date.parse(group.tickets[0]?.calledAt ?? '');
+  const leftMs = group.expiresAt - useWindowClock();
+  const windowMs = Math.max(leftMs, useVenue((venue) => venue.arrivalWindowMin) * MINUTE_MS);
   const tone = leftMs <= MINUTE_MS ? 'wait' : 'live';
   const noShow = useAction(() =>
     toastFailure(actions.markNoShow(group.tickets.slice(0, MAX_TICKETS_AT_ONCE))),
@@ -65,14 +70,17 @@ function GroupCard({ group }: GroupCardProps): ReactNode {
             style={{ width: `${Math.max(0, (100 * leftMs) / windowMs)}%` }}
           />
         </View>
-        <TicketChips tickets={group.tickets} />
+        <TicketChips tickets={group.tickets} atFirst={UNFOLDED.tickets} />
       </View>
     </View>
   );
 }
 
-export function CalledGroups(): ReactNode {
-  const groups = calledGroups(useLine((line) => line.called));
+interface GroupCardsProps {
+  groups: CalledGroup[];
+}
+
+function GroupCards({ groups }: GroupCardsProps): ReactNode {
   const [shown, setShown] = useState(GROUPS_AT_A_TIME);
   const hidden = groups.length - shown;
   return (
@@ -84,9 +92,44 @@ export function CalledGroups(): ReactNode {
         <Button
           label={formatQuantity(hidden, 'more called group')}
           icon="down"
-          onPress={() => setShown(shown + 2 * GROUPS_AT_A_TIME)}
+          onPress={() => setShown(shown + GROUPS_AT_A_TIME)}
         />
       )}
     </>
   );
+}
+
+interface FoldedGroupsProps extends GroupCardsProps {
+  tickets: number;
+}
+
+function FoldedGroups({ groups, tickets }: FoldedGroupsProps): ReactNode {
+  const [open, setOpen] = useState(false);
+  const leftMs = (groups[0]?.expiresAt ?? 0) - useWindowClock();
+  return (
+    <>
+      <Touchable
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        className="rounded-card border-edge bg-card min-h-12 flex-row items-center gap-3 border px-4 py-2"
+      >
+        <Icon name="call" tone="live" />
+        <RowText
+          label={`${formatQuantity(tickets, 'ticket')} called`}
+          hint={`${formatQuantity(groups.length, 'group')}, first due in ${formatCountdown(leftMs)}`}
+        />
+        <Icon name={open ? 'up' : 'down'} tone="live" size={16} />
+      </Touchable>
+      {open && <GroupCards groups={groups} />}
+    </>
+  );
+}
+
+export function CalledGroups(): ReactNode {
+  const groups = calledGroups(useLine((line) => line.called));
+  const tickets = groups.reduce((sum, group) => sum + group.tickets.length, 0);
+  if (groups.length <= UNFOLDED.groups && tickets <= UNFOLDED.tickets) {
+    return <GroupCards groups={groups} />;
+  }
+  return <FoldedGroups groups={groups} tickets={tickets} />;
 }

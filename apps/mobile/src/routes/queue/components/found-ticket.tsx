@@ -1,11 +1,14 @@
-import { formatTicketNumber } from '@vqc/ui/format';
+import { formatDayAndTime, formatTicketNumber } from '@vqc/ui/format';
 import { type ReactNode, useCallback } from 'react';
 import { ErrorState, LoadingState } from '@/components/states';
 import { Prose } from '@/components/text';
-import { useFocusLoad } from '@/hooks/use-focus-load';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
-import { TicketDetails } from './ticket-details';
+import { useTonightSince } from '@/routes/scan/use-tonight-since';
+import { useFollowedLoad } from '../use-followed-load';
+import { endingOf, TicketDetails } from './ticket-details';
+
+const REST_MS = 700;
 
 interface FoundTicketProps {
   number: number;
@@ -14,14 +17,22 @@ interface FoundTicketProps {
 
 /** Asks the server, so it also finds tickets that have ended or are far down the line. */
 export function FoundTicket({ number, onDone }: FoundTicketProps): ReactNode {
-  const id = useVenue((venue) => venue.id);
-  const { data, error, reload } = useFocusLoad(
+  const { id, timeZone } = useVenue(({ id, timeZone }) => ({ id, timeZone }));
+  const tonightSince = useTonightSince();
+  const { data, error, reload } = useFollowedLoad(
     useCallback(() => api.listTickets({ id }, { number, limit: 1 }), [id, number]),
+    REST_MS,
   );
   if (error) return <ErrorState error={error} onRetry={reload} />;
   if (!data) return <LoadingState label="Looking" />;
+
   // Numbers restart with each session. The newest ticket is the one that holds this one now.
   const [ticket] = data.tickets;
-  if (ticket) return <TicketDetails key={ticket.id} ticket={ticket} onDone={onDone} />;
-  return <Prose role="status">{`There is no ticket ${formatTicketNumber(number)}.`}</Prose>;
+  const none = `There is no ticket ${formatTicketNumber(number)}`;
+  if (!ticket) return <Prose role="status">{`${none}.`}</Prose>;
+  if (ticket.endedAt && Date.parse(ticket.endedAt) < tonightSince) {
+    const ending = `${endingOf(ticket)}, ${formatDayAndTime(ticket.endedAt, timeZone)}`;
+    return <Prose role="status">{`${none} tonight. The last with that number: ${ending}.`}</Prose>;
+  }
+  return <TicketDetails key={ticket.id} ticket={ticket} onDone={onDone} />;
 }

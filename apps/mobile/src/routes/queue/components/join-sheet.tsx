@@ -3,6 +3,7 @@ import { Linking, View } from 'react-native';
 import { Divider } from '@/components/card';
 import { LinkRow } from '@/components/link-row';
 import { QrCode } from '@/components/qr-code';
+import { ReachNotice } from '@/components/reach-notice';
 import { Sheet } from '@/components/sheet';
 import { Figure, Label, Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
@@ -28,6 +29,7 @@ export function JoinSheet({ onClose }: JoinSheetProps): ReactNode {
           {joinUrl}
         </Prose>
       </View>
+      <ReachNotice url={joinUrl} />
       <Divider />
       <LinkRow icon="share" label="Share the link" onPress={() => share(joinUrl)} />
       <LinkRow

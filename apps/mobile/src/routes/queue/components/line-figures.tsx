@@ -1,10 +1,11 @@
 import { roomLeft } from '@vqc/rules';
-import { formatCount } from '@vqc/ui/format';
-import type { ReactNode } from 'react';
+import { formatCount, formatTime } from '@vqc/ui/format';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { DISPLAY_GROWTH, Figure, Label, Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { useVenue } from '@/hooks/use-venue';
+import { QueueStatusContext } from '../use-queue-status';
 
 interface LineFigureProps {
   label: string;
@@ -19,6 +20,17 @@ function LineFigure({ label, value, tone }: LineFigureProps): ReactNode {
       <Label maxFontSizeMultiplier={DISPLAY_GROWTH}>{label}</Label>
       <Figure tone={tone}>{shown}</Figure>
     </View>
+  );
+}
+
+function Forecast(): ReactNode {
+  const timeZone = useVenue((venue) => venue.timeZone);
+  const { turnAt, waiting } = use(QueueStatusContext) ?? {};
+  if (!turnAt || !waiting) return null;
+  return (
+    <Prose tone="live" size="xs" maxFontSizeMultiplier={DISPLAY_GROWTH} className="text-center">
+      {`A newcomer's turn: around ${formatTime(turnAt, timeZone)}`}
+    </Prose>
   );
 }
 
@@ -49,6 +61,7 @@ export function LineFigures(): ReactNode {
       <Prose tone="quiet" size="xs" maxFontSizeMultiplier={DISPLAY_GROWTH} className="text-center">
         {sum}
       </Prose>
+      <Forecast />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Ticket } from '@vqc/models';
-import { formatCount, formatMinutes } from '@vqc/ui/format';
+import { formatCount, formatMinutes, formatTime } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { Refusal } from '@/components/refusal';
@@ -11,13 +11,23 @@ import { useVenue } from '@/hooks/use-venue';
 import { useOpenLine } from '../use-line';
 import { PaperSlip } from './paper-slip';
 
+function outlookOf({ position, turnAt, estimatedWaitMin }: Ticket, timeZone: string): string {
+  if (position === null) return 'Called already';
+  const place = `Position ${formatCount(position)}`;
+  if (turnAt) return `${place}, turn around ${formatTime(turnAt, timeZone)}`;
+  return `${place}, about ${formatMinutes(estimatedWaitMin ?? 0)}`;
+}
+
 interface PaperSheetProps {
   onClose: () => void;
 }
 
 export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
   const { actions } = useOpenLine();
-  const maxPartySize = useVenue((venue) => venue.maxPartySize);
+  const { maxPartySize, timeZone } = useVenue(({ maxPartySize, timeZone }) => ({
+    maxPartySize,
+    timeZone,
+  }));
   const [chosenSize, setChosenSize] = useState(1);
   const [ticket, setTicket] = useState<Ticket | null>(null);
   const issue = useAction(actions.issue);
@@ -53,9 +63,7 @@ export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
         <>
           <PaperSlip ticket={ticket} label="Write these down">
             <Prose tone="quiet" size="xs" className="text-center">
-              {ticket.position === null
-                ? 'Called already'
-                : `Position ${formatCount(ticket.position)}, about ${formatMinutes(ticket.estimatedWaitMin ?? 0)}`}
+              {outlookOf(ticket, timeZone)}
             </Prose>
           </PaperSlip>
           <Button label="Done" variant="primary" onPress={onClose} />

@@ -19,9 +19,9 @@ interface PaperSlipProps {
 export function PaperSlip({ ticket, label, children }: PaperSlipProps): ReactNode {
   const timeZone = useVenue((venue) => venue.timeZone);
   const print = (): Promise<void> =>
-    printPage(slipPage(ticket, timeZone)).catch(() =>
-      showToast('Could not print. Write down the number and the code.', 'error'),
-    );
+    slipPage(ticket, timeZone)
+      .then(printPage)
+      .catch(() => showToast('Could not print. Write down the number and the code.', 'error'));
   return (
     <>
       <View

@@ -1,33 +1,47 @@
-import { formatCount, formatQuantity } from '@vqc/ui/format';
-import { type ReactNode, useState } from 'react';
+import type { Result } from '@vqc/api';
+import { pinPlaces } from '@vqc/stores/line/pinned-places';
+import { formatCount, formatQuantity, formatTicketNumber } from '@vqc/ui/format';
+import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Field } from '@/components/field';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
+import { useFocusLoad } from '@/hooks/use-focus-load';
 import { useVenue } from '@/hooks/use-venue';
+import { api } from '@/lib/stores';
 import { parseTicketNumber } from '@/lib/ticket-number';
-import { showToast } from '@/lib/toast';
 import { useOpenLine } from '../use-line';
+import { announceRemoval } from '../wording';
 import type { StepProps } from './line-confirmations';
 
 export function RemoveSheet({ onDone, onCancel }: StepProps): ReactNode {
-  const remove = useAction(useOpenLine().actions.removeRange);
-  const waiting = useVenue((venue) => venue.waiting);
+  const { store, actions } = useOpenLine();
+  const venue = useVenue(({ id, waiting }) => ({ id, waiting }));
+  const [places] = useState(() => pinPlaces(api, venue, store.getState().waiting));
   const [typed, setTyped] = useState({ from: '', to: '' });
   const [tried, setTried] = useState(false);
   const from = parseTicketNumber(typed.from) ?? 0;
   const to = parseTicketNumber(typed.to) ?? 0;
   const fromProblem = from < 1 && 'Enter 1 or more';
   const toProblem = to < Math.max(1, from) && `Enter ${formatCount(Math.max(1, from))} or more`;
-  const count = Math.max(0, Math.min(to, waiting) - from + 1);
+  const count = Math.max(0, Math.min(to, places.length) - from + 1);
   const isValid = !fromProblem && !toProblem;
+
+  const findRange = useCallback(() => places.between(from, to), [places, from, to]);
+  const { data: shown } = useFocusLoad(findRange);
+  const remove = useAction(async (): Promise<Result<{ ended: number }>> => {
+    const [error, range] = await findRange();
+    if (error) return [error, null];
+    return range ? actions.removeRange(range) : [null, { ended: 0 }];
+  });
 
   async function confirm(): Promise<void> {
     setTried(true);
-    const outcome = isValid && (await remove.run(from, to));
+    const outcome = isValid && (await remove.run());
     if (!outcome) return;
     onDone();
-    showToast(`Removed ${formatQuantity(outcome.ended, 'ticket')}`, 'success');
+    announceRemoval(outcome);
   }
 
   return (
@@ -35,7 +49,7 @@ export function RemoveSheet({ onDone, onCancel }: StepProps): ReactNode {
       visible
       danger
       title="Remove places"
-      message={`Give places in the line, not ticket numbers: it has ${formatCount(waiting)} now. Their tickets expire and their guests are told. This cannot be undone.`}
+      message={`Give places in the line, not ticket numbers: it had ${formatCount(places.length)} when this opened, and places count as they were then. Their tickets expire and their guests are told. This cannot be undone.`}
       confirmLabel={isValid ? `Remove ${formatQuantity(count, 'ticket')}` : 'Remove tickets'}
       busy={remove.busy}
       error={remove.error?.message}
@@ -60,6 +74,10 @@ export function RemoveSheet({ onDone, onCancel }: StepProps): ReactNode {
           onChangeText={(text) => setTyped({ ...typed, to: text })}
         />
       </View>
+      <Prose role="status" strong className="min-h-6">
+        {shown &&
+          `Tickets ${formatTicketNumber(shown.first.number)} to ${formatTicketNumber(shown.last.number)}`}
+      </Prose>
     </ConfirmSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { BOUNDS } from '@vqc/models/limits';
+import { formatCount } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { Divider } from '@/components/card';
@@ -7,7 +8,10 @@ import { Sheet } from '@/components/sheet';
 import { Stepper } from '@/components/stepper';
 import { Toggle } from '@/components/toggle';
 import { useVenue } from '@/hooks/use-venue';
+import { useOpenLine } from '../use-line';
 import { useSettings } from '../use-settings';
+import { CapSheet } from './cap-sheet';
+import { HoldSheet } from './hold-sheet';
 import { EndLineSheet, NewCodeSheet } from './line-confirmations';
 import { RemoveSheet } from './remove-sheet';
 
@@ -17,18 +21,24 @@ interface SettingsSheetProps {
 
 export function SettingsSheet({ onClose }: SettingsSheetProps): ReactNode {
   const { unsaved, change } = useSettings();
-  const saved = useVenue(({ queueOpen, queueBelowCapacity, autoCall, maxPartySize }) => ({
-    queueOpen,
-    queueBelowCapacity,
-    autoCall,
-    maxPartySize,
-  }));
+  const { actions } = useOpenLine();
+  const saved = useVenue((venue) => {
+    const { queueOpen, queueBelowCapacity, autoCall, callAhead, maxPartySize, maxWaiting } = venue;
+    return { queueOpen, queueBelowCapacity, autoCall, callAhead, maxPartySize, maxWaiting };
+  });
   const shown = { ...saved, ...unsaved };
-  const [step, setStep] = useState<'remove' | 'code' | 'end' | null>(null);
-  const stepProps = { onDone: onClose, onCancel: () => setStep(null) };
+  const [step, setStep] = useState<'hold' | 'cap' | 'remove' | 'code' | 'end' | null>(null);
+
+  function closeStep(): void {
+    actions.forget();
+    setStep(null);
+  }
+  const stepProps = { onDone: onClose, onCancel: closeStep };
 
   return (
     <Sheet visible title="Line settings" onClose={onClose}>
+      <LinkRow icon="pause" label="Hold and notice" onPress={() => setStep('hold')} />
+      <Divider />
       <Toggle
         label="Queue open"
         hint="Closing it only stops new joins."
@@ -43,9 +53,15 @@ export function SettingsSheet({ onClose }: SettingsSheetProps): ReactNode {
       />
       <Toggle
         label="Automatic calling"
-        hint="Calls each group once it fits, and allows joining below capacity. A reset turns it off."
+        hint="Calls each group once it fits, and allows joining below capacity."
         value={shown.autoCall}
         onChange={(autoCall) => change({ autoCall })}
+      />
+      <Toggle
+        label="Call ahead"
+        hint="Also calls for places about to come free. The scan keeps you within capacity."
+        value={shown.callAhead}
+        onChange={(callAhead) => change({ callAhead })}
       />
       <Stepper
         label="Largest party"
@@ -54,10 +70,18 @@ export function SettingsSheet({ onClose }: SettingsSheetProps): ReactNode {
         {...BOUNDS.partySize}
         onChange={(maxPartySize) => change({ maxPartySize })}
       />
+      <LinkRow
+        icon="queue"
+        label="Cap the line"
+        hint={shown.maxWaiting ? `At most ${formatCount(shown.maxWaiting)} waiting` : 'No cap'}
+        onPress={() => setStep('cap')}
+      />
       <Divider />
       <LinkRow icon="trash" label="Remove a range of places" onPress={() => setStep('remove')} />
       <LinkRow icon="qr" label="Change the join code" onPress={() => setStep('code')} />
       <Button label="End line" variant="danger" onPress={() => setStep('end')} />
+      {step === 'hold' && <HoldSheet {...stepProps} />}
+      {step === 'cap' && <CapSheet onClose={closeStep} />}
       {step === 'remove' && <RemoveSheet {...stepProps} />}
       {step === 'code' && <NewCodeSheet {...stepProps} />}
       {step === 'end' && <EndLineSheet {...stepProps} />}

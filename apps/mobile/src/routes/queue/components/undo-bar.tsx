@@ -1,11 +1,14 @@
 import type { LineTicket } from '@vqc/models';
+import { isStillDue } from '@vqc/stores/line/line-list';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useOpenLine } from '../use-line';
+import { showToast } from '@/lib/toast';
+import { useWindowClock } from '../use-call';
+import { useOpenLine, useQueueScreen } from '../use-line';
 import { nameTickets, toastFailure } from '../wording';
+import { SummonButton } from './summon-button';
 
 /** After this, a no-show is undone from its ticket. */
 const OFFERED_MS = 20_000;
@@ -15,7 +18,9 @@ interface UndoBarProps {
 }
 
 export function UndoBar({ tickets }: UndoBarProps): ReactNode {
-  const { actions, offerUndo } = useOpenLine();
+  const { actions } = useOpenLine();
+  const { offerUndo } = useQueueScreen();
+  const now = useWindowClock();
   const undo = useAction(() => toastFailure(actions.undoNoShow(tickets)));
 
   useEffect(() => {
@@ -23,18 +28,30 @@ export function UndoBar({ tickets }: UndoBarProps): ReactNode {
     return () => clearTimeout(timer);
   }, [tickets, offerUndo]);
 
+  async function takeBack(): Promise<void> {
+    const undone = await undo.run();
+    if (!undone) return;
+    offerUndo([]);
+    const [leftOut] = undone.leftOut;
+    if (leftOut)
+      showToast(`${undone.tickets.length} of ${tickets.length} back. ${leftOut.message}`);
+  }
+
   return (
     <View
       role="status"
       className="rounded-control border-outline bg-raised flex-row items-center border pl-3"
     >
       <Prose className="flex-1">{`No-show: ${nameTickets(tickets)}`}</Prose>
-      <Button
+      <SummonButton
         label="Undo"
         icon="undo"
         variant="plain"
         busy={undo.busy}
-        onPress={async () => (await undo.run()) && offerUndo([])}
+        summons={tickets.filter((ticket) => isStillDue(ticket, now))}
+        // Offered afresh, so that the question does not vanish while it is read.
+        onAsk={() => offerUndo([...tickets])}
+        onPress={takeBack}
       />
     </View>
   );

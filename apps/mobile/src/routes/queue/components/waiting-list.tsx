@@ -5,7 +5,8 @@ import { Button } from '@/components/button';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
 import { Heading } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
-import { useLine, useOpenLine } from '../use-line';
+import { useCallable } from '../use-call';
+import { useLine, useOpenLine, useQueueScreen } from '../use-line';
 import { WaitingRow } from './waiting-row';
 
 const USUAL_ROW_HEIGHT = 54;
@@ -18,7 +19,8 @@ function useHeight(usual: number): [number, (event: LayoutChangeEvent) => void] 
 
 /** What follows the last row: the reason that there are no more, or none. */
 function ListEnd(): ReactNode {
-  const { store, openSheet } = useOpenLine();
+  const { store } = useOpenLine();
+  const { openSheet } = useQueueScreen();
   const { loadMore } = store.getState();
   const error = useLine((line) => line.error);
   const loaded = useLine((line) => line.loaded);
@@ -48,9 +50,12 @@ interface WaitingListProps {
 }
 
 export function WaitingList({ above }: WaitingListProps): ReactNode {
-  const { store, openSheet } = useOpenLine();
+  const { store } = useOpenLine();
+  const { openSheet } = useQueueScreen();
   const waiting = useLine((line) => line.waiting);
   const { groupSize, timeZone } = useVenue(({ groupSize, timeZone }) => ({ groupSize, timeZone }));
+  const callable = useCallable();
+  const nextGroup = callable.slice(0, groupSize);
   const [headerHeight, measureHeader] = useHeight(0);
   const [rowHeight, measureRow] = useHeight(USUAL_ROW_HEIGHT);
 
@@ -71,6 +76,7 @@ export function WaitingList({ above }: WaitingListProps): ReactNode {
         length: rowHeight,
         offset: headerHeight + index * rowHeight,
       })}
+      keyboardShouldPersistTaps="handled"
       windowSize={5}
       onEndReached={readOn}
       onEndReachedThreshold={4}
@@ -78,7 +84,8 @@ export function WaitingList({ above }: WaitingListProps): ReactNode {
         <WaitingRow
           ticket={item}
           position={index + 1}
-          inNextGroup={index < groupSize}
+          inNextGroup={nextGroup.includes(item)}
+          isLate={item.lateUntil !== null && !callable.includes(item)}
           timeZone={timeZone}
           onLayout={index === 0 ? measureRow : undefined}
         />

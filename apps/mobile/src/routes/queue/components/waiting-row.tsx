@@ -2,9 +2,10 @@ import type { LineTicket } from '@vqc/models';
 import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
-import { type LayoutChangeEvent, Pressable, View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { Figure, Prose, TextGrowth } from '@/components/text';
-import { useOpenLine } from '../use-line';
+import { Touchable } from '@/components/touchable';
+import { useQueueScreen } from '../use-line';
 
 /** Beyond this, a row no longer fits one line of a small phone. */
 const ROW_GROWTH = 1.4;
@@ -13,6 +14,7 @@ interface WaitingRowProps {
   ticket: LineTicket;
   position: number;
   inNextGroup: boolean;
+  isLate: boolean;
   timeZone: string;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
@@ -22,10 +24,11 @@ export const WaitingRow = memo(function WaitingRow({
   ticket,
   position,
   inNextGroup,
+  isLate,
   timeZone,
   onLayout,
 }: WaitingRowProps): ReactNode {
-  const { openSheet } = useOpenLine();
+  const { openSheet } = useQueueScreen();
   const number = formatTicketNumber(ticket.number);
   const joined = formatTime(ticket.joinedAt, timeZone);
   const isParty = ticket.partySize > 1;
@@ -33,13 +36,12 @@ export const WaitingRow = memo(function WaitingRow({
 
   return (
     <View className="pb-1.5" onLayout={onLayout}>
-      <Pressable
-        role="button"
+      <Touchable
         testID={`place-${position}`}
         accessibilityHint={`Position ${position}, joined at ${joined}${party}`}
         onPress={() => openSheet(ticket)}
         className={clsx(
-          'rounded-control bg-card min-h-12 flex-row items-center gap-3 border px-3 py-1 active:opacity-70',
+          'rounded-control bg-card min-h-12 flex-row items-center gap-3 border px-3 py-1',
           inNextGroup ? 'border-live' : 'border-edge',
         )}
       >
@@ -56,11 +58,11 @@ export const WaitingRow = memo(function WaitingRow({
             {number}
             {isParty && <Prose tone="quiet" size="xs">{` ×${ticket.partySize}`}</Prose>}
           </Figure>
-          <Prose tone="quiet" size="xs" numberOfLines={1}>
-            {joined}
+          <Prose tone={isLate ? 'wait' : 'quiet'} size="xs" numberOfLines={1}>
+            {isLate ? 'Running late' : joined}
           </Prose>
         </TextGrowth>
-      </Pressable>
+      </Touchable>
     </View>
   );
 });
