@@ -170,6 +170,8 @@ test('a line of 10,000 is paged, drawn a screenful at a time, live and searchabl
   await button(page, 'Find a ticket').click();
   await page.getByLabel('Ticket number').fill('#9,876');
   await expect(sheet(page, 'Find a ticket')).toContainText('Position 9,873');
+  await line.call();
+  await expect(sheet(page, 'Find a ticket')).toContainText('Position 9,870');
   await expectAccessible(page);
   await page.getByLabel('Ticket number').fill('10001');
   await expect(page.getByText('There is no ticket #10001.')).toBeVisible();

@@ -29,12 +29,30 @@ test('a door calls a group, marks a no-show and takes it back', async () => {
   await front('#004');
 });
 
+test('a door holds the line with a notice, resumes it and calls one ticket', async () => {
+  const { api, venue } = await openDoor('queue', 2);
+  await tap('Line settings');
+  await tap('Hold and notice');
+  await type('Notice to guests', 'Rain');
+  await tap('Hold the line');
+  await screen.findByText('Guests see: Rain');
+  expect(await ok(api.getVenue(venue))).toMatchObject({ held: true, notice: 'Rain' });
+
+  await tap('Resume');
+  await waitFor(() => expect(screen.queryByText('The line is on hold')).toBeNull());
+  fireEvent.press(screen.getByTestId('place-2'));
+  await tap('Call this ticket');
+  await screen.findByRole('heading', { name: 'Group 1' });
+  await front('#001');
+});
+
 test("a paper ticket's slip goes to the system's print dialog", async () => {
   await openDoor('queue', 0);
   await tap('Paper ticket');
   await tap('Issue ticket');
   await tap('Print slip');
-  expect(printAsync).toHaveBeenCalledWith({ html: expect.stringMatching(/<h1>#001<\/h1>\s*<svg/) });
+  const html = expect.stringMatching(/<h1>#001<\/h1>\s*<svg/);
+  await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ html }));
 });
 
 test('a failed print says what to do instead, and a closed dialog says nothing', async () => {

@@ -95,6 +95,15 @@ test.each([
   expect(await line.now()).toMatchObject({ autoCall, callAhead });
 });
 
+test('staff are told of a party that is larger than the venue', async () => {
+  const line = await openLine(server, { maxCapacity: 4, maxPartySize: 6 });
+  const [, large] = await line.parties(4, 5);
+  const neverFits = async () => (await ok(line.api.getQueue(line.venue))).neverFits;
+  expect(await neverFits()).toMatchObject({ number: 2, partySize: 5 });
+  await leave(large);
+  expect(await neverFits()).toBeNull();
+});
+
 describe('Admit anyway', () => {
   test('lets in an expired ticket and a no-show, once each', async () => {
     const line = await openLine(server, { maxPartySize: 3, groupSize: 1 });

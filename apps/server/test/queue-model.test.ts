@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from './harness';
 import { type Guest, ok } from './people';
-import { leave, numbersOf, openLine, read } from './queue-scene';
+import { later, leave, numbersOf, openLine, read } from './queue-scene';
 
 const server = await startTestServer({ frozenAt: Date.now() });
 afterAll(() => server.close());
@@ -18,20 +18,26 @@ interface Entry extends Guest {
   number: number;
   size: number;
   dueMin: number | null;
+  lateUntilMin?: number;
   lineEnded: boolean;
 }
 
 const kinds = {
   join: 10,
-  call: 3,
+  call: 4,
   fit: 1,
+  single: 2,
+  late: 3,
+  hold: 1,
+  resume: 3,
+  anyway: 2,
   scan: 3,
   early: 1,
   leave: 1,
   noShow: 3,
   undo: 3,
   again: 2,
-  wait: 2,
+  wait: 4,
   reset: 1,
   remove: 1,
   end: 1,
@@ -53,7 +59,8 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
     maxPartySize: 3,
   });
   const list: Entry[] = [];
-  let [present, lastNumber, nowMin] = [0, 0, 0];
+  // Arrival windows run on `windowMin`, which a hold stops.
+  let [present, lastNumber, nowMin, windowMin, held] = [0, 0, 0, 0, false];
   const having = (...statuses: TicketStatus[]) =>
     list.filter(({ status }) => statuses.includes(status));
   const isIn = (entry: Entry, ...statuses: TicketStatus[]) => statuses.includes(entry.status);
@@ -62,14 +69,18 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
     for (const entry of entries) Object.assign(entry, change);
   };
   const call = (entries: Entry[]) =>
-    put(entries, { status: 'called', dueMin: nowMin + WINDOW_MIN });
+    put(held ? [] : entries, { status: 'called', dueMin: windowMin + WINDOW_MIN });
+  const callable = () => having('waiting').filter(({ lateUntilMin = 0 }) => lateUntilMin <= nowMin);
   const mayReturn = (entry: Entry) =>
     !entry.lineEnded && list.findLast(({ number }) => number === entry.number) === entry;
 
-  async function scan(entry: Entry, early: boolean) {
-    const admits = isIn(entry, 'called') || (early && isIn(entry, 'waiting'));
+  async function scan(entry: Entry, { early = false, anyway = false } = {}) {
+    const admits =
+      isIn(entry, 'called') ||
+      (early && isIn(entry, 'waiting')) ||
+      (anyway && isIn(entry, 'noshow', 'expired') && mayReturn(entry));
     const otherwise = isIn(entry, 'waiting') ? 'not-called' : 'invalid';
-    expect((await line.scan(entry, { early })).result).toBe(admits ? 'admit' : otherwise);
+    expect((await line.scan(entry, { early, anyway })).result).toBe(admits ? 'admit' : otherwise);
     if (!admits) return;
     entry.status = 'admitted';
     present += entry.size;
@@ -91,19 +102,39 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
       });
     },
     call() {
-      call(having('waiting').slice(0, GROUP));
+      call(callable().slice(0, GROUP));
       return line.api.callGroup(line.venue);
     },
     fit() {
-      for (const next of having('waiting')) {
+      for (const next of callable()) {
         const taken = having('called').reduce((people, { size }) => people + size, present);
         if (taken + next.size > CAPACITY) break;
         call([next]);
       }
       return line.api.callGroup(line.venue, { thoseWhoFit: true });
     },
-    scan: (entry, pick) => scan(having('called')[pick % 3] ?? entry, false),
-    early: (entry) => scan(entry, true),
+    single(entry) {
+      if (isIn(entry, 'waiting')) call([entry]);
+      return line.callChosen(entry);
+    },
+    late(any, pick) {
+      const entry = having('called')[pick % 2] ?? any;
+      if (isIn(entry, 'called') && !entry.lateUntilMin) {
+        put([entry], { status: 'waiting', dueMin: null, lateUntilMin: nowMin + WINDOW_MIN });
+      }
+      return later(entry);
+    },
+    hold() {
+      held = true;
+      return line.hold(true);
+    },
+    resume() {
+      held = false;
+      return line.hold(false);
+    },
+    scan: (entry, pick) => scan(having('called')[pick % 3] ?? entry),
+    early: (entry) => scan(entry, { early: true }),
+    anyway: (entry, pick) => scan(having('noshow', 'expired')[pick % 4] ?? entry, { anyway: true }),
     leave(entry) {
       if (isIn(entry, 'waiting', 'called')) entry.status = 'left';
       return leave(entry);
@@ -115,7 +146,7 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
     undo(any) {
       const entry = having('noshow').at(-1) ?? any;
       if (isIn(entry, 'noshow') && mayReturn(entry)) {
-        entry.status = (entry.dueMin ?? 0) > nowMin ? 'called' : 'waiting';
+        entry.status = (entry.dueMin ?? 0) > windowMin ? 'called' : 'waiting';
       }
       return line.undo(entry);
     },
@@ -125,14 +156,16 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
     },
     async wait() {
       nowMin += WAIT_MIN;
+      if (!held) windowMin += WAIT_MIN;
       put(
-        having('called').filter(({ dueMin }) => Number(dueMin) <= nowMin),
+        having('called').filter(({ dueMin }) => Number(dueMin) <= windowMin),
         { status: 'expired' },
       );
       await server.advance(WAIT_MIN * MINUTE_MS);
     },
     reset() {
       [present, lastNumber] = [0, 0];
+      held &&= having('waiting', 'called').length > 0;
       return ok(line.api.reset(line.venue));
     },
     remove(_, pick) {
@@ -143,6 +176,7 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
     async end() {
       put(having('waiting', 'called'), { status: 'expired' });
       put(list, { lineEnded: true });
+      held = false;
       await ok(line.api.endLine(line.venue));
       await line.set({ queueOpen: true });
     },
@@ -166,7 +200,7 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
     expect((await Promise.all(list.map(read))).map((t) => [t.status, t.position])).toEqual(
       list.map((entry) => [entry.status, positionOf(entry)]),
     );
-    expect((await line.now()).present).toBe(present);
+    expect(await line.now()).toMatchObject({ present, held });
     await expect
       .poll(() => [store.getState().called, store.getState().waiting].map(numbersOf))
       .toEqual([having('called'), having('waiting')].map((part) => part.map((e) => e.number)));
@@ -176,6 +210,6 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
 }
 
 test('positions and states agree with a naive list', async () => {
-  const property = fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 60 }), compare);
+  const property = fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 80 }), compare);
   await fc.assert(property, { seed: 20_270_106, numRuns: 15, endOnFailure: true });
 });

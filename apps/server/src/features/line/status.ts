@@ -3,7 +3,6 @@ import { BOUNDS } from '@vqc/models/limits';
 import { neverFits } from '@vqc/rules';
 import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
-import type { TicketRow } from '../../db/tables';
 import { openBurstIds } from '../../domain/line/bursts';
 import { lineFigures, lineTicketView } from '../../domain/line/views';
 

@@ -1,6 +1,6 @@
 import type { ExpiryCause, LineTicket, TicketStatus } from '@vqc/models';
 import { isLive } from '@vqc/rules';
-import { formatCount, formatTicketNumber, formatTime } from '@vqc/ui/format';
+import { formatCount, formatDayAndTime, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
 import { type ReactNode, useCallback } from 'react';
 import { View } from 'react-native';
