@@ -55,6 +55,6 @@ console.error = (message, ...rest) => {
 afterEach(async () => {
   cleanup();
   const { account } = require('@/lib/stores');
-  account.setState({ user: null, expired: false, serverUrl: null });
+  account.setState({ user: null, expired: false, serverUrl: null, pass: null, awaitedCode: null });
   await require('@react-native-async-storage/async-storage').clear();
 });

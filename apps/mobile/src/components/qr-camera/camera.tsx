@@ -7,6 +7,7 @@ import { openCameraSettings, prepareCamera } from '@/platform/camera';
 import { onForeground } from '@/platform/foreground';
 import { Button } from '../button';
 import { EmptyState, LoadingState } from '../states';
+import { ENGLISH, type QrCameraProps } from './props';
 import { Viewfinder } from './viewfinder';
 
 const problems = {
@@ -23,16 +24,13 @@ async function startCamera(): Promise<CameraState> {
   return (await Camera.requestCameraPermissionsAsync()).granted ? 'ready' : 'denied';
 }
 
-export interface QrCameraProps {
-  /** Called once for each QR held in view. */
-  onCode: (text: string) => void;
-  /** Holds a new QR back until this is false again. */
-  paused?: boolean;
-  /** What to do without a camera, as a sentence. */
-  fallback: string;
-}
-
-export function CameraOrReason({ onCode, paused = false, fallback }: QrCameraProps): ReactNode {
+export function CameraOrReason({
+  onCode,
+  paused = false,
+  fallback,
+  offersTorch = false,
+  words = ENGLISH,
+}: QrCameraProps): ReactNode {
   const focused = useIsFocused();
   const [state, setState] = useState<CameraState>('starting');
   const [sight] = useState(createSightings);
@@ -44,10 +42,12 @@ export function CameraOrReason({ onCode, paused = false, fallback }: QrCameraPro
     return state === 'failed' ? onForeground(() => setState('starting')) : undefined;
   }, [state]);
 
-  if (state === 'starting' || !focused) return <LoadingState label="Starting the camera" />;
+  if (state === 'starting' || !focused) return <LoadingState label={words.starting} />;
   if (state === 'ready') {
     return (
       <Viewfinder
+        label={words.viewfinder}
+        offersTorch={offersTorch}
         onSeen={(text) => sight(text, performance.now(), paused) && onCode(text)}
         onEnded={restart}
         onFailed={() => setState('failed')}
@@ -57,12 +57,17 @@ export function CameraOrReason({ onCode, paused = false, fallback }: QrCameraPro
   const { title, cause } = problems[state];
   return (
     <ScrollView tabIndex={0} contentContainerClassName="grow">
-      <EmptyState icon="camera" tone="quiet" title={title} message={`${cause} ${fallback}`}>
+      <EmptyState
+        icon="camera"
+        tone="quiet"
+        title={words.off ?? title}
+        message={words.off ? fallback : `${cause} ${fallback}`}
+      >
         {state === 'denied' && openCameraSettings && (
-          <Button label="Open settings" icon="settings" onPress={openCameraSettings} />
+          <Button label={words.settings} icon="settings" onPress={openCameraSettings} />
         )}
         {(state === 'denied' || state === 'failed') && (
-          <Button label="Try the camera again" icon="reset" onPress={restart} />
+          <Button label={words.retry} icon="reset" onPress={restart} />
         )}
       </EmptyState>
     </ScrollView>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLazyModule } from '@/hooks/use-lazy-module';
 import { ErrorState, LoadingState } from '../states';
-import type { QrCameraProps } from './camera';
+import { ENGLISH, type QrCameraProps } from './props';
 
 const loadCamera = (): Promise<typeof import('./camera')> => import('./camera');
 
@@ -10,5 +10,5 @@ export function QrCamera(props: QrCameraProps): ReactNode {
   const { data, error, reload } = useLazyModule(loadCamera);
   if (data) return <data.CameraOrReason {...props} />;
   if (error) return <ErrorState error={error} onRetry={reload} />;
-  return <LoadingState label="Starting the camera" />;
+  return <LoadingState label={(props.words ?? ENGLISH).starting} />;
 }

@@ -7,6 +7,8 @@ import { IconButton } from '../button';
 const qrOnly: BarcodeSettings = { barcodeTypes: ['qr'] };
 
 interface ViewfinderProps {
+  label: string;
+  offersTorch: boolean;
   /** Called many times a second while a QR is in view. */
   onSeen: (text: string) => void;
   onEnded: () => void;
@@ -37,7 +39,7 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
       <View
         accessible
         role="img"
-        aria-label="Camera viewfinder"
+        aria-label={props.label}
         className="rounded-card border-edge flex-1 items-center justify-center overflow-hidden border bg-black"
       >
         <CameraView
@@ -59,7 +61,7 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
           </View>
         </View>
       </View>
-      {hasTorch && (
+      {props.offersTorch && hasTorch && (
         <View className="absolute right-2 bottom-2">
           <IconButton
             icon="torch"

@@ -41,6 +41,7 @@ export function ScanRoute(): ReactNode {
       )}
       <View className="grow gap-2">
         <QrCamera
+          offersTorch
           paused={checking || question !== null}
           fallback="Type the ticket's number and last four characters below."
           onCode={onCode}
