@@ -164,7 +164,7 @@ describe('an undo', () => {
     await send('main', refused, undo(refused), plus);
     await send('side', press(-2));
     await send('main', undo(plus));
-    expect(await tally()).toEqual([0, 0, 2]);
+    expect(await tally()).toEqual([0, 0, 0]);
   });
 
   test("cannot take back another device's press", async () => {
@@ -233,7 +233,7 @@ describe('a door', () => {
     expect(await doors()).toMatchObject([{ ...figures, counting: false }]);
   });
 
-  test('stays in contact by polling, and a reset does not hide that one is silent', async () => {
+  test('stays in contact by polling, and goes on counting through a reset', async () => {
     const { api, venue, send, doors } = await openVenue();
     await send('polling', press(1));
     await send('silent', press(1));
@@ -244,6 +244,6 @@ describe('a door', () => {
     await expect.poll(() => idsOf(inContact)).toEqual(['polling']);
 
     await ok(api.reset(venue));
-    expect(await idsOf((door) => door.counting)).toEqual(['silent']);
+    expect(await idsOf((door) => door.counting)).toEqual(['polling', 'silent']);
   });
 });

@@ -34,6 +34,10 @@ export const countSchema = object({
   calledPeople: integer,
   /** Refused exits that entries delivered since then would have allowed. */
   offeredExits: integer,
+  /** How many of those are from before the last reset or recount, and so leave `present` alone. */
+  offeredPastExits: integer.optional(),
+  /** Set while "Start a new night?" waits for an answer: the last press before 4 hours with none. */
+  pausedAt: instant.optional(),
   /** Rises when a session ends, is amended or is named. */
   historyVersion: integer,
   /** For the device that asked; empty if it did not say which it is. */
@@ -49,14 +53,21 @@ const delta = wholeNumber({ min: -BOUNDS.step.max, max: BOUNDS.step.max }).test(
     return parent.kind !== 'out' || Number(value) < 0;
   },
 );
-const ageMs = wholeNumber(BOUNDS.pressAgeMs);
+
+/** When a press, a recount or a reset was made. With neither, it was made as it arrives. */
+export const datedFields = {
+  /** How long before the request was sent. */
+  ageMs: wholeNumber(BOUNDS.pressAgeMs),
+  /** The server's clock then, as the device knew it, in epoch milliseconds. */
+  madeAtMs: wholeNumber({ min: 0, max: Number.MAX_SAFE_INTEGER }),
+};
 
 export const pressRequestSchema = object({
   delta: delta.required(),
   kind: oneOf(['in', 'out']).required(),
   deviceId: deviceId.required(),
   id: uuid,
-  ageMs,
+  ...datedFields,
 });
 
 export const pressMarkSchema = object({
@@ -74,7 +85,7 @@ export const batchPressSchema = pressMarkSchema.shape({
     mustBe('the id of the press to undo'),
     (value, { parent }) => parent.kind !== 'undo' || value !== undefined,
   ),
-  ageMs,
+  ...datedFields,
 });
 export type BatchPress = InferType<typeof batchPressSchema>;
 
@@ -104,10 +115,17 @@ export type PressResult = InferType<typeof pressResultSchema>;
 export const batchReplySchema = countSchema.shape({ results: array(pressResultSchema).required() });
 export type BatchReply = InferType<typeof batchReplySchema>;
 
+/** What a door pass that has run out is told of its presses, in place of any count. */
+export interface LateReply {
+  late: true;
+  results: Omit<PressResult, 'delta' | 'present'>[];
+}
+
 export const recountRequestSchema = object({
   id: uuid,
   present: wholeNumber(BOUNDS.recount).required(),
   deviceId: deviceId.required(),
+  ...datedFields,
 });
 
 export const doorSchema = object({
@@ -117,8 +135,9 @@ export const doorSchema = object({
   entries: integer,
   exits: integer,
   lastContactAt: instant,
-  /** True from a press or scan until sign-off, a dismissed notice or a reset. */
+  /** True from a press, a scan or an opened Counter, until sign-off or the end of the night. */
   counting: yesNo,
+  sensor: yesNo.optional(),
 });
 export type Door = InferType<typeof doorSchema>;
 
@@ -133,6 +152,8 @@ export const doorChangeSchema = object({
   name: text(BOUNDS.doorName),
   /** Signs the door off, or dismisses the notice of its silence for everyone. */
   signOff: yesNo.optional(),
+  /** The device has opened its Counter, or put it away with nothing pending. */
+  counterOpen: yesNo.optional(),
 });
 
 export type EventKind = 'in' | 'out' | 'scan' | 'undo' | 'recount';

@@ -28,15 +28,20 @@ export const counterCalls = {
   },
   reset: {
     summary: 'End the session and start at 0',
-    input: action.shape({ sessionId: uuid }),
+    input: action.shape({ sessionId: uuid, ...counter.datedFields }),
     reply: object({ session: history.sessionRecordSchema }),
+  },
+  answerNewNight: {
+    summary: 'After a pause of 4 hours, end the session before the pause, or keep it going',
+    input: action.shape({ start: flag.required(), deviceId }),
+    reply: counter.countSchema,
   },
   listDoors: {
     summary: "List the running session's doors",
     reply: object({ doors: array(counter.pacedDoorSchema).required() }),
   },
   changeDoor: {
-    summary: 'Name a door or sign it off',
+    summary: 'Name a door, or sign it on or off',
     input: counter.doorChangeSchema,
     reply: counter.doorSchema,
   },

@@ -1,10 +1,23 @@
-import { MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
-import { applyPress, type Tally, undoPress } from '@vqc/rules';
+import { MINUTE_MS } from '@vqc/models/limits';
+import { applyPress, type Tally } from '@vqc/rules';
+import { v7 as newId } from 'uuid';
 import type { Draft } from '../../core/draft';
 import type { EventRow } from '../../db/tables';
-import { doorOf } from './doors';
+import { passEndedAt } from '../access/members';
+import { coveredExits, moveCover } from './cover';
+import { claimDoor, type DoorUser, doorOf, saveDoor } from './doors';
 import { scratchOf } from './scratch';
-import { type EndedSession, endedSessionAt } from './sessions';
+import {
+  countSetAt,
+  type EndedSession,
+  ledgerNow,
+  notePressTime,
+  sessionAt,
+  tallyOf,
+} from './sessions';
+
+export { recordUndo } from './corrections';
+export const madeAt = (draft: Draft, _at: number): number => ledgerNow(draft);
 
 /** Who did something, from which door, and when. */
 export type Author = Pick<EventRow, 'id' | 'deviceId' | 'userId' | 'at'>;
@@ -12,20 +25,11 @@ export type Author = Pick<EventRow, 'id' | 'deviceId' | 'userId' | 'at'>;
 /** The device of an event that no door claimed. */
 export const NO_DOOR = '';
 
-/** When the count was last set outright, by a reset or a recount. */
-export function countSetAt({ venue }: Draft): number {
-  return venue.recountedAt ?? venue.sessionStartedAt;
+export function authorNow(draft: Draft, { deviceId, userId }: DoorUser): Author {
+  return { id: newId(), deviceId, userId, at: ledgerNow(draft) };
 }
 
-/** When a press was made, going by its age on arrival. */
-export function madeAt(draft: Draft, receivedAt: number, ageMs = 0): number {
-  const floor = countSetAt(draft);
-  // If the server's clock has been set back, every new press would look older than the reset.
-  const clockSetBack = floor > draft.now + SECOND_MS;
-  return ageMs === 0 || clockSetBack ? Math.max(receivedAt, floor) : receivedAt - ageMs;
-}
-
-/** Adds an event to the running session. Call it straight after the `setCounter` that it logs. */
+/** Adds an event, to the running session unless told. Call it straight after its `setTally`. */
 export function logEvent(
   draft: Draft,
   author: Author,
@@ -41,7 +45,7 @@ export function logEvent(
     kind: details.kind,
     delta: details.delta,
     curveDelta: details.curveDelta ?? 0,
-    presentAfter: counter.present,
+    presentAfter: details.presentAfter ?? counter.present,
     deviceId: author.deviceId,
     userId: author.userId,
     refused: details.refused ?? 0,
@@ -50,36 +54,27 @@ export function logEvent(
     late: details.late ?? 0,
   };
   draft.commit.addEvent(event);
+  if (!details.sessionId) notePressTime(draft, author.at);
   return event;
 }
 
-function tallyOf(draft: Draft, ended: EndedSession | undefined): Tally {
-  if (ended) return { ...ended, present: ended.presentAtEnd };
-  const { present, entries, exits } = draft.state.counter;
-  return { present, entries, exits, recountedAt: draft.venue.recountedAt };
-}
-
 /** Moves the live count and the door's share of it, or else amends an ended session. */
-function setTally(
+export function setTally(
   draft: Draft,
   ended: EndedSession | undefined,
   tally: Tally,
   deviceId: string,
 ): void {
-  const { present, entries, exits } = tally;
+  const { present, entries, exits, recountedAt } = tally;
   const live = draft.state.counter;
   if (ended) {
-    scratchOf(draft).amended.set(ended.id, {
-      ...ended,
-      presentAtEnd: present,
-      entries,
-      exits,
-      amended: 1,
-    });
+    const figures = { presentAtEnd: present, entries, exits, recountedAt };
+    scratchOf(draft).amended.set(ended.id, { ...ended, ...figures, amended: 1 });
     draft.setCounter(live.present, live.entries, live.exits);
     return;
   }
   draft.setCounter(present, entries, exits);
+  if (recountedAt !== draft.venue.recountedAt) draft.setVenue({ recountedAt });
   if (deviceId === NO_DOOR) return;
   const door = doorOf(draft, deviceId);
   draft.putDoor({
@@ -90,19 +85,17 @@ function setTally(
 }
 
 /** Notes what a change to the curve at `at` puts in doubt. */
-function noteRewrite(draft: Draft, at: number, deep: boolean): void {
+export function noteRewrite(draft: Draft, at: number, deep = draft.now - at >= MINUTE_MS): void {
   const { lastRefusedAt, historyVersion } = draft.venue;
   const scratch = scratchOf(draft);
-  if (lastRefusedAt !== null && at <= lastRefusedAt) scratch.offerInDoubt = true;
+  if (lastRefusedAt !== null && at <= lastRefusedAt) {
+    scratch.offerInDoubtFrom = Math.min(at, scratch.offerInDoubtFrom);
+  }
   if (scratch.settledCurve && at < scratch.settledCurve.to) scratch.settledCurve = undefined;
   if (deep) draft.setVenue({ historyVersion: historyVersion + 1 });
 }
 
-function sessionAt(draft: Draft, at: number): Promise<EndedSession | undefined> | undefined {
-  return at < draft.venue.sessionStartedAt ? endedSessionAt(draft, at) : undefined;
-}
-
-/** Counts a press or a scan into the session in which it was made. A refusal is logged as 0. */
+/** Counts a press or a scan as of the time at which it was made. A refusal is logged as 0. */
 export async function recordPress(
   draft: Draft,
   author: Author,
@@ -111,45 +104,27 @@ export async function recordPress(
 ): Promise<EventRow> {
   const { at } = author;
   const ended = await sessionAt(draft, at);
-  const { tally, delta } = applyPress(tallyOf(draft, ended), asked, at);
+  const possible = asked > 0 ? asked : 0 - (await coveredExits(draft, at, -asked));
+  const { tally, delta } = applyPress(tallyOf(draft, ended), possible, at);
   const refused = delta - asked;
-  const late = at < countSetAt(draft) || draft.now - at >= MINUTE_MS;
+  const late =
+    at < countSetAt(draft) ||
+    draft.now - at >= MINUTE_MS ||
+    passEndedAt(draft.state, author.userId, draft.now) !== null;
 
   setTally(draft, ended, tally, author.deviceId);
   const details = { kind, delta, curveDelta: delta, refused, sessionId: ended?.id };
   const event = logEvent(draft, author, { ...details, late: late ? 1 : 0 });
+  moveCover(draft, at, delta);
   if (delta > 0 || late) noteRewrite(draft, at, late);
-  if (refused > 0 && !ended) {
-    draft.setVenue({ lastRefusedAt: Math.max(at, draft.venue.lastRefusedAt ?? at) });
-  }
+  if (refused > 0) draft.setVenue({ lastRefusedAt: ledgerNow(draft) });
   return event;
 }
 
-/** Takes a press back. There is no event if it was refused or has been undone already. */
-export async function recordUndo(
-  draft: Draft,
-  author: Author,
-  press: EventRow,
-): Promise<EventRow | undefined> {
-  if (press.undoneAt !== null) return undefined;
-  if (press.delta === 0) {
-    // Its people were never meant to be counted out, so they must not be offered either.
-    await draft.commit.changeEvent(press, { refusedOpen: 0 });
-    noteRewrite(draft, press.at, false);
-    return undefined;
-  }
-
-  const at = Math.max(author.at, press.at);
-  const madeIn = await sessionAt(draft, at);
-  const ended = await sessionAt(draft, press.at);
-  const { tally, delta } = undoPress(tallyOf(draft, ended), press.delta, press.at);
-  await draft.commit.changeEvent(press, {
-    undoneAt: at,
-    curveDelta: press.delta + delta,
-    refusedOpen: 0,
-  });
-  setTally(draft, ended, tally, press.deviceId);
-  const event = logEvent(draft, { ...author, at }, { kind: 'undo', delta, sessionId: madeIn?.id });
-  noteRewrite(draft, press.at, draft.now - press.at >= MINUTE_MS);
+/** Counts an admitted party in, at the scanner's door. */
+export async function recordScan(draft: Draft, user: DoorUser, people: number): Promise<EventRow> {
+  const door = user.deviceId === NO_DOOR ? undefined : claimDoor(draft, user);
+  const event = await recordPress(draft, authorNow(draft, user), 'scan', people);
+  if (door) saveDoor(draft, door, true);
   return event;
 }

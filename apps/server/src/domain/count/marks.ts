@@ -1,8 +1,9 @@
 import type { Marks } from '@vqc/models';
 import type { DoorRow } from '../../db/tables';
 
+type Mark = [seq: number, at: number];
 /** For each run, oldest first: its last press that the server has answered, and that one's time. */
-export type Runs = Map<string, [seq: number, at: number]>;
+export type Runs = Map<string, Mark>;
 
 const RUNS_KEPT = 16;
 
@@ -16,12 +17,12 @@ export function storeRuns(runs: Runs): string {
 
 /**
  * Raises a run's mark and dates its press. Requests differ in how long they travel, so a press is
- * never dated before the one that it followed.
+ * never dated before the one that it followed, unless a wrong clock put that one in the future.
  */
-export function advanceRun(runs: Runs, run: string, seq: number, at: number): number {
+export function advanceRun(runs: Runs, run: string, [seq, at]: Mark, now: number): number {
   const [lastSeq, lastAt] = runs.get(run) ?? [0, at];
   if (seq <= lastSeq) return at;
-  const dated = Math.max(at, lastAt);
+  const dated = lastAt > now ? at : Math.max(at, lastAt);
   runs.delete(run);
   runs.set(run, [seq, dated]);
   return dated;

@@ -16,6 +16,8 @@ export function countView(state: VenueState, deviceId?: string): Count {
     waiting: line.waiting,
     calledPeople: line.calledPeople,
     offeredExits: venue.offeredExits,
+    offeredPastExits: venue.offeredPastExits || undefined,
+    pausedAt: isoOrNull(venue.pausedAt) ?? undefined,
     historyVersion: venue.historyVersion,
     marks: marksView(deviceId === undefined ? undefined : state.doors.get(deviceId)),
   };

@@ -1,81 +1,114 @@
-import { ALREADY_AT_ZERO, cleanName } from '@vqc/rules';
+import type { LateReply, PressResult } from '@vqc/models';
 import { v7 as newId } from 'uuid';
-import type { Command } from '../../core/draft';
+import type { Command, Draft } from '../../core/draft';
 import { refused } from '../../core/refusals';
-import type { EventRow } from '../../db/tables';
+import { accessRemoved, passEndedAt } from '../../domain/access/members';
 import type { Context } from '../../domain/context';
-import { doorOf, doorView, pacedDoors } from '../../domain/count/doors';
-import { sessionView } from '../../domain/count/session-records';
+import { recordRecount } from '../../domain/count/corrections';
+import { doorView, pacedDoors } from '../../domain/count/doors';
+import { sessionRecord } from '../../domain/count/session-records';
+import { countSetAt } from '../../domain/count/sessions';
 import { withSettledCurve } from '../../domain/count/settled-curve';
 import { countView } from '../../domain/count/views';
 import type { Handlers, VenueCall } from '../call';
-import { refreshOffer, settleOffer } from './offered-exits';
+import { changeDoor } from './door-changes';
+import { endSession } from './end-session';
+import { type Arrival, boundaryOf } from './moments';
+import { isOfferInDoubt, renewOffer, settleOffer } from './offered-exits';
+import { answerPause } from './pauses';
 import {
   applyPresses,
+  type Delivery,
   eventIdsOf,
-  isRefused,
-  oldestAge,
+  oldestTime,
+  PASS_ENDED,
   type ReadPress,
   readPress,
-  type Sender,
 } from './presses';
-import { recount, reset } from './restart';
 
-export function counterHandlers(
-  context: Context,
-): Handlers<
-  'press' | 'pressBatch' | 'recount' | 'settleExits' | 'reset' | 'listDoors' | 'changeDoor'
-> {
-  const { db, now } = context;
+type CounterCall =
+  | 'press'
+  | 'pressBatch'
+  | 'recount'
+  | 'settleExits'
+  | 'reset'
+  | 'answerNewNight'
+  | 'listDoors'
+  | 'changeDoor';
 
-  /** A press from before a reset, or before a refused exit, puts a session's curve in doubt. */
-  function writePresses<T>(
-    { state, write }: VenueCall,
-    { receivedAt }: Sender,
-    presses: ReadPress[],
-    command: Command<T>,
-  ): Promise<T> {
-    const { id, sessionStartedAt, lastRefusedAt } = state.venue;
-    const oldest = receivedAt - oldestAge(presses);
-    const eventIds = eventIdsOf(presses);
-    if (oldest >= Math.max(sessionStartedAt, lastRefusedAt ?? 0)) return write(command, eventIds);
-    return withSettledCurve(context, id, oldest, command).then((ready) => write(ready, eventIds));
+function hasPassEnded(draft: Draft, { userId }: Delivery): boolean {
+  return passEndedAt(draft.state, userId, draft.now) !== null;
+}
+
+function withoutCount(results: PressResult[]): LateReply {
+  return {
+    late: true,
+    results: results.map(({ id, ok, code, message }) => ({ id, ok, code, message })),
+  };
+}
+
+export function counterHandlers(context: Context): Handlers<CounterCall> {
+  const { db, now, clockWatch } = context;
+
+  function arriving(): Arrival {
+    return { receivedAt: now(), clockWatch };
+  }
+
+  function deliveryOf({ caller }: VenueCall, deviceId: string, presses: ReadPress[]): Delivery {
+    return { receivedAt: now(), clockWatch, deviceId, userId: caller.ownerId, presses };
+  }
+
+  /** A press from before a reset or a recount makes its commit follow a session's curve. */
+  function writePresses<T>(call: VenueCall, delivery: Delivery, command: Command<T>): Promise<T> {
+    const { state, write } = call;
+    const oldest = oldestTime(delivery);
+    const eventIds = eventIdsOf(delivery.presses);
+    if (oldest >= countSetAt(state)) return write(command, eventIds);
+    const ready = withSettledCurve(context, state.venue.id, oldest, command);
+    return ready.then((prepared) => write(prepared, eventIds));
   }
 
   return {
     async press(call) {
-      const { input, caller } = call;
-      const { delta, kind, ageMs, deviceId } = input;
-      const sender = { deviceId, userId: caller.ownerId, receivedAt: now() };
-      const id = input.id?.toLowerCase() ?? newId();
-      const presses = [{ id, delta, kind, ageMs }];
-      const event = await writePresses(call, sender, presses, async (draft) => {
-        await applyPresses(draft, sender, presses);
-        return draft.events.get(id) as EventRow;
+      const { delta, kind, ageMs, madeAtMs, deviceId } = call.input;
+      const id = call.input.id?.toLowerCase() ?? newId();
+      const delivery = deliveryOf(call, deviceId, [{ id, delta, kind, ageMs, madeAtMs }]);
+      const { result, reply } = await writePresses(call, delivery, async (draft) => {
+        const [result] = (await applyPresses(draft, delivery)) as [PressResult];
+        const count = { present: result.present, version: Number(draft.events.get(id)?.version) };
+        return { result, reply: hasPassEnded(draft, delivery) ? withoutCount([result]) : count };
       });
-      if (isRefused(event)) throw refused(ALREADY_AT_ZERO.code, ALREADY_AT_ZERO.message);
-      return { present: event.presentAfter, version: event.version };
+      if (result.ok) return reply;
+      if (result.code === PASS_ENDED.code) throw accessRemoved(result.message);
+      throw refused(String(result.code), String(result.message));
     },
 
     pressBatch(call) {
-      const { deviceId, presses: items } = call.input;
-      const sender = { deviceId, userId: call.caller.ownerId, receivedAt: now() };
-      const presses = items.map(readPress);
-      return writePresses(call, sender, presses, async (draft) => {
-        const results = await applyPresses(draft, sender, presses);
-        await refreshOffer(draft);
-        return { ...countView(draft.state, deviceId), results };
+      const { deviceId, presses } = call.input;
+      const delivery = deliveryOf(call, deviceId, presses.map(readPress));
+      return writePresses(call, delivery, async (draft) => {
+        const results = await applyPresses(draft, delivery);
+        if (hasPassEnded(draft, delivery)) return withoutCount(results);
+        if (isOfferInDoubt(draft)) await renewOffer(draft);
+        return Object.assign(countView(draft.state, deviceId), { results });
       });
     },
 
-    recount: ({ act, input: { id, deviceId, present }, caller }) =>
-      act(id, async (draft) => {
-        await recount(draft, { deviceId, userId: caller.ownerId }, present);
+    recount({ act, input, caller }) {
+      const arrival = arriving();
+      const { deviceId } = input;
+      return act(input.id, async (draft) => {
+        const at = await boundaryOf(draft, arrival, input);
+        const author = { id: newId(), deviceId, userId: caller.ownerId, at };
+        await recordRecount(draft, author, input.present);
+        await renewOffer(draft);
         return countView(draft.state, deviceId);
-      }),
+      });
+    },
 
-    async settleExits({ act, params, input, caller }) {
-      const command = await withSettledCurve(context, params.id, now(), async (draft) => {
+    async settleExits({ act, state: { venue }, input, caller }) {
+      const from = venue.offeredSince ?? now();
+      const command = await withSettledCurve(context, venue.id, from, async (draft) => {
         await settleOffer(draft, caller.ownerId, input.apply);
         return countView(draft.state, input.deviceId);
       });
@@ -83,21 +116,33 @@ export function counterHandlers(
     },
 
     async reset({ act, params, input, caller }) {
-      const command = await withSettledCurve(context, params.id, now(), async (draft) => ({
-        session: sessionView(await reset(draft, caller.ownerId, input.sessionId)),
-      }));
+      const arrival = arriving();
+      const command = await withSettledCurve(context, params.id, now(), async (draft) => {
+        const { sessionId, sessionStartedAt } = draft.venue;
+        const at = await boundaryOf(draft, arrival, input);
+        if ((input.sessionId?.toLowerCase() ?? sessionId) !== sessionId || at < sessionStartedAt) {
+          throw refused('session_ended', 'Another door has already reset this session');
+        }
+        const session = await endSession(draft, at, caller.ownerId);
+        return { session: sessionRecord(session, draft.venue) };
+      });
+      return act(input.id, command);
+    },
+
+    async answerNewNight({ act, state: { venue }, input, caller }) {
+      const from = venue.pausedAt ?? now();
+      const command = await withSettledCurve(context, venue.id, from, async (draft) => {
+        await answerPause(draft, caller.ownerId, input.start);
+        return countView(draft.state, input.deviceId);
+      });
       return act(input.id, command);
     },
 
     listDoors: async ({ state }) => ({ doors: await pacedDoors(db, state, now()) }),
 
-    changeDoor: ({ write, params, input }) =>
-      write((draft) => {
-        const door = doorOf(draft, params.deviceId);
-        const name = input.name === undefined ? door.name : cleanName(input.name) || null;
-        return doorView(
-          draft.putDoor({ ...door, name, counting: input.signOff ? 0 : door.counting }),
-        );
-      }),
+    changeDoor: ({ write, params: { deviceId }, input, caller }) =>
+      write((draft) =>
+        doorView(draft.state, changeDoor(draft, { deviceId, userId: caller.ownerId }, input)),
+      ),
   };
 }

@@ -1,62 +1,86 @@
+import { DAY_MS, MINUTE_MS } from '@vqc/models/limits';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Draft } from '../../core/draft';
-import { countSetAt, recordPress } from '../../domain/count/ledger';
+import { recordPress } from '../../domain/count/ledger';
 import { scratchOf } from '../../domain/count/scratch';
-import {
-  type Curve,
-  curveStartingAt,
-  followCurve,
-  type OpenRefusal,
-} from '../../domain/curve/curve';
+import { countSetAt } from '../../domain/count/sessions';
+import { eventAt, lowsOf, type Place, readStretch, type Step } from '../../domain/count/stretch';
 
-type Offer = OpenRefusal & { people: number };
+/** `people` is 0 for a refusal that would fit if the ones before it were declined. */
+type Offer = Step & { people: number };
 
-function knownCurve(draft: Draft): Curve {
-  const { venue } = draft;
-  const { settledCurve } = scratchOf(draft);
-  const from = countSetAt(draft);
-  // A refusal in that part may have been applied or declined since.
-  const applies =
-    settledCurve?.from === venue.sessionStartedAt && settledCurve.refusals.length === 0;
-  return applies && settledCurve.to > from ? settledCurve : curveStartingAt(from);
+/** A refusal from before the change matters only if it was judged by what came after it. */
+async function refusalsInDoubt(draft: Draft, changedAt: number): Promise<Required<Place>[]> {
+  const trx = await draft.query();
+  const refusals = await trx
+    .selectFrom('events')
+    .select(['at', 'version'])
+    .where('venueId', '=', draft.venue.id)
+    // Only a literal lets SQLite use the index of open refusals.
+    .where('refusedOpen', '>', sql.lit(0))
+    .where('at', '>=', changedAt - DAY_MS)
+    .where((event) => event('late', '=', 1).or('at', '>=', changedAt - MINUTE_MS))
+    .execute();
+  return refusals.sort((a, b) => a.at - b.at || a.version - b.version);
 }
 
-/** The refused exits that fit under the curve as it is now known, without pushing it below 0. */
+/** The refused exits that fit under the curve as it is now known, whatever their session. */
 async function findOffers(draft: Draft): Promise<Offer[]> {
-  const trx = await draft.query();
-  const curve = await followCurve(trx, draft.venue.id, knownCurve(draft), Number.MAX_SAFE_INTEGER);
-
-  let lowest = Infinity;
-  for (const refusal of curve.refusals.toReversed()) {
-    refusal.lowest = lowest = Math.min(lowest, refusal.lowest);
+  const scratch = scratchOf(draft);
+  const from = Math.min(scratch.offerInDoubtFrom, draft.venue.offeredSince ?? Infinity);
+  scratch.offerInDoubtFrom = Infinity;
+  const offers: Offer[] = [];
+  let readTo = -Infinity;
+  for (const { at, version } of from === Infinity ? [] : await refusalsInDoubt(draft, from)) {
+    if (at < readTo) continue;
+    const stretch = await readStretch(draft, { at, version: version - 1 });
+    const lows = lowsOf(stretch);
+    let taken = 0;
+    for (const [index, step] of stretch.steps.entries()) {
+      const room = Number(lows[index + 1]);
+      if (step.refusedOpen === 0 || room <= 0) continue;
+      const people = Math.min(step.refusedOpen, room - taken);
+      taken += people;
+      offers.push({ ...step, people });
+    }
+    readTo = stretch.to;
   }
-  let taken = 0;
-  return curve.refusals.flatMap((refusal) => {
-    const people = Math.min(refusal.refusedOpen, refusal.lowest - taken);
-    taken += people;
-    return people > 0 ? { ...refusal, people } : [];
+  return offers;
+}
+
+function peopleIn(offers: Offer[]): number {
+  return offers.reduce((sum, { people }) => sum + people, 0);
+}
+
+export async function renewOffer(draft: Draft): Promise<void> {
+  const offers = await findOffers(draft);
+  if (offers.length === 0 && draft.venue.offeredSince === null) return;
+  draft.setVenue({
+    offeredExits: peopleIn(offers),
+    offeredPastExits: peopleIn(offers.filter(({ at }) => at < countSetAt(draft))),
+    offeredSince: offers[0]?.at ?? null,
   });
 }
 
-export async function refreshOffer(draft: Draft): Promise<void> {
-  const { offeredExits: before } = draft.venue;
-  if (!scratchOf(draft).offerInDoubt && before <= draft.state.counter.present) return;
-  scratchOf(draft).offerInDoubt = false;
-  const offeredExits = (await findOffers(draft)).reduce((sum, offer) => sum + offer.people, 0);
-  if (offeredExits !== before) draft.setVenue({ offeredExits });
+export function isOfferInDoubt(draft: Draft): boolean {
+  const { offeredExits, offeredPastExits } = draft.venue;
+  return (
+    scratchOf(draft).offerInDoubtFrom < Infinity ||
+    offeredExits - offeredPastExits > draft.state.counter.present
+  );
 }
 
 /** Applied exits keep the time and door of their refusal. Declined ones are not offered again. */
 export async function settleOffer(draft: Draft, userId: string, apply: boolean): Promise<void> {
-  for (const { at, version, refusedOpen, people } of await findOffers(draft)) {
-    const refusal = await draft.commit.trx
-      .selectFrom('events')
-      .selectAll()
-      .where((event) => event.and({ venueId: draft.venue.id, at, version }))
-      .executeTakeFirstOrThrow();
-    await draft.commit.changeEvent(refusal, { refusedOpen: apply ? refusedOpen - people : 0 });
-    const author = { id: newId(), at, deviceId: refusal.deviceId, userId };
-    if (apply) await recordPress(draft, author, 'out', -people);
+  for (const offer of await findOffers(draft)) {
+    const refusal = await eventAt(draft, offer);
+    const { at, deviceId, refusedOpen } = refusal;
+    await draft.commit.changeEvent(refusal, {
+      refusedOpen: apply ? refusedOpen - offer.people : 0,
+    });
+    if (apply)
+      await recordPress(draft, { id: newId(), at, deviceId, userId }, 'out', -offer.people);
   }
-  draft.setVenue({ offeredExits: 0 });
+  await renewOffer(draft);
 }
