@@ -9,6 +9,8 @@ const SEED = 7;
 const USES_UP_THE_SCENE = [
   'changeVenue',
   'changeJoinCode',
+  'changeBoardKey',
+  'deleteVenue',
   'leaveLine',
   'endLine',
   'scan',

@@ -41,6 +41,7 @@ export async function setScene(server: ServerProcess): Promise<Scene> {
   await ok(count(owner.api, venue, 5));
   const { members } = await ok(owner.api.listMembers(venue));
   const { code } = await ok(owner.api.createInvite(venue, { role: 'staff' }));
+  const pass = await ok(owner.api.createPass(venue, { kind: 'door', name: 'Spare' }));
 
   const { joinCode, id: venueId } = venue;
   const deviceId = 'test-door';
@@ -51,6 +52,9 @@ export async function setScene(server: ServerProcess): Promise<Scene> {
     deviceId,
     key: `${venue.boardUrl.split('/').at(-1)}`,
     sessionId: session.id,
+    passId: pass.id,
+    burstId: randomUUID(),
+    eventId: randomUUID(),
     ticketId: guest.ticket.id,
     memberId: `${members.find(({ userId }) => userId === spare.userId)?.id}`,
   };
@@ -64,6 +68,11 @@ export async function setScene(server: ServerProcess): Promise<Scene> {
   const inputs = (): Partial<Record<CallName, Sample['input']>> => ({
     requestCode: { email: 'someone@example.com' },
     verifyCode: { email: 'someone@example.com', code: 'wrong' },
+    verifyLink: { key: 'unknown' },
+    createPass: { kind: 'door', name: 'Side' },
+    acceptPass: { code: pass.code, deviceId: 'spare-phone' },
+    changeQueue: { notice: 'Rain' },
+    strikeRecount: { reason: 'Typo' },
     createVenue: { name: 'Annex', maxCapacity: 10, groupSize: 2, arrivalWindowMin: 5 },
     changeVenue: { maxCapacity: 50 },
     press: { ...press, deviceId },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Api, createApi, type Result } from '@vqc/api';
-import type { Role, SignIn, Ticket, Venue, VenueChange } from '@vqc/models';
+import type { AcceptedPass, InputOf, Role, SignIn, Ticket, Venue, VenueChange } from '@vqc/models';
 import NodeWebSocket from 'ws';
 
 /** Any running server that can sign someone in. */
@@ -24,6 +24,12 @@ export async function ok<Data>(call: Promise<Result<Data>>): Promise<Data> {
   const [error, data] = await call;
   if (error) throw new Error(`${error.status} ${error.code}: ${error.message}`);
   return data;
+}
+
+/** The code of the call's refusal, or `ok`. */
+export async function codeOf(call: Promise<Result<unknown>>): Promise<string> {
+  const [error] = await call;
+  return error?.code ?? 'ok';
 }
 
 export function apiAt(url: string, token: string | null = null): Api {
@@ -59,6 +65,24 @@ export async function newMember(
   const { code } = await ok(admin.api.createInvite(venue, { role }));
   await ok(member.api.acceptInvite({ code }));
   return member;
+}
+
+export interface PassHolder extends AcceptedPass {
+  api: Api;
+  deviceId: string;
+}
+
+/** A pass that a device of its own has taken: a door's, unless `given` says otherwise. */
+export async function newPass(
+  host: Pick<Host, 'url'>,
+  admin: Person,
+  venue: Venue,
+  given: Partial<InputOf<'createPass'>> = {},
+): Promise<PassHolder> {
+  const { code } = await ok(admin.api.createPass(venue, { kind: 'door', name: 'Side', ...given }));
+  const deviceId = randomUUID();
+  const taken = await ok(apiAt(host.url).acceptPass({ code: String(code), deviceId }));
+  return { ...taken, deviceId, api: apiAt(host.url, taken.token) };
 }
 
 export async function newGuest(host: Pick<Host, 'url'>, { joinCode }: Venue): Promise<Guest> {

@@ -2,7 +2,8 @@ import { deleteInSteps } from '../../core/in-steps';
 import type { Context } from '../../domain/context';
 
 const SMALL_TABLES = [
-  'sessions', 'strikes',
+  'sessions',
+  'strikes',
   'doors',
   'invites',
   'passes',

@@ -3,10 +3,10 @@ import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Card } from '@/components/card';
-import { Figure, Prose } from '@/components/text';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { Refusal } from '@/components/refusal';
+import { Figure, Prose } from '@/components/text';
 import { useCsvExport } from '@/hooks/use-csv-export';
 import { api, venueList } from '@/lib/stores';
 
