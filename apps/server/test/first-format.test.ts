@@ -47,8 +47,14 @@ describe('upgraded from 1.1.0 in the middle of a night', () => {
       const answer = await fetch(server.url + path, {
         headers: { authorization: `Bearer ${token}` },
       });
-      if (typeof reply === 'string') expect.soft(await answer.text(), path).toBe(reply);
-      else expect.soft(await answer.json(), path).toMatchObject(reply);
+      if (typeof reply === 'string') {
+        expect.soft(await answer.text(), path).toBe(reply);
+        continue;
+      }
+      const { version: earlierVersion = 0, ...earlier } = reply;
+      const { version = 0, ...current } = await answer.json();
+      expect.soft(current, path).toMatchObject(earlier);
+      expect.soft(version, path).toBeGreaterThanOrEqual(earlierVersion);
     }
   });
 
