@@ -2,14 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { HOUR_MS, STREAM_CLOSE_BASE } from '@vqc/models';
 import { readTicketLink } from '@vqc/rules';
-import { pathOf } from './staff-scene';
 import { expect, test } from 'vitest';
 import { CALL_NAMES, send, setScene } from './every-call';
 import { apiAt, newMember, newPass, newPerson, newVenue, ok } from './people';
 import { outcomeOf, rawStream, realServer } from './real-server';
+import { pathOf } from './staff-scene';
 
 const [YES, NO, GONE] = ['yes', 'admin_only', 'access_removed'];
-const PEOPLE = ['nobody', 'guest', 'ticketLink', 'outsider', 'otherAdmin', 'removed', 'staff', 'admin'];
+const PEOPLE = [
+  'nobody',
+  'guest',
+  'ticketLink',
+  'outsider',
+  'otherAdmin',
+  'removed',
+  'staff',
+  'admin',
+];
 const PASSES = ['sensor', 'display', 'otherDoor', 'removedDoor', 'ranOutDoor', 'door'];
 
 // What each of them gets, in the orders above. "yes" is past every check of who is asking.
@@ -31,13 +40,17 @@ const PRESSERS = [YES, NO, 404, GONE, YES, YES];
 // Written out here rather than read from the routes, so that a wrong level there fails. Calls that
 // use something up come after those that need it.
 const TABLE = [
-  [ANYONE, ANY_PASS, 'health requestCode verifyCode verifyLink startGuest getLine getBoard acceptPass'],
+  [
+    ANYONE,
+    ANY_PASS,
+    'health requestCode verifyCode verifyLink startGuest getLine getBoard acceptPass',
+  ],
   [USERS, NO_PASS, 'listVenues createVenue previewInvite exportAllNights'],
   [VISITORS, READERS, 'getVenue stream'],
   [GUESTS.with(2, 'guest_only'), NO_PASS, 'joinLine'],
   [GUESTS, NO_PASS, 'getTicket runLate linkTicket'],
   [MEMBERS, PRESSERS, 'press pressBatch'],
-  [MEMBERS, DOORS, 'recount settleExits listDoors changeDoor reset'],
+  [MEMBERS, DOORS, 'recount settleExits listDoors changeDoor answerNewNight reset'],
   [MEMBERS, NO_PASS, 'listSessions getSessionSummary getSessionReport changeSession listEvents'],
   [MEMBERS, NO_PASS, 'getAnalytics getWeekPattern exportEvents exportSessions exportNights'],
   [MEMBERS, DOORS, 'getQueue changeQueue listTickets issueTicket getPaperTicket'],
@@ -101,7 +114,8 @@ test('every route and the stream let in exactly the callers of the table', async
   let scene = await gatherCallers(server);
 
   async function attempt(name, { token }) {
-    if (name !== 'stream') return verdictOf(await send(server.url, name, token, scene.sample(name)));
+    if (name !== 'stream')
+      return verdictOf(await send(server.url, name, token, scene.sample(name)));
     const stream = await rawStream(server.url, scene.venue, token ?? randomUUID());
     const closing = once(stream.socket, 'close');
     if ((await outcomeOf(stream)) === 'open') return YES;
@@ -112,7 +126,8 @@ test('every route and the stream let in exactly the callers of the table', async
   for (const { name, people, passes } of TABLE) {
     if (NEED_A_NEW_SCENE.includes(name)) scene = await gatherCallers(server);
     const verdicts = [];
-    for (const caller of [...PASSES, ...PEOPLE]) verdicts.push(await attempt(name, scene.callers[caller]));
+    for (const caller of [...PASSES, ...PEOPLE])
+      verdicts.push(await attempt(name, scene.callers[caller]));
     expect.soft(verdicts, name).toEqual([...passes, ...people]);
   }
 }, 120_000);

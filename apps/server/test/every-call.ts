@@ -79,6 +79,7 @@ export async function setScene(server: ServerProcess): Promise<Scene> {
     pressBatch: { deviceId, presses: [{ ...press, id: randomUUID(), run: randomUUID(), seq: 1 }] },
     recount: { present: 3, deviceId },
     settleExits: { apply: false },
+    answerNewNight: { start: false },
     changeDoor: { name: 'Main' },
     changeSession: { name: 'Friday' },
     listEvents: range,

@@ -75,7 +75,11 @@ test('live door and sensor passes count as members for the plan, and displays do
   const { owner, venue } = await newVenue(server);
   const make = (kind) => codeOf(owner.api.createPass(venue, { kind, name: 'More' }));
   await newPass(server, owner, venue, { hours: 1 });
-  expect([await make('door'), await make('sensor'), await make('display')]).toEqual(['plan_limit', 'plan_limit', 'ok']);
+  expect([await make('door'), await make('sensor'), await make('display')]).toEqual([
+    'plan_limit',
+    'plan_limit',
+    'ok',
+  ]);
   expect(await codeOf(owner.api.createInvite(venue, { role: 'staff' }))).toBe('plan_limit');
   expect((await ok(owner.api.getPlan(venue))).members).toBe(2);
 
@@ -113,8 +117,12 @@ test('a report names a pass long after its membership and token have been cleane
   await server.advance(10 * DAY_MS);
 
   const { db } = server.running.context;
-  expect(await db.selectFrom('members').select('id').where('id', '=', door.id).execute()).toEqual([]);
-  expect(await db.selectFrom('tokens').select('hash').where('ownerId', '=', door.id).execute()).toEqual([]);
+  expect(await db.selectFrom('members').select('id').where('id', '=', door.id).execute()).toEqual(
+    [],
+  );
+  expect(
+    await db.selectFrom('tokens').select('hash').where('ownerId', '=', door.id).execute(),
+  ).toEqual([]);
   const report = await ok(owner.api.getSessionReport({ ...venue, sessionId: session.id }));
   expect(JSON.stringify(report.corrections)).toContain('Agency Kim');
 });

@@ -32,12 +32,17 @@ async function setUp(env = {}) {
 }
 
 describe('a stranger', () => {
-  test.each(['on', 'off'])('cannot spoil the code that the owner waits for, with limits %s', async (RATE_LIMITS) => {
-    const { ask, guess } = await setUp({ RATE_LIMITS });
-    const code = await ask(HOME);
-    for (let n = 0; n < 30; n++) await Promise.all([guess(STRANGER), ask(STRANGER)]);
-    expect([await guess(HOME), await guess(HOME), await guess(HOME, code)]).toEqual([400, 400, 200]);
-  });
+  test.each(['on', 'off'])(
+    'cannot spoil the code that the owner waits for, with limits %s',
+    async (RATE_LIMITS) => {
+      const { ask, guess } = await setUp({ RATE_LIMITS });
+      const code = await ask(HOME);
+      for (let n = 0; n < 30; n++) await Promise.all([guess(STRANGER), ask(STRANGER)]);
+      expect([await guess(HOME), await guess(HOME), await guess(HOME, code)]).toEqual([
+        400, 400, 200,
+      ]);
+    },
+  );
 
   test('who asks all day leaves the owner codes', async () => {
     const { server, ask, guess } = await setUp();
@@ -87,13 +92,21 @@ test('a send that fails neither spoils the last code nor counts towards the limi
 
 test('a domain without a dot is refused, unless an account already has that address', async () => {
   const { server, anyone } = await setUp();
-  for (const slip of ['fay@gmailcom', 'fay@gmail.', 'fay@.com', 'fay@gmail..com', 'fay@gmail,com']) {
+  for (const slip of [
+    'fay@gmailcom',
+    'fay@gmail.',
+    'fay@.com',
+    'fay@gmail..com',
+    'fay@gmail,com',
+  ]) {
     const [error] = await anyone.requestCode({ email: slip });
     expect(error, slip).toMatchObject({ status: 400, field: 'email' });
     expect(error.message).toBe('email must be an address like name@example.com');
   }
   const user = { id: crypto.randomUUID(), email: 'me@localhost', createdAt: 0 };
-  await server.running.context.writer.runAcross([], ({ trx }) => trx.insertInto('users').values(user).execute());
+  await server.running.context.writer.runAcross([], ({ trx }) =>
+    trx.insertInto('users').values(user).execute(),
+  );
   expect((await server.signIn(user.email)).userId).toBe(user.id);
   expect((await server.signIn('\u202aFay\u200b@Gmail.com\u202c')).email).toBe('fay@gmail.com');
 });

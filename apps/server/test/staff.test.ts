@@ -126,3 +126,26 @@ test('a member leaves, but the last administrator cannot', async () => {
   expect(await codeOf(count(staff.api, venue, 1))).toBe('access_removed');
   expect((await ok(owner.api.listMembers(venue))).members).toHaveLength(1);
 });
+
+test('the door of someone who signs out, leaves or is removed is no longer counting', async () => {
+  const { owner, venue } = await proVenue(server);
+  const [twoPhones, leaving, removed] = [
+    await newMember(server, owner, venue),
+    await newMember(server, owner, venue),
+    await newMember(server, owner, venue),
+  ];
+  const doors = { first: twoPhones, second: await newPerson(server, twoPhones.email), leaving, removed };
+  for (const [deviceId, { api }] of Object.entries(doors)) {
+    await ok(api.press(venue, { kind: 'in', delta: 1, deviceId }));
+  }
+  async function counting() {
+    const listed = await ok(owner.api.listDoors(venue));
+    return listed.doors.filter((door) => door.counting).map((door) => door.deviceId);
+  }
+  await ok(doors.first.api.signOut({ deviceId: 'first' }));
+  await ok(leaving.api.leaveVenue(venue));
+  await ok(owner.api.removeMember(await pathOf(owner, venue, removed)));
+  expect(await counting()).toEqual(['second']);
+  await ok(doors.second.api.signOut());
+  expect(await counting()).toEqual([]);
+});

@@ -1,7 +1,18 @@
 import { DAY_MS, STREAM_CLOSE_BASE, venueSchema } from '@vqc/models';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startTestServer } from './harness';
-import { apiAt, codeOf, count, newGuest, newMember, newPass, newPerson, newVenue, OPEN_LINE, ok } from './people';
+import {
+  apiAt,
+  codeOf,
+  count,
+  newGuest,
+  newMember,
+  newPass,
+  newPerson,
+  newVenue,
+  OPEN_LINE,
+  ok,
+} from './people';
 import { outcomeOf, rawStream } from './real-server';
 import { ANNEX, proVenue } from './staff-scene';
 
@@ -100,8 +111,13 @@ test('deleting a venue tells its doors and guests, and leaves no row of it in an
   await ok(owner.api.reset(venue));
   await ok(owner.api.createInvite(venue, { role: 'staff' }));
   const guest = await newGuest(server, venue);
-  const [staff, pass] = [await newMember(server, owner, venue), await newPass(server, owner, venue)];
-  const streams = await Promise.all([guest, staff, pass].map(({ token }) => rawStream(server.url, venue, token)));
+  const [staff, pass] = [
+    await newMember(server, owner, venue),
+    await newPass(server, owner, venue),
+  ];
+  const streams = await Promise.all(
+    [guest, staff, pass].map(({ token }) => rawStream(server.url, venue, token)),
+  );
   await Promise.all(streams.map(outcomeOf));
 
   await ok(owner.api.deleteVenue(venue));

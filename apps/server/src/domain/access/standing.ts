@@ -3,6 +3,7 @@ import { Refusal } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
 import type { MemberRow } from '../../db/tables';
 import type { Context } from '../context';
+import { signOffDoors } from '../count/doors';
 import { activeMembers } from './members';
 import { mayHoldAnother } from './plans';
 import { readUser } from './users';
@@ -24,6 +25,7 @@ export async function revoke(draft: Draft, userId: string): Promise<void> {
   const member = draft.state.members.get(userId);
   if (member?.status !== 'active') return;
   await draft.putMember({ ...member, status: 'revoked', roleSince: draft.now });
+  signOffDoors(draft, userId);
 }
 
 /** They know these codes, and could otherwise let themselves back in. */
@@ -66,6 +68,7 @@ export async function setStanding(
 ): Promise<void> {
   const member = await draft.putMember({ ...before, ...changes, roleSince: draft.now });
   if (member.status === 'active' && member.role === 'admin') return;
+  if (member.status === 'revoked') signOffDoors(draft, member.userId);
   await withdrawCodes(draft, member);
   if (draft.venue.holderId === member.userId) await handOver(context, draft);
 }

@@ -18,7 +18,6 @@ export interface SignInCodes {
   spend: (trx: Db, email: string, code: string, occasion: Occasion) => Promise<boolean>;
 }
 
-export const CODE_LIFETIME_MIN = SIGN_IN_CODE_MINUTES;
 /**
  * Guesses at one code. A phone may change network on its way to the mailbox, so other networks get
  * some of them, but never so many that whoever asked is left with none.

@@ -9,7 +9,7 @@ import { isoOrNull } from '../../core/time';
 import type { Db, MemberRow, PassRow } from '../../db/tables';
 import { revoke } from '../../domain/access/standing';
 import type { Context } from '../../domain/context';
-import { doorOf } from '../../domain/count/doors';
+import { nameDoor } from '../../domain/count/doors';
 import type { Handlers } from '../call';
 import { requireFreeSeat } from './seats';
 
@@ -80,7 +80,7 @@ async function pair(
     throw refused('wrong_pass_kind', `This is a ${pass.kind} pass. Open its own link to use it.`);
   }
   await trx.updateTable('passes').set({ deviceId }).where('id', '=', pass.id).execute();
-  if (pass.kind !== 'display') draft.putDoor({ ...doorOf(draft, deviceId), name: pass.name });
+  if (pass.kind !== 'display') nameDoor(draft, { deviceId, userId: pass.id }, pass.name);
   return pass;
 }
 

@@ -4,7 +4,7 @@ import type { Context } from '../../domain/context';
 const SMALL_TABLES = [
   'sessions',
   'strikes',
-  'doors',
+  'doors', 'silences',
   'invites',
   'passes',
   'capacities',

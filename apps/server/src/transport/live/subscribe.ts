@@ -1,7 +1,7 @@
-import { streamAuthSchema } from '@vqc/models';
+import { type StreamAuth, streamAuthSchema } from '@vqc/models';
 import type { WebSocket } from 'ws';
 import { checkBody, checkParams } from '../../core/input';
-import { signInRequired } from '../../core/refusals';
+import { notFound, signInRequired } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
 import type { MemberRow, TokenRow } from '../../db/tables';
 import { noteSeen } from '../../domain/access/last-seen';
@@ -71,27 +71,37 @@ async function asGuest(context: Context, state: VenueState, guestId: string): Pr
   };
 }
 
+async function listenAs(
+  context: Context,
+  state: VenueState,
+  caller: TokenRow | undefined,
+  { token, deviceId }: StreamAuth,
+): Promise<Listening> {
+  if (caller?.kind === 'user') return asMember(context, state, caller, deviceId);
+  if (caller) return asGuest(context, state, caller.ownerId);
+  if (token !== state.venue.boardKey) throw signInRequired();
+  return { listener: 'screen', addTo: ({ boards }, socket) => boards.add(socket) };
+}
+
 export async function readSubscription(
   context: Context,
   venueId: string,
   message: unknown,
 ): Promise<Subscription> {
-  const { token, deviceId } = checkBody(streamAuthSchema, message);
+  const auth = checkBody(streamAuthSchema, message);
   const { id } = checkParams({ id: venueId });
-  const caller = await context.tokens.find(token);
+  const caller = await context.tokens.find(auth.token);
   const state = await context.mirror.read(String(id));
-  if (!caller) {
-    if (token !== state.venue.boardKey) throw signInRequired();
-    return {
-      state,
-      key: token,
-      listener: 'screen',
-      addTo: ({ boards }, socket) => boards.add(socket),
-    };
-  }
-  const listening =
-    caller.kind === 'user'
-      ? asMember(context, state, caller, deviceId)
-      : await asGuest(context, state, caller.ownerId);
-  return { ...listening, state, caller, key: caller.hash };
+  const listening = await listenAs(context, state, caller, auth);
+  return {
+    ...listening,
+    state,
+    caller,
+    key: caller?.hash ?? auth.token,
+    onPing() {
+      // Another server may have erased the venue before this one read its last change.
+      if (!context.mirror.peek(state.venue.id)) throw notFound('Venue');
+      listening.onPing?.();
+    },
+  };
 }
