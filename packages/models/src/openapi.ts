@@ -62,7 +62,8 @@ export function openApiDocument(info: { title: string; version: string }): Json 
       required: !field.spec.optional,
       schema: refer(field),
     }));
-    const replies = access === 'visitor' ? [reply, models.guestVenueSchema] : [reply];
+    const replies =
+      access === 'visitor' ? [reply, models.guestVenueSchema, models.displaySchema] : [reply];
     return {
       operationId: name,
       summary,

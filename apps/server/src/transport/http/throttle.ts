@@ -69,10 +69,13 @@ export async function createThrottle(app: FastifyInstance, networks: Networks): 
     };
   }
 
+  // Calls that name the same limit share its count.
+  const callLimits = [...new Set(Object.values(CALL_LIMITS).flat())];
+  const holds = new Map(callLimits.map((limit) => [limit, holdTo(limit)]));
   const callers = mapValues(CALLERS, holdTo);
   return {
     caller: (request, reply) => callers[request.caller?.kind ?? 'nobody'](request, reply),
-    calls: mapValues(CALL_LIMITS, (limits) => limits.map(holdTo)),
+    calls: mapValues(CALL_LIMITS, (limits) => limits.flatMap((limit) => holds.get(limit) ?? [])),
     loads: mapValues(LOADS, holdTo),
   };
 }
