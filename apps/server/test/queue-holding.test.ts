@@ -40,6 +40,15 @@ describe('a hold', () => {
     expect((await read(called)).status).toBe('expired');
   });
 
+  test('that is forgotten keeps no ticket past its 24 hours', async () => {
+    const line = await openLine(server);
+    const guest = await line.join();
+    await line.call();
+    await line.hold(true);
+    await server.advance(24 * HOUR_MS);
+    expect(await read(guest)).toMatchObject({ status: 'expired', expiryCause: 'day' });
+  });
+
   test('still lets guests join, and the door admit and undo', async () => {
     const line = await openLine(server);
     const [present, mistaken] = await line.parties(1, 1);

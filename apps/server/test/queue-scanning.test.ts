@@ -24,6 +24,7 @@ test('a ticket admits once: a retry is green again, and a second showing says wh
     result: 'invalid',
     reason: 'used',
     usedDoor: 'Main',
+    usedDeviceId: 'main-door',
     usedAt,
   });
   expect(await line.now()).toMatchObject({ present: 1, sessionEntries: 1, calledPeople: 0 });

@@ -136,7 +136,7 @@ test('an early admission whose reply was lost is green when shown again, and the
   const line = await openLine(server);
   const { token } = (await line.join()).ticket;
   const { getState } = createScanner(line.api, line.venue.id, 'side-door');
-  const show = async (early?: boolean) => {
+  const show = async (early?: 'early') => {
     await getState().check({ token }, early);
     const [error, verdict] = getState().scan?.answer ?? [];
     return error?.message ?? verdict?.result;
@@ -144,7 +144,7 @@ test('an early admission whose reply was lost is green when shown again, and the
 
   expect(await show()).toBe('not-called');
   loseReply(line.api, 'scan');
-  expect([await show(true), await show(), await show()]).toEqual([
+  expect([await show('early'), await show(), await show()]).toEqual([
     'No connection',
     'admit',
     'invalid',

@@ -103,6 +103,8 @@ export type Board = InferType<typeof boardSchema>;
 
 /** What the Queue manager shows beside the tickets. */
 export const queueStatusSchema = lineFiguresSchema.shape({
+  /** How many more people can be called now without outrunning the doors. */
+  doorRoom: integer,
   /** The first waiting party that is larger than the venue. */
   neverFits: lineTicketSchema.nullable().defined(),
   /** Bursts of joins from one network, with how many of their tickets are live. */
@@ -125,8 +127,6 @@ export const ticketQuerySchema = object({
   ...pageQuery,
   /** `missed` lists tonight's no-shows and lapsed calls instead, newest first, on one page. */
   status: oneOf(['waiting', 'called', 'missed']),
-  /** Leaves out this many waiting tickets after the cursor, though never the last. */
-  skip: wholeNumber({ min: 0, max: MAX_LINE_LENGTH }),
   /** Finds the newest tickets with this number instead, live or ended. */
   number: ticketNumber,
 });
@@ -154,6 +154,13 @@ const leftOutTicket = object({ ticketId: words, code: words, message: words });
 export type LeftOut = InferType<typeof leftOutTicket>;
 /** The chosen tickets that could not come back, and why. */
 export const leftOut = array(leftOutTicket).required();
+
+/** A place as it was at `version`, counted on from the ticket `afterSeq`. */
+export const placeQuerySchema = object({
+  place: place.required(),
+  afterSeq: seq,
+  version: wholeNumber({ min: 0, max: Number.MAX_SAFE_INTEGER }).required(),
+});
 
 export const removeRangeSchema = object({
   id: uuid,
@@ -189,8 +196,9 @@ export const scanResultSchema = object({
   partySize: integer.optional(),
   position: integer.optional(),
   present: integer.optional(),
-  /** With reason `used`: when, and the door's name if it has one. */
+  /** With reason `used`: when, at which door, and the door's name if it has one. */
   usedAt: instant.optional(),
+  usedDeviceId: string(),
   usedDoor: string(),
 });
 export type ScanResult = InferType<typeof scanResultSchema>;

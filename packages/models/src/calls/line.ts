@@ -74,6 +74,11 @@ export const lineCalls = {
     input: queue.ticketActionSchema,
     reply: queue.groupSchema.shape({ leftOut: queue.leftOut }),
   },
+  findPlace: {
+    summary: 'Find the ticket that had a place before the line moved on',
+    input: queue.placeQuerySchema,
+    reply: object({ ticket: object({ seq: integer, number: integer }).nullable().defined() }),
+  },
   removeRange: {
     summary: 'Remove a range of places from the line',
     input: queue.removeRangeSchema,

@@ -18,6 +18,7 @@ export const lineRoutes = {
   markNoShow: ['POST', '/venues/:id/queue/no-show', 'member', 'door'],
   undoNoShow: ['POST', '/venues/:id/queue/undo-no-show', 'member', 'door'],
   callAgain: ['POST', '/venues/:id/queue/call-again', 'member', 'door'],
+  findPlace: ['GET', '/venues/:id/queue/place', 'admin'],
   removeRange: ['POST', '/venues/:id/queue/remove', 'admin'],
   removeBurst: ['POST', '/venues/:id/queue/bursts/:burstId/remove', 'admin'],
   allowBurst: ['POST', '/venues/:id/queue/bursts/:burstId/allow', 'admin'],

@@ -27,12 +27,10 @@ export const NEW_LINE: LineColumns = {
   dueAt: null,
 };
 
-// With the gate shut below capacity, newcomers would walk past the line at each automatic call.
-const AUTOMATIC = { autoCall: 1, queueBelowCapacity: 1, gateChosen: 1 } as const;
 const CALLING: Record<Calling, Partial<LineColumns>> = {
   hand: { autoCall: 0, callAhead: 0 },
-  auto: { ...AUTOMATIC, callAhead: 0 },
-  ahead: { ...AUTOMATIC, callAhead: 1 },
+  auto: { autoCall: 1, callAhead: 0 },
+  ahead: { autoCall: 1, callAhead: 1 },
 };
 
 function callingAfter(changes: Partial<VenueRow>, line: LineColumns): Calling | undefined {
@@ -49,10 +47,12 @@ function callingAfter(changes: Partial<VenueRow>, line: LineColumns): Calling | 
 /** A change of settings, with what follows from it for the line. */
 export function withLineRules(changes: Partial<VenueRow>, line: LineColumns): Partial<VenueRow> {
   const calling = callingAfter(changes, line);
+  // Otherwise newcomers would walk past the line each time that a group is called automatically.
+  const queueBelowCapacity = changes.autoCall || changes.callAhead || changes.queueBelowCapacity;
   return {
     ...changes,
     ...(changes.queueOpen === 1 && { lineEnded: 0 }),
-    ...(changes.queueBelowCapacity !== undefined && { gateChosen: 1 }),
+    ...(queueBelowCapacity !== undefined && { queueBelowCapacity, gateChosen: 1 }),
     ...(calling && { ...CALLING[calling], usualCalling: calling }),
   };
 }

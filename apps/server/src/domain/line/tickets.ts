@@ -99,10 +99,8 @@ export function livePage(
   afterSeq: number,
   limit: number,
   status?: 'waiting' | 'called',
-  skip = 0,
 ): TicketPage {
-  const first = line.aheadOf(afterSeq + 1);
-  const start = Math.max(first, Math.min(first + skip, line.waiting - 1));
+  const start = line.aheadOf(afterSeq + 1);
   const waiting = status === 'called' ? [] : line.slice(start, start + limit + 1);
   const called = status === 'waiting' ? [] : line.called().filter(({ seq }) => seq > afterSeq);
   const following = [...called, ...waiting].sort((a, b) => a.seq - b.seq);

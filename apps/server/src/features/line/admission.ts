@@ -1,12 +1,11 @@
 import type { ScanResult } from '@vqc/models';
-import { v7 as newId } from 'uuid';
 import type { Draft } from '../../core/draft';
 import { badInput, refused } from '../../core/refusals';
 import { iso } from '../../core/time';
 import { eventsNamed } from '../../db/opening';
 import type { EventRow, TicketRow } from '../../db/tables';
-import { doorOf } from '../../domain/count/doors';
-import { madeAt, NO_DOOR, recordPress, recordUndo } from '../../domain/count/ledger';
+import { recordUndo } from '../../domain/count/corrections';
+import { authorNow, NO_DOOR, recordPress, recordScan } from '../../domain/count/ledger';
 import { positionOf } from '../../domain/line/views';
 import { mustWaitForRoom, waitByDoor } from './at-door';
 import { callTickets } from './calling';
@@ -35,18 +34,19 @@ async function scanEventOf(draft: Draft, ticket: TicketRow): Promise<EventRow> {
 async function alreadyUsed(draft: Draft, ticket: TicketRow): Promise<ScanResult> {
   const { at, deviceId } = await scanEventOf(draft, ticket);
   const usedDoor = draft.state.doors.get(deviceId)?.name ?? undefined;
-  return resultFor(draft, ticket, { result: 'invalid', reason: 'used', usedAt: iso(at), usedDoor });
+  const use = {
+    usedAt: iso(at),
+    usedDoor,
+    usedDeviceId: deviceId === NO_DOOR ? undefined : deviceId,
+  };
+  return resultFor(draft, ticket, { result: 'invalid', reason: 'used', ...use });
 }
 
 /** The ticket and the count change together. */
 async function letIn(draft: Draft, ticket: TicketRow, scan: Scan): Promise<ScanResult> {
   const { userId, deviceId = NO_DOOR } = scan;
-  const author = { id: newId(), userId, deviceId, at: madeAt(draft, draft.now) };
-  await recordPress(draft, author, 'scan', ticket.partySize);
-  await endTickets(draft, [ticket], { status: 'admitted', scanEventId: author.id });
-  if (deviceId !== NO_DOOR) {
-    draft.putDoor({ ...doorOf(draft, deviceId), counting: 1, lastContactAt: draft.now });
-  }
+  const event = await recordScan(draft, { userId, deviceId }, ticket.partySize);
+  await endTickets(draft, [ticket], { status: 'admitted', scanEventId: event.id });
   return resultFor(draft, ticket, { result: 'admit' });
 }
 
@@ -97,10 +97,15 @@ export async function correctParty(
   }
   if (partySize < ticket.partySize) {
     const first = await scanEventOf(draft, ticket);
-    const author = { id: newId(), userId, deviceId: first.deviceId, at: first.at };
-    await recordPress(draft, author, 'scan', partySize);
-    await recordUndo(draft, { ...author, id: newId(), at: madeAt(draft, draft.now) }, first);
-    await draft.changeTickets([ticket], { partySize, scanEventId: author.id });
+    const user = { userId, deviceId: first.deviceId };
+    const event = await recordPress(
+      draft,
+      { ...authorNow(draft, user), at: first.at },
+      'scan',
+      partySize,
+    );
+    await recordUndo(draft, authorNow(draft, user), first);
+    await draft.changeTickets([ticket], { partySize, scanEventId: event.id });
   }
   return resultFor(draft, ticket, { result: 'admit', partySize });
 }

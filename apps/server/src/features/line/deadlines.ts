@@ -9,6 +9,11 @@ import { windowClock } from './hold';
 
 const LONGEST_WAIT_MS = DAY_MS;
 
+/** The called tickets whose time is not running: by the door, or on hold. */
+function withoutDeadline({ venue, state }: Draft): TicketRow[] {
+  return state.line.called().filter(({ expiresAt }) => venue.heldAt !== null || expiresAt === null);
+}
+
 async function closeWindows(draft: Draft): Promise<void> {
   const { state } = draft;
   const isOverdue = ({ expiresAt }: TicketRow): boolean =>
@@ -28,6 +33,7 @@ export async function passDeadlines(draft: Draft): Promise<void> {
   await closeWindows(draft);
   const isStale = (ticket: TicketRow): boolean => ticket.joinedAt + LONGEST_WAIT_MS <= now;
   if (line.slice(0, 1).some(isStale)) await expire(draft, line.slice(0).filter(isStale), 'day');
+  await expire(draft, withoutDeadline(draft).filter(isStale), 'day');
 
   if (roundsLapseAt(callRoundsOf(venue)) <= now) draft.setLine({ callRounds: '[]' });
   const paused = Number(venue.autoCallPausedUntil) > now;
@@ -43,6 +49,8 @@ export function noteNextDeadline(draft: Draft): void {
     roundsLapseAt(callRoundsOf(venue)),
     venue.autoCallPausedUntil ?? Infinity,
   );
+  for (const { joinedAt } of withoutDeadline(draft))
+    dueAt = Math.min(dueAt, joinedAt + LONGEST_WAIT_MS);
   if (venue.heldAt === null) {
     for (const { expiresAt } of line.called()) dueAt = Math.min(dueAt, expiresAt ?? Infinity);
     for (const { lateUntil } of line.late(draft.now)) dueAt = Math.min(dueAt, Number(lateUntil));

@@ -24,6 +24,7 @@ import { finishClearing, startEndingLine, startRemoving, startRemovingBurst } fr
 import { endTickets } from './endings';
 import { changeHold } from './hold';
 import { issueTicket } from './joining';
+import { findPlace } from './places';
 import { callAgain, undoNoShow } from './second-chance';
 import { queueStatus } from './status';
 
@@ -34,12 +35,12 @@ function groupView({ state }: Draft, tickets: TicketRow[]): Group {
 async function ticketPage(
   { db, now }: Context,
   { venue, line }: VenueState,
-  { cursor = '0', limit = DEFAULT_PAGE_SIZE, status, number, skip }: InputOf<'listTickets'>,
+  { cursor = '0', limit = DEFAULT_PAGE_SIZE, status, number }: InputOf<'listTickets'>,
 ): Promise<TicketPage> {
   if (!/^\d{1,15}$/.test(cursor)) throw badInput('cursor', 'cursor must be the `next` of a page');
   if (number) return { tickets: await ticketsNumbered(db, venue.id, number) };
   if (status === 'missed') return { tickets: await missedTickets(db, venue, now(), limit) };
-  return livePage(line, Number(cursor), limit, status, skip);
+  return livePage(line, Number(cursor), limit, status);
 }
 
 export function managerHandlers(
@@ -54,6 +55,7 @@ export function managerHandlers(
   | 'markNoShow'
   | 'undoNoShow'
   | 'callAgain'
+  | 'findPlace'
   | 'removeRange'
   | 'removeBurst'
   | 'allowBurst'
@@ -61,7 +63,8 @@ export function managerHandlers(
 > {
   const { db, writer } = context;
   return {
-    getQueue: async ({ params }) => queueStatus(await readWithForecast(context, params.id)),
+    getQueue: async ({ params }) =>
+      queueStatus(context, await readWithForecast(context, params.id)),
 
     changeQueue: ({ write, input }) =>
       write(async (draft) => {
@@ -122,6 +125,8 @@ export function managerHandlers(
         const { tickets, leftOut } = await callAgain(draft, chosen);
         return { ...groupView(draft, tickets), leftOut };
       }),
+
+    findPlace: ({ state, input }) => findPlace(db, state, input),
 
     async removeRange({ act, params, input }) {
       const started = await act(input.id, (draft) => startRemoving(draft, input));

@@ -3,6 +3,8 @@ import { BOUNDS } from '@vqc/models/limits';
 import { neverFits } from '@vqc/rules';
 import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
+import type { Context } from '../../domain/context';
+import { readDoorRoom } from '../../domain/forecast/past-tickets';
 import { openBurstIds } from '../../domain/line/bursts';
 import { lineFigures, lineTicketView } from '../../domain/line/views';
 
@@ -29,8 +31,9 @@ function liveBursts({ venue, line }: VenueState): QueueStatus['bursts'] {
     .map((burst) => ({ ...burst, since: iso(burst.since) }));
 }
 
-export function queueStatus(state: VenueState): QueueStatus {
+export async function queueStatus(context: Context, state: VenueState): Promise<QueueStatus> {
   return {
+    doorRoom: await readDoorRoom(context, state),
     ...lineFigures(state),
     neverFits: tooLargeParty(state),
     bursts: liveBursts(state),

@@ -17,7 +17,7 @@ import type { StepProps } from './line-confirmations';
 
 export function RemoveSheet({ onDone, onCancel }: StepProps): ReactNode {
   const { store, actions } = useOpenLine();
-  const venue = useVenue(({ id, waiting }) => ({ id, waiting }));
+  const venue = useVenue(({ id, waiting, version }) => ({ id, waiting, version }));
   const [places] = useState(() => pinPlaces(api, venue, store.getState().waiting));
   const [typed, setTyped] = useState({ from: '', to: '' });
   const [tried, setTried] = useState(false);
