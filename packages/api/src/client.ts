@@ -28,16 +28,22 @@ export interface Api extends Calls {
   serverNow: () => number;
 }
 
+export type ApiFor<Name extends CallName> = Omit<Api, Exclude<CallName, Name>>;
+
 function queryOf(fields: object = {}): string {
   const given = Object.entries(fields).filter(([, value]) => value !== undefined);
   return given.length > 0 ? `?${new URLSearchParams(given)}` : '';
 }
 
-export function createApi(options: ApiOptions): Api {
+/** A client of some routes alone, for a page that has no room for the whole table. */
+export function createApiFor<Name extends CallName>(
+  table: Pick<typeof routes, Name | 'getVenue'>,
+  options: ApiOptions,
+): ApiFor<Name> {
   const clock = createServerClock();
 
-  async function send(name: CallName, args: unknown[]): Promise<Result<unknown>> {
-    const [method, path, access] = routes[name];
+  async function send(name: keyof typeof table, args: unknown[]): Promise<Result<unknown>> {
+    const [method, path, access] = table[name];
     const [params, input] = (path.includes(':') ? args : [{}, ...args]) as [
       Record<string, string>,
       object?,
@@ -58,14 +64,19 @@ export function createApi(options: ApiOptions): Api {
   }
 
   const calls = Object.fromEntries(
-    Object.keys(routes).map((name) => [name, (...args: unknown[]) => send(name as CallName, args)]),
+    Object.keys(table).map((name) => [name, (...args: unknown[]) => send(name as Name, args)]),
   ) as Calls;
 
-  return {
+  const api: Api = {
     ...calls,
     getVenueAsGuest: (params) => send('getVenue', [params]) as Promise<Result<GuestVenue>>,
     openStream: (stream) => openStream(options, clock, stream),
     clock,
     serverNow: () => clock.read().at,
   };
+  return api;
+}
+
+export function createApi(options: ApiOptions): Api {
+  return createApiFor<CallName>(routes, options);
 }

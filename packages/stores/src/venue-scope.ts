@@ -14,6 +14,8 @@ export interface AccountScope {
   storage: BulkStorage;
   userId: string;
   deviceId: string;
+  /** The account is a door pass. */
+  isPass?: boolean;
 }
 
 export interface VenueScope extends AccountScope {

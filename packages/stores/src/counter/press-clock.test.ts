@@ -1,23 +1,45 @@
 import { expect, test } from 'vitest';
-import { ageMs, certainAgeMs } from './press-clock';
+import { datingOf, momentOf, needsFreshClock } from './press-clock';
 
-const HOUR = 3_600_000;
-const made = { at: 1e12, wall: 1e12, tick: 500 };
-const later = (at, wall, tick) => ({ at: made.at + at, wall: made.wall + wall, tick: 500 + tick });
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const HEARD = 1e12;
+const MADE = HEARD + MINUTE;
 
-test.each([
-  ['nothing happened to the clocks', later(60_000, 60_000, 60_000)],
-  ['the clock was put forward after it', later(60_000, 60_000 + HOUR, 60_000)],
-  ['the clock was put back after it', later(60_000, 60_000 - HOUR, 60_000)],
-  ['the clock was put back before it, while offline', later(60_000 + HOUR, 60_000, 60_000)],
-  ['the phone slept', later(60_000, 60_000, 2000)],
-])('a minute-old press is dated right when %s', (_, now) => {
-  expect(ageMs(made, now)).toBe(60_000);
+/** A press made offline a minute after the server's last word, and sent `laterMs` after that. */
+function dated({ wrongAtPress = 0, wrongAtSend = 0, slept = 0, restarted, laterMs = MINUTE }) {
+  const wall = MADE + wrongAtPress;
+  const made = momentOf({ at: wall, wall, tick: 0, sure: wrongAtPress === 0 }, HEARD);
+  const at = MADE + laterMs;
+  const now = { at, wall: at + wrongAtSend, tick: laterMs - slept, sure: true };
+  return datingOf(restarted ? { ...made, tick: null } : made, now);
+}
+
+const mishaps = [
+  ['nothing happened to the clocks', {}],
+  ['the clock was put forward after it', { wrongAtSend: HOUR }],
+  ['the clock was put back after it', { wrongAtSend: -HOUR }],
+  ['the clock was put forward before it', { wrongAtPress: HOUR, wrongAtSend: HOUR }],
+  ['the clock was put back before it', { wrongAtPress: -HOUR, wrongAtSend: -HOUR }],
+  ['the phone slept', { slept: 58_000 }],
+];
+
+test.each(mishaps)('a press is dated right when %s, also after a restart', (_, mishap) => {
+  for (const laterMs of [MINUTE, 20 * HOUR]) {
+    const right = { ageMs: laterMs, madeAtMs: MADE };
+    expect(dated({ ...mishap, laterMs })).toEqual(right);
+    expect(dated({ ...mishap, laterMs, restarted: true })).toEqual(right);
+  }
 });
 
-test("an earlier launch's press goes by the server's clock, and is never in the future", () => {
-  const stored = { ...made, tick: null };
-  expect(certainAgeMs(stored, later(60_000, 60_000, 0))).toBeNull();
-  expect(ageMs(stored, later(60_000, -HOUR, 0))).toBe(60_000);
-  expect(ageMs(stored, later(-HOUR, -HOUR, 0))).toBe(0);
+test("with no clock left to trust, a press stays by the server's last word", () => {
+  expect(dated({ wrongAtPress: 24 * HOUR, restarted: true, laterMs: HOUR }).madeAtMs).toBe(HEARD);
+});
+
+test('the server is asked the time only when the device cannot vouch for it', () => {
+  const clock = { at: MADE, wall: MADE, tick: 0, sure: true };
+  const [made, unsure] = [momentOf(clock, HEARD), { ...clock, sure: false }];
+  expect(needsFreshClock(made, unsure)).toBe(false);
+  expect(needsFreshClock({ ...made, tick: null }, clock)).toBe(false);
+  expect(needsFreshClock({ ...made, tick: null }, unsure)).toBe(true);
 });

@@ -1,35 +1,65 @@
+import { CLOCK_SLACK_MS, type ClockReading } from '@vqc/api';
 import { BOUNDS } from '@vqc/models/limits';
 
-/** One moment on three clocks, each of which can mislead in its own way. */
+/** One moment on every clock that a device has, each of which can mislead in its own way. */
 export interface Moment {
-  /** The server's clock as the device knew it: wrong if the device's was set since last contact. */
+  /** On the server's clock, but never before what the device had already seen or made. */
   at: number;
-  /** The device's clock, which anyone may set. */
   wall: number;
-  /** A clock that cannot be set, but may stop in sleep and means nothing to another launch. */
+  /** Null for a moment of another launch. */
   tick: number | null;
+  /** The server's clock as the device read it, where that is not `at`. */
+  read?: number;
+  sure?: boolean;
+  /** The server's last word, which it certainly follows. */
+  after?: number;
 }
 
-const AGREEMENT_MS = 1000;
-
-/** How long ago a press was made, if the device's own two clocks agree on it. */
-export function certainAgeMs(made: Moment, now: Moment): number | null {
-  if (made.tick === null || now.tick === null) return null;
-  const ticked = now.tick - made.tick;
-  return Math.abs(now.wall - made.wall - ticked) <= AGREEMENT_MS ? ticked : null;
+export interface Dating {
+  ageMs: number;
+  madeAtMs: number;
 }
 
-function likeliestAgeMs(made: Moment, now: Moment): number {
-  const byServer = now.at - made.at;
-  if (made.tick === null || now.tick === null) return byServer;
-  // A sleep or a change of the clock spoils one of the three, and the other two outvote it.
-  const ticked = now.tick - made.tick;
-  const [, median = 0] = [byServer, now.wall - made.wall, ticked].sort((a, b) => a - b);
-  return Math.max(ticked, median);
+function agree(one: number, other: number): boolean {
+  return Math.abs(one - other) <= CLOCK_SLACK_MS;
 }
 
-/** Unless the age is certain, `now.at` must come from a fresh answer of the server. */
-export function ageMs(made: Moment, now: Moment): number {
-  const age = certainAgeMs(made, now) ?? likeliestAgeMs(made, now);
-  return Math.min(BOUNDS.pressAgeMs.max, Math.max(0, Math.floor(age)));
+export function momentOf(clock: ClockReading, after: number, previous?: Moment): Moment {
+  const at = Math.max(clock.at, after, previous?.at ?? 0);
+  return { ...clock, at, after, ...(!agree(at, clock.at) && { read: clock.at, sure: false }) };
+}
+
+/** The device has neither slept nor had its clock set since. */
+function isSteadySince(made: Moment, now: ClockReading): boolean {
+  return made.tick !== null && agree(now.wall - made.wall, now.tick - made.tick);
+}
+
+export function needsFreshClock(made: Moment, now: ClockReading): boolean {
+  return !now.sure && !(made.sure && isSteadySince(made, now));
+}
+
+/**
+ * If the device's clock was set after the moment, its reading holds. If it was set before, its age
+ * on that clock does. Mostly only one of them falls between the server's last word and `latest`.
+ */
+function likeliestTime(made: Moment, now: ClockReading, latest: number): number {
+  const { read = made.at, after = 0 } = made;
+  const earliest = after <= latest + CLOCK_SLACK_MS ? after : 0;
+  const possible = [read, now.at - (now.wall - made.wall)].filter(
+    (at) => earliest - CLOCK_SLACK_MS <= at && at <= latest + CLOCK_SLACK_MS,
+  );
+  if (possible.length === 0) return (made.tick === null && earliest) || latest;
+  const likeliest = Math.min(...possible);
+  const isReadRight = made.sure || agree(read, latest) || agree(read, likeliest);
+  return isReadRight && possible.includes(read) ? read : likeliest;
+}
+
+export function datingOf(made: Moment, now: ClockReading): Dating {
+  const ticked = made.tick === null ? 0 : Math.floor(now.tick - made.tick);
+  const latest = now.at - ticked;
+  if (isSteadySince(made, now)) {
+    return { ageMs: ticked, madeAtMs: made.sure || agree(made.at, latest) ? made.at : latest };
+  }
+  const madeAtMs = Math.max(0, likeliestTime(made, now, latest));
+  return { ageMs: Math.min(BOUNDS.pressAgeMs.max, Math.max(0, now.at - madeAtMs)), madeAtMs };
 }

@@ -1,30 +1,27 @@
-import { type ApiError, backoffMs, NO_CONNECTION } from '@vqc/api';
-import type { BatchPress, PressResult } from '@vqc/models';
-import { MAX_BATCH_PRESSES } from '@vqc/models/limits';
+import { type ApiError, backoffMs, type ClockReading, NO_CONNECTION, type Result } from '@vqc/api';
+import type { BatchReply, Count, LateReply } from '@vqc/models';
+import { MINUTE_MS } from '@vqc/models/limits';
 import { v7 as newId } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { VenueScope } from '../venue-scope';
-import { ageMs, certainAgeMs, type Moment } from './press-clock';
+import { lastPress, nextBatch, type OwnPresses, toRequest, withAnswers } from './press-answers';
+import { type Moment, momentOf, needsFreshClock } from './press-clock';
 import { estimate, type PendingPress, type PressAction, type Undoable } from './press-estimate';
 import { createPressJournal } from './press-journal';
 import type { VenueStore } from './venue-store';
 
-export interface PressState {
+export interface PressState extends OwnPresses {
   /** False until the presses of earlier launches have been read. */
   ready: boolean;
-  pending: readonly PendingPress[];
   /** The server's figures, with the pending presses added. */
   present: number;
   entries: number;
+  /** What `undo` takes back. */
   last: Undoable | null;
   /** The last attempt to deliver failed. */
   stalled: boolean;
   /** The device refused to store the last press, so closing the app would lose it. */
   unstored: boolean;
-  /** The newest refusal that came while its press was fresh in mind. */
-  refusal: PressResult | null;
-  /** Presses refused long after they were made, and not yet acknowledged. */
-  refusedLate: number;
 }
 
 export interface PressStore extends StoreApi<PressState> {
@@ -33,24 +30,16 @@ export interface PressStore extends StoreApi<PressState> {
   undo: () => void;
   /** Sends everything pending now, other tabs' leftovers included. Gives the error that stopped it. */
   flush: () => Promise<ApiError | null>;
+  /** The present, for something that is sent later. */
+  now: () => Moment;
+  /** A reading of the clock by which these moments can be dated. */
+  clockFor: (moments: Moment[]) => Promise<Result<ClockReading>>;
   acknowledgeRefused: () => void;
   close: () => void;
 }
 
-const FRESH_MS = 3000;
-/** The server keeps 16 runs' marks, and a count must be able to name every run of a batch. */
-const MAX_BATCH_RUNS = 8;
-
-function nextBatch(pending: readonly PendingPress[]): PendingPress[] {
-  const front = pending.slice(0, MAX_BATCH_PRESSES);
-  const runs = new Set<string>();
-  return front.filter(({ run }) => runs.add(run).size <= MAX_BATCH_RUNS);
-}
-
-function toRequest(press: PendingPress, now: Moment): BatchPress {
-  const common = { id: press.id, run: press.run, seq: press.seq, ageMs: ageMs(press, now) };
-  if (press.undoes) return { ...common, kind: 'undo', target: press.undoes.id };
-  return { ...common, kind: press.delta > 0 ? 'in' : 'out', delta: press.delta };
+function countSetAt(count: Count | null): number {
+  return count ? Date.parse(count.recountedAt ?? count.sessionStartedAt) : 0;
 }
 
 export function createPressStore(scope: VenueScope, venue: VenueStore): PressStore {
@@ -61,47 +50,56 @@ export function createPressStore(scope: VenueScope, venue: VenueStore): PressSto
     present: 0,
     entries: 0,
     last: null,
+    lastApplied: null,
     stalled: false,
     unstored: false,
     refusal: null,
-    refusedLate: 0,
+    refusedLate: [],
   }));
   const journal = createPressJournal(scope, (stored) => {
     if (stored === store.getState().unstored) store.setState({ unstored: !stored });
   });
   const run = newId();
   let seq = 0;
-  let latestAt = 0;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let delivery: Promise<ApiError | null> | null = null;
   let closed = false;
 
   function show(change: Partial<PressState> = {}): void {
-    const count = venue.getState().venue;
-    const { pending, last } = { ...store.getState(), ...change };
-    const { present = 0, entries = 0 } = count ? estimate(count, pending) : {};
-    // Undoing a press of an ended session would change its record, and nothing on screen.
-    const isPast = count && last && last.at < Date.parse(count.sessionStartedAt);
-    store.setState({ ...change, present, entries, last: isPast ? null : last });
+    const { venue: count, heardAt } = venue.getState();
+    const own = { ...store.getState(), ...change };
+    const { present = 0, entries = 0 } = count ? estimate(count, own.pending) : {};
+    // A reset or a recount has settled all before it: an undo would change nothing on screen.
+    const setAt = countSetAt(count);
+    const newest = lastPress(own);
+    const isMisdated = newest === own.lastApplied && Number(newest?.at) > heardAt + MINUTE_MS;
+    const last = newest && newest.at >= setAt && !isMisdated ? newest : null;
+    const refusedLate = own.refusedLate.filter(({ at }) => at >= setAt);
+    store.setState({ ...change, present, entries, last, refusedLate });
   }
 
-  function moment(at: number): Moment {
-    return { at, wall: Date.now(), tick: performance.now() };
+  function now(): Moment {
+    const { venue: count, heardAt } = venue.getState();
+    const after = Math.max(heardAt, countSetAt(count));
+    return momentOf(api.clock.read(), after, store.getState().pending.at(-1));
+  }
+
+  async function clockFor(moments: Moment[]): Promise<Result<ClockReading>> {
+    const clock = api.clock.read();
+    if (!moments.some((made) => needsFreshClock(made, clock))) return [null, clock];
+    // Any answer carries the server's clock.
+    const [error] = await api.health();
+    return error?.status === 0 ? [error, null] : [null, api.clock.read()];
   }
 
   function record(action: PressAction): void {
-    const { venue: count, heardAt } = venue.getState();
-    if (closed || !count) return;
-    // Whatever the clock says, a press comes after all that the device has already seen.
-    const seenAt = Date.parse(count.recountedAt ?? count.sessionStartedAt);
-    latestAt = Math.max(venue.serverNow(), heardAt, seenAt, latestAt);
+    const { venue: count, removed } = venue.getState();
+    if (closed || removed || !count) return;
     seq += 1;
-    const press: PendingPress = { ...action, ...moment(latestAt), id: newId(), run, seq };
-    const last = action.undoes ? null : { id: press.id, delta: action.delta, at: press.at };
+    const press: PendingPress = { ...action, ...now(), id: newId(), run, seq };
     journal.add(press);
-    journal.setLast(last);
-    show({ pending: [...store.getState().pending, press], last });
+    show({ pending: [...store.getState().pending, press] });
     if (failures === 0) deliver();
   }
 
@@ -112,52 +110,30 @@ export function createPressStore(scope: VenueScope, venue: VenueStore): PressSto
     show({ pending: [...byId.values()].sort((a, b) => a.at - b.at || a.seq - b.seq) });
   }
 
-  function settle(batch: BatchPress[], results: PressResult[]): Set<string> {
-    const applied = new Map(batch.map(({ id }, index) => [id, results[index]?.delta ?? 0]));
-    const asApplied = (press: Undoable): Undoable => ({
-      ...press,
-      delta: applied.get(press.id) ?? press.delta,
-    });
-    let { pending, last, refusal, refusedLate, stalled } = store.getState();
-    results.forEach((result, index) => {
-      if (result.ok) return;
-      if (stalled || (batch[index]?.ageMs ?? 0) > FRESH_MS) refusedLate += 1;
-      else refusal = result;
-    });
-    if (last && applied.has(last.id) && applied.get(last.id) !== last.delta) {
-      last = applied.get(last.id) === 0 ? null : asApplied(last);
-      journal.setLast(last);
-    }
-    pending = pending
-      .filter(({ id }) => !applied.has(id))
-      .map((press) => (press.undoes ? { ...press, undoes: asApplied(press.undoes) } : press));
-    show({ pending, last, refusal, refusedLate, stalled: false });
-    return new Set(applied.keys());
-  }
-
   async function sendBatch(): Promise<ApiError | null> {
     const presses = nextBatch(store.getState().pending);
     await journal.written();
-    const local = moment(0);
-    if (!closed && presses.some((press) => certainAgeMs(press, local) === null)) {
-      // Any answer carries the server's clock.
-      const [error] = await api.health();
-      if (error) return error;
-    }
+    const [clockError, clock] = await clockFor(presses);
     // By now the token may be another account's.
-    if (closed) return NO_CONNECTION;
-    const now = moment(api.serverNow());
-    const batch = presses.map((press) => toRequest(press, now));
-    const [error, reply] = await api.pressBatch({ id: venueId }, { deviceId, presses: batch });
-    if (closed) return NO_CONNECTION;
-    if (error) return error;
+    if (closed || clockError) return clockError ?? NO_CONNECTION;
+    const batch = presses.map((press) => toRequest(press, clock));
+    const [error, reply] = (await api.pressBatch(
+      { id: venueId },
+      { deviceId, presses: batch },
+    )) as Result<BatchReply | LateReply>;
+    if (closed || error) return error ?? NO_CONNECTION;
 
     failures = 0;
-    venue.takeCount(reply);
-    const answered = settle(batch, reply.results);
+    if ('late' in reply) venue.remove();
+    else venue.takeCount(reply);
+    const before = store.getState();
+    const heardAt = before.stalled ? Infinity : api.serverNow();
+    const own = withAnswers(before, batch, reply.results, heardAt);
+    show({ ...own, stalled: false });
     // In this order, so that a start with no network finds each press in one place or the other.
     await venue.save();
-    journal.remove(answered);
+    journal.setLast(own.lastApplied);
+    journal.remove(new Set(batch.map(({ id }) => id)));
     return null;
   }
 
@@ -174,8 +150,10 @@ export function createPressStore(scope: VenueScope, venue: VenueStore): PressSto
     while (!error && store.getState().pending.length > 0) error = await sendBatch();
     if (error?.status === 404) await dropIfGone();
     delivery = null;
-    if (error) venue.takeError(error);
-    if (error && !closed) {
+    if (!error || closed) return error;
+    venue.takeError(error);
+    if (error.code === 'access_removed') dropAll();
+    else {
       store.setState({ stalled: true });
       retry = setTimeout(deliver, backoffMs(failures++));
     }
@@ -201,31 +179,37 @@ export function createPressStore(scope: VenueScope, venue: VenueStore): PressSto
     stopFollowing();
   }
 
+  function dropAll(): void {
+    close();
+    journal.erase();
+    show({ pending: [], lastApplied: null, stalled: false });
+  }
+
   const stopFollowing = venue.subscribe((state, before) => {
-    if (state.removed) {
-      close();
-      journal.erase();
-      return show({ pending: [], last: null, stalled: false });
-    }
+    // A pass may only have run out, and its presses then still land.
+    if (state.removed && !scope.isPass) return dropAll();
     if (state.venue !== before.venue) show();
     const isReachable = state.connection === 'live' || state.connection === 'polling';
-    if (isReachable && state.connection !== before.connection) flush();
+    if (state.removed !== before.removed || (isReachable && state.connection !== before.connection))
+      flush();
   });
 
-  const opened = Promise.all([journal.readLast(), adopt(), venue.opened]).then(([last]) =>
-    show({ last, ready: true }),
+  const opened = Promise.all([journal.readLast(), adopt(), venue.opened]).then(([lastApplied]) =>
+    show({ lastApplied, ready: true }),
   );
 
   return {
     ...store,
     opened,
     flush,
+    now,
+    clockFor,
     close,
     press: (delta) => record({ delta }),
     undo: () => {
       const { last } = store.getState();
-      if (last) record({ undoes: last });
+      if (last) record({ undoes: { id: last.id, delta: last.delta, at: last.at } });
     },
-    acknowledgeRefused: () => store.setState({ refusedLate: 0 }),
+    acknowledgeRefused: () => store.setState({ refusedLate: [] }),
   };
 }

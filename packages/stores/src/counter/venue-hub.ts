@@ -52,8 +52,8 @@ export function createVenueHub(account: AccountScope, onRemoved?: () => void): V
     opened.presses.subscribe(countPending);
     venue.subscribe(({ removed }, before) => {
       if (!removed || before.removed) return;
-      // Someone who is invited again starts afresh.
-      venues.delete(venueId);
+      // Someone who is invited again starts afresh. A pass may still have presses to deliver.
+      if (!account.isPass) venues.delete(venueId);
       onRemoved?.();
     });
     if (closed) stop(opened);

@@ -1,4 +1,5 @@
 import type { Count, Door, Venue, VenueSettings } from '@vqc/models';
+import { supersedes } from '../versions';
 
 /** A venue's three parts arrive separately, so each has a version of its own. */
 export interface HeldVenue {
@@ -9,6 +10,10 @@ export interface HeldVenue {
 
 export function hold(venue: Venue): HeldVenue {
   return { venue, settingsVersion: venue.version, doorsVersion: venue.version };
+}
+
+export function newestVersion({ venue, settingsVersion, doorsVersion }: HeldVenue): number {
+  return Math.max(venue.version, settingsVersion, doorsVersion);
 }
 
 function countOf(from: Count): Count {
@@ -23,13 +28,15 @@ function countOf(from: Count): Count {
     waiting: from.waiting,
     calledPeople: from.calledPeople,
     offeredExits: from.offeredExits,
+    offeredPastExits: from.offeredPastExits,
+    pausedAt: from.pausedAt,
     historyVersion: from.historyVersion,
     marks: from.marks,
   };
 }
 
-export function withCount(held: HeldVenue, count: Count): HeldVenue {
-  if (count.version < held.venue.version) return held;
+export function withCount(held: HeldVenue, count: Count, heldWhenAsked?: number): HeldVenue {
+  if (!supersedes(count, held.venue, heldWhenAsked)) return held;
   return { ...held, venue: { ...held.venue, ...countOf(count) } };
 }
 
@@ -37,8 +44,9 @@ export function withCount(held: HeldVenue, count: Count): HeldVenue {
 export function withSettings(
   held: HeldVenue,
   settings: VenueSettings & { version: number },
+  heldWhenAsked?: number,
 ): HeldVenue {
-  if (settings.version < held.settingsVersion) return held;
+  if (!supersedes(settings, { version: held.settingsVersion }, heldWhenAsked)) return held;
   const { venue } = held;
   return {
     ...held,
@@ -47,8 +55,12 @@ export function withSettings(
   };
 }
 
-export function withDoors(held: HeldVenue, from: { doors: Door[]; version: number }): HeldVenue {
-  if (from.version < held.doorsVersion) return held;
+export function withDoors(
+  held: HeldVenue,
+  from: { doors: Door[]; version: number },
+  heldWhenAsked?: number,
+): HeldVenue {
+  if (!supersedes(from, { version: held.doorsVersion }, heldWhenAsked)) return held;
   return { ...held, venue: { ...held.venue, doors: from.doors }, doorsVersion: from.version };
 }
 

@@ -1,11 +1,12 @@
 import { type ApiError, isUnanswered, type Stream } from '@vqc/api';
-import type { Count, Door, MemberEvent, Venue } from '@vqc/models';
+import type { Count, Door, MemberEvent, PlanEvent, Venue } from '@vqc/models';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TicketsEvent } from '../line/line';
 import { readStored, type VenueScope, venueKey } from '../venue-scope';
 import {
   type HeldVenue,
   hold,
+  newestVersion,
   withCount,
   withDoors,
   withFields,
@@ -50,8 +51,6 @@ export interface VenueStore extends StoreApi<VenueState> {
   takeError: (error: ApiError) => void;
   /** Drops the venue and its pending presses from the device. */
   remove: () => void;
-  /** The server's clock, also after a start with no network. */
-  serverNow: () => number;
   save: () => Promise<void>;
   close: () => void;
 }
@@ -77,13 +76,12 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
   }));
   const followers = new Set<LineFollower>();
   let held: HeldVenue | null = null;
-  let clockOffsetMs = 0;
   let stream: Stream | null = null;
   let watchers = 0;
   let streaming = false;
   let accessEvents = 0;
   /** What the stream said before there was a venue to apply it to. */
-  let early: MemberEvent[] = [];
+  let early: Parameters<typeof takeEvent>[] = [];
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
@@ -91,7 +89,8 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
     clearTimeout(saveTimer);
     saveTimer = undefined;
     if (!held || closed) return;
-    const saved: SavedVenue = { ...held, heardAt: store.getState().heardAt, clockOffsetMs };
+    const { heardAt } = store.getState();
+    const saved: SavedVenue = { ...held, heardAt, clockOffsetMs: api.clock.offsetMs() };
     // Only a copy: without it the next start waits for the server.
     await storage.multiSet([[key, JSON.stringify(saved)]]).catch(() => {});
   }
@@ -104,9 +103,7 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
   }
 
   function heard(connection = store.getState().connection): void {
-    const heardAt = api.serverNow();
-    clockOffsetMs = heardAt - Date.now();
-    store.setState({ heardAt, connection });
+    store.setState({ heardAt: api.serverNow(), connection });
   }
 
   function hangUp(): void {
@@ -131,14 +128,19 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
     if (error.code === 'access_removed' && !closed) remove();
   }
 
-  function takeEvent(event: MemberEvent): void {
+  function heldVersion(): number | undefined {
+    return held ? newestVersion(held) : undefined;
+  }
+
+  function takeEvent(event: MemberEvent | PlanEvent, asked: number): void {
     if (event.type === 'ticket') {
       for (const follower of followers) follower.onTickets(event);
     } else if (event.type === 'access' && event.status === 'revoked') remove();
-    else if (!held) early.push(event);
-    else if (event.type === 'count') change((current) => withCount(current, event));
-    else if (event.type === 'settings') change((current) => withSettings(current, event));
-    else if (event.type === 'doors') change((current) => withDoors(current, event));
+    else if (!held) early.push([event, asked]);
+    else if (event.type === 'count') change((current) => withCount(current, event, asked));
+    else if (event.type === 'settings') change((current) => withSettings(current, event, asked));
+    else if (event.type === 'doors') change((current) => withDoors(current, event, asked));
+    else if (event.type === 'plan') change((current) => withFields(current, { plan: event.plan }));
     else if (event.type === 'access') {
       accessEvents += 1;
       change((current) => withFields(current, { role: event.role }));
@@ -148,7 +150,7 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
   function start(first: HeldVenue): void {
     held = first;
     store.setState({ venue: first.venue });
-    for (const event of early) takeEvent(event);
+    for (const heardEarly of early) takeEvent(...heardEarly);
     early = [];
   }
 
@@ -159,7 +161,8 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
   async function refresh(): Promise<void> {
     await opened;
     if (closed) return;
-    const before = { version: held?.venue.version ?? 0, accessEvents, ...store.getState() };
+    const asked = heldVersion();
+    const before = { accessEvents, ...store.getState() };
     const [error, venue] = await api.getVenue({ id: venueId }, { deviceId });
     if (closed) return;
     if (error) {
@@ -170,11 +173,11 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
       }
       return takeError(error);
     }
-    // Older than what was held before asking: the server has been restored from a backup.
-    if (!held || venue.version < before.version) start(hold(venue));
+    if (!held) start(hold(venue));
     const role = accessEvents === before.accessEvents && before.venue && { role: venue.role };
     change((current) => {
-      const merged = withDoors(withSettings(withCount(current, venue), venue), venue);
+      const counted = withCount(current, venue, asked);
+      const merged = withDoors(withSettings(counted, venue, asked), venue, asked);
       return withFields(merged, { plan: venue.plan, ...role });
     });
     store.setState({ error: null });
@@ -200,7 +203,14 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
     watchers += 1;
     if (!stream && !closed) {
       store.setState({ connection: 'connecting' });
-      stream = api.openStream({ venueId, deviceId, onEvent: takeEvent, onContact, poll: refresh });
+      stream = api.openStream({
+        venueId,
+        deviceId,
+        heldVersion,
+        onEvent: takeEvent,
+        onContact,
+        poll: refresh,
+      });
       refresh();
     }
     return () => {
@@ -209,17 +219,11 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
     };
   }
 
-  function serverNow(): number {
-    return Date.now() + clockOffsetMs;
-  }
-
   const opened = readStored<SavedVenue>(storage, key).then((saved) => {
     if (!saved) return listed && start(hold(listed));
-    const { heardAt, clockOffsetMs: savedOffsetMs, ...first } = saved;
-    if (store.getState().heardAt === 0) {
-      clockOffsetMs = savedOffsetMs;
-      store.setState({ heardAt });
-    }
+    const { heardAt, clockOffsetMs, ...first } = saved;
+    api.clock.assume(clockOffsetMs);
+    if (store.getState().heardAt === 0) store.setState({ heardAt });
     start(first);
   });
 
@@ -230,7 +234,6 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
     refresh,
     takeError,
     remove,
-    serverNow,
     save,
     close,
     followLine: (follower) => {
@@ -239,7 +242,7 @@ export function createVenueStore(scope: VenueScope, listed?: Venue): VenueStore 
     },
     wake: () => {
       const { connection, heardAt } = store.getState();
-      const isStale = connection !== 'offline' && serverNow() - heardAt > STALE_AFTER_MS;
+      const isStale = connection !== 'offline' && api.serverNow() - heardAt > STALE_AFTER_MS;
       if (isStale) store.setState({ connection: 'connecting' });
       stream?.wake();
     },

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/button';
 import { Heading, Prose } from '@/components/text';
+import { usePass } from '@/hooks/use-account';
 import { useVenue } from '@/hooks/use-venue';
 import { useSync } from '../hooks/use-sync';
 
@@ -23,15 +24,18 @@ export function CounterHeader(): ReactNode {
   const waiting = useVenue((venue) => venue.waiting);
   const accepting = useVenue((venue) => joinRefusal(venue) === null);
   const turnsAway = useVenue((venue) => !venue.queueOpen && venue.present >= venue.maxCapacity);
+  const pass = usePass();
   const sync = useSync();
   const isLive = sync === 'live';
 
   return (
     <View className="flex-row items-center gap-3">
-      <IconButton icon="venue" label="Your venues" onPress={() => router.dismissTo('/venues')} />
+      {!pass && (
+        <IconButton icon="venue" label="Your venues" onPress={() => router.dismissTo('/venues')} />
+      )}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Heading level={1} size="xl" numberOfLines={1} className="flex-1">
+          <Heading plain level={1} size="xl" numberOfLines={1} className="flex-1">
             {name}
           </Heading>
           <View
@@ -41,8 +45,13 @@ export function CounterHeader(): ReactNode {
             {syncWords[sync]}
           </Prose>
         </View>
-        <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-2">
-          <Prose size="xs" tone="quiet">
+        <View className="min-h-[26px] flex-row items-center gap-x-2">
+          {pass && (
+            <Prose strong size="xs" numberOfLines={1} className="shrink">
+              {pass.name}
+            </Prose>
+          )}
+          <Prose size="xs" tone="quiet" numberOfLines={1} className="shrink grow">
             {formatCount(waiting)} waiting
           </Prose>
           {accepting && <Badge label="Queue open" tone="admit" />}

@@ -4,12 +4,12 @@ import { formatCount, formatQuantity } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/icon';
 import { CHARACTER_WIDTH, Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
 import { useColors } from '@/hooks/use-colors';
 import { usePresses, useVenue } from '@/hooks/use-venue';
+import { Path, Svg } from '@/platform/svg';
 import { useIsCurrent } from '../hooks/use-sync';
 
 const looks: Record<Fullness | 'stale', { disc: string; hue: Tone; ink: Tone; quiet: Tone }> = {
@@ -50,6 +50,7 @@ export function Dial({ size }: DialProps): ReactNode {
   const present = usePresses((state) => state.present);
   const entries = usePresses((state) => state.entries);
   const maxCapacity = useVenue((venue) => venue.maxCapacity);
+  const called = useVenue((venue) => venue.calledPeople);
   const isCurrent = useIsCurrent();
   const colors = useColors();
 
@@ -59,7 +60,11 @@ export function Dial({ size }: DialProps): ReactNode {
   const ticks = isSmall ? rings.small : rings.large;
   const lit = litTicks(present, maxCapacity);
   const figure = formatCount(present);
-  const figureSize = Math.min(size * 0.32, (size * 0.7) / (figure.length * CHARACTER_WIDTH));
+  const figureSize = Math.min(
+    size * (called > 0 ? 0.27 : 0.32),
+    (size * 0.7) / (figure.length * CHARACTER_WIDTH),
+  );
+  const onTheirWay = `${formatCount(called)} on their way`;
   const roomSize = Math.max(11, size * 0.075);
   const noteSize = Math.max(10, size * 0.048);
 
@@ -91,6 +96,11 @@ export function Dial({ size }: DialProps): ReactNode {
           {formatRoom(present, maxCapacity)}
         </Line>
       </View>
+      {called > 0 && (
+        <Line strong size={noteSize} tone={state === 'free' ? 'wait' : look.ink}>
+          {onTheirWay}
+        </Line>
+      )}
       <Line size={noteSize} spacing={isSmall ? 1.2 : 1.8} tone={look.quiet} testID="entries">
         {formatQuantity(entries, 'entry', 'entries')}
       </Line>

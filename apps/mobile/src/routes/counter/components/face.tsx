@@ -2,13 +2,13 @@ import { formatDelta } from '@vqc/ui/counter-words';
 import type { IconName } from '@vqc/ui/icons';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { type LayoutRectangle, Pressable, View } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Prose } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useOpenVenue, usePresses } from '@/hooks/use-venue';
+import type { CounterTask } from '../sheets';
 import { Dial } from './dial';
-
-export type CounterTask = 'doors' | 'reset' | 'recount';
 
 const TOOL = { width: 62, height: 52 };
 const CLEARANCE = 4;
@@ -71,21 +71,19 @@ interface ToolProps {
 
 function Tool({ icon, label, corner, disabled = false, onPress }: ToolProps): ReactNode {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={TOOL}
       className={clsx(
-        'rounded-control border-edge bg-card web:-outline-offset-2! absolute items-center justify-center gap-0.5 border active:opacity-70',
+        'rounded-control border-edge bg-card web:-outline-offset-2! absolute items-center justify-center gap-0.5 border',
         corner,
-        disabled && 'opacity-45',
       )}
     >
       <Icon name={icon} />
       <Prose size="none" tone="quiet" allowFontScaling={false} className="text-[11px]">
         {label}
       </Prose>
-    </Pressable>
+    </Touchable>
   );
 }

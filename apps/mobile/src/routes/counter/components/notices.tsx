@@ -1,25 +1,48 @@
 import { formatQuantity } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
-import { Pressable } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Prose } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useCramped } from '@/hooks/use-cramped';
-import { type Notice, useNotices } from '../hooks/use-notices';
-import { OfferSheet } from './offer-sheet';
+import { type Notice, type NoticeAnswer, useNotices } from '../hooks/use-notices';
+import { TaskSheet } from './task-sheet';
+
+function AnswerButton({ label, accessibilityLabel, ...props }: NoticeAnswer): ReactNode {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      className="min-h-12 max-w-24 min-w-12 justify-center px-1.5"
+      {...props}
+    >
+      <Prose strong size="xs" tone="live" className="text-center">
+        {label}
+      </Prose>
+    </Touchable>
+  );
+}
 
 interface NoticeBannerProps {
   notice: Notice;
-  /** Stands in for the notice's own action. */
-  children?: ReactNode;
+  /** Leads to the notices that have no room, in place of this one's `action`. */
+  more?: NoticeAnswer;
 }
 
-function NoticeBanner({ notice, children }: NoticeBannerProps): ReactNode {
-  const { message, tone, icon, action } = notice;
+function NoticeBanner({ notice, more }: NoticeBannerProps): ReactNode {
+  const { message, tone, icon, action, answers = [] } = notice;
+  const buttons = more ? [...answers, more] : answers;
   return (
     <Banner compact message={message} tone={tone} icon={icon}>
-      {children || (action && <IconButton variant="plain" {...action} />)}
+      {(buttons.length > 0 || action) && (
+        <View className="flex-row justify-end">
+          {action && !more && <IconButton variant="plain" {...action} />}
+          {buttons.map((button) => (
+            <AnswerButton key={button.label} {...button} />
+          ))}
+        </View>
+      )}
     </Banner>
   );
 }
@@ -32,24 +55,21 @@ export function Notices(): ReactNode {
   const room = useCramped() ? 1 : 2;
   const hidden = notices.length - room;
 
-  const more = hidden > 0 && (
-    <Pressable
-      role="button"
-      aria-label={formatQuantity(hidden, 'more notice')}
-      onPress={() => setListing(true)}
-      className="min-h-12 min-w-12 justify-center pr-2 active:opacity-70"
-    >
-      <Prose strong size="xs" tone="live" className="text-center">{`${hidden}\nmore`}</Prose>
-    </Pressable>
-  );
-  const offer = reviewing && <OfferSheet onClose={() => setReviewing(false)} />;
+  const more: NoticeAnswer = {
+    label: `${hidden}\nmore`,
+    accessibilityLabel: formatQuantity(hidden, 'more notice'),
+    onPress: () => setListing(true),
+  };
+  const offer = reviewing && <TaskSheet task="offer" onClose={() => setReviewing(false)} />;
 
   return (
     <>
       {notices.slice(0, room).map((notice, index) => (
-        <NoticeBanner key={notice.key} notice={notice}>
-          {index === room - 1 && more}
-        </NoticeBanner>
+        <NoticeBanner
+          key={notice.key}
+          notice={notice}
+          more={hidden > 0 && index === room - 1 ? more : undefined}
+        />
       ))}
       {!listing && offer}
       <Sheet visible={listing} title="Notices" onClose={() => setListing(false)}>

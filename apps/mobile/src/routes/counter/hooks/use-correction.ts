@@ -1,21 +1,28 @@
 import type { Result } from '@vqc/api';
-import { createActionIds } from '@vqc/stores/action-ids';
-import { useState } from 'react';
+import { type Attempt, createCorrection } from '@vqc/stores/counter/correction';
+import { useEffect, useState } from 'react';
 import { type Action, useAction } from '@/hooks/use-action';
 import { useOpenVenue } from '@/hooks/use-venue';
+import { showToast } from '@/lib/toast';
 
 /**
- * A call that must follow this device's pending presses. It gets an id that lasts through retries
- * with the same arguments.
+ * A sheet's call that must follow this device's pending presses. Closing the sheet calls it off, or
+ * says that it is too late for `what`, as in "The reset".
  */
 export function useCorrection<Args extends unknown[], Data>(
-  call: (id: string, ...args: Args) => Promise<Result<Data>>,
+  what: string,
+  call: (attempt: Attempt, ...args: Args) => Promise<Result<Data>>,
 ): Action<Args, Data> {
   const { presses } = useOpenVenue();
-  const [withId] = useState(createActionIds);
-  return useAction(async (...args: Args): Promise<Result<Data>> => {
-    const error = await presses.flush();
-    if (error) return [error, null];
-    return withId(JSON.stringify(args), (id) => call(id, ...args));
-  });
+  const [correction] = useState(() => createCorrection(presses));
+  useEffect(
+    () => () => {
+      if (correction.cancel()) return;
+      showToast(`Too late to cancel. ${what} was already sent, and may still go through.`, 'error');
+    },
+    [correction, what],
+  );
+  return useAction((...args: Args) =>
+    correction.run(JSON.stringify(args), (attempt) => call(attempt, ...args)),
+  );
 }

@@ -4,21 +4,19 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useOpenVenue } from '@/hooks/use-venue';
-import { showToast } from '@/lib/toast';
 import { isForeground } from '@/platform/foreground';
 import { vibrate } from '@/platform/haptics';
 
 const ANNOUNCE_AFTER_MS = 400;
 
-/** What the count does besides show, while the Counter is in view: vibrate, speak and refuse. */
+/** What the count does besides show, while the Counter is in view: vibrate and speak. */
 export function useCountAlerts(): void {
   const { venue, presses } = useOpenVenue();
 
   useFocusEffect(
     useCallback(() => {
       let announcement: ReturnType<typeof setTimeout> | undefined;
-      const stop = presses.subscribe(({ present, refusal }, before) => {
-        if (refusal?.message && refusal !== before.refusal) showToast(refusal.message, 'error');
+      const stop = presses.subscribe(({ present }, before) => {
         const maxCapacity = venue.getState().venue?.maxCapacity;
         if (present === before.present || !maxCapacity || !isForeground()) return;
         // The estimate passes the capacity once, whether a press or the server's word takes it there.

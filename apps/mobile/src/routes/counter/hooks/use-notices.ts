@@ -1,11 +1,24 @@
-import { formatCount, formatQuantity } from '@vqc/ui/format';
+import type { Result } from '@vqc/api';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
+import { formatCount, formatQuantity, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
+import { router } from 'expo-router';
 import type { Hue } from '@/components/tone';
+import { usePass } from '@/hooks/use-account';
+import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-now';
 import { useSilentDoors } from '@/hooks/use-silent-doors';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
-import { api } from '@/lib/stores';
+import { api, device } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 import { useIsCurrent, useSync } from './use-sync';
+
+export interface NoticeAnswer {
+  label: string;
+  accessibilityLabel?: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
 
 export interface Notice {
   key: string;
@@ -13,29 +26,39 @@ export interface Notice {
   tone?: Hue;
   icon?: IconName;
   action?: { icon: IconName; label: string; onPress: () => void };
+  /** Worded buttons, which stay in view however little room there is. */
+  answers?: NoticeAnswer[];
 }
 
-/** Reasons to doubt the count, the most pressing first. */
-export function useNotices(onReviewOffer: () => void): Notice[] {
-  const { venue, presses } = useOpenVenue();
-  const { id, offeredExits } = useVenue(({ id, offeredExits }) => ({ id, offeredExits }));
+const PASS_WARNING_MS = 30 * MINUTE_MS;
+
+async function sendThen<Data>(
+  call: Promise<Result<Data>>,
+  take: (data: Data) => void,
+): Promise<Result<Data>> {
+  const [error, data] = await call;
+  if (error) showToast(error.message, 'error');
+  else take(data);
+  return call;
+}
+
+/** What this device knows by itself. */
+function useDeviceNotices(): Notice[] {
   const isOffline = useSync() === 'offline';
-  const isCurrent = useIsCurrent();
-  const { waiting, refused, atRisk } = usePresses((state) => ({
+  const { waiting, atRisk } = usePresses((state) => ({
     // Left out while online, where it changes twice with every press.
     waiting: isOffline ? state.pending.length : 0,
-    refused: state.refusedLate,
     atRisk: state.unstored && state.stalled,
   }));
-  const silentDoors = useSilentDoors();
-
-  async function dismissSilence(deviceId: string): Promise<void> {
-    const [error, door] = await api.changeDoor({ id, deviceId }, { signOff: true });
-    if (error) showToast(error.message, 'error');
-    else venue.takeDoor(door);
-  }
+  const timeZone = useVenue((venue) => venue.timeZone);
+  const passEndsAt = Date.parse(usePass()?.expiresAt ?? '');
+  const now = useNow(api.serverNow, passEndsAt ? 5 * SECOND_MS : DAY_MS);
 
   const notices: Notice[] = [];
+  if (passEndsAt <= now) {
+    const message = 'This pass has ended. New presses will not count.';
+    notices.push({ key: 'pass', tone: 'stop', message });
+  }
   if (atRisk) {
     const message = 'Storage is full. Keep the app open until online.';
     notices.push({ key: 'storage', tone: 'stop', message });
@@ -44,15 +67,48 @@ export function useNotices(onReviewOffer: () => void): Notice[] {
     const message = `Offline — ${formatCount(waiting)} pending`;
     notices.push({ key: 'offline', icon: 'offline', message });
   }
-  for (const [deviceId, message] of isCurrent ? silentDoors : []) {
+  if (now < passEndsAt && passEndsAt - now <= PASS_WARNING_MS) {
+    const message = `This pass ends at ${formatTime(passEndsAt, timeZone)}. Ask for a new one.`;
+    notices.push({ key: 'pass', tone: 'wait', message });
+  }
+  return notices;
+}
+
+/** Reasons to doubt the count. */
+function useCountNotices(onReviewOffer: () => void): Notice[] {
+  const { venue, presses } = useOpenVenue();
+  const { id, offeredExits, pausedAt } = useVenue(({ id, offeredExits, pausedAt }) => ({
+    id,
+    offeredExits,
+    pausedAt,
+  }));
+  const silentDoors = useSilentDoors();
+  const newNight = useAction(async (start: boolean) => {
+    await presses.flush();
+    const { deviceId } = device.getState();
+    return sendThen(api.answerNewNight({ id }, { start, deviceId }), venue.takeCount);
+  });
+
+  const notices: Notice[] = [];
+  if (pausedAt) {
+    const disabled = newNight.busy;
     notices.push({
-      key: `silent ${deviceId}`,
-      tone: 'wait',
-      message,
-      action: { icon: 'cross', label: 'Dismiss', onPress: () => dismissSilence(deviceId) },
+      key: 'night',
+      tone: 'live',
+      message: 'Start a new night?',
+      answers: [
+        { label: 'Yes', disabled, onPress: () => newNight.run(true) },
+        { label: 'No', disabled, onPress: () => newNight.run(false) },
+      ],
     });
   }
-  if (isCurrent && offeredExits > 0) {
+  for (const [deviceId, message] of silentDoors) {
+    const onPress = (): unknown =>
+      sendThen(api.changeDoor({ id, deviceId }, { signOff: true }), venue.takeDoor);
+    const action = { icon: 'cross', label: 'Dismiss', onPress } as const;
+    notices.push({ key: `silent ${deviceId}`, tone: 'wait', message, action });
+  }
+  if (offeredExits > 0) {
     notices.push({
       key: 'offer',
       tone: 'live',
@@ -60,13 +116,58 @@ export function useNotices(onReviewOffer: () => void): Notice[] {
       action: { icon: 'forward', label: 'Review exits', onPress: onReviewOffer },
     });
   }
-  if (refused > 0) {
-    notices.push({
+  return notices;
+}
+
+function useRefusalNotices(): Notice[] {
+  const { presses } = useOpenVenue();
+  const refused = usePresses(({ refusedLate }) => refusedLate.length);
+  if (refused === 0) return [];
+  return [
+    {
       key: 'refused',
       tone: 'wait',
       message: `${formatQuantity(refused, 'press', 'presses')} refused: already at 0`,
       action: { icon: 'cross', label: 'Dismiss refusals', onPress: presses.acknowledgeRefused },
+    },
+  ];
+}
+
+function useLineNotices(): Notice[] {
+  const { venue } = useOpenVenue();
+  const { id, isAdmin, isWalkedPast, hasBurst } = useVenue((current) => ({
+    id: current.id,
+    isAdmin: current.role === 'admin',
+    isWalkedPast:
+      current.queueOpen &&
+      !current.queueBelowCapacity &&
+      current.waiting > 0 &&
+      current.present < current.maxCapacity,
+    // A copy stored by an earlier release has no such list.
+    hasBurst: current.waiting > 0 && current.burstIds?.length > 0,
+  }));
+
+  const notices: Notice[] = [];
+  if (isWalkedPast) {
+    const onPress = (): unknown =>
+      sendThen(api.changeVenue({ id }, { queueBelowCapacity: true }), venue.takeSettings);
+    notices.push({
+      key: 'gate',
+      tone: 'wait',
+      message: `Newcomers are walking past the line${isAdmin ? '' : '. An administrator can let them join.'}`,
+      answers: isAdmin ? [{ label: 'Let them join', onPress }] : undefined,
     });
   }
+  if (isAdmin && hasBurst) {
+    const onPress = (): void => router.navigate(`/venues/${id}/queue`);
+    const action = { icon: 'forward', label: 'Review joins', onPress } as const;
+    notices.push({ key: 'burst', tone: 'wait', message: 'Many joins from one network', action });
+  }
   return notices;
+}
+
+/** The most pressing first. Those that rest on the server's word are shown only while it is fresh. */
+export function useNotices(onReviewOffer: () => void): Notice[] {
+  const heard = [...useCountNotices(onReviewOffer), ...useLineNotices()];
+  return [...useDeviceNotices(), ...(useIsCurrent() ? heard : []), ...useRefusalNotices()];
 }

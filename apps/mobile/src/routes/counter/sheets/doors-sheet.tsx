@@ -39,7 +39,9 @@ export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
     useCallback(() => api.listDoors({ id }), [id]),
     PACE_EVERY_MS,
   );
-  const signOff = useCorrection(() => api.changeDoor({ id, deviceId }, { signOff: true }));
+  const signOff = useCorrection('The sign-off', () =>
+    api.changeDoor({ id, deviceId }, { signOff: true }),
+  );
 
   async function leaveDoor(): Promise<void> {
     const door = await signOff.run();
@@ -103,7 +105,7 @@ function DoorCard({ door, isOwn, now }: DoorCardProps): ReactNode {
         </View>
         {isSilent && <Badge label="Silent" tone="wait" icon="warning" />}
         {!isSilent && door.counting && <Badge label="Counting" tone="live" />}
-        {!door.counting && <Badge label="Off" />}
+        {!door.counting && <Badge label={door.sensor ? 'Sensor' : 'Off'} />}
       </View>
       <Figures
         of={{

@@ -17,8 +17,9 @@ export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
   const { venue } = useOpenVenue();
   const venueId = useVenue(({ id }) => id);
   const exits = useVenue(({ offeredExits }) => offeredExits);
+  const pastExits = useVenue(({ offeredPastExits = 0 }) => offeredPastExits);
   const present = usePresses((state) => state.present);
-  const settle = useCorrection((id, apply: boolean) =>
+  const settle = useCorrection('Your answer', ({ id }, apply: boolean) =>
     api.settleExits({ id: venueId }, { id, apply, deviceId: device.getState().deviceId }),
   );
 
@@ -38,10 +39,16 @@ export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
         People were counted out while the counter said 0. A door that was offline has since reported
         earlier entries, so those exits were probably real.
       </Prose>
+      {pastExits > 0 && (
+        <Prose tone="quiet">
+          {formatQuantity(pastExits, 'exit')} from before the last reset or recount would change
+          only the totals.
+        </Prose>
+      )}
       <Figures
         of={{
           'Inside now': formatCount(present),
-          After: formatCount(Math.max(0, present - exits)),
+          After: formatCount(Math.max(0, present - exits + pastExits)),
         }}
       />
       <Refusal error={settle.error} />

@@ -31,10 +31,10 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
   const [endsLine, setEndsLine] = useState(false);
   const [line] = useState(() => createLineActions(api, venueId));
 
-  const reset = useCorrection(async (id): Promise<Result<string>> => {
+  const reset = useCorrection('The reset', async (attempt): Promise<Result<string>> => {
     const [lineError] = endsLine ? await line.end() : [];
     if (lineError) return [lineError, null];
-    const [error] = await api.reset({ id: venueId }, { id, sessionId });
+    const [error] = await api.reset({ id: venueId }, { ...attempt, sessionId });
     if (error && error.code !== 'session_ended') return [error, null];
     await venue.refresh();
     return [null, error ? 'Another door has just reset the counter' : 'Session saved to Analytics'];

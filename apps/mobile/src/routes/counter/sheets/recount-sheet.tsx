@@ -2,6 +2,7 @@ import { BOUNDS } from '@vqc/models/limits';
 import { readWholeNumber } from '@vqc/rules';
 import { formatCount } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
+import { Banner } from '@/components/banner';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Field } from '@/components/field';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
@@ -10,6 +11,9 @@ import { useCorrection } from '../hooks/use-correction';
 
 const { min, max } = BOUNDS.recount;
 
+/** Half as many again as the venue holds is likelier a slip of the thumb than a crowd. */
+const DOUBTED_ABOVE = 1.5;
+
 interface RecountSheetProps {
   onClose: () => void;
 }
@@ -17,18 +21,26 @@ interface RecountSheetProps {
 export function RecountSheet({ onClose }: RecountSheetProps): ReactNode {
   const { venue } = useOpenVenue();
   const venueId = useVenue(({ id }) => id);
+  const maxCapacity = useVenue((current) => current.maxCapacity);
   const shown = usePresses(({ present }) => present);
   const [typed, setTyped] = useState('');
   const [isInvalid, setInvalid] = useState(false);
-  const recount = useCorrection((id, present: number) =>
-    api.recount({ id: venueId }, { id, present, deviceId: device.getState().deviceId }),
+  const [doubted, setDoubted] = useState<number | null>(null);
+  const present = readWholeNumber(typed);
+  const isDoubted = present !== null && present === doubted;
+  const recount = useCorrection('The head count', (attempt, inside: number) =>
+    api.recount(
+      { id: venueId },
+      { ...attempt, present: inside, deviceId: device.getState().deviceId },
+    ),
   );
 
   async function confirm(): Promise<void> {
-    const present = readWholeNumber(typed);
     const isValid = present !== null && present <= max;
     setInvalid(!isValid);
-    const count = isValid && (await recount.run(present));
+    if (!isValid) return;
+    if (present > maxCapacity * DOUBTED_ABOVE && !isDoubted) return setDoubted(present);
+    const count = await recount.run(present);
     if (!count) return;
     venue.takeCount(count);
     onClose();
@@ -39,7 +51,7 @@ export function RecountSheet({ onClose }: RecountSheetProps): ReactNode {
       visible
       title="Recount"
       message="Set the number inside after a head count or a mistaken reset. Entries and exits stay as they are."
-      confirmLabel="Set the count"
+      confirmLabel={isDoubted ? `Yes, ${formatCount(present)} are inside` : 'Set the count'}
       busy={recount.busy}
       error={recount.error?.message}
       onConfirm={confirm}
@@ -54,8 +66,14 @@ export function RecountSheet({ onClose }: RecountSheetProps): ReactNode {
         inputMode="numeric"
         value={typed}
         onChangeText={setTyped}
-        onSubmitEditing={confirm}
+        onSubmitEditing={() => isDoubted || confirm()}
       />
+      {isDoubted && (
+        <Banner
+          tone="wait"
+          message={`${formatCount(present)} is far above the capacity of ${formatCount(maxCapacity)}, and will stand as the night's peak. Are you sure?`}
+        />
+      )}
     </ConfirmSheet>
   );
 }
