@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
-import { useCsvExport } from '@/hooks/use-csv-export';
 import { useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
-import { api } from '@/lib/stores';
 import { PanesScroll, useRoomForPanes } from './components/columns';
 import { PlanRefusal } from './components/plan-notice';
+import { useTableExport } from './hooks/use-table-export';
 import { useToday } from './hooks/use-today';
+import { useView } from './hooks/use-view';
 import { Naming } from './report/naming';
 import { Report } from './report/report';
-import { newestFirst, type RangeChoice, rangeQuery, type Sorting } from './sessions/ranges';
+import { newestFirst, rangeQuery, type Sorting } from './sessions/ranges';
 import { SessionsTab } from './sessions/sessions-tab';
 import { TodayTab } from './today/today-tab';
 
@@ -23,26 +23,28 @@ const tabs = [
 ] as const;
 
 export function AnalyticsScreen(): ReactNode {
-  const { id, name, plan } = useVenue(({ id, name, plan }) => ({ id, name, plan }));
+  const { name, plan } = useVenue(({ name, plan }) => ({ name, plan }));
   const today = useToday();
-  const [tab, setTab] = useState<(typeof tabs)[number]['value']>('today');
-  // Null follows the clock, so a screen left open overnight moves on to the new day.
-  const [pickedDay, setPickedDay] = useState<string | null>(null);
-  const [choice, setChoice] = useState<RangeChoice>({ span: plan === 'pro' ? 'month' : 'week' });
+  const [{ tab, day = today, range: choice }, changeView] = useView(
+    plan === 'pro' ? 'month' : 'week',
+  );
   const [sorting, setSorting] = useState<Sorting>(newestFirst);
   const panesScroll = useRoomForPanes();
-  const csv = useCsvExport();
+  const csv = useTableExport();
 
-  const day = pickedDay ?? today;
-  const range = rangeQuery(choice, today);
   function exportTable(): void {
-    if (tab === 'today')
-      csv.run(`events-${day}.csv`, () => api.exportEvents({ id }, { from: day, to: day }));
-    else csv.run('sessions.csv', () => api.exportSessions({ id }, { ...range, ...sorting }));
+    if (tab === 'today') csv.run('events', { from: day, to: day });
+    else csv.run('sessions', { ...rangeQuery(choice, today), ...sorting });
   }
 
   const tabChoice = (
-    <Segmented tabs label="Analytics" options={tabs} value={tab} onChange={setTab} />
+    <Segmented
+      tabs
+      label="Analytics"
+      options={tabs}
+      value={tab}
+      onChange={(chosen) => changeView({ tab: chosen })}
+    />
   );
 
   return (
@@ -65,21 +67,21 @@ export function AnalyticsScreen(): ReactNode {
           </>
         }
       >
-        {plan === 'free' && <PlanRefusal error={csv.error} />}
+        <PlanRefusal error={csv.error} />
         {!panesScroll && tabChoice}
         <PanesScroll value={panesScroll}>
           {tab === 'today' && (
             <TodayTab
               day={day}
               today={today}
-              onPick={(picked) => setPickedDay(picked === today ? null : picked)}
+              onPick={(picked) => changeView({ day: picked === today ? undefined : picked })}
             />
           )}
           {tab === 'sessions' && (
             <SessionsTab
               today={today}
               choice={choice}
-              onChoose={setChoice}
+              onChoose={(range) => changeView({ range })}
               sorting={sorting}
               onSort={setSorting}
             />

@@ -1,6 +1,7 @@
-import type { Metric, Resolution } from '@vqc/models';
-import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
+import type { Metric, ReportedSession, Resolution } from '@vqc/models';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
 import { daysBetween } from '@vqc/rules';
+import { formatDoor } from '@vqc/ui/counter-words';
 import {
   formatCount,
   formatDate,
@@ -26,8 +27,19 @@ export const resolutionNames: Record<Resolution, string> = {
   day: 'day',
 };
 
+/** From Monday. */
+export const weekdayNames = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
 /** `9 Jan` */
-export function formatShortDay(at: string, timeZone: string): string {
+export function formatShortDay(at: string | number, timeZone: string): string {
   return formatDate(at, timeZone).replace(/ \d+$/, '');
 }
 
@@ -37,12 +49,34 @@ export function formatVenueDay(day: string, today: string): string {
   return daysBetween(day, today) > mostDaysWithoutYear ? `${name} ${day.slice(0, 4)}` : name;
 }
 
-/** `Sat 9 Jan · Halloween` */
-export function formatSession(
-  session: { day: string; name: string | null },
-  today: string,
-): string {
-  return [formatVenueDay(session.day, today), session.name].filter(Boolean).join(' · ');
+/** The time at which a session of several days closed. */
+function lastOfDays({ openedAt, closedAt }: ReportedSession): string | null {
+  const isLong = openedAt && closedAt && Date.parse(closedAt) - Date.parse(openedAt) >= DAY_MS;
+  return isLong ? closedAt : null;
+}
+
+/** ` – Sun 10 Jan`, to follow the night of a session of several days. */
+export function formatSpanEnd(session: ReportedSession, timeZone: string): string {
+  const last = lastOfDays(session);
+  return last ? ` – ${formatDay(last, timeZone)}` : '';
+}
+
+/** `22:00–02:00`, for a session that counted within one day. */
+export function formatHours(session: ReportedSession, timeZone: string): string | null {
+  const { openedAt, closedAt, quiet } = session;
+  if (!openedAt || !closedAt || quiet || lastOfDays(session)) return null;
+  return `${formatTime(openedAt, timeZone)}–${formatTime(closedAt, timeZone)}`;
+}
+
+/** `Sat 9 Jan · Halloween`, `Mon 4 Jan – Sun 10 Jan` */
+export function formatSession(session: ReportedSession, today: string, timeZone: string): string {
+  const days = formatVenueDay(session.night, today) + formatSpanEnd(session, timeZone);
+  return [days, session.name].filter(Boolean).join(' · ');
+}
+
+/** A scan by a script may come from no device. */
+export function formatDevice(door: { deviceId: string; name: string | null }): string {
+  return door.deviceId ? formatDoor(door) : 'Scans at no door';
 }
 
 /** `463 entries, peak 250` */

@@ -1,27 +1,26 @@
 import { formatCount } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Prose } from '@/components/text';
 import { useLazyModule } from '@/hooks/use-lazy-module';
-import type { Room } from '../components/measured';
-import { type AxisLabel, placeLabels, roundTicks } from './axes';
+import { G, Path, Svg } from '@/platform/svg';
+import type { AxisLabel } from './axes';
 import { heightOf, overhang, type Plot } from './plot';
 import type { SeriesProps } from './series';
+import { axesOf, type Shape } from './shapes';
 
 const loadLibrary = (): Promise<typeof import('./series')> => import('./series');
 
 interface FrameProps {
   /** What a screen reader says in place of the drawing. */
   description: string;
-  room: Room;
   plot: Plot;
   labels: AxisLabel[];
-  /** SVG shapes in the plot's coordinates, behind the series and over it. */
-  behind?: ReactNode;
-  over?: ReactNode;
+  /** Drawn behind the series, and over it. */
+  behind: Shape[];
+  over: Shape[];
   series: Omit<SeriesProps, 'plot'>;
   /** Each is told the share of the plot's width that is left of the finger or the mouse. */
   onTap?: (share: number) => void;
@@ -30,23 +29,22 @@ interface FrameProps {
 
 /** The rules, axes and touch surface of a graph. */
 export function Frame(props: FrameProps): ReactNode {
-  const { description, room, plot, labels, behind, over, series, onTap, onPoint } = props;
+  const { description, plot, labels, behind, over, series, onTap, onPoint } = props;
   const { data: library, error, reload } = useLazyModule(loadLibrary);
-  const { width, height, colors } = plot;
-  const { letterWidth, lineHeight } = room;
-  const axisWidth = room.width - width;
-  const ticks = roundTicks(plot.top);
-  const placed = placeLabels(labels, { from: -axisWidth, to: width + overhang, letterWidth });
-  const rules = ticks
-    .slice(1)
-    .map((tick) => `M0 ${Math.round(heightOf(tick, plot)) + 0.5}H${width}`);
-  const baseline = [`M0 ${height + 0.5}H${width}`, ...placed.map(({ x }) => `M${x} ${height}v5`)];
+  const { width, height, axisWidth, lineHeight, colors } = plot;
+  const { ticks, placed, rules } = axesOf(plot, labels);
   const shareAt = (x: number): number => Math.max(0, Math.min(0.9999, x / width));
 
-  const layer = (shapes: ReactNode): ReactNode => (
+  const layer = (shapes: Shape[]): ReactNode => (
     <View className="absolute" style={{ top: -overhang, left: -overhang }}>
       <Svg width={width + 2 * overhang} height={height + 2 * overhang}>
-        <G transform={`translate(${overhang} ${overhang})`}>{shapes}</G>
+        <G transform={`translate(${overhang} ${overhang})`}>
+          {shapes
+            .filter(({ d }) => d)
+            .map((shape) => (
+              <Path key={shape.testID} fill="none" {...shape} />
+            ))}
+        </G>
       </Svg>
     </View>
   );
@@ -70,13 +68,7 @@ export function Frame(props: FrameProps): ReactNode {
         className="absolute"
         style={{ top: lineHeight / 2, left: axisWidth, width, height }}
       >
-        {layer(
-          <>
-            {behind}
-            <Path d={rules.join('')} stroke={colors.edge} strokeOpacity={0.7} />
-            <Path d={baseline.join('')} stroke={colors.outline} />
-          </>,
-        )}
+        {layer([...behind, ...rules])}
         {ticks.map((tick) => (
           <Prose
             key={tick}

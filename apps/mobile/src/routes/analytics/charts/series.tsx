@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
 import type { Plot } from './plot';
+import type { Tread } from './shapes';
 
 interface Bar {
   value: number;
@@ -33,19 +34,20 @@ function bare({ width, height, top }: Plot) {
 export interface SeriesProps {
   plot: Plot;
   bars?: Bar[];
-  /** Between the points of a line. */
-  gap?: number;
-  line?: number[];
-  secondLine?: number[];
+  treads?: Tread[];
 }
 
 const widestBar = 36;
 
-function toPoints(values: number[]): { value: number }[] {
-  return values.map((value) => ({ value }));
+/** A point's `spacing` is the way across to the next one. */
+function toPoints(treads: Tread[]): { value: number; spacing: number }[] {
+  return treads.flatMap(({ left, right, value }) => [
+    { value, spacing: right - left },
+    { value, spacing: 0 },
+  ]);
 }
 
-export function Series({ plot, bars, gap, line, secondLine }: SeriesProps): ReactNode {
+export function Series({ plot, bars, treads }: SeriesProps): ReactNode {
   const { width, colors } = plot;
   // The library gives every graph the same id, and a hidden one would then blank the rest.
   const gradientId = useId();
@@ -69,17 +71,15 @@ export function Series({ plot, bars, gap, line, secondLine }: SeriesProps): Reac
           barBorderTopRightRadius={radius}
         />
       )}
-      {line && (
+      {treads && (
         <LineChart
           {...bare(plot)}
           hideDataPoints
           areaChart1
-          data={toPoints(line)}
-          data2={secondLine && toPoints(secondLine)}
-          spacing={gap}
+          data={toPoints(treads)}
+          initialSpacing={treads[0]?.left}
           color1={colors.live}
           thickness1={2.5}
-          zIndex1={2}
           areaGradientId={gradientId}
           areaGradientComponent={() => (
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -87,9 +87,6 @@ export function Series({ plot, bars, gap, line, secondLine }: SeriesProps): Reac
               <Stop offset="1" stopColor={colors.live} stopOpacity={0.03} />
             </LinearGradient>
           )}
-          color2={colors.action}
-          thickness2={2}
-          strokeDashArray2={[2, 3]}
         />
       )}
     </View>

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Prose } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 
 export interface ColumnHead {
   title: string;
@@ -45,18 +46,14 @@ export function ColumnHeading({ column, width }: ColumnHeadingProps): ReactNode 
     >
       {!onSort && heading}
       {onSort && (
-        <Pressable
-          role="button"
+        <Touchable
           aria-label={`Sort by ${title}`}
           onPress={onSort}
-          className={clsx(
-            'web:-outline-offset-2 min-h-12 justify-end active:opacity-70',
-            figures && 'items-end',
-          )}
+          className={clsx('web:-outline-offset-2 min-h-12 justify-end', figures && 'items-end')}
         >
           {sorting && <Icon name={sorting.icon} tone="live" size={14} />}
           {heading}
-        </Pressable>
+        </Touchable>
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { Card } from '@/components/card';
 import { Pager } from '@/components/pager';
 import { Table, type TableProps } from './table';
 
@@ -21,5 +22,15 @@ export function PagedTable<Row>({ rows, size, ...table }: PagedTableProps<Row>):
         onTurn={setTurnedTo}
       />
     </>
+  );
+}
+
+/** A table that is a card of its own, or with no rows nothing. */
+export function TableCard<Row>(table: PagedTableProps<Row>): ReactNode {
+  if (table.rows.length === 0) return null;
+  return (
+    <Card label={table.label}>
+      <PagedTable {...table} />
+    </Card>
   );
 }

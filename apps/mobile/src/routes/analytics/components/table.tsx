@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
-import { pressOnSpace } from '@/platform/space-key';
+import { Touchable } from '@/components/touchable';
 import { type ColumnHead, ColumnHeading } from './column-heading';
 import { Measured } from './measured';
 
@@ -12,6 +12,8 @@ export interface Column<Row> extends ColumnHead {
   /** Text of any length, which wraps at about this many letters. */
   wrapAt?: number;
   tone?: (row: Row) => Tone;
+  /** Strikes the cell through, and says why below it. */
+  struck?: (row: Row) => string | null;
 }
 
 export interface TableProps<Row> {
@@ -54,21 +56,27 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
   function drawRows(widths: number[]): ReactNode {
     return lines.map(({ row, cells }) => {
       const key = keyOf(row);
-      const drawn = columns.map(({ title, figures, tone }, index) => (
+      const drawn = columns.map(({ title, figures, tone, struck }, index) => (
         <View key={title} role="cell" className="grow px-[3px]" style={{ width: widths[index] }}>
           <Prose
             size="xs"
             strong={figures}
             tone={tone?.(row)}
-            className={clsx(figures && 'text-right')}
+            className={clsx(figures && 'text-right', struck?.(row) && 'line-through')}
           >
             {cells[index]}
           </Prose>
+          {struck?.(row) && (
+            <Prose size="xs" tone="wait">
+              {struck(row)}
+            </Prose>
+          )}
         </View>
       ));
       // A phone's screen reader knows no tables, so a row says its own headings.
       const spoken = columns
-        .map(({ title }, index) => `${title} ${cells[index]}`)
+        .flatMap(({ title, struck }, index) => [`${title} ${cells[index]}`, struck?.(row)])
+        .filter(Boolean)
         .join(', ')
         .replaceAll('\n', ' ');
       if (!choice) {
@@ -85,17 +93,15 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
         );
       }
       const chosen = key === choice.key;
-      const choose = (): void => choice.onChoose(row);
       return (
-        <Pressable
+        <Touchable
           key={key}
           role="row"
           aria-label={`${choice.nameOf(row)}: ${spoken}`}
           aria-selected={chosen}
-          onPress={choose}
-          {...pressOnSpace(choose)}
+          onPress={() => choice.onChoose(row)}
           className={clsx(
-            'web:-outline-offset-2 min-h-12 gap-1 border-t py-2.5 active:opacity-70',
+            'web:-outline-offset-2 min-h-12 gap-1 border-t py-2.5',
             chosen ? 'border-live bg-live-soft' : 'border-edge',
           )}
         >
@@ -103,7 +109,7 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
             {choice.caption(row, chosen)}
           </View>
           <View className="flex-row items-center">{drawn}</View>
-        </Pressable>
+        </Touchable>
       );
     });
   }
@@ -120,12 +126,7 @@ export function Table<Row>({ label, columns, rows, keyOf, choice }: TableProps<R
           return (
             <>
               {overflows && (
-                <Prose
-                  aria-hidden
-                  size="xs"
-                  tone="quiet"
-                  className="screen-only px-[3px] pb-2 text-right"
-                >
+                <Prose aria-hidden size="xs" tone="quiet" className="px-[3px] pb-2 text-right">
                   Scroll sideways
                 </Prose>
               )}

@@ -8,7 +8,7 @@ import { useOpenVenue } from '@/hooks/use-venue';
 
 /** A busy door changes the count many times a second, and a graph need not follow each one. */
 const pressDelayMs = 2 * SECOND_MS;
-/** For this long the last answer stands in for the next, so that a table does not jump as it turns. */
+/** For this long the last page stands in for the next, so that a table does not jump as it turns. */
 const handOverMs = 600;
 
 /** Changes whenever an answer about ended sessions may have. */
@@ -17,8 +17,18 @@ function revision({ venue, connection }: VenueState): string {
   return [historyVersion, plan, timeZone, dayStartHour, connection === 'offline'].join();
 }
 
-/** `useFocusLoad` that loads again when the history changes and, if `live`, as people come and go. */
-export function useHistory<Data>(load: () => Promise<Result<Data>>, live = false): Loaded<Data> {
+interface HistoryOptions {
+  /** Also loads again as people come and go. */
+  live?: boolean;
+  /** Names a list whose pages are loaded. No other answer ever stands in for the one asked for. */
+  pagesOf?: string;
+}
+
+/** `useFocusLoad` that loads again when the history changes. */
+export function useHistory<Data>(
+  load: () => Promise<Result<Data>>,
+  { live = false, pagesOf }: HistoryOptions = {},
+): Loaded<Data> {
   const { venue } = useOpenVenue();
   const underWay = useRef(0);
   const { data, error, reload } = useFocusLoad(
@@ -54,16 +64,17 @@ export function useHistory<Data>(load: () => Promise<Result<Data>>, live = false
     }, [venue, reload, live]),
   );
 
-  const [last, setLast] = useState(data);
-  if (data && data !== last) setLast(data);
+  const [last, setLast] = useState({ data, pagesOf });
+  if (data && data !== last.data) setLast({ data, pagesOf });
   useEffect(() => {
     if (data) return;
-    const timer = setTimeout(() => setLast(null), handOverMs);
+    const timer = setTimeout(() => setLast({ data: null, pagesOf }), handOverMs);
     return () => clearTimeout(timer);
-  }, [data]);
+  }, [data, pagesOf]);
 
   // Old figures outlive a lost connection, but not a refusal.
   const refused = error?.status === 403 || error?.status === 404;
   if (error) return { data: refused ? null : data, error, reload };
-  return { data: data ?? last, error, reload };
+  const standIn = pagesOf && pagesOf === last.pagesOf ? last.data : null;
+  return { data: data ?? standIn, error, reload };
 }

@@ -24,10 +24,11 @@ export function CompareSheet({
   onChoose,
   onClose,
 }: CompareSheetProps): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id, timeZone } = useVenue(({ id, timeZone }) => ({ id, timeZone }));
   const [offset, setOffset] = useState(0);
   const page = useHistory(
-    useCallback(() => api.listSessions({ id }, { offset, limit }), [id, offset]),
+    useCallback(() => api.listSessions({ id }, { offset, limit, without: 'quiet' }), [id, offset]),
+    { pagesOf: id },
   );
 
   return (
@@ -43,7 +44,7 @@ export function CompareSheet({
               {others.map((session) => (
                 <LinkRow
                   key={session.id}
-                  label={formatSession(session, today)}
+                  label={formatSession(session, today, timeZone)}
                   hint={formatTurnout(session)}
                   onPress={() => onChoose(session.id)}
                 />

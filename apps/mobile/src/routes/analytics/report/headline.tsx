@@ -1,85 +1,78 @@
-import type { Metric, SessionReport } from '@vqc/models';
-import { MINUTE_MS } from '@vqc/models/limits';
-import { formatCount, formatDay } from '@vqc/ui/format';
-import { type ReactNode, use } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, use, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Heading, Label, Prose } from '@/components/text';
-import { useVenue } from '@/hooks/use-venue';
-import { printReport } from '@/platform/paper';
-import { type Stat, Stats } from '../components/stats';
-import { formatChange, formatClock, formatLength, formatShortDay, metricNames } from '../wording';
+import { showToast } from '@/lib/toast';
+import { offerToPrint, printPage, sharePage } from '@/platform/print';
+import { Stats } from '../components/stats';
+import { formatNight, headlineStats, type ReportInHand, stoppedNotice, verdicts } from './facts';
 import { NameSession } from './naming';
+import { paperReport } from './paper';
 
-function headlineStats(report: SessionReport, timeZone: string): Stat[] {
-  const { session, peakAt, capacityAtPeak, overCapacityMs, mostOver } = report;
-  // Half a night says little beside a whole one, so the running session is compared only on request.
-  const other = report.compared ?? (session.endedAt ? report.previousOnWeekday : null);
-  function against(metric: Metric): Stat {
-    const change = other && formatChange(session[metric], other[metric]);
-    const hint = other && change && `${change} on ${formatShortDay(other.day, 'UTC')}`;
-    return { label: metricNames[metric], value: formatCount(session[metric]), hint };
-  }
-  const timeOver =
-    overCapacityMs < MINUTE_MS
-      ? formatLength(overCapacityMs)
-      : `${formatCount(Math.ceil(overCapacityMs / MINUTE_MS))} min`;
-  const capacity = `of ${formatCount(capacityAtPeak)}`;
-  return [
-    against('entries'),
-    against('exits'),
-    {
-      label: 'Peak',
-      value: formatCount(session.peak),
-      hint: peakAt ? `${capacity} at ${formatClock(peakAt, timeZone)}` : capacity,
-    },
-    mostOver > 0
-      ? {
-          label: 'Over capacity',
-          value: timeOver,
-          hint: `by up to ${formatCount(mostOver)}`,
-          tone: 'stop',
-        }
-      : { label: 'Over capacity', value: '0 min' },
-  ];
+function sayFailed(): void {
+  showToast('The report could not be printed or shared on this device.', 'error');
 }
 
 interface HeadlineProps {
-  report: SessionReport;
+  report: ReportInHand;
 }
 
 export function Headline({ report }: HeadlineProps): ReactNode {
-  const { session, mostOver } = report;
-  const { name, timeZone } = useVenue(({ name, timeZone }) => ({ name, timeZone }));
+  const { session, noteLocked } = report;
   const nameSession = use(NameSession);
-  const day = `${formatDay(session.day, 'UTC')} ${session.day.slice(0, 4)}`;
+  const night = formatNight(report);
+  const stopped = stoppedNotice(report);
+
+  // One offer for as long as it shows: a new one would take the page from under a print dialog.
+  const newest = useRef(report);
+  useEffect(() => {
+    newest.current = report;
+  });
+  useFocusEffect(useCallback(() => offerToPrint(() => paperReport(newest.current)), []));
 
   return (
     <Card>
-      <View className="paper-only web:flex hidden">
-        <Label>{`${name} · session report`}</Label>
-      </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="web:min-w-[8.5rem] shrink grow basis-32 gap-1">
-          {session.name && <Label>{day}</Label>}
-          <Heading>{session.name ?? day}</Heading>
+          {session.name && <Label>{night}</Label>}
+          <Heading plain={session.name !== null}>{session.name ?? night}</Heading>
         </View>
-        <View className="screen-only flex-row gap-2">
-          <IconButton icon="edit" label="Name and note" onPress={() => nameSession(session)} />
-          {printReport && <IconButton icon="print" label="Print" onPress={printReport} />}
+        <View className="flex-row gap-2">
+          <IconButton
+            icon="edit"
+            label="Name and note"
+            onPress={() => nameSession({ ...session, noteLocked })}
+          />
+          <IconButton
+            icon="print"
+            label="Print"
+            onPress={() => printPage(paperReport(report)).catch(sayFailed)}
+          />
+          {sharePage && (
+            <IconButton
+              icon="share"
+              label="Share as PDF"
+              onPress={() => sharePage?.(paperReport(report), night).catch(sayFailed)}
+            />
+          )}
         </View>
       </View>
       {session.note && <Prose tone="quiet">{session.note}</Prose>}
       <View className="flex-row flex-wrap gap-2">
-        {mostOver === 0 && <Badge tone="admit" icon="check" label="Within capacity" />}
-        {mostOver > 0 && <Badge tone="stop" icon="warning" label="Went over capacity" />}
-        {!session.endedAt && <Badge tone="live" icon="clock" label="Still running" />}
-        {session.amended && <Badge tone="wait" icon="edit" label="Amended after the reset" />}
+        {verdicts(report).map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
       </View>
       <Divider />
-      <Stats stats={headlineStats(report, timeZone)} />
+      <Stats stats={headlineStats(report)} />
+      {stopped && (
+        <Prose size="xs" tone="wait">
+          {stopped}
+        </Prose>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { SessionRecord } from '@vqc/models';
+import type { SessionChange, SessionRecord } from '@vqc/models';
 import { BOUNDS } from '@vqc/models/limits';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/banner';
@@ -6,12 +6,22 @@ import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
+import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useOpenVenue } from '@/hooks/use-venue';
+import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { useUnloadGuard } from '@/platform/unload-guard';
 
-export type NamedSession = Pick<SessionRecord, 'id' | 'venueId' | 'name' | 'note'>;
+export interface NamedSession extends Pick<SessionRecord, 'id' | 'venueId' | 'name' | 'note'> {
+  noteLocked: boolean;
+}
+
+function wordsOf({
+  name,
+  note,
+}: Pick<SessionRecord, 'name' | 'note'>): Record<'name' | 'note', string> {
+  return { name: name ?? '', note: note ?? '' };
+}
 
 interface NameSheetProps {
   session: NamedSession;
@@ -20,11 +30,21 @@ interface NameSheetProps {
 
 export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
   const { venue } = useOpenVenue();
-  const opened = { name: session.name ?? '', note: session.note ?? '' };
+  const mayEditNote = useVenue(({ role }) => role === 'admin' || !session.noteLocked);
+  const opened = wordsOf(session);
+  const [seen, setSeen] = useState(opened);
   const [name, setName] = useState(opened.name);
   const [note, setNote] = useState(opened.note);
   const [leaving, setLeaving] = useState(false);
-  const change = useAction(api.changeSession);
+  const change = useAction(async (words: SessionChange) => {
+    const params = { id: session.venueId, sessionId: session.id };
+    const result = await api.changeSession(params, words);
+    if (result[0]?.code === 'changed_meanwhile') {
+      const [, report] = await api.getSessionReport(params);
+      if (report) setSeen(wordsOf(report.session));
+    }
+    return result;
+  });
 
   // Only what was edited is sent, so that a colleague's change to the other field stays.
   const edits = { ...(name !== opened.name && { name }), ...(note !== opened.note && { note }) };
@@ -32,7 +52,7 @@ export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
   useUnloadGuard(unsaved, close);
 
   async function save(): Promise<void> {
-    if (!(await change.run({ id: session.venueId, sessionId: session.id }, edits))) return;
+    if (!(await change.run({ ...edits, nameWas: seen.name, noteWas: seen.note }))) return;
     venue.refresh();
     onClose();
   }
@@ -40,8 +60,12 @@ export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
     if (unsaved) setLeaving(true);
     else onClose();
   }
-  const errorIn = (field: string): string | undefined =>
-    change.error?.field === field ? change.error.message : undefined;
+  function errorIn(field: 'name' | 'note'): string | undefined {
+    if (field in edits && seen[field] !== opened[field] && change.error?.status === 409) {
+      return `Someone else has changed this to “${seen[field]}”. Saving again replaces that.`;
+    }
+    return change.error?.field === field ? change.error.message : undefined;
+  }
 
   return (
     <Sheet visible title="Name and note" onClose={close}>
@@ -54,16 +78,23 @@ export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
         onChangeText={setName}
         onSubmitEditing={save}
       />
-      <Field
-        multiline
-        label="Note"
-        placeholder="Rain until midnight"
-        numberOfLines={3}
-        maxLength={BOUNDS.sessionNote.max}
-        value={note}
-        error={errorIn('note')}
-        onChangeText={setNote}
-      />
+      {mayEditNote && (
+        <Field
+          multiline
+          label="Note"
+          placeholder="Rain until midnight"
+          numberOfLines={3}
+          maxLength={BOUNDS.sessionNote.max}
+          value={note}
+          error={errorIn('note')}
+          onChangeText={setNote}
+        />
+      )}
+      {!mayEditNote && (
+        <Prose tone="quiet">
+          An administrator wrote the note, so only an administrator can change it.
+        </Prose>
+      )}
       {!change.error?.field && <Refusal error={change.error} />}
       {leaving && (
         <Banner tone="wait" message="Your changes are not saved.">

@@ -1,109 +1,116 @@
 import { formatDay } from '@vqc/ui/format';
-import { clsx } from 'clsx';
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
-import { api } from '@/lib/stores';
-import { printReport } from '@/platform/paper';
 import { OccupancyCard } from '../charts/occupancy-card';
 import { Answer } from '../components/answer';
-import { PeriodTable } from '../components/period-table';
+import { TableCard } from '../components/paged-table';
+import { periodsPerPage } from '../components/period-table';
 import { HistoryLimit } from '../components/plan-notice';
-import { useHistory } from '../hooks/use-history';
+import { Facts } from '../components/stats';
 import { useToday } from '../hooks/use-today';
-import { formatPeriod, formatSession } from '../wording';
 import { CompareSheet } from './compare-sheet';
-import { CorrectionsCard, DoorsCard, LineCard, RecordCard } from './details';
+import { CorrectionsCard } from './corrections-card';
+import {
+  againstUsual,
+  curveOf,
+  footnote,
+  lineFacts,
+  type ReportInHand,
+  recordFacts,
+} from './facts';
 import { Headline } from './headline';
+import { breachTable, doorTable, periodsTable, shiftTable, silenceTable } from './tables';
+import { type LoadedReport, useReport } from './use-report';
+
+const rowsPerPage = 8;
+
+interface GraphCardProps extends LoadedReport {
+  report: ReportInHand;
+}
+
+function GraphCard({ report, answer, comparedId, compareWith }: GraphCardProps): ReactNode {
+  const { session, today, compared, previousOnWeekday: previous } = report;
+  const [choosing, setChoosing] = useState(false);
+  const notes = (
+    <>
+      {report.usual && <Prose>{againstUsual(report)}</Prose>}
+      {comparedId && !compared && answer.error && (
+        <Prose tone="wait">The comparison will show once there is a connection.</Prose>
+      )}
+    </>
+  );
+  return (
+    <OccupancyCard curve={curveOf(report)} notes={notes}>
+      {!comparedId && previous && (
+        <Button
+          className="w-full"
+          label={`Compare with ${formatDay(previous.night, 'UTC')}`}
+          onPress={() => compareWith(previous.id)}
+        />
+      )}
+      {comparedId && (
+        <Button
+          className="w-full"
+          icon="cross"
+          label="Stop comparing"
+          onPress={() => compareWith(undefined)}
+        />
+      )}
+      <Button className="grow" label="Compare…" onPress={() => setChoosing(true)} />
+      {choosing && (
+        <CompareSheet
+          sessionId={session.id}
+          today={today}
+          onClose={() => setChoosing(false)}
+          onChoose={(chosenId) => {
+            compareWith(chosenId);
+            setChoosing(false);
+          }}
+        />
+      )}
+    </OccupancyCard>
+  );
+}
 
 interface ReportProps {
   sessionId: string;
 }
 
-/** One session, whole. In a browser it prints as a page of its own. */
+/** One session, whole. */
 export function Report({ sessionId }: ReportProps): ReactNode {
-  const { id, timeZone, running } = useVenue((venue) => ({
-    id: venue.id,
-    timeZone: venue.timeZone,
-    running: venue.sessionId === sessionId,
-  }));
+  const venue = useVenue(({ name, timeZone }) => ({ venueName: name, timeZone }));
   const today = useToday();
-  const printable = useIsFocused() && printReport !== null;
-  const [compare, setCompare] = useState<string>();
-  const [choosing, setChoosing] = useState(false);
-  const load = useCallback(
-    () => api.getSessionReport({ id, sessionId }, { compare }),
-    [id, sessionId, compare],
-  );
-  const answer = useHistory(load, running);
+  const loaded = useReport(sessionId);
 
   return (
-    <Answer to={answer}>
-      {(report) => {
-        const { compared, previousOnWeekday: previous, periods, periodResolution } = report;
+    <Answer to={loaded.answer}>
+      {(data) => {
+        const compared = data.compared?.id === loaded.comparedId ? data.compared : null;
+        const report = { ...data, ...venue, today, compared };
         return (
-          <View className={clsx('gap-4', printable && 'paper')}>
+          <View className="gap-4">
             {report.shownFrom && <HistoryLimit />}
             <Headline report={report} />
-            <OccupancyCard
-              points={report.curve}
-              resolution={report.curveResolution}
-              timeZone={timeZone}
-              comparedName={compared ? formatSession(compared, today) : undefined}
-              printable={printable}
-              until={running ? new Date(api.serverNow()).toISOString() : undefined}
-            >
-              {!compare && previous && (
-                <Button
-                  className="w-full"
-                  label={`Compare with ${formatDay(previous.day, 'UTC')}`}
-                  onPress={() => setCompare(previous.id)}
-                />
-              )}
-              {compare && (
-                <Button
-                  className="w-full"
-                  icon="cross"
-                  label="Stop comparing"
-                  onPress={() => setCompare(undefined)}
-                />
-              )}
-              <Button className="grow" label="Compare…" onPress={() => setChoosing(true)} />
-            </OccupancyCard>
-            {periods.length > 0 && (
-              <View className="paper-column">
-                <PeriodTable
-                  periods={periods}
-                  unit={periodResolution === 'day' ? 'Day' : 'Hour'}
-                  nameOf={(at) => formatPeriod(at, periodResolution, timeZone)}
-                />
-              </View>
-            )}
-            <View className="paper-column gap-4">
-              <DoorsCard report={report} />
-              <RecordCard report={report} />
-            </View>
-            <View className="paper-column gap-4">
-              <LineCard report={report} />
-              <CorrectionsCard report={report} />
-            </View>
+            <GraphCard report={report} {...loaded} />
+            <TableCard size={rowsPerPage} {...breachTable(report)} />
+            <TableCard size={periodsPerPage} {...periodsTable(report)} />
+            <TableCard size={rowsPerPage} {...doorTable(report)} />
+            <TableCard size={rowsPerPage} {...shiftTable(report)} />
+            <TableCard size={rowsPerPage} {...silenceTable(report)} />
+            <Card label="Record">
+              <Facts stats={recordFacts(report)} />
+            </Card>
+            <Card label="The line">
+              <Facts stats={lineFacts(report)} />
+            </Card>
+            <CorrectionsCard report={report} />
             <Prose size="xs" tone="quiet">
-              {`Times are the venue's (${timeZone}), and go by when each press was made.`}
+              {footnote(report)}
             </Prose>
-            {choosing && (
-              <CompareSheet
-                sessionId={sessionId}
-                today={today}
-                onClose={() => setChoosing(false)}
-                onChoose={(chosenId) => {
-                  setCompare(chosenId);
-                  setChoosing(false);
-                }}
-              />
-            )}
           </View>
         );
       }}

@@ -3,15 +3,16 @@ import { formatCount, formatQuantity } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Card, Divider } from '@/components/card';
+import { Card } from '@/components/card';
 import { Segmented } from '@/components/segmented';
 import { Figure, Prose } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
+import { useVenue } from '@/hooks/use-venue';
 import { capacityKeys, Legend } from '../charts/legend';
 import { Measured } from '../components/measured';
 import { type Stat, Stats } from '../components/stats';
 import { formatChange, formatSession, formatVenueDay, metricNames } from '../wording';
-import { barOf, highest } from './bars';
+import { barOf, highest, shownIn } from './bars';
 import { SessionGraph } from './session-graph';
 
 const metrics = (['entries', 'exits', 'peak'] as const).map((value) => ({
@@ -46,7 +47,7 @@ function rangeStats(
     {
       label: metric === 'peak' ? 'Highest' : 'Best',
       value: formatCount(best[metric]),
-      hint: formatVenueDay(best.day, today),
+      hint: formatVenueDay(best.night, today),
     },
     {
       label: 'Change',
@@ -75,21 +76,24 @@ export function OverviewCard({
   onOpen,
 }: OverviewCardProps): ReactNode {
   const colors = useColors();
+  const timeZone = useVenue((venue) => venue.timeZone);
   const [metric, setMetric] = useState<Metric>('entries');
   const { sums, bars, sessionsPerBar } = summary;
   const chosenBar = chosen ? barOf(chosen, summary) : -1;
-  const graphed = bars.map(({ sessions }) => highest(sessions, metric));
+  const graphed = bars.map(({ sessions }) => shownIn(sessions, metric));
   const change =
-    chosen && sums.sessions > 1 && formatChange(chosen[metric], sums[metric] / sums.sessions);
+    chosen &&
+    !chosen.quiet &&
+    sums.sessions > 1 &&
+    formatChange(chosen[metric], sums[metric] / sums.sessions);
 
   return (
     <Card>
-      <Segmented compact label="Graph" options={metrics} value={metric} onChange={setMetric} />
       {chosen && (
         <View testID="bar-reading" className="flex-row flex-wrap items-center gap-2">
           <View className="web:min-w-[7.5rem] shrink grow basis-36">
             <Prose strong size="xs" numberOfLines={1}>
-              {formatSession(chosen, today)}
+              {formatSession(chosen, today, timeZone)}
             </Prose>
             <Figure size="3xl" tone="live">
               {formatCount(chosen[metric])}
@@ -99,7 +103,7 @@ export function OverviewCard({
           {onOpen && (
             <Button
               label="Open"
-              accessibilityLabel={`Open ${formatSession(chosen, today)}`}
+              accessibilityLabel={`Open ${formatSession(chosen, today, timeZone)}`}
               onPress={() => onOpen(chosen.id)}
             />
           )}
@@ -116,15 +120,23 @@ export function OverviewCard({
           />
         )}
       </Measured>
-      {metric === 'peak' && <Legend keys={capacityKeys(graphed, colors)} />}
+      {metric === 'peak' && (
+        <Legend
+          keys={capacityKeys(
+            graphed,
+            graphed.some(({ mostOver }) => mostOver > 0),
+            colors,
+          )}
+        />
+      )}
       {sessionsPerBar > 1 && (
         <Prose
           size="xs"
           tone="quiet"
         >{`Each bar is the highest of ${formatCount(sessionsPerBar)} sessions.`}</Prose>
       )}
-      <Divider />
-      <Stats stats={rangeStats(summary, metric, today)} />
+      <Segmented compact label="Graph" options={metrics} value={metric} onChange={setMetric} />
+      {sums.sessions > 0 && <Stats stats={rangeStats(summary, metric, today)} />}
     </Card>
   );
 }

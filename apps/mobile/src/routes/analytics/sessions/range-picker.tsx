@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Banner } from '@/components/banner';
 import { Segmented } from '@/components/segmented';
 import { Label } from '@/components/text';
 import { DatePicker } from '@/platform/date-picker';
@@ -12,11 +13,11 @@ export interface RangePickerProps {
 }
 
 export function RangePicker({ today, choice, onChoose }: RangePickerProps): ReactNode {
-  const { from = today, to = today } = rangeQuery(choice, today);
-  // An end that passes the other takes it along, so the range is never backwards.
+  const { from = today, to = today } = choice.span === 'dates' ? choice : rangeQuery(choice, today);
+  // Neither end moves the other: typing December passes through January.
   const ends = [
-    { label: 'From', day: from, pick: (day: string) => ({ from: day, to: day > to ? day : to }) },
-    { label: 'To', day: to, pick: (day: string) => ({ from: day < from ? day : from, to: day }) },
+    { label: 'From', day: from, pick: (day: string) => ({ from: day, to }) },
+    { label: 'To', day: to, pick: (day: string) => ({ from, to: day }) },
   ];
   return (
     <View className="gap-3">
@@ -42,6 +43,7 @@ export function RangePicker({ today, choice, onChoose }: RangePickerProps): Reac
           ))}
         </View>
       )}
+      {from > to && <Banner message="From is after To. The days between them are shown." />}
     </View>
   );
 }

@@ -16,8 +16,10 @@ export type RangeChoice =
 
 export function rangeQuery(choice: RangeChoice, today: string): RangeQuery {
   if (choice.span === 'all') return {};
-  if (choice.span === 'dates') return { from: choice.from, to: choice.to };
-  return { from: addDays(today, 1 - spanDays[choice.span]), to: today };
+  if (choice.span !== 'dates')
+    return { from: addDays(today, 1 - spanDays[choice.span]), to: today };
+  const [from, to] = [choice.from, choice.to].sort();
+  return { from, to };
 }
 
 export interface Sorting {

@@ -2,9 +2,10 @@ import { formatCount } from '@vqc/ui/format';
 import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Label, Prose } from '@/components/text';
+import { Touchable } from '@/components/touchable';
 import { useConnection, useVenue } from '@/hooks/use-venue';
 import { formatMoment } from '../wording';
 
@@ -27,11 +28,10 @@ export function RunningCard({ chosen, onOpen }: RunningCardProps): ReactNode {
     [exits, 'out'],
   ];
   return (
-    <Pressable
-      role="button"
+    <Touchable
       onPress={onOpen}
       className={clsx(
-        'rounded-card flex-row items-center gap-3 border px-4 py-3 active:opacity-70',
+        'rounded-card flex-row items-center gap-3 border px-4 py-3',
         chosen ? 'border-live bg-live-soft' : 'border-edge bg-card',
       )}
     >
@@ -55,6 +55,6 @@ export function RunningCard({ chosen, onOpen }: RunningCardProps): ReactNode {
         <Prose size="xs" tone="quiet">{`Since ${since}`}</Prose>
       </View>
       <Icon name="forward" tone="live" size={16} />
-    </Pressable>
+    </Touchable>
   );
 }

@@ -2,13 +2,11 @@ import type { ListedSession, Metric } from '@vqc/models';
 import { daysBetween } from '@vqc/rules';
 import { formatDate, formatQuantity } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
-import { Rect } from 'react-native-svg';
 import { useColors } from '@/hooks/use-colors';
 import { marksPerLabel } from '../charts/axes';
-import { CapacityLine } from '../charts/capacity-line';
-import { isOver } from '../charts/excess';
 import { Frame } from '../charts/frame';
 import { plotFor } from '../charts/plot';
+import { capacityLine } from '../charts/shapes';
 import type { Room } from '../components/measured';
 import { formatShortDay, metricNames, mostDaysWithoutYear } from '../wording';
 
@@ -37,7 +35,7 @@ export function SessionGraph({
   const plot = plotFor(room, Math.max(...values, ...(withCapacity ? capacities : [])), colors);
   const slot = plot.width / sessions.length;
 
-  const days = sessions.map(({ day }) => day);
+  const days = sessions.map(({ night }) => night);
   const long = daysBetween(days[0] ?? '', days.at(-1) ?? '') > mostDaysWithoutYear;
   const names = days.map((day) =>
     long ? formatDate(day, 'UTC').replace(/^\d+ /, '') : formatShortDay(day, 'UTC'),
@@ -53,10 +51,20 @@ export function SessionGraph({
   );
 
   const bars = sessions.map((session, index) => {
-    const hue = withCapacity && isOver(session) ? colors.stop : colors.live;
+    const hue = withCapacity && session.mostOver > 0 ? colors.stop : colors.live;
     return { value: session[metric], color: index === chosen ? hue : hue + faded };
   });
-  const bandWidth = Math.max(8, Math.min(slot, 52));
+  const highlight = {
+    testID: 'chosen-bar',
+    d: `M${(chosen + 0.5) * slot} -6V${plot.height}`,
+    stroke: colors.chosen,
+    strokeWidth: Math.max(8, Math.min(slot, 52)),
+  };
+  const limits = capacities.map((value, index) => ({
+    left: index * slot,
+    right: (index + 1) * slot,
+    value,
+  }));
 
   function chooseAt(share: number): void {
     const session = sessions[Math.floor(share * sessions.length)];
@@ -66,24 +74,11 @@ export function SessionGraph({
   return (
     <Frame
       description={`Bar graph of ${metricNames[metric].toLowerCase()}, ${formatQuantity(sessions.length, 'bar')}. The table of sessions has its figures.`}
-      room={room}
       plot={plot}
       labels={labels}
       onTap={chooseAt}
-      behind={
-        chosen >= 0 && (
-          <Rect
-            testID="chosen-bar"
-            x={(chosen + 0.5) * slot - bandWidth / 2}
-            y={-6}
-            width={bandWidth}
-            height={plot.height + 6}
-            rx={4}
-            fill={colors.chosen}
-          />
-        )
-      }
-      over={withCapacity && <CapacityLine plot={plot} capacities={capacities} />}
+      behind={chosen >= 0 ? [highlight] : []}
+      over={withCapacity ? [capacityLine(limits, plot)] : []}
       series={{ bars }}
     />
   );

@@ -6,7 +6,7 @@ import { Icon } from '@/components/icon';
 import { Prose } from '@/components/text';
 import { useVenue } from '@/hooks/use-venue';
 import { type Column, Table } from '../components/table';
-import { formatClock, formatSession, formatShortDay, metricNames } from '../wording';
+import { formatClock, formatHours, formatSession, formatShortDay, metricNames } from '../wording';
 import type { Sorting } from './ranges';
 
 export interface SortingProps {
@@ -23,6 +23,16 @@ interface SessionTableProps extends SortingProps {
   onChoose: (session: ListedSession) => void;
 }
 
+const tags = [
+  { word: 'Quiet', tone: 'quiet', fits: ({ quiet }: ListedSession) => quiet },
+  { word: 'Over', tone: 'stop', fits: ({ mostOver }: ListedSession) => mostOver > 0 },
+  { word: 'Amended', tone: 'wait', fits: ({ amended }: ListedSession) => amended },
+] as const;
+
+function tagsOf(session: ListedSession): (typeof tags)[number][] {
+  return tags.filter(({ fits }) => fits(session));
+}
+
 export function SessionTable(props: SessionTableProps): ReactNode {
   const { sessions, today, sorting, onSort, chosenId, opens, onChoose } = props;
   const timeZone = useVenue((venue) => venue.timeZone);
@@ -37,6 +47,7 @@ export function SessionTable(props: SessionTableProps): ReactNode {
     title: metricNames[metric],
     figures: true,
     cell: (session) => formatCount(session[metric]),
+    tone: ({ quiet }) => (quiet ? 'quiet' : 'ink'),
     ...sortable(metric),
   });
   const columns: Column<ListedSession>[] = [
@@ -58,17 +69,29 @@ export function SessionTable(props: SessionTableProps): ReactNode {
   ];
 
   const nameOf = (session: ListedSession): string =>
-    formatSession(session, today) + (session.amended ? ', amended' : '');
+    [
+      formatSession(session, today, timeZone),
+      ...tagsOf(session).map(({ word }) => word.toLowerCase()),
+    ].join(', ');
   const caption = (session: ListedSession, chosen: boolean): ReactNode => (
-    <View className="flex-row items-center gap-2">
-      <Prose strong size="xs" tone={chosen ? 'live' : 'ink'} numberOfLines={1} className="shrink">
-        {formatSession(session, today)}
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Prose
+        strong
+        size="xs"
+        tone={chosen ? 'live' : 'ink'}
+        numberOfLines={1}
+        className="max-w-full"
+      >
+        {formatSession(session, today, timeZone)}
       </Prose>
-      {session.amended && (
-        <Prose size="xs" tone="wait">
-          Amended
+      <Prose size="xs" tone="quiet">
+        {formatHours(session, timeZone)}
+      </Prose>
+      {tagsOf(session).map(({ word, tone }) => (
+        <Prose key={word} size="xs" tone={tone}>
+          {word}
         </Prose>
-      )}
+      ))}
       {chosen && opens && (
         <View className="ml-auto flex-row items-center">
           <Prose strong size="xs" tone="live">

@@ -3,6 +3,7 @@ import { FREE_PLAN } from '@vqc/models/limits';
 import { daysBetween, venueDay } from '@vqc/rules';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Pager } from '@/components/pager';
 import { EmptyState } from '@/components/states';
@@ -11,7 +12,9 @@ import { useVenue } from '@/hooks/use-venue';
 import { sessionPath } from '@/lib/paths';
 import { Answer } from '../components/answer';
 import { Columns } from '../components/columns';
-import { HistoryLimit } from '../components/plan-notice';
+import { HistoryLimit, PlanRefusal } from '../components/plan-notice';
+import { SessionLink } from '../components/session-link';
+import { useTableExport } from '../hooks/use-table-export';
 import { Report } from '../report/report';
 import { OverviewCard } from './overview-card';
 import { RangePicker, type RangePickerProps } from './range-picker';
@@ -19,6 +22,7 @@ import { rangeQuery } from './ranges';
 import { RunningCard } from './running-card';
 import { SessionTable, type SortingProps } from './session-table';
 import { sessionsPerPage, useSessions } from './use-sessions';
+import { WeekCard } from './week-card';
 
 interface SessionsTabProps extends RangePickerProps, SortingProps {}
 
@@ -32,9 +36,10 @@ export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): R
       venue.plan === 'free' &&
       daysBetween(venueDay(Date.parse(venue.createdAt), venue), today) >= FREE_PLAN.historyDays,
   }));
-  const { summary, page, turnTo, chosen, choose } = useSessions(rangeQuery(choice, today), sorting);
+  const range = rangeQuery(choice, today);
+  const { summary, page, turnTo, chosen, choose } = useSessions(range, sorting);
+  const nights = useTableExport();
   const [watching, setWatching] = useState(false);
-  const cutShort = hidesOlder && choice.span !== 'week';
   const besideId = watching || !chosen ? runningId : chosen.id;
 
   const open = (sessionId: string): void => router.push(sessionPath(id, sessionId));
@@ -49,61 +54,75 @@ export function SessionsTab({ sorting, onSort, ...picker }: SessionsTabProps): R
 
   const list = (
     <>
-      <RunningCard
-        chosen={twoPanes && besideId === runningId}
-        onOpen={() => (twoPanes ? setWatching(true) : open(runningId))}
-      />
       <RangePicker {...picker} />
       <Answer to={summary}>
         {(data) => (
           <>
-            {cutShort && <HistoryLimit />}
-            {data.bars.length === 0 && (
+            {data.bars.length > 0 && (
+              <OverviewCard
+                summary={data}
+                today={today}
+                chosen={chosen}
+                onChoose={show}
+                onOpen={twoPanes ? undefined : open}
+              />
+            )}
+            {data.spanning && (
+              <SessionLink
+                label="Began earlier, and ran into these days"
+                session={data.spanning}
+                today={today}
+              />
+            )}
+            {data.bars.length === 0 && !data.spanning && (
               <EmptyState
                 icon="chart"
                 title="No sessions here"
                 message="Each reset of the counter ends a session and records it. Try a longer range, or reset after tonight."
               />
             )}
-            {data.bars.length > 0 && (
-              <>
-                <OverviewCard
-                  summary={data}
-                  today={today}
-                  chosen={chosen}
-                  onChoose={show}
-                  onOpen={twoPanes ? undefined : open}
-                />
-                <Card className="pt-1">
-                  <Answer secondary to={page}>
-                    {({ sessions, offset, total }) => (
-                      <>
-                        <SessionTable
-                          sessions={sessions}
-                          today={today}
-                          sorting={sorting}
-                          onSort={onSort}
-                          chosenId={chosen?.id}
-                          opens={!twoPanes}
-                          onChoose={pressRow}
-                        />
-                        <Pager
-                          of="Sessions"
-                          offset={offset}
-                          size={sessionsPerPage}
-                          total={total}
-                          onTurn={turnTo}
-                        />
-                      </>
-                    )}
-                  </Answer>
-                </Card>
-              </>
-            )}
-            {hidesOlder && !cutShort && <HistoryLimit />}
+            {hidesOlder && <HistoryLimit />}
           </>
         )}
       </Answer>
+      <RunningCard
+        chosen={twoPanes && besideId === runningId}
+        onOpen={() => (twoPanes ? setWatching(true) : open(runningId))}
+      />
+      {Boolean(summary.data?.bars.length) && (
+        <Card className="pt-1">
+          <Answer secondary to={page}>
+            {({ sessions, offset, total }) => (
+              <>
+                <SessionTable
+                  sessions={sessions}
+                  today={today}
+                  sorting={sorting}
+                  onSort={onSort}
+                  chosenId={chosen?.id}
+                  opens={!twoPanes}
+                  onChoose={pressRow}
+                />
+                <Pager
+                  of="Sessions"
+                  offset={offset}
+                  size={sessionsPerPage}
+                  total={total}
+                  onTurn={turnTo}
+                />
+              </>
+            )}
+          </Answer>
+          <Button
+            icon="download"
+            label="Export nights"
+            busy={nights.busy}
+            onPress={() => nights.run('nights', { ...range, ...sorting })}
+          />
+          <PlanRefusal error={nights.error} />
+        </Card>
+      )}
+      {summary.data && <WeekCard {...range} />}
     </>
   );
 

@@ -26,7 +26,7 @@ export interface Sessions {
   summary: Loaded<SessionSummary>;
   page: Loaded<SessionPage>;
   turnTo: (offset: number) => void;
-  /** The table's first row, until one is chosen. */
+  /** The table's first night, until one is chosen. */
   chosen: ListedSession | undefined;
   /** Also turns the table to it. */
   choose: (session: ListedSession) => void;
@@ -52,6 +52,7 @@ export function useSessions({ from, to }: RangeQuery, { sort, order }: Sorting):
         ),
       [id, from, to, sort, order, offset, holding],
     ),
+    { pagesOf: range },
   );
 
   const rows = page.data?.sessions ?? [];
@@ -61,7 +62,7 @@ export function useSessions({ from, to }: RangeQuery, { sort, order }: Sorting):
     summary,
     page,
     turnTo: (turnedTo) => setPlace({ offset: turnedTo }),
-    chosen: picked ? (rowOf(picked) ?? picked) : rows[0],
+    chosen: picked ? (rowOf(picked) ?? picked) : (rows.find(({ quiet }) => !quiet) ?? rows[0]),
     choose(session) {
       setPicked(session);
       if (!rowOf(session)) setPlace({ holding: session.id });

@@ -25,7 +25,12 @@ export function DayPicker({ day, today, onPick }: DayPickerProps): ReactNode {
     <View className="w-full max-w-[528px] gap-2 self-center">
       {stacked && date}
       <View className="flex-row items-center justify-between gap-2">
-        <IconButton icon="back" label="Day before" onPress={() => onPick(addDays(day, -1))} />
+        <IconButton
+          repeats
+          icon="back"
+          label="Day before"
+          onPress={() => onPick(addDays(day, -1))}
+        />
         <View className="flex-1">
           {!stacked && date}
           {stacked && (
@@ -35,6 +40,7 @@ export function DayPicker({ day, today, onPick }: DayPickerProps): ReactNode {
           )}
         </View>
         <IconButton
+          repeats
           icon="forward"
           label="Day after"
           disabled={day >= today}

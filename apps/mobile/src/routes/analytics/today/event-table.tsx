@@ -11,7 +11,7 @@ import { api } from '@/lib/stores';
 import { Answer } from '../components/answer';
 import { type Column, Table } from '../components/table';
 import { useHistory } from '../hooks/use-history';
-import { formatClock } from '../wording';
+import { formatClock, formatDevice } from '../wording';
 
 const limit = 25;
 
@@ -34,7 +34,7 @@ export function EventTable({ day, live }: EventTableProps): ReactNode {
     () => api.listEvents({ id }, { date: day, offset, limit }),
     [id, day, offset],
   );
-  const page = useHistory(load, live);
+  const page = useHistory(load, { live, pagesOf: day });
 
   const columns: Column<ListedEvent>[] = [
     { title: 'Timestamp', cell: ({ at }) => formatSecond(at, timeZone) },
@@ -45,7 +45,13 @@ export function EventTable({ day, live }: EventTableProps): ReactNode {
       figures: true,
       cell: ({ presentAfter }) => formatCount(presentAfter),
     },
-    { title: 'Device', wrapAt: 8, figures: true, cell: ({ device }) => device },
+    {
+      title: 'Device',
+      wrapAt: 9,
+      figures: true,
+      cell: ({ device, deviceId }) =>
+        formatDevice({ deviceId, name: device === deviceId ? null : device }),
+    },
   ];
 
   return (

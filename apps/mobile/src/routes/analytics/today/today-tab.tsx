@@ -7,7 +7,8 @@ import { api } from '@/lib/stores';
 import { OccupancyCard } from '../charts/occupancy-card';
 import { Answer } from '../components/answer';
 import { Columns } from '../components/columns';
-import { PeriodTable } from '../components/period-table';
+import { TableCard } from '../components/paged-table';
+import { periodsPerPage, periodTable } from '../components/period-table';
 import { HistoryLimit } from '../components/plan-notice';
 import { Stats } from '../components/stats';
 import { useHistory } from '../hooks/use-history';
@@ -31,7 +32,7 @@ export function TodayTab({ day, today, onPick }: DayPickerProps): ReactNode {
     dayStartHour,
   }));
   const load = useCallback(() => api.getAnalytics({ id }, { from: day, to: day }), [id, day]);
-  const analytics = useHistory(load, day === today);
+  const analytics = useHistory(load, { live: day === today });
   const dayName = `${formatDay(day, 'UTC')} · from ${String(dayStartHour).padStart(2, '0')}:00, ${timeZone}`;
 
   return (
@@ -56,11 +57,12 @@ export function TodayTab({ day, today, onPick }: DayPickerProps): ReactNode {
                       ]}
                     />
                   </Card>
-                  <OccupancyCard points={data.occupancy} resolution="quarter" timeZone={timeZone} />
-                  <PeriodTable
-                    periods={hours}
-                    unit="Hour"
-                    nameOf={(at) => formatClock(at, timeZone)}
+                  <OccupancyCard
+                    curve={{ points: data.occupancy, resolution: 'quarter', timeZone }}
+                  />
+                  <TableCard
+                    size={periodsPerPage}
+                    {...periodTable(hours, 'Hour', (at) => formatClock(at, timeZone))}
                   />
                 </>
               }
