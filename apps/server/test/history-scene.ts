@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, vi } from 'vitest';
+import { catchUpHistory } from '../src/features/history/upkeep';
 import { startTestServer, type TestServer } from './harness';
 import { newVenue, ok } from './people';
 
 export const iso = (at) => new Date(at).toISOString();
+export const codeOf = async (call) => (await call)[0]?.code;
+export const pluck = (rows, field) => rows.map((row) => row[field]);
 
 /** A server for this file, on a clock that stands still until a test sets it. */
 export function useHistoryServer() {
@@ -37,10 +40,27 @@ export function useHistoryServer() {
       setTime,
       upgrade,
       deliver,
-      async pressAt(at, delta, deviceId?) {
+      /** Counts any number of people in or out, and returns the last press's result. */
+      async pressAt(at, people, deviceId?) {
         setTime(at);
-        return deliver({ kind: delta > 0 ? 'in' : 'out', delta }, deviceId);
+        const kind = people > 0 ? 'in' : 'out';
+        for (let left = Math.abs(people); ; left -= 20) {
+          const delta = Math.sign(people) * Math.min(20, left);
+          const result = await deliver({ kind, delta }, deviceId);
+          if (left <= 20) return result;
+        }
       },
+      recountAt(at, present) {
+        setTime(at);
+        return ok(api.recount(venue, { present, deviceId: 'main' }));
+      },
+      changeAt(at, changes) {
+        setTime(at);
+        return ok(api.changeVenue(venue, changes));
+      },
+      sumUp: () => catchUpHistory(server.running.context, Infinity),
+      list: async (query?) => (await ok(api.listSessions(venue, query))).sessions,
+      summary: (query?) => ok(api.getSessionSummary(venue, query)),
       async resetAt(at) {
         setTime(at);
         return (await ok(api.reset(venue))).session;

@@ -1,4 +1,4 @@
-import type { ListedSession, SessionRecord } from '@vqc/models';
+import type { ListedSession } from '@vqc/models';
 import { type VenueClock, venueDay } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
 import { iso } from '../../core/time';
@@ -42,8 +42,11 @@ export async function saveAmendments(draft: Draft): Promise<void> {
     await saveSession(draft, session.id, session);
 }
 
-export function sessionView(session: EndedSession): SessionRecord {
+/** The night is not stored, so that it follows a change of the venue's zone or start of day. */
+export function sessionRecord(session: RecordedSession, clock: VenueClock): ListedSession {
   const { id, venueId, entries, exits, peak, presentAtEnd, name, note } = session;
+  const { capacity, overCapacityMs, mostOver } = session;
+  const night = venueDay(session.openedAt, clock);
   return {
     id,
     venueId,
@@ -57,15 +60,6 @@ export function sessionView(session: EndedSession): SessionRecord {
     amended: session.amended === 1,
     name,
     note,
-  };
-}
-
-/** The night is not stored, so that it follows a change of the venue's zone or start of day. */
-export function sessionRecord(session: RecordedSession, clock: VenueClock): ListedSession {
-  const { entries, exits, peak, capacity, overCapacityMs, mostOver } = session;
-  const night = venueDay(session.openedAt, clock);
-  return {
-    ...sessionView(session),
     openedAt: iso(session.openedAt),
     closedAt: iso(session.closedAt),
     night,

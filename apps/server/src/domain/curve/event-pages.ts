@@ -50,3 +50,18 @@ export async function* eventPages<Column extends keyof EventRow>(
     last = end;
   }
 }
+
+/** When the last recount of a span was made, struck ones aside. */
+export async function lastRecountIn(db: Db, span: EventSpan): Promise<number | null> {
+  const recount = await db
+    .selectFrom('events')
+    .select('at')
+    .where('venueId', '=', span.venueId)
+    .where((event) => event.between('at', span.from, span.to - 1))
+    .where('kind', '=', 'recount')
+    .where('undoneAt', 'is', null)
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return recount?.at ?? null;
+}

@@ -1,23 +1,22 @@
 import { HOUR_MS } from '@vqc/models/limits';
+import { NIGHT_PAUSE_MS } from '@vqc/rules';
 import type { NightColumns } from '../../db/tables';
 import { type Point, peopleOf, type Step, setsCount } from './walk';
 
-/** After this long with no press, counting has stopped. */
-export const PAUSE_MS = 4 * HOUR_MS;
 /** A reset this soon after the last press comes from someone who is still at the door. */
 const PROMPT_RESET_MS = HOUR_MS;
-/** In people: a stretch is a few stray presses up to the first, and can be up to the second. */
+/** In people: a spell is a few stray presses up to the first, and can be up to the second. */
 const STRAY = { always: 5, atMost: 25 };
 
 /** Presses and recounts with no pause between them. */
-interface Stretch {
+interface Spell {
   first: number;
   last: number;
   raised: number;
   exits: number;
 }
 
-/** Time above one capacity. A new stretch begins another, so that strays can be left out. */
+/** Time above one capacity. A new spell begins another, so that strays can be left out. */
 interface Excess {
   from: number;
   to: number | null;
@@ -26,7 +25,7 @@ interface Excess {
 }
 
 export interface Activity {
-  stretches: Stretch[];
+  spells: Spell[];
   excesses: Excess[];
 }
 
@@ -40,26 +39,26 @@ export interface Night extends NightColumns {
   breaches: NightBreach[];
 }
 
-/** Returns whether the step begins a stretch. */
-function noteStretch(stretches: Stretch[], step: Step, change: number): boolean {
+/** Returns whether the step begins a spell. */
+function noteSpell(spells: Spell[], step: Step, change: number): boolean {
   const people = peopleOf(step);
   if (step.kind === 'reset' || (change === 0 && people === 0 && !setsCount(step))) return false;
-  const newest = stretches.at(-1);
-  const begins = !newest || step.at - newest.last >= PAUSE_MS;
-  const stretch = begins ? { first: step.at, last: step.at, raised: 0, exits: 0 } : newest;
-  if (begins) stretches.push(stretch);
-  stretch.last = step.at;
-  stretch.raised += Math.max(0, change);
-  stretch.exits += Math.max(0, -people);
+  const newest = spells.at(-1);
+  const begins = !newest || step.at - newest.last >= NIGHT_PAUSE_MS;
+  const spell = begins ? { first: step.at, last: step.at, raised: 0, exits: 0 } : newest;
+  if (begins) spells.push(spell);
+  spell.last = step.at;
+  spell.raised += Math.max(0, change);
+  spell.exits += Math.max(0, -people);
   return begins;
 }
 
 export function noteActivity(activity: Activity, step: Step, point: Point, change: number): void {
   const { level, capacity } = point;
-  const beginsStretch = noteStretch(activity.stretches, step, change);
+  const beginsSpell = noteSpell(activity.spells, step, change);
   const newest = activity.excesses.at(-1);
   if (newest?.to === null) {
-    if (level > capacity && capacity === newest.capacity && !beginsStretch) {
+    if (level > capacity && capacity === newest.capacity && !beginsSpell) {
       newest.most = Math.max(newest.most, level);
       return;
     }
@@ -68,21 +67,24 @@ export function noteActivity(activity: Activity, step: Step, point: Point, chang
   if (level > capacity) activity.excesses.push({ from: step.at, to: null, most: level, capacity });
 }
 
-function withoutStrays(stretches: Stretch[]): Stretch[] {
-  const sizeOf = ({ raised, exits }: Stretch): number => Math.max(raised, exits);
-  const busiest = Math.max(...stretches.map(sizeOf));
-  return stretches.filter((stretch) => {
-    const size = sizeOf(stretch);
+function withoutStrays(spells: Spell[]): Spell[] {
+  const sizeOf = ({ raised, exits }: Spell): number => Math.max(raised, exits);
+  const busiest = Math.max(...spells.map(sizeOf));
+  return spells.filter((spell) => {
+    const size = sizeOf(spell);
     if (size === busiest || size > STRAY.atMost) return true;
     return size > STRAY.always ? size >= busiest / 10 : size > busiest / 2;
   });
 }
 
-/** Joins the excesses that follow on from one another. */
-function breachesOf(excesses: Excess[], closedAt: number, end: number): NightBreach[] {
+/** Joins the excesses that follow on from one another. One with no end lasts to `overUntil`. */
+function breachesOf(excesses: Excess[], closedAt: number, overUntil: number): NightBreach[] {
   const breaches: NightBreach[] = [];
   for (const { from, to, most, capacity } of excesses) {
-    const ending = { to: Math.min(to ?? end, closedAt), countingStopped: (to ?? end) > closedAt };
+    const ending = {
+      to: Math.min(to ?? overUntil, closedAt),
+      countingStopped: (to ?? overUntil) > closedAt,
+    };
     const worst = { capacity, mostOver: most - capacity };
     const before = breaches.at(-1);
     if (before?.to === from) {
@@ -101,18 +103,24 @@ export function nightOf(
   curve: Activity & { to: number; capacityAtPeak: number },
   state: 'ended' | 'running',
 ): Night {
-  const counting = withoutStrays(curve.stretches);
+  const counting = withoutStrays(curve.spells);
   const openedAt = counting[0]?.first ?? curve.to;
   const lastPressAt = counting.at(-1)?.last ?? curve.to;
-  const excesses = curve.excesses.filter(({ from }) => from >= openedAt && from <= lastPressAt);
+  const excesses: Excess[] = [];
+  for (const excess of curve.excesses) {
+    const { from } = excess;
+    const goesOn = from === excesses.at(-1)?.to && from - lastPressAt < NIGHT_PAUSE_MS;
+    if (from >= openedAt && (from <= lastPressAt || goesOn)) excesses.push(excess);
+  }
 
   // An excess outlasts the last press if it soon ends by itself: by a new capacity, or the reset.
   const last = excesses.at(-1);
   const overUntil = last ? Math.max(lastPressAt, last.to ?? curve.to) : lastPressAt;
-  const soonMs = last?.to === null && state === 'ended' ? PROMPT_RESET_MS : PAUSE_MS;
+  const soonMs = last?.to === null && state === 'ended' ? PROMPT_RESET_MS : NIGHT_PAUSE_MS;
   const closedAt = overUntil - lastPressAt < soonMs ? overUntil : lastPressAt;
 
-  const breaches = breachesOf(excesses, closedAt, curve.to);
+  const counted = excesses.filter(({ from }) => from <= closedAt);
+  const breaches = breachesOf(counted, closedAt, state === 'ended' ? Infinity : curve.to);
   const { capacity, mostOver } = breaches.reduce(
     (worst, breach) => (breach.mostOver > worst.mostOver ? breach : worst),
     { capacity: curve.capacityAtPeak, mostOver: 0 },

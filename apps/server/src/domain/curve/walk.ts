@@ -5,8 +5,8 @@ import { type EventSpan, eventPages } from './event-pages';
 /** The curve just after a step. */
 export interface Point {
   /**
-   * The running sum, from 0 in each session. It may dip below 0 when an exit was made before the
-   * entry that covered it. Only `drawnLevel` hides that, so that the sum still ends on the count.
+   * The running sum, from 0 in each session. Events stored in format 1 can take it below 0, which
+   * only `drawnLevel` hides, so that the sum still ends on the count.
    */
   level: number;
   capacity: number;

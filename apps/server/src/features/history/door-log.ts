@@ -1,7 +1,7 @@
 import type { Correction } from '@vqc/models';
+import { NIGHT_PAUSE_MS } from '@vqc/rules';
 import type { EventRow } from '../../db/tables';
 import type { TimeRange } from '../../domain/curve/event-pages';
-import { PAUSE_MS } from '../../domain/curve/night';
 import { type CurveEvent, drawnLevel, type Point, peopleOf } from '../../domain/curve/walk';
 
 export const LOGGED_COLUMNS = ['deviceId', 'userId', 'refused', 'late'] as const;
@@ -42,13 +42,13 @@ export function emptyLog(startedAt: number): DoorLog {
 function shiftOf({ shifts }: DoorLog, { deviceId, userId, at }: LoggedEvent): Shift {
   const ofDoor = shifts.get(deviceId) ?? [];
   const newest = ofDoor.findLast((shift) => shift.userId === userId);
-  if (newest && at - newest.last < PAUSE_MS) return newest;
+  if (newest && at - newest.last < NIGHT_PAUSE_MS) return newest;
   const shift = { deviceId, userId, first: at, last: at, entries: 0, exits: 0 };
   shifts.set(deviceId, [...ofDoor, shift]);
   return shift;
 }
 
-export function logEvent(log: DoorLog, event: LoggedEvent): void {
+export function addToLog(log: DoorLog, event: LoggedEvent): void {
   log.events += 1;
   if (event.kind === 'recount') log.correctedAt.recount.add(event.at);
   if (event.kind === 'recount' || event.kind === 'undo') return;
@@ -68,7 +68,7 @@ export function logWaiting({ waited }: DoorLog, waits: TimeRange[], to: number, 
   const from = waited.until;
   waited.until = to;
   // A line that nobody ended outlasts the counting, as does the count left standing.
-  const isCounting = to - from < PAUSE_MS;
+  const isCounting = to - from < NIGHT_PAUSE_MS;
   for (let wait = waits.at(-1); wait && wait.from < to; wait = waits.at(-1)) {
     const ms = isCounting ? Math.max(0, Math.min(to, wait.to) - Math.max(from, wait.from)) : 0;
     waited.ms += ms;

@@ -1,10 +1,9 @@
 import type { Resolution, SessionReport } from '@vqc/models';
 import { DAY_MS, HOUR_MS } from '@vqc/models/limits';
-import { daysBetween } from '@vqc/rules';
+import { daysBetween, NIGHT_PAUSE_MS } from '@vqc/rules';
 import { iso } from '../../core/time';
 import { daysLater, hourStart, periodsIn } from '../../domain/curve/clock';
 import type { TimeRange } from '../../domain/curve/event-pages';
-import { PAUSE_MS } from '../../domain/curve/night';
 import { horizon, type Scope } from './range';
 import { figuresIn } from './timeline';
 import type { WalkedSession } from './walked-session';
@@ -31,7 +30,7 @@ export function moved({ from, to }: TimeRange, days: number, timeZone: string): 
 function daysApart(own: WalkedSession, other: WalkedSession): number {
   const apartMs = own.night.openedAt - other.night.openedAt;
   const nearest = Math.round(apartMs / DAY_MS);
-  if (Math.abs(apartMs - nearest * DAY_MS) < PAUSE_MS) return nearest;
+  if (Math.abs(apartMs - nearest * DAY_MS) < NIGHT_PAUSE_MS) return nearest;
   return daysBetween(other.session.night, own.session.night);
 }
 
@@ -67,7 +66,7 @@ export function listPeriods(
 ): Pick<SessionReport, 'periods' | 'periodResolution'> {
   const { session, night, curve, timeline } = walked;
   const periodResolution = resolutionFor(drawnSpan(walked, scope)) === 'day' ? 'day' : 'hour';
-  const [first, last] = [curve.stretches[0], curve.stretches.at(-1)];
+  const [first, last] = [curve.spells[0], curve.spells.at(-1)];
   if (!first || !last) return { periods: [], periodResolution };
 
   const openUntil = session.closedAt ? Math.min(night.closedAt + 1, curve.to) : curve.to;

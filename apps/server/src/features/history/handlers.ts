@@ -3,18 +3,18 @@ import { planLimit } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
 import { venuePlan } from '../../domain/access/plans';
 import type { Context } from '../../domain/context';
-import { sessionStartedBy } from '../../domain/count/sessions';
 import { withSettledCurve } from '../../domain/count/settled-curve';
 import { giveWay } from '../../domain/curve/event-pages';
 import { venueIdsOf } from '../../domain/venue/lookup';
 import type { Handlers, Sender } from '../call';
 import { readAnalytics } from './analytics';
 import { exportEvents, exportNights, exportSessions } from './csv';
-import { changeWords, findRecount, strikeOut } from './edits';
 import { listEvents } from './events';
+import { changeWords } from './naming';
 import type { Scope } from './range';
 import { reportSession } from './report';
 import { findSession, listSessions } from './sessions';
+import { findRecount, strikeOut } from './strike';
 import { summarize } from './summary';
 import { dateOldSessions } from './upkeep';
 import { readWeekPattern } from './week-pattern';
@@ -87,19 +87,13 @@ export function historyHandlers(context: Context): Handlers<HistoryCall> {
       });
     },
 
-    async strikeRecount(call) {
-      const { id, eventId } = call.params;
-      const by = { userId: call.caller.ownerId, reason: cleanName(call.input.reason) };
-      const scope = await scopeOf(call);
-      const { at } = await findRecount(scope, eventId);
-      const command = await withSettledCurve(context, id, at, async (draft) => {
-        const locked = { ...scope, db: await draft.query() };
-        const recount = await findRecount(locked, eventId);
-        const holder = await sessionStartedBy(locked.db, id, recount.at);
-        await strikeOut(draft, await findSession(locked, holder?.id ?? ''), recount, by);
-        return {};
-      });
-      return call.write(command);
+    async strikeRecount({ params: { id, eventId }, caller, input, write }) {
+      const by = { userId: caller.ownerId, reason: cleanName(input.reason) };
+      const { at } = await findRecount(db, id, eventId);
+      await write(
+        await withSettledCurve(context, id, at, (draft) => strikeOut(draft, eventId, by)),
+      );
+      return {};
     },
   };
 }

@@ -1,7 +1,9 @@
 import type { SessionReport } from '@vqc/models';
+import { NIGHT_PAUSE_MS } from '@vqc/rules';
 import { iso, isoOrNull } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
 import { readAuthorNames } from '../../domain/access/names';
+import { silencesIn } from '../../domain/count/silences';
 import { listCorrections } from './corrections';
 import { readDoorNames } from './door-names';
 import { drawCurve, listPeriods } from './graph';
@@ -12,7 +14,7 @@ import { type WalkedSession, walkSession } from './walked-session';
 async function reportDoors(
   scope: Scope,
   state: VenueState,
-  { log, night }: WalkedSession,
+  { session, curve, log, night }: WalkedSession,
 ): Promise<Pick<SessionReport, 'doors' | 'shifts' | 'silences'>> {
   const earliest = horizon(scope);
   const names = await readDoorNames(scope);
@@ -22,8 +24,9 @@ async function reportDoors(
     scope.db,
     shifts.map(({ userId }) => userId),
   );
-  const open = { from: Math.max(night.openedAt, earliest), to: night.closedAt };
-  const silences: { deviceId: string; from: number; to: number | null }[] = state && open ? [] : []; // SILENCES
+  const closedAt = session.closedAt ? night.closedAt : curve.to;
+  const open = { from: Math.max(night.openedAt, earliest), to: closedAt };
+  const silences = session.quiet ? [] : await silencesIn(scope.db, state, open, scope.now);
 
   return {
     doors: [...log.shifts]
@@ -46,7 +49,8 @@ async function reportDoors(
     silences: silences.map(({ deviceId, from, to }) => ({
       ...door(deviceId),
       from: iso(from),
-      to: isoOrNull(to),
+      // The server signs off a door that never came back, once the night is over.
+      to: to === null || to >= closedAt + NIGHT_PAUSE_MS ? null : iso(to),
     })),
   };
 }
@@ -73,8 +77,8 @@ export async function reportSession(
     noteLocked: row.noteRole === 'admin',
     resetByName: resetter?.name ?? null,
     resetByEmail: resetter?.email ?? null,
-    firstPressAt: isoOrNull(curve.stretches[0]?.first ?? null),
-    lastPressAt: isoOrNull(curve.stretches.at(-1)?.last ?? null),
+    firstPressAt: isoOrNull(curve.spells[0]?.first ?? null),
+    lastPressAt: isoOrNull(curve.spells.at(-1)?.last ?? null),
     peakAt: isoOrNull(curve.peakAt),
     capacityAtPeak: curve.capacityAtPeak,
     overCapacityMs: night.overCapacityMs,

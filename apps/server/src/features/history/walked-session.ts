@@ -1,12 +1,13 @@
 import type { ReportedSession } from '@vqc/models';
+import { NIGHT_PAUSE_MS } from '@vqc/rules';
 import { LRUCache } from 'lru-cache';
 import type { SessionRow } from '../../db/tables';
 import { sessionRecord } from '../../domain/count/session-records';
 import { type Curve, curveStartingAt, followCurve, UNSETTLED_MS } from '../../domain/curve/curve';
 import type { TimeRange } from '../../domain/curve/event-pages';
-import { type Night, nightOf, PAUSE_MS } from '../../domain/curve/night';
+import { type Night, nightOf } from '../../domain/curve/night';
 import { drawnLevel, isTurn } from '../../domain/curve/walk';
-import { type DoorLog, emptyLog, LOGGED_COLUMNS, logEvent, logWaiting } from './door-log';
+import { addToLog, type DoorLog, emptyLog, LOGGED_COLUMNS, logWaiting } from './door-log';
 import { type LineHistory, readLine } from './line-report';
 import { endOfNow, horizon, type Scope } from './range';
 import { findSession } from './sessions';
@@ -41,7 +42,7 @@ async function walkOn(scope: Scope, known: Walk, to: number, waits: TimeRange[])
     signal: scope.signal,
     see(step, before) {
       logWaiting(log, ahead, step.at, before);
-      if (!isTurn(step)) logEvent(log, step);
+      if (!isTurn(step)) addToLog(log, step);
     },
   });
   return { curve, log };
@@ -80,8 +81,8 @@ function runningView(scope: Scope, row: SessionRow, walk: Walk, night: Night): R
     ...record,
     endedAt: null,
     resetBy: null,
-    openedAt: curve.stretches.length > 0 ? record.openedAt : null,
-    closedAt: curve.to - night.closedAt >= PAUSE_MS ? record.closedAt : null,
+    openedAt: curve.spells.length > 0 ? record.openedAt : null,
+    closedAt: curve.to - night.closedAt >= NIGHT_PAUSE_MS ? record.closedAt : null,
   };
 }
 

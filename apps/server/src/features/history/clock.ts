@@ -1,1 +1,0 @@
-export { dayStart } from '../../domain/curve/clock';
