@@ -47,6 +47,7 @@ test('an owner, a second door and three guests get through a night', async ({
 
   await tab(owner, 'Queue').click();
   await button(owner, 'Open queue').click();
+  await button(owner, 'Only while full').click();
   await button(owner, 'Show the QR').click();
   const path = await addressIn(owner, 'QR to join the line');
   await button(owner, 'Close').click();

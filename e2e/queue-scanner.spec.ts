@@ -1,23 +1,8 @@
-import type { Page } from '@playwright/test';
 import { OUT_OF_VIEW_MS } from '@vqc/stores/line/sightings';
 import { leave, openLine } from '../apps/server/test/queue-scene';
 import { expect, expectAccessible, ok, screenOf, test } from './support';
 import { button } from './support/queue-locators';
-
-const [GREEN, AMBER, RED] = ['rgb(61, 220, 132)', 'rgb(255, 190, 46)', 'rgb(255, 82, 51)'];
-
-async function expectResult(page: Page, title: string | RegExp, colour?: string) {
-  const verdict = page.getByTestId('verdict');
-  await expect(verdict.getByRole('heading')).toHaveText(title);
-  if (colour) await expect(verdict).toHaveCSS('background-color', colour);
-  return verdict;
-}
-
-async function enterByHand(page: Page, number: string, lastFour: string) {
-  await page.getByLabel('Ticket number').fill(number);
-  await page.getByLabel('Last four').fill(lastFour);
-  await button(page, 'Check ticket').click();
-}
+import { AMBER, enterByHand, expectResult, GREEN, RED } from './support/scan';
 
 test('the scanner stays open from guest to guest, and asks once for each', async ({
   server,

@@ -1,4 +1,4 @@
-/** Claims the server's join and invite links. The systems allow that only for HTTPS. */
+/** Claims the server's join, invite and pass links. The systems allow that only for HTTPS. */
 function withServerLinks(config, serverUrl) {
   if (!serverUrl?.startsWith('https://')) return config;
   const host = new URL(serverUrl).hostname;
@@ -6,7 +6,11 @@ function withServerLinks(config, serverUrl) {
     action: 'VIEW',
     autoVerify: true,
     category: ['BROWSABLE', 'DEFAULT'],
-    data: ['/j/', '/app/invite/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    data: ['/j/', '/app/invite/', '/app/pass/'].map((pathPrefix) => ({
+      scheme: 'https',
+      host,
+      pathPrefix,
+    })),
   };
   return {
     ...config,

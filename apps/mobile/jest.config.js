@@ -35,6 +35,8 @@ function project(platform) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/styles.js',
       ...preset.moduleNameMapper,
+      // The same encoder, in a build that Jest can load.
+      '^lean-qr/nano$': 'lean-qr',
       // Node's builds, so that screens reach a real server.
       '^axios$': packageFile('axios', '../../packages/api', 'dist/node/axios.cjs'),
       '^ws$': packageFile('ws', '.', 'index.js'),

@@ -28,9 +28,12 @@ beforeAll(() => {
 });
 afterAll(() => fs.rmSync(copy, { recursive: true }));
 
-test('iOS asks only for the camera, and says why', () => {
+test('iOS asks only for the camera and the local network, and says why', () => {
   const plist = read('ios/QueueCounter/Info.plist');
-  expect(all(plist, /<key>(\w+UsageDescription)</g)).toEqual(['NSCameraUsageDescription']);
+  expect(all(plist, /<key>(\w+UsageDescription)</g)).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription',
+  ]);
   expect(plist).toContain('The camera scans the QR codes');
   expect(plist).not.toContain('UIBackgroundModes');
 });
@@ -56,6 +59,7 @@ test("both claim the link scheme and the server's links", () => {
   expect(manifest).toContain('android:scheme="queuecounter"');
   expect(all(manifest, /android:host="door.example.com" android:pathPrefix="(.*?)"/g)).toEqual([
     '/app/invite/',
+    '/app/pass/',
     '/j/',
   ]);
   expect(read('ios/QueueCounter/Info.plist')).toContain('<string>queuecounter</string>');

@@ -1,8 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { palettes } from '@vqc/ui/palette';
-import { BackHandler, DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
+import {
+  Appearance,
+  BackHandler,
+  DeviceEventEmitter,
+  Modal,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 import { colorScheme } from 'react-native-css';
-import { heading, newOwner, openApp, tap, type } from './support/app';
+import { heading, newOwner, ok, openApp, tap, type } from './support/app';
 
 const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 /** Larger than all of a screen's own spacing, so that an inset taken twice stands out. */
@@ -76,6 +83,54 @@ test('classes become native styles, with a 16-point rem, and follow dark mode', 
   await act(async () => colorScheme.set('dark'));
   expect(title).toHaveStyle({ color: palettes.dark.ink });
   await act(async () => colorScheme.set('light'));
+});
+
+test('the theme switch sets the appearance of the whole app', async () => {
+  const setScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const { user, venue } = await newOwner();
+  openApp(`/venues/${venue.id}/settings`, user);
+  await tap('Dark', 'radio');
+  expect(setScheme).toHaveBeenLastCalledWith('dark');
+  await tap('System', 'radio');
+  expect(setScheme).toHaveBeenLastCalledWith('unspecified');
+});
+
+test('a second tap hits neither the same button nor the pad beneath, and a later one does', async () => {
+  const { user, api, venue } = await newOwner();
+  const reaches = (figures) =>
+    waitFor(async () => expect(await ok(api.getVenue(venue))).toMatchObject(figures));
+  const touch = (timestamp, pageX = 50) => ({
+    timestamp,
+    pageX,
+    pageY: 600,
+    locationX: pageX,
+    locationY: 20,
+    identifier: 0,
+  });
+  const press = async (name, nativeEvent, role = 'button') =>
+    fireEvent.press(await screen.findByRole(role, { name }), { nativeEvent });
+  const land = (...changedTouches) =>
+    fireEvent(screen.getByTestId('touch-layer'), 'touchStart', { nativeEvent: { changedTouches } });
+  openApp(`/venues/${venue.id}/counter`, user);
+  await screen.findByText('Live');
+  fireEvent(screen.getByTestId('pad'), 'layout', { nativeEvent: { layout: SCREEN } });
+
+  await tap('Recount');
+  await type('People inside', '10');
+  await press('Set the count', touch(1000));
+  await waitFor(() => expect(screen.queryByLabelText('People inside')).toBeNull());
+  land(touch(1150));
+  land(touch(1200, 300));
+  land(touch(1500));
+  land(touch(1550));
+  await screen.findByText('7 free');
+  await reaches({ present: 13 });
+
+  await tap('Settings', 'tab');
+  for (const at of [2000, 2150]) await press('Hardware scanner', touch(at), 'switch');
+  expect(screen.getByRole('switch', { name: 'Hardware scanner' })).toBeChecked();
+  for (const at of [3000, 3150]) await press('Increase step', touch(at));
+  expect(screen.getByLabelText('Step')).toHaveTextContent(/3$/);
 });
 
 test('the back button closes a sheet, asks before dropping a form, and ends at the Counter', async () => {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@vqc/models/limits';
+import { dateFormat } from '@vqc/rules';
 
 type Instant = string | number | Date;
 
@@ -8,7 +9,7 @@ const dateFormats = new Map<string, Intl.DateTimeFormat>();
 /** Formats are kept, because making one costs far more than using it and lists use hundreds. */
 function formatInstant(at: Instant, options: Intl.DateTimeFormatOptions): string {
   const key = JSON.stringify(options);
-  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat('en-GB', options);
+  const format = dateFormats.get(key) ?? dateFormat('en-GB', options);
   dateFormats.set(key, format);
   return format.format(new Date(at));
 }

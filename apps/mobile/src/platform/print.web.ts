@@ -15,7 +15,7 @@ function putAway(): void {
  * Puts a document on paper in place of the app. A frame will not do, since Chrome on Android prints the
  * page around it. A shadow root keeps the document's styles and the app's apart.
  */
-function layOut(html: string): void {
+function layOut(html: string): ShadowRoot {
   putAway();
   const printout = document.body.appendChild(document.createElement('div'));
   printout.id = 'printout';
@@ -29,10 +29,12 @@ function layOut(html: string): void {
   printout.appendChild(document.createElement('style')).append(ON_PAPER_ALONE, ...pageRules);
   // Android fires `afterprint` at once, and lays the page out anew for each choice in its dialog.
   addEventListener('pointerdown', putAway, { capture: true, once: true });
+  return shadow;
 }
 
 export async function printPage(html: string): Promise<void> {
-  layOut(html);
+  const pictures = [...layOut(html).querySelectorAll('img')];
+  await Promise.all(pictures.map((picture) => picture.decode()));
   print();
 }
 

@@ -6,10 +6,12 @@ import { Banner } from '@/components/banner';
 import { QrCamera } from '@/components/qr-camera';
 import { Screen } from '@/components/screen';
 import { BAR_GROWTH, TextGrowth } from '@/components/text';
+import { useDoorDuty } from '@/hooks/use-door-duty';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useConnection, usePresses, useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { ScannerKeys } from '@/platform/scanner-keys';
+import { DoorCalling } from '@/routes/queue/components/door-calling';
 import { CountKeys } from './components/count-keys';
 import { LastParty } from './components/last-party';
 import { ManualEntry } from './components/manual-entry';
@@ -25,6 +27,7 @@ export function ScanRoute(): ReactNode {
   const pendingNote = unsent > 0 ? ` ${formatQuantity(unsent, 'press', 'presses')} pending.` : '';
   const onCode = (token: string): Promise<void> => check({ token });
   useKeepAwake();
+  useDoorDuty();
 
   return (
     <Screen
@@ -49,6 +52,7 @@ export function ScanRoute(): ReactNode {
         <TextGrowth value={BAR_GROWTH}>
           <LastParty scanner={scanner} />
           <CountKeys />
+          <DoorCalling />
         </TextGrowth>
       </View>
       <ScannerKeys onCode={onCode} />

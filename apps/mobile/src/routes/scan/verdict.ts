@@ -1,5 +1,6 @@
 import type { ScanResult } from '@vqc/models';
 import type { Scan } from '@vqc/stores/line/scanner';
+import { formatDoor } from '@vqc/ui/counter-words';
 import { formatCount, formatDay, formatTicketNumber, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
 
@@ -12,7 +13,7 @@ export interface Verdict {
 }
 
 function refusal(
-  { reason, usedAt, usedDoor }: ScanResult,
+  { reason, usedAt, usedDoor, usedDeviceId }: ScanResult,
   timeZone: string,
   tonightSince: number,
 ): string {
@@ -23,7 +24,8 @@ function refusal(
   if (!usedAt) return 'Already used';
   const day = Date.parse(usedAt) < tonightSince ? ` on ${formatDay(usedAt, timeZone)}` : '';
   const used = `Already used${day} at ${formatTime(usedAt, timeZone)}`;
-  return usedDoor ? `${used}, ${usedDoor}` : used;
+  if (!usedDeviceId) return used;
+  return `${used}, ${formatDoor({ name: usedDoor ?? null, deviceId: usedDeviceId })}`;
 }
 
 /** What the door reads at arm's length. */
