@@ -11,9 +11,9 @@ import {
   test,
   typeByKeyboard,
 } from './support';
+import { button } from './support/by-name';
 import { tab } from './support/queue-locators';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const DAY_MS = 86_400_000;
 
 test('an invite is made and used by keyboard alone, survives sign-in and works once', async ({
@@ -94,8 +94,10 @@ test('a role change shows at once, and staff reach no administrator screen', asy
 
   await button(admin.page, `Change role of ${member.email}`).click();
   await button(admin.page, 'Make administrator').click();
+  await server.run('plan', 'grant', owner.email);
   await tab(page, 'Staff').click();
   await button(page, `Change role of ${owner.email}`).click();
+  await expect(page.getByText('The venue drops to Free')).toBeVisible();
   await button(page, 'Make staff').click();
   await expect(admin.page).toHaveURL(/\/counter$/);
   await expect(tab(admin.page, 'Staff')).toHaveCount(0);
@@ -147,7 +149,6 @@ test('a real server says that purchases are not set up, and shows a granted plan
   await expect(button(page, 'Upgrade to Pro')).toHaveCount(0);
   await expectAccessible(page);
   await server.run('plan', 'grant', owner.email);
-  await page.reload();
   await expect(page.getByText('2 of unlimited')).toBeVisible();
 });
 
@@ -161,10 +162,8 @@ test.describe('on the stand-in', () => {
     const { owner, venue } = await newVenue(server);
     const { page } = await device({ user: owner, path: '/app/venues' });
     await button(page, '+ New venue').click();
-    await page.getByLabel('Name').fill('Annex');
-    await page.getByLabel('Max capacity').fill('40');
-    await button(page, 'Create venue').click();
     await expect(page.getByText('The free plan has 1 venue')).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
     await expectAccessible(page);
     await button(page, 'See plans').click();
     await button(page, 'Restore purchases').click();
@@ -177,6 +176,8 @@ test.describe('on the stand-in', () => {
     expect(await (await restored).json()).toEqual({ plan: 'pro' });
 
     await button(page, 'Back').click();
+    await page.getByLabel('Name').fill('Annex');
+    await page.getByLabel('Max capacity').fill('40');
     await button(page, 'Create venue').click();
     await expect(page.getByText('40 free')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { account } from '@/lib/stores';
 import { newOwner, ok, openApp, serverUrl, signIn, tap, type } from './support/app';
@@ -43,4 +43,14 @@ test('an invite goes to the share sheet, and says so if that fails', async () =>
   share.mockRejectedValue(new Error('No activity found'));
   await tap('Share invite');
   await screen.findByText(/^Could not share/);
+});
+
+test('a venue is deleted after its name is typed', async () => {
+  const { user, api, venue } = await newOwner();
+  openApp(`/venues/${venue.id}/settings`, user);
+  await tap('Delete venue');
+  await type('Venue name', 'the cellar');
+  fireEvent(screen.getByLabelText('Venue name'), 'submitEditing');
+  await screen.findByText('No venues yet');
+  expect(await ok(api.listVenues())).toEqual({ venues: [] });
 });

@@ -59,7 +59,7 @@ const TABLE = [
   [MEMBERS, DOORS, 'scanManually correctParty'],
   [GUESTS, NO_PASS, 'leaveLine'],
   [ADMINS, NO_PASS, 'changeVenue changeJoinCode changeBoardKey strikeRecount getPlan'],
-  [ADMINS, NO_PASS, 'removeRange removeBurst allowBurst endLine'],
+  [ADMINS, NO_PASS, 'findPlace removeRange removeBurst allowBurst endLine'],
   [ADMINS, NO_PASS, 'listMembers changeRole removeMember listInvites createInvite withdrawInvite'],
   [ADMINS, NO_PASS, 'listPasses createPass removePass'],
   [signedIn(ADMINS), NO_PASS, 'verifyReceipt'],

@@ -91,6 +91,7 @@ export async function setScene(server: ServerProcess): Promise<Scene> {
     markNoShow: tickets,
     undoNoShow: tickets,
     callAgain: tickets,
+    findPlace: { place: 1, version: 0 },
     removeRange: { from: 1, to: 1 },
     scan: { token: guest.ticket.token, venueId },
     scanManually: { number: 1, lastFour: guest.ticket.token.slice(-4) },

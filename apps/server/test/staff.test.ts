@@ -134,7 +134,12 @@ test('the door of someone who signs out, leaves or is removed is no longer count
     await newMember(server, owner, venue),
     await newMember(server, owner, venue),
   ];
-  const doors = { first: twoPhones, second: await newPerson(server, twoPhones.email), leaving, removed };
+  const doors = {
+    first: twoPhones,
+    second: await newPerson(server, twoPhones.email),
+    leaving,
+    removed,
+  };
   for (const [deviceId, { api }] of Object.entries(doors)) {
     await ok(api.press(venue, { kind: 'in', delta: 1, deviceId }));
   }

@@ -3,7 +3,8 @@ import type {
   CallName,
   Display,
   GuestVenue,
-  InputOf, LateReply,
+  InputOf,
+  LateReply,
   ParamsOf,
   ReplyOf,
   routes,
@@ -61,7 +62,7 @@ export type Call<Name extends CallName> = ByAccess[(typeof routes)[Name][2]] & {
 type Answer<Name extends CallName> =
   | (ReplyOf<Name> extends string ? CsvFile : ReplyOf<Name>)
   | (Name extends 'getVenue' ? GuestVenue | Display : never)
- | (Name extends 'press' | 'pressBatch' ? LateReply : never);
+  | (Name extends 'press' | 'pressBatch' ? LateReply : never);
 
 export type Handlers<Names extends CallName> = {
   [Name in Names]: (call: Call<Name>) => Promise<Answer<Name>>;

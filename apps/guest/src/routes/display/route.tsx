@@ -57,7 +57,11 @@ function Sign({ display, staleSince }: SignProps): JSX.Element {
   const known = hasRoom ? SIGNS.open : SIGNS.full;
   const sign = isLive ? known : SIGNS.unknown;
   return (
-    <main dir="ltr" lang="en" class="flex min-h-screen flex-col gap-[1em] p-[1.25em] text-[max(.75rem,2.25vmin)]">
+    <main
+      dir="ltr"
+      lang="en"
+      class="flex min-h-screen flex-col gap-[1em] p-[1.25em] text-[max(.75rem,2.25vmin)]"
+    >
       <header class="flex flex-wrap items-center gap-[.75em]">
         <Mark size="size-[2.5em]" />
         <h1 class="line-clamp-2 min-w-0 flex-1 basis-[6em] text-[1.75em]/tight">

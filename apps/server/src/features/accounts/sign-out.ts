@@ -6,7 +6,11 @@ import { signOffDoors } from '../../domain/count/doors';
 import { venueIdsOf } from '../../domain/venue/lookup';
 
 /** With no `deviceId`, all of this user's doors. */
-async function signOffAtEachVenue({ db, writer }: Context, userId: string, deviceId?: string): Promise<void> {
+async function signOffAtEachVenue(
+  { db, writer }: Context,
+  userId: string,
+  deviceId?: string,
+): Promise<void> {
   const venues = await db
     .selectFrom('members')
     .innerJoin('doors', 'doors.venueId', 'members.venueId')
@@ -36,7 +40,12 @@ export async function signOut(
   const column = everywhere ? 'ownerId' : 'hash';
   const another = await writer.runAcross([], async ({ trx }) => {
     await trx.deleteFrom('tokens').where(column, '=', caller[column]).execute();
-    return trx.selectFrom('tokens').select('hash').where('ownerId', '=', ownerId).limit(1).executeTakeFirst();
+    return trx
+      .selectFrom('tokens')
+      .select('hash')
+      .where('ownerId', '=', ownerId)
+      .limit(1)
+      .executeTakeFirst();
   });
   tokens.announceSignOut();
   if (!another) await signOffAtEachVenue(context, ownerId);

@@ -4,7 +4,8 @@ import type { Context } from '../../domain/context';
 const SMALL_TABLES = [
   'sessions',
   'strikes',
-  'doors', 'silences',
+  'doors',
+  'silences',
   'invites',
   'passes',
   'capacities',
