@@ -29,9 +29,16 @@ test('a code is still good after a reload and a resend that failed', async ({ se
   await enterCode(page, code);
 });
 
-test('a sign-out with no signal reaches every tab and then the server, and leaves no names', async ({ server, device }) => {
+test('a sign-out with no signal reaches every tab and then the server, and leaves no names', async ({
+  server,
+  device,
+}) => {
   const { owner, venue } = await newVenue(server);
-  const { page, context } = await device({ user: owner, path: '/app/venues', serviceWorkers: 'block' });
+  const { page, context } = await device({
+    user: owner,
+    path: '/app/venues',
+    serviceWorkers: 'block',
+  });
   const otherTab = await context.newPage();
   await otherTab.goto(screenOf(venue, 'counter'));
   await Promise.all([page, otherTab].map(expectLive));
@@ -52,11 +59,16 @@ test('a sign-out with no signal reaches every tab and then the server, and leave
   for (const trace of [venue.name, owner.token]) expect(stored).not.toContain(trace);
 });
 
-test('the 401 of a tab that slept through a new sign-in leaves that sign-in alone', async ({ server, device }) => {
+test('the 401 of a tab that slept through a new sign-in leaves that sign-in alone', async ({
+  server,
+  device,
+}) => {
   const user = await newPerson(server);
   const { page, context } = await device({ user, path: '/app/venues', serviceWorkers: 'block' });
   const asleep = await context.newPage();
-  await asleep.addInitScript(() => addEventListener('storage', (event) => event.stopImmediatePropagation()));
+  await asleep.addInitScript(() =>
+    addEventListener('storage', (event) => event.stopImmediatePropagation()),
+  );
   const held = [];
   await asleep.route(`${server.url}/venues`, (route) => held.push(route), { times: 1 });
   await asleep.goto('/app/venues');

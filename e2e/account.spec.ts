@@ -35,7 +35,9 @@ test('an owner signs in, creates a venue and edits it, by keyboard alone', async
   await expect(
     page.getByText('Max capacity must be a whole number from 1 to 100000'),
   ).toBeVisible();
-  await pressByKeyboard(page.getByRole('button', { name: /^More settings The day starts at 06:00/ }));
+  await pressByKeyboard(
+    page.getByRole('button', { name: /^More settings The day starts at 06:00/ }),
+  );
   await expect(page.getByLabel('Time zone')).toBeFocused();
   await keyboard.press('ControlOrMeta+a');
   await keyboard.type('muni');

@@ -1,7 +1,16 @@
 import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
 import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
-import { expect, expectAccessible, newGuest, newVenue, ok, readQr, screenOf, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  newGuest,
+  newVenue,
+  ok,
+  readQr,
+  screenOf,
+  test,
+} from './support';
 import { button, heading } from './support/by-name';
 import { counterOn, expectLive } from './support/counter';
 
@@ -19,7 +28,10 @@ async function makePass(page, kind, name) {
   return link;
 }
 
-test('two nights in a row run on a door pass, a sensor and a display', async ({ server, device }) => {
+test('two nights in a row run on a door pass, a sensor and a display', async ({
+  server,
+  device,
+}) => {
   test.slow();
   // Whatever the hour, the venue's day ends 15 to 16 hours from now.
   const dayStartHour = (new Date().getUTCHours() + 16) % 24;
@@ -79,14 +91,20 @@ test('two nights in a row run on a door pass, a sensor and a display', async ({ 
   const { sessions } = await ok(owner.api.listSessions(venue));
   expect(sessions).toMatchObject([{ entries: 4, exits: 1, peak: 4 }]);
 
-  for (const [name, page] of [['Sam', door.page], ['Lobby', screen]]) {
+  for (const [name, page] of [
+    ['Sam', door.page],
+    ['Lobby', screen],
+  ]) {
     await button(office, `Remove ${name}`).click();
     await button(office, 'Remove').click();
     await expect(heading(page, 'Access removed')).toBeVisible();
   }
 });
 
-test('a pass asks before signing anyone out, works on one phone, and opens nothing else', async ({ server, device }) => {
+test('a pass asks before signing anyone out, works on one phone, and opens nothing else', async ({
+  server,
+  device,
+}) => {
   const { owner, venue } = await newVenue(server);
   const { link } = await ok(owner.api.createPass(venue, { kind: 'door', name: 'Side' }));
   const admin = await device({ user: owner, path: link });
@@ -109,7 +127,10 @@ test('a pass asks before signing anyone out, works on one phone, and opens nothi
   await expect.poll(() => ok(owner.api.listPasses(venue))).toEqual({ passes: [] });
 });
 
-test('a display that has lost the server invites nobody in, and recovers by itself', async ({ server, device }) => {
+test('a display that has lost the server invites nobody in, and recovers by itself', async ({
+  server,
+  device,
+}) => {
   const { owner, venue } = await newVenue(server);
   const { link } = await ok(owner.api.createPass(venue, { kind: 'display', name: 'Lobby' }));
   const { page } = await device({ path: new URL(link).pathname, insecure: true });

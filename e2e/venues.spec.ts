@@ -1,5 +1,16 @@
 import { readFile } from 'node:fs/promises';
-import { count, expect, expectAccessible, newMember, newPerson, newVenue, OPEN_LINE, ok, screenOf, test } from './support';
+import {
+  count,
+  expect,
+  expectAccessible,
+  newMember,
+  newPerson,
+  newVenue,
+  OPEN_LINE,
+  ok,
+  screenOf,
+  test,
+} from './support';
 import { button, heading } from './support/by-name';
 import { expectLive } from './support/counter';
 
@@ -116,7 +127,10 @@ test('a form whose code cannot be fetched offers the way back', async ({ server,
   await expect(heading(page, 'No venues yet')).toBeVisible();
 });
 
-test('Create venue, corrected and sent again after a lost reply, makes one venue', async ({ server, device }) => {
+test('Create venue, corrected and sent again after a lost reply, makes one venue', async ({
+  server,
+  device,
+}) => {
   const user = await newPerson(server);
   const { page } = await device({ user, path: '/app/venues/new', serviceWorkers: 'block' });
   await page.getByLabel('Name').fill('Dock');
@@ -129,10 +143,15 @@ test('Create venue, corrected and sent again after a lost reply, makes one venue
   await page.getByLabel('Max capacity').fill('45');
   await button(page, 'Create venue').click();
   await expect(page.getByText('45 free')).toBeVisible();
-  expect((await ok(user.api.listVenues())).venues).toMatchObject([{ maxCapacity: 45, dayStartHour: 6 }]);
+  expect((await ok(user.api.listVenues())).venues).toMatchObject([
+    { maxCapacity: 45, dayStartHour: 6 },
+  ]);
 });
 
-test('a board is shut out, a member leaves, and the venue is deleted by its name', async ({ server, device }) => {
+test('a board is shut out, a member leaves, and the venue is deleted by its name', async ({
+  server,
+  device,
+}) => {
   const { owner, venue } = await newVenue(server, { ...OPEN_LINE, name: 'Café 22' });
   const member = await newMember(server, owner, venue);
   const { page } = await device({ user: owner, path: screenOf(venue, 'settings') });
@@ -151,7 +170,10 @@ test('a board is shut out, a member leaves, and the venue is deleted by its name
   const door = await device({ user: owner, path: screenOf(venue, 'counter') });
   const guest = await device({ path: venue.joinUrl });
   await button(guest.page, 'Join line').click();
-  await Promise.all([expectLive(door.page), expect(button(guest.page, 'Leave line')).toBeVisible()]);
+  await Promise.all([
+    expectLive(door.page),
+    expect(button(guest.page, 'Leave line')).toBeVisible(),
+  ]);
   await button(page, 'Delete venue').click();
   const confirm = button(page.getByRole('dialog'), 'Delete venue');
   await page.getByLabel('Venue name').fill('Café');

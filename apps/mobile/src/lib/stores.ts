@@ -48,6 +48,7 @@ export function venueHub(): VenueHub {
       storage: AsyncStorage,
       userId: account.getState().user?.userId ?? 'nobody',
       deviceId: device.getState().deviceId,
+      isPass: account.getState().pass !== null,
     },
     // A pass has no list of venues.
     account.getState().pass ? undefined : venueList.refresh,
