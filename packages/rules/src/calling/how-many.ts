@@ -6,11 +6,13 @@ interface Party {
 }
 
 /** Until the doors have shown their pace: people for each minute of the arrival window, and at most. */
-const OPENING = { perMin: 10, most: 75, lastsMin: 5 };
+const OPENING = { perMin: 8, most: 70, perMinAway: 20, lastsMin: 5 };
 /** The same, for what even the slowest door gets through. */
 const SLOWEST = { perMin: 3, most: 40 };
 /** A short wait at the door keeps it busy, and shows whether it could go faster. */
-const DOOR_WAIT_MIN = { least: 0.5, most: 1.25 };
+const DOOR_WAIT_MIN = { least: 0.1, most: 1.25 };
+/** That wait shrinks as the slowest guests come within this of their deadline. */
+const MARGIN_MIN = 1;
 /** A large group is split once the doors have room for this many, or they would stand idle. */
 const WORTH_A_CALL = 10;
 
@@ -26,17 +28,12 @@ export function handful(arrivalWindowMin: number): number {
 
 /** How many people may be on their way at once, if the doors are to admit them as they come. */
 function mostComing(turnout: Turnout, arrivalWindowMin: number): number {
-  const { doorPace, walkMin, straggleMin, scanningMin } = turnout;
-  const spareMin = (arrivalWindowMin - walkMin - straggleMin) / 2;
-  const waitMin = Math.max(DOOR_WAIT_MIN.least, Math.min(DOOR_WAIT_MIN.most, spareMin));
-  const opening = Math.min(OPENING.most, OPENING.perMin * arrivalWindowMin);
-  const inHalfAWindow =
-    scanningMin < OPENING.lastsMin ? opening : (doorPace * arrivalWindowMin) / 2;
-  return Math.max(
-    handful(arrivalWindowMin),
-    Math.min(opening, inHalfAWindow),
-    doorPace * (walkMin + waitMin),
-  );
+  const { doorPace, walkMin, quickestMin, slowestMin, scanningMin } = turnout;
+  const spareMin = (arrivalWindowMin - slowestMin - MARGIN_MIN) / 2;
+  const paced = doorPace * (walkMin + Math.max(DOOR_WAIT_MIN.least, Math.min(DOOR_WAIT_MIN.most, spareMin)));
+  if (scanningMin >= OPENING.lastsMin) return Math.max(paced, handful(arrivalWindowMin));
+  const opening = OPENING.most + OPENING.perMinAway * quickestMin;
+  return Math.max(paced, Math.min(opening, OPENING.perMin * arrivalWindowMin));
 }
 
 /** How many more people can be called now without outrunning the doors. */

@@ -13,18 +13,22 @@ export interface Summons {
 
 type Arrival = Summons & { arrivedAt: number };
 
-/** How called guests have been turning up. Counts are of people, and times in minutes. */
-export interface Turnout {
+/** The time from a call to its scan: on average the walk and the wait at the door, and its extremes. */
+interface Walks {
+  walkMin: number;
+  doorWaitMin: number;
+  quickestMin: number;
+  slowestMin: number;
+}
+
+/** How called guests have been turning up. Counts are of people. */
+export interface Turnout extends Walks {
   /** The share of the called who come. */
   comeShare: number;
   /** How many parties that share rests on. */
   evidence: number;
   /** Those now called who will come: on their way, or at the door. */
   coming: number;
-  /** From the call to the door, without any wait there. */
-  walkMin: number;
-  /** How much longer than that the slowest take. */
-  straggleMin: number;
   /** The most that the doors have lately scanned in a minute. */
   doorPace: number;
   /** How long the doors have been scanning without a long break. */
@@ -32,7 +36,8 @@ export interface Turnout {
 }
 
 /** What is assumed until a night shows otherwise, and how many parties it counts for. */
-const USUAL = { comeShare: 0.85, walkMin: 3, parties: 10 };
+const USUAL = { comeShare: 0.85, parties: 10 };
+const USUAL_WALKS: Walks = { walkMin: 3, doorWaitMin: 0, quickestMin: 0, slowestMin: 3 };
 const RECENT_ARRIVALS = 60;
 const PACE_MEMORY_MS = 10 * MINUTE_MS;
 const PACE_SPAN_MIN = 2;
@@ -63,13 +68,15 @@ function busiestPace(arrivals: readonly Arrival[]): number {
 }
 
 /** A crowd at the door holds up the quickest too, so their delay tells it apart from the walk. */
-function walkOf(arrivals: readonly Arrival[]): Pick<Turnout, 'walkMin' | 'straggleMin'> {
+function walksOf(arrivals: readonly Arrival[]): Walks {
   const all = arrivals.map(minutesToArrive);
   const recent = all.slice(-RECENT_ARRIVALS);
   const usual = mean(recent);
-  if (usual === undefined) return { walkMin: USUAL.walkMin, straggleMin: 0 };
-  const atDoor = Math.min(...recent) - (quantile(all, 0) ?? 0);
-  return { walkMin: usual - atDoor, straggleMin: Math.max(...recent) - usual };
+  if (usual === undefined) return USUAL_WALKS;
+  const quickestMin = quantile(all, 0) ?? 0;
+  const doorWaitMin = Math.min(...recent) - quickestMin;
+  const slowestMin = Math.max(...all.slice(-5 * RECENT_ARRIVALS));
+  return { walkMin: usual - doorWaitMin, doorWaitMin, quickestMin, slowestMin };
 }
 
 export function turnoutOf(called: readonly Summons[]): Turnout {
@@ -94,7 +101,7 @@ export function turnoutOf(called: readonly Summons[]): Turnout {
     comeShare,
     evidence,
     coming: atDoor + Math.max(0, Math.min(expected, comeShare * unseen)),
-    ...walkOf(arrivals),
+    ...walksOf(arrivals),
     doorPace: busiestPace(lately),
     scanningMin: lately[0] ? (lastScanAt - lately[0].arrivedAt) / MINUTE_MS : 0,
   };
