@@ -5,14 +5,14 @@ interface Party {
   partySize: number;
 }
 
-/** Until the doors have shown their pace: people for each minute of the arrival window, and at most. */
-const OPENING = { perMin: 8, most: 70, perMinAway: 20, lastsMin: 5 };
-/** The same, for what even the slowest door gets through. */
-const SLOWEST = { perMin: 3, most: 40 };
+/** For each minute of the arrival window, and at most: what even a slow door gets through. */
+const HANDFUL = { perMin: 3, most: 40 };
+/** The same for a usual door, with more for each minute that even the quickest guest takes. */
+const OPENING = { perMin: 8, most: 70, perMinAway: 20 };
+/** The minutes of scanning that give a rough pace, and one to go by alone. */
+const PACE_KNOWN_MIN = { roughly: 2, well: 5 };
 /** A short wait at the door keeps it busy, and shows whether it could go faster. */
-const DOOR_WAIT_MIN = { least: 0.1, most: 1.25 };
-/** That wait shrinks as the slowest guests come within this of their deadline. */
-const MARGIN_MIN = 1;
+const DOOR_WAIT_MIN = { least: 0.35, most: 1.25 };
 /** A large group is split once the doors have room for this many, or they would stand idle. */
 const WORTH_A_CALL = 10;
 
@@ -23,23 +23,43 @@ export function neverFits(party: Party, maxCapacity: number): boolean {
 
 /** So few people that they may be called whatever the doors' pace. */
 export function handful(arrivalWindowMin: number): number {
-  return Math.min(SLOWEST.most, SLOWEST.perMin * arrivalWindowMin);
+  return Math.min(HANDFUL.most, HANDFUL.perMin * arrivalWindowMin);
 }
 
-/** How many people may be on their way at once, if the doors are to admit them as they come. */
-function mostComing(turnout: Turnout, arrivalWindowMin: number): number {
-  const { doorPace, walkMin, quickestMin, slowestMin, scanningMin } = turnout;
-  const spareMin = (arrivalWindowMin - slowestMin - MARGIN_MIN) / 2;
-  const paced = doorPace * (walkMin + Math.max(DOOR_WAIT_MIN.least, Math.min(DOOR_WAIT_MIN.most, spareMin)));
-  if (scanningMin >= OPENING.lastsMin) return Math.max(paced, handful(arrivalWindowMin));
-  const opening = OPENING.most + OPENING.perMinAway * quickestMin;
-  return Math.max(paced, Math.min(opening, OPENING.perMin * arrivalWindowMin));
+function comingAtOpening(turnout: Turnout, arrivalWindowMin: number): number {
+  const { doorPace, quickestMin, scanningMin } = turnout;
+  if (scanningMin >= PACE_KNOWN_MIN.well) return 0;
+  const perMin = Math.min(
+    OPENING.perMin,
+    scanningMin < PACE_KNOWN_MIN.roughly ? Infinity : 0.7 * doorPace,
+  );
+  return Math.min(OPENING.most + OPENING.perMinAway * quickestMin, perMin * arrivalWindowMin);
+}
+
+/** By Little's law. The wait at the door shrinks as the slowest guests near their deadline. */
+function comingAtPace(
+  { doorPace, walkMin, slowestMin }: Turnout,
+  arrivalWindowMin: number,
+): number {
+  const spareMin = (arrivalWindowMin - slowestMin - 1) / 2;
+  return (
+    doorPace * (walkMin + Math.max(DOOR_WAIT_MIN.least, Math.min(DOOR_WAIT_MIN.most, spareMin)))
+  );
+}
+
+/** How many to call for this many to come. */
+function withNoShows(people: number, { comeShare }: Turnout): number {
+  return people / Math.max(0.5, comeShare);
 }
 
 /** How many more people can be called now without outrunning the doors. */
 export function roomAtDoors(turnout: Turnout, arrivalWindowMin: number): number {
-  const spare = mostComing(turnout, arrivalWindowMin) - turnout.coming;
-  return Math.max(0, Math.floor(spare / Math.max(0.5, turnout.comeShare)));
+  const most = Math.max(
+    handful(arrivalWindowMin),
+    comingAtOpening(turnout, arrivalWindowMin),
+    comingAtPace(turnout, arrivalWindowMin),
+  );
+  return Math.max(0, Math.floor(withNoShows(most - turnout.coming, turnout)));
 }
 
 /**
@@ -50,7 +70,7 @@ export function roomAhead(turnout: Turnout, free: number, exitsPerMin: number): 
   const leaving = exitsPerMin * turnout.walkMin;
   // Exits and arrivals are uneven, by about the root of their number.
   const cushion = 1.2 * Math.sqrt(leaving);
-  return Math.round((free + leaving + cushion - turnout.coming) / Math.max(0.5, turnout.comeShare));
+  return Math.round(withNoShows(free + leaving + cushion - turnout.coming, turnout));
 }
 
 export interface CallLimits {

@@ -1,8 +1,14 @@
-import { type PastTicket, roomAtDoors, type Turnout, turnoutOf, wasCalled } from '@vqc/rules';
+import {
+  type PastTicket,
+  roomAtDoors,
+  type Turnout,
+  tonightSince,
+  turnoutOf,
+  wasCalled,
+} from '@vqc/rules';
 import type { VenueState } from '../../core/venue-state';
 import type { Db, TicketRow } from '../../db/tables';
 import type { Context } from '../context';
-import { tonightSince } from './traffic';
 
 const COLUMNS = [
   'seq',
@@ -43,7 +49,7 @@ export async function passedTickets(
   const frontSeq = line.slice(PASSED_OVER, PASSED_OVER + 1)[0]?.seq ?? venue.lastSeq;
   const first = await upTo(venue.lastSeq - venue.lastNumber + FIRST_OF_NIGHT, FIRST_OF_NIGHT);
   const rows = [...called, ...first, ...(await upTo(frontSeq, count))];
-  const since = tonightSince(state, now);
+  const since = tonightSince(venue.sessionStartedAt, now);
   return [...new Map(rows.map((ticket) => [ticket.seq, ticket])).values()]
     .filter(({ status, endedAt }) => status === 'called' || Number(endedAt) >= since)
     .sort((a, b) => a.seq - b.seq);

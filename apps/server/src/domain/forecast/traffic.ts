@@ -1,15 +1,8 @@
-import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
-import type { Traffic } from '@vqc/rules';
+import { MINUTE_MS } from '@vqc/models/limits';
+import { type Traffic, tonightSince } from '@vqc/rules';
 import type { VenueState } from '../../core/venue-state';
 import type { Db } from '../../db/tables';
 import { eventPages } from '../curve/event-pages';
-
-/** Nothing older bears on a forecast. */
-const MEMORY_MS = 6 * HOUR_MS;
-
-export function tonightSince({ venue }: VenueState, now: number): number {
-  return Math.max(venue.sessionStartedAt, now - MEMORY_MS);
-}
 
 /** A venue's entries and exits in each minute before `at`, and how many were inside then. */
 export interface TrafficRead extends Traffic {
@@ -32,7 +25,7 @@ export async function readTraffic(
 ): Promise<TrafficRead> {
   const { venue, counter } = state;
   const history = historyOf(state);
-  const since = tonightSince(state, at);
+  const since = tonightSince(venue.sessionStartedAt, at);
   const length = Math.max(0, Math.ceil((at - since) / MINUTE_MS));
   const kept = known?.history === history && known.at <= at ? known : undefined;
   const newMinutes = (at - (kept?.at ?? at)) / MINUTE_MS;

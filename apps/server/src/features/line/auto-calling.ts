@@ -2,9 +2,9 @@ import { MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
 import { handful, neverFits, peopleIn, thoseToCall } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
 import type { TicketRow } from '../../db/tables';
-import { isDoorSilent } from '../../domain/count/doors';
+import { silentDoors } from '../../domain/count/silences';
 import { measuredLimits, plainLimits } from './auto-call-limits';
-import { callInTurn } from './calling';
+import { callInTurn, callTickets } from './calling';
 
 /** With room for thousands, automatic calling rests between rounds so that presses get through. */
 const ROUND = { groups: 50, restMs: 250 };
@@ -19,9 +19,8 @@ function nextGroup({ state, venue, now }: Draft): TicketRow[] {
   }
 }
 
-async function nextCall(draft: Draft): Promise<TicketRow[]> {
+async function thoseWithRoom(draft: Draft, group: TicketRow[]): Promise<TicketRow[]> {
   const { state, venue } = draft;
-  const group = nextGroup(draft);
   const fitting = thoseToCall(group, plainLimits(draft));
   const mayCallMore = venue.callAhead === 1 && fitting.length < group.length;
   const mayCrowdDoors =
@@ -36,10 +35,13 @@ export async function callAutomatically(draft: Draft): Promise<void> {
   if (!venue.autoCall || venue.autoCallPausedUntil !== null || state.line.waiting === 0) return;
   const groups = Math.min(ROUND.groups, Math.floor(MAX_TICKETS_AT_ONCE / venue.groupSize));
   for (let called = 0; called < groups; called += 1) {
-    const tickets = await nextCall(draft);
-    if (tickets.length === 0) return;
-    if ([...state.doors.values()].some((door) => isDoorSilent(door, now))) return;
-    await callInTurn(draft, tickets);
+    const group = nextGroup(draft);
+    const tickets = await thoseWithRoom(draft, group);
+    if (tickets.length === 0 || silentDoors(state, now).length > 0) return;
+    // The plain estimate times whole groups, so parts of groups count once in each group's worth.
+    const isGroup =
+      tickets.length === group.length || tickets.some(({ seq }) => seq % venue.groupSize === 0);
+    await (isGroup ? callInTurn : callTickets)(draft, tickets);
   }
   draft.setVenue({ autoCallPausedUntil: now + ROUND.restMs });
 }
