@@ -1,4 +1,5 @@
 import { later, openLine, read } from '../apps/server/test/queue-scene';
+import { startServerProcess } from '../apps/server/test/server-process';
 import { expect, expectAccessible, ok, screenOf, test } from './support';
 import { button, figure, place, sheet, tab } from './support/queue-locators';
 
@@ -151,3 +152,52 @@ test('500 called tickets fold into one row, and leave the line on the screen', a
   await figure(page, 'Group 1').getByText('#050').click();
   await expect(sheet(page, 'Ticket')).toContainText('Called');
 });
+
+test('the Queue and a paper ticket show the forecast once the doors have a pace', async ({
+  server,
+  device,
+}) => {
+  const line = await openLine(server, { maxCapacity: 1000, groupSize: 5 });
+  const tickets = [];
+  while (tickets.length < 160) tickets.push(await ok(line.api.issueTicket(line.venue)));
+  for (let minute = 0; minute < 12; minute++) {
+    await line.call();
+    await server.advance(60_000);
+    for (const ticket of tickets.splice(0, 5)) await line.scan({ ticket });
+  }
+  const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+  await expect(page.getByText(/^A newcomer's turn: around \d\d:\d\d$/)).toBeVisible();
+  await button(page, 'Paper ticket').click();
+  await button(page, 'Issue ticket').click();
+  await expect(page.getByText(/^Position 101, turn around \d\d:\d\d$/)).toBeVisible();
+  await line.hold(true);
+  await expect(page.getByText("A newcomer's turn")).toBeHidden();
+});
+
+const withRateLimits = test.extend({
+  server: async ({ command }, use) => {
+    const server = await startServerProcess({ RATE_LIMITS: 'on' }, command);
+    await use(server);
+    await server.close();
+  },
+});
+
+withRateLimits(
+  'an administrator removes one burst of joins, and lets the next go on',
+  async ({ server, device }) => {
+    const line = await openLine(server);
+    await line.fill(2);
+    const { page } = await device({ user: line.owner, path: screenOf(line.venue, 'queue') });
+    const notice = page.getByText('60 tickets came from one network');
+    for (const [answer, waiting] of [
+      ['Remove those tickets', 2],
+      ['Let that network go on', 62],
+    ] as const) {
+      await Promise.all(Array.from({ length: 60 }, () => line.join()));
+      await expect(notice).toBeVisible();
+      await button(page, answer).click();
+      await expect(notice).toBeHidden();
+      await expect(figure(page, `Waiting ${waiting}`)).toBeVisible();
+    }
+  },
+);

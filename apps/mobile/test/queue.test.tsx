@@ -51,7 +51,7 @@ test("a paper ticket's slip goes to the system's print dialog", async () => {
   await tap('Paper ticket');
   await tap('Issue ticket');
   await tap('Print slip');
-  const html = expect.stringMatching(/<h1>#001<\/h1>\s*<svg/);
+  const html = expect.stringMatching(/<h1>#001<\/h1>\s*<img/);
   await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ html }));
 });
 

@@ -25,10 +25,6 @@ function isMissed({ status, expiryCause }: LineTicket): boolean {
   return status === 'noshow' || expiryCause === 'window';
 }
 
-export function peopleOn(tickets: readonly LineTicket[]): number {
-  return tickets.reduce((people, ticket) => people + ticket.partySize, 0);
-}
-
 const inJoinOrder = (a: LineTicket, b: LineTicket): number => a.seq - b.seq;
 const latestEndFirst = (a: LineTicket, b: LineTicket): number =>
   Date.parse(b.endedAt ?? '') - Date.parse(a.endedAt ?? '') || inJoinOrder(a, b);

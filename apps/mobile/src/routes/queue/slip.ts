@@ -9,7 +9,7 @@ export function lastFourOf({ token }: Ticket): string {
 
 /** A page that fits a 58 mm receipt roll, and sits in the corner of any larger paper. */
 export async function slipPage(ticket: Ticket, timeZone: string): Promise<string> {
-  const { renderSVG } = await import('@/lib/qr');
+  const { qrPicture } = await import('@vqc/ui/qr');
   const number = formatTicketNumber(ticket.number);
   return `<!doctype html>
 <html lang="en">
@@ -20,12 +20,13 @@ export async function slipPage(ticket: Ticket, timeZone: string): Promise<string
   body { width: 48mm; margin: 0; font: 10pt monospace; text-align: center; overflow-wrap: anywhere }
   h1, p { margin: 2mm 0 }
   h1 { font-size: 28pt }
+  img { width: 100%; image-rendering: pixelated }
   b { font-size: 18pt; letter-spacing: 0.15em }
 </style>
 <p>${asText(ticket.venueName)}</p>
 <h1>${number}</h1>
 ${ticket.partySize > 1 ? `<p>Party of ${ticket.partySize}</p>` : ''}
-${renderSVG(ticket.token, { border: 4, ecc: 'M' })}
+<img src="${qrPicture(ticket.token)}" alt="">
 <p><b>${lastFourOf(ticket)}</b></p>
 <p>Show this at the entrance when your number is called.</p>
 <p>${formatDayAndTime(ticket.joinedAt, timeZone)}</p>

@@ -1,6 +1,7 @@
 import type { Result } from '@vqc/api';
 import type { Group, LineTicket } from '@vqc/models';
-import { type NextCall, peopleOn } from '@vqc/stores/line/line-list';
+import { peopleIn } from '@vqc/rules';
+import type { NextCall } from '@vqc/stores/line/line-list';
 import { formatCount, formatQuantity, formatTicketNumber } from '@vqc/ui/format';
 import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
@@ -18,7 +19,7 @@ export function nameTickets(tickets: LineTicket[]): string {
 
 /** `3 tickets`, and `· 7 people` if there are parties among them. */
 export function sizeUp(tickets: LineTicket[]): string {
-  const people = peopleOn(tickets);
+  const people = peopleIn(tickets);
   const count = formatQuantity(tickets.length, 'ticket');
   return people === tickets.length ? count : `${count} · ${formatPeople(people)}`;
 }
@@ -26,7 +27,7 @@ export function sizeUp(tickets: LineTicket[]): string {
 /** `6 people, room for 4` */
 export function formatShortage({ group, room }: Pick<NextCall, 'group' | 'room'>): string {
   const left = room > 0 ? `room for ${formatCount(room)}` : 'no room';
-  return `${formatPeople(peopleOn(group))}, ${left}`;
+  return `${formatPeople(peopleIn(group))}, ${left}`;
 }
 
 /** Longer than a request may take, so the group is from an earlier press whose reply was lost. */

@@ -17,14 +17,9 @@ export function callRoundsOf(venue: VenueRow): CallRound[] {
   return JSON.parse(venue.callRounds);
 }
 
-export function callTimesOf(venue: VenueRow): number[] {
-  const times = callTimes.get(venue) ?? evenCallTimes(callRoundsOf(venue));
-  callTimes.set(venue, times);
-  return times;
-}
-
 function waitMinAt(venue: VenueRow, position: number): number {
-  return estimateWaitMin(position, venue.groupSize, callTimesOf(venue));
+  if (!callTimes.has(venue)) callTimes.set(venue, evenCallTimes(callRoundsOf(venue)));
+  return estimateWaitMin(position, venue.groupSize, callTimes.get(venue) ?? []);
 }
 
 export function positionOf(state: VenueState, ticket: TicketRow): number | null {
@@ -56,7 +51,7 @@ export function lineTicketViews(state: VenueState, tickets: TicketRow[]): LineTi
   return tickets.map((ticket) => lineTicketView(state, ticket));
 }
 
-export type Place = Pick<Ticket, 'position' | 'estimatedWaitMin' | 'turnAt' | 'lookAgainAt'>;
+type Place = Pick<Ticket, 'position' | 'estimatedWaitMin' | 'turnAt' | 'lookAgainAt'>;
 
 /** All of a ticket that moves with the line. */
 export function placeView(state: VenueState, position: number | null): Place {

@@ -116,7 +116,7 @@ function FoldedGroups({ groups, tickets }: FoldedGroupsProps): ReactNode {
         <Icon name="call" tone="live" />
         <RowText
           label={`${formatQuantity(tickets, 'ticket')} called`}
-          hint={`${formatQuantity(groups.length, 'group')}, first due in ${formatCountdown(leftMs)}`}
+          hint={`${formatQuantity(groups.length, 'group')}, ${formatCountdown(leftMs)} left`}
         />
         <Icon name={open ? 'up' : 'down'} tone="live" size={16} />
       </Touchable>

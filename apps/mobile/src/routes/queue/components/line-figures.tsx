@@ -44,6 +44,8 @@ export function LineFigures(): ReactNode {
     }),
   );
   const room = roomLeft(maxCapacity, present, calledPeople);
+  // Calling ahead is meant to call more people than there is room for.
+  const isShort = useVenue(({ callAhead }) => (callAhead ? present > maxCapacity : room < 0));
   // No-break spaces keep each figure beside its word.
   const sum = [
     `${formatCount(maxCapacity)}\u00a0capacity`,
@@ -56,7 +58,7 @@ export function LineFigures(): ReactNode {
       <View className="flex-row flex-wrap gap-2">
         <LineFigure label="Waiting" value={waiting} />
         <LineFigure label="Called" value={calledPeople} />
-        <LineFigure label="Room" value={room} tone={room < 0 ? 'stop' : 'live'} />
+        <LineFigure label="Room" value={room} tone={isShort ? 'stop' : 'live'} />
       </View>
       <Prose tone="quiet" size="xs" maxFontSizeMultiplier={DISPLAY_GROWTH} className="text-center">
         {sum}

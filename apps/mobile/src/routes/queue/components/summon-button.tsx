@@ -1,5 +1,5 @@
 import type { LineTicket } from '@vqc/models';
-import { peopleOn } from '@vqc/stores/line/line-list';
+import { peopleIn } from '@vqc/rules';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -16,7 +16,7 @@ interface SummonButtonProps extends ComponentProps<typeof Button> {
 export function SummonButton({ summons, onAsk, onPress, ...button }: SummonButtonProps): ReactNode {
   const { room } = useNextCall();
   const [asking, setAsking] = useState(false);
-  const fits = summons.length === 0 || peopleOn(summons) <= room;
+  const fits = summons.length === 0 || peopleIn(summons) <= room;
 
   function ask(): void {
     setAsking(true);
