@@ -18,27 +18,25 @@ export function Pager({ of, offset, size, total, onTurn }: PagerProps): ReactNod
   const last = Math.min(total, offset + size);
   return (
     <View className="flex-row items-center gap-2">
-      <View className="screen-only">
-        <IconButton
-          repeats
-          icon="back"
-          label={`Previous page of ${of}`}
-          disabled={offset === 0}
-          onPress={() => onTurn(Math.max(0, offset - size))}
-        />
-      </View>
+      <IconButton
+        repeats
+        icon="back"
+        label={`Previous page of ${of}`}
+        disabled={offset === 0}
+        onPress={() => onTurn(Math.max(0, offset - size))}
+      />
+
       <Prose aria-live="polite" size="xs" tone="quiet" className="flex-1 text-center">
         {`${formatCount(offset + 1)}–${formatCount(last)} of ${formatCount(total)}`}
       </Prose>
-      <View className="screen-only">
-        <IconButton
-          repeats
-          icon="forward"
-          label={`Next page of ${of}`}
-          disabled={last === total}
-          onPress={() => onTurn(last)}
-        />
-      </View>
+
+      <IconButton
+        repeats
+        icon="forward"
+        label={`Next page of ${of}`}
+        disabled={last === total}
+        onPress={() => onTurn(last)}
+      />
     </View>
   );
 }
