@@ -19,6 +19,7 @@ import {
   joinLine,
   keptForOffline,
   position,
+  RENDERERS,
   readTicketQr,
   guestTest as test,
   ticketQr,
@@ -26,6 +27,7 @@ import {
 
 /** Counts notes, notifications and wake locks, and is as strict as Chrome on Android. */
 const WATCH_DEVICE = `
+  navigator.audioSession = { type: 'auto' };
   window.notes = 0;
   window.locks = 0;
   const start = OscillatorNode.prototype.start;
@@ -64,10 +66,7 @@ async function isGreen(page) {
   return data[1] > 1.5 * data[0] && data[1] > 1.5 * data[2];
 }
 
-for (const [where, prefix] of [
-  ['guest page', ''],
-  ['app', '/app'],
-]) {
+for (const [where, prefix] of RENDERERS) {
   test.describe(where, () => {
     const pathOf = (venue) => `${prefix}/j/${venue.joinCode}`;
 
@@ -87,7 +86,7 @@ for (const [where, prefix] of [
       await joinLine(page);
       await expect(position(page, 4)).toBeVisible();
       await expect(page.getByRole('main')).toContainText(
-        /10 minGroups ahead1.*Keep this screen open.*#004/,
+        /10 minGroups ahead1.*#004.*Keep this screen open/,
       );
       await expect.poll(() => page.evaluate('locks')).toBe(1);
       const token = await readTicketQr(page);
@@ -101,6 +100,7 @@ for (const [where, prefix] of [
       await expect(heading(page, 'Head back now')).toBeVisible();
       await expect.poll(() => page.evaluate('notices')).toEqual(['Head back now']);
       await expect.poll(() => page.evaluate('notes')).toBe(2);
+      expect(await page.evaluate('navigator.audioSession.type')).toBe('playback');
       await expectAccessible(page);
       expect(await isGreen(page)).toBe(false);
 

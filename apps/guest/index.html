@@ -13,10 +13,8 @@
   </head>
   <body>
     <div id="page">
-      <p class="text-quiet p-8 pt-32 text-center">
-        Finding the line…
-        <noscript>Turn on JavaScript to join it, or ask at the entrance for a ticket.</noscript>
-      </p>
+      <p class="text-quiet p-4 pt-32 text-center">{loading}</p>
+      <p class="after-a-while p-4 text-center">{stuck}</p>
     </div>
     <script id="page-data" type="application/json">null</script>
   </body>

@@ -2,17 +2,20 @@
 import { openTicketOnClick } from '@vqc/ui/notification-click';
 
 declare const self: ServiceWorkerGlobalScope;
-/** The page's script and styles, filled in by the build. */
+/** The page's script, styles and messages, filled in by the build. */
 declare const PAGE_FILES: string[];
 
 const CACHE_PREFIX = 'vqc-guest:';
-const CACHE = CACHE_PREFIX + PAGE_FILES.join();
-const BARE_PAGE = '/guest/index.html';
+/** The page registers this script with its language as the query. */
+const language = location.search.slice(1) || 'en';
+const FILES = PAGE_FILES.map((file) => file.replace('LANGUAGE', language));
+const CACHE = CACHE_PREFIX + FILES.join();
+const BARE_PAGE = `/guest/${language}.html`;
 /** One bar of signal hangs more often than it fails. */
 const PATIENCE_MS = 2500;
 
 async function keepFiles(): Promise<void> {
-  await (await caches.open(CACHE)).addAll([BARE_PAGE, ...PAGE_FILES]);
+  await (await caches.open(CACHE)).addAll([BARE_PAGE, ...FILES]);
   await self.skipWaiting();
 }
 
@@ -33,8 +36,9 @@ async function freshOrBarePage(request: Request): Promise<Response> {
     fetch(request).catch(() => null),
     new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null)),
   ]);
-  // An unknown code is a 404 with a page. A proxy's error has none.
-  return fresh && (fresh.ok || fresh.status === 404) ? fresh : keptOrFetched(BARE_PAGE);
+  // Only the product's own pages name their language and its clock: not a proxy's, nor a refusal.
+  const isPage = ['content-language', 'x-server-time'].every((name) => fresh?.headers.has(name));
+  return fresh && isPage ? fresh : keptOrFetched(BARE_PAGE);
 }
 
 self.addEventListener('install', (event) => event.waitUntil(keepFiles()));
@@ -43,7 +47,7 @@ self.addEventListener('activate', (event) => event.waitUntil(dropOlderFiles()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   if (request.mode === 'navigate') event.respondWith(freshOrBarePage(request));
-  else if (PAGE_FILES.includes(new URL(request.url).pathname)) {
+  else if (FILES.includes(new URL(request.url).pathname)) {
     event.respondWith(keptOrFetched(request));
   }
 });

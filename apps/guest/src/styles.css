@@ -1,46 +1,37 @@
-@import "tailwindcss";
+@import "tailwindcss/theme.css" theme(inline);
 @import "@vqc/ui/theme.css";
+@import "./base.css";
+@import "tailwindcss/utilities.css" source(none);
+@source "../index.html";
+@source "./components";
+@source "./routes/line";
 
-@layer base {
-  html {
-    @apply bg-ground font-copy text-ink tabular-nums slashed-zero antialiased;
-    /* Without a service worker, an accidental pull to refresh would need the network. */
-    overscroll-behavior-y: none;
-    -webkit-tap-highlight-color: transparent;
-  }
+.plain-headings {
+  --font-display: var(--font-copy);
+}
 
-  body {
-    @apply wrap-break-word min-h-dvh;
-    background:
-      linear-gradient(var(--grid) 1px, transparent 0) center top / 40px 40px,
-      linear-gradient(90deg, var(--grid) 1px, transparent 0) center top / 40px 40px;
-  }
+/* Joined scripts come apart in a monospaced or widely spaced face. */
+:lang(ar),
+:lang(hi) {
+  --font-copy: system-ui;
+  letter-spacing: 0;
+}
 
-  /* Digits in a heading fall back to the plain face, and must match the pixel one's weight. */
-  h1,
-  h2 {
-    @apply font-semibold;
-  }
+/* Only a browser that cannot run the page is still showing this by then. */
+.after-a-while {
+  animation: hidden 4s;
+}
 
-  :focus-visible {
-    @apply outline-2 outline-current outline-offset-2;
-  }
-
-  @page {
-    margin: 12mm;
-  }
-
-  @media print {
-    html,
-    body {
-      @apply min-h-0 bg-none bg-white;
-      color-scheme: light;
-    }
+@keyframes hidden {
+  from,
+  to {
+    opacity: 0;
   }
 }
 
 @utility eyebrow {
-  @apply text-xs uppercase tracking-widest;
+  @apply text-xs uppercase;
+  letter-spacing: 0.1em;
 }
 
 @utility panel {

@@ -1,12 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
-import { Platform, Vibration } from 'react-native';
+import { Platform, Share, Vibration } from 'react-native';
 import '@/platform/system-links';
 import { launch } from '@/lib/guest';
 import { ticketStores } from '@/routes/customer/ticket-stores';
 import { apiWith, heading, host, newOwner, ok, openApp, tap, type } from './support/app';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: jest.fn(() => []),
+}));
 
 const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
 const [[tapNotification]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
@@ -43,6 +50,7 @@ async function lineOf(length) {
 beforeEach(() => {
   jest.clearAllMocks();
   scheduled.clear();
+  getLocales.mockReturnValue([{ languageTag: 'en-GB' }]);
   jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
   createAudioPlayer.mockReturnValue({ seekTo: async () => {}, play });
   Notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
@@ -89,9 +97,7 @@ test('a guest is reminded while locked, told to head back, and called', async ()
   await ok(api.callGroup(venue));
   await waitFor(() => expect(titles()).toEqual(['It’s your turn']));
   const [request] = scheduled.values();
-  expect(request.content.body).toMatch(
-    /^The Cellar, ticket #004\. Be at the entrance by \d\d:\d\d/,
-  );
+  expect(request.content.body).toMatch(/^The Cellar, ticket #004\. Be at the entrance by \d+:\d\d/);
   expect(await handleNotification({ request })).toMatchObject({ shouldShowBanner: true });
   expect(play).toHaveBeenCalledTimes(2);
   expect(setAudioModeAsync).toHaveBeenCalledWith(
@@ -141,4 +147,48 @@ test('a relaunch or a tapped reminder returns to the ticket, and leaving cancels
   await tap('Yes, leave');
   await heading('You left the line');
   await waitFor(() => expect(scheduled.size).toBe(0));
+});
+
+test('"Remind me" schedules a notification for the time to look again, in the phone’s language', async () => {
+  // The sample venue has been open for long enough to have a forecast.
+  const { token } = await host.signIn(DEMO_OWNER);
+  const { venues } = await ok(apiWith(token).listVenues());
+  answerPromptWith('granted');
+  getLocales.mockReturnValue([{ languageTag: 'fi-FI' }, { languageTag: 'de-AT' }]);
+  openApp(`/j/${venues[0].joinCode}`);
+  await tap('Jetzt anstellen');
+  await tap('Erinnere mich');
+  await screen.findByText(/^Erinnerung um \d+:\d\d$/);
+
+  await waitFor(() =>
+    expect([...scheduled.values()][0].content.title).toBe('Schau auf dein Ticket'),
+  );
+  const [store] = ticketStores.values();
+  const dueInMs = Date.parse(store.getState().held.ticket.lookAgainAt) - store.now();
+  expect(Math.abs([...scheduled.values()][0].trigger.seconds - dueInMs / 1000)).toBeLessThan(30);
+
+  await tap('Sprache: Deutsch');
+  await tap('العربية');
+  await heading('أنت في الطابور');
+});
+
+test('a ticket is sent by its link, which opens it on another phone after a question', async () => {
+  const { api, venue } = await lineOf(3);
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  openApp(`/j/${venue.joinCode}`);
+  await tap('Join line');
+  await tap('Send my ticket');
+  await waitFor(() => expect(share).toHaveBeenCalled());
+  quitApp();
+  await AsyncStorage.setItem('vqc.guest', '{"format":1,"token":null,"tickets":[]}');
+
+  openApp(share.mock.calls[0][0].message);
+  await heading('Ticket #004');
+  await tap('Use this ticket');
+  await screen.findByLabelText('Position 4');
+  await ok(api.callGroup(venue));
+  await ok(api.callGroup(venue));
+  await tap('I’m running late');
+  await tap('Yes, I’m running late');
+  await heading('Your place is kept');
 });

@@ -12,6 +12,12 @@ export interface AlertAccess {
   sound: boolean;
 }
 
+export interface Reminder {
+  delayMs: number;
+  /** The guest asked for it, at the time to look again. Otherwise it says that the turn is near. */
+  chosen: boolean;
+}
+
 /** How a device gets its guest's attention. */
 export interface TicketAlerts {
   access: () => Promise<AlertAccess>;
@@ -24,7 +30,9 @@ export interface TicketAlerts {
   /** Takes the ticket's notification down. */
   withdraw: (ticket: Ticket) => Promise<void>;
   /** Replaces the ticket's reminder, or cancels it given null. Browsers cannot schedule one. */
-  remind?: (ticket: Ticket, delayMs: number | null) => Promise<void>;
+  remind?: (ticket: Ticket, reminder: Reminder | null) => Promise<void>;
+  /** A browser's stand-in for that. `at` is on the device's clock. */
+  addToCalendar?: (ticket: Ticket, at: number, link?: string) => void;
 }
 
 /** How a screen hears from the server: `offline` from an unanswered call until it is heard again. */

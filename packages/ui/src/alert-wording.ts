@@ -1,6 +1,7 @@
 import type { Ticket } from '@vqc/models';
 import { ticketStage } from '@vqc/rules';
-import { formatTicketNumber, formatTime } from './format';
+import { formatTicketNumber } from './format';
+import type { Words } from './guest-words';
 import { describeTicket } from './ticket-wording';
 
 export interface Notice {
@@ -8,20 +9,20 @@ export interface Notice {
   body: string;
 }
 
-function noticeBody(ticket: Ticket, advice: string): string {
-  return `${ticket.venueName}, ticket ${formatTicketNumber(ticket.number)}. ${advice}`;
+/** Away from its screen, a message must say which ticket it is about. */
+export function ticketNotice(words: Words, ticket: Ticket, title: string, advice = ''): Notice {
+  const name = words.ticketAt({
+    venue: ticket.venueName,
+    number: formatTicketNumber(ticket.number),
+  });
+  return { title, body: `${name} ${advice}`.trim() };
 }
 
-export function alertNotice(ticket: Ticket, now: number): Notice {
-  const { title, advice } = describeTicket(ticket, now);
-  const deadline = ticketStage(ticket, now) === 'called' && ticket.expiresAt;
-  const action = deadline ? `Be at the entrance by ${formatTime(deadline)}.` : advice;
-  return { title, body: noticeBody(ticket, action) };
-}
-
-export function reminderNotice(ticket: Ticket): Notice {
-  const advice = 'Going by the estimate, it is time to head back. Open your ticket to check.';
-  return { title: 'Your turn is near', body: noticeBody(ticket, advice) };
+export function alertNotice(words: Words, ticket: Ticket, now: number): Notice {
+  const { title, advice } = describeTicket(words, ticket, now);
+  const deadline = ticketStage(ticket, now) === 'called' && !ticket.held && ticket.expiresAt;
+  const time = deadline && words.clockTime(deadline, now - Date.now());
+  return ticketNotice(words, ticket, title, time ? words.arriveBy({ time }) : advice);
 }
 
 /** Milliseconds on and off. A call is unmistakable; other news is a nudge. */

@@ -1,13 +1,13 @@
 import type { AlertAccess, Ticket, TicketAlerts } from '@vqc/models';
-import { alertNotice, vibrationFor } from './alert-wording';
+import { alertNotice, type Notice, ticketNotice, vibrationFor } from './alert-wording';
+import { calendarEntry } from './calendar-entry';
+import { chime } from './chime';
+import type { Words } from './guest-words';
 import type { TicketLink } from './notification-click';
 
 const CALL_NOTES_HZ = [784, 988, 1319, 0, 784, 988, 1319, 0, 784, 988, 1319];
 const NUDGE_NOTES_HZ = [988, 784];
-const NOTE_SECONDS = 0.18;
-const LATEST_CHIME_MS = 2000;
 
-let speaker: AudioContext | undefined;
 let tapped = false;
 let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -15,24 +15,6 @@ let lastTurn: Promise<unknown> = Promise.resolve();
 function notificationAccess(): AlertAccess['notifications'] {
   if (!('Notification' in window && 'serviceWorker' in navigator)) return 'unavailable';
   return Notification.permission === 'default' ? 'unasked' : Notification.permission;
-}
-
-async function chime(notesHz: number[]): Promise<void> {
-  speaker ??= new AudioContext();
-  const dueAt = Date.now();
-  // On a page that was never tapped this waits for the first tap, which may be far too late.
-  await speaker.resume();
-  if (Date.now() - dueAt > LATEST_CHIME_MS) return;
-
-  for (const [index, frequency] of notesHz.entries()) {
-    const start = speaker.currentTime + index * NOTE_SECONDS;
-    const note = new OscillatorNode(speaker, { type: 'triangle', frequency });
-    const volume = new GainNode(speaker);
-    volume.gain.setValueAtTime(0.8, start).linearRampToValueAtTime(0, start + NOTE_SECONDS);
-    note.connect(volume).connect(speaker.destination);
-    note.start(start);
-    note.stop(start + NOTE_SECONDS);
-  }
 }
 
 /**
@@ -48,8 +30,7 @@ async function withWorker(
   await turn;
 }
 
-function notify(ticket: Ticket, now: number, path: string): Promise<void> {
-  const { title, body } = alertNotice(ticket, now);
+function notify(ticket: Ticket, { title, body }: Notice, path: string): Promise<void> {
   const data: TicketLink = {
     venueId: ticket.venueId,
     url: new URL(path, location.href).href,
@@ -72,7 +53,10 @@ async function unlockSound(): Promise<void> {
 }
 
 /** `pathOf` names the page that a tap on a notification leads to. */
-export function createBrowserAlerts(pathOf: (ticket: Ticket) => string): TicketAlerts {
+export function createBrowserAlerts(
+  words: () => Words,
+  pathOf: (ticket: Ticket) => string,
+): TicketAlerts {
   return {
     access: async () => ({ notifications: notificationAccess(), sound: tapped }),
     prepare: unlockSound,
@@ -83,7 +67,14 @@ export function createBrowserAlerts(pathOf: (ticket: Ticket) => string): TicketA
     raise: async (ticket, now) => {
       navigator.vibrate?.(vibrationFor(ticket));
       const notes = ticket.status === 'called' ? CALL_NOTES_HZ : NUDGE_NOTES_HZ;
-      await Promise.all([chime(notes), notify(ticket, now, pathOf(ticket))]);
+      const notice = alertNotice(words(), ticket, now);
+      await Promise.all([chime(notes), notify(ticket, notice, pathOf(ticket))]);
+    },
+    addToCalendar: (ticket, at, link = location.href) => {
+      const notice = ticketNotice(words(), ticket, words().reminder());
+      const entry = calendarEntry(`${ticket.id}-${ticket.lookAgainAt}`, at, notice, link);
+      const href = `data:text/calendar;charset=utf-8,${encodeURIComponent(entry)}`;
+      Object.assign(document.createElement('a'), { href, download: 'ticket.ics' }).click();
     },
     withdraw: (ticket) =>
       withWorker(async (worker) => {

@@ -1,7 +1,8 @@
-import { encode } from 'uqr';
+import { correction, generate } from 'lean-qr/nano';
 
 /** At one bit a pixel, a module is then one byte wide. */
 const MODULE_PIXELS = 8;
+const MARGIN = 4;
 const BLACK = 0;
 const WHITE = 0xffffff;
 const HEADER_BYTES = 62;
@@ -14,12 +15,14 @@ const ONE_PLANE_ONE_BIT = 0x10001;
  * canvas can be. Show it with `image-rendering: pixelated`.
  */
 export function qrPicture(value: string): string {
-  const { data, size } = encode(value, { ecc: 'M', border: 4 });
+  const code = generate(value, { minCorrectionLevel: correction.M });
+  const size = code.size + 2 * MARGIN;
+  const places = Array.from({ length: size }, (_, index) => index - MARGIN);
   const side = size * MODULE_PIXELS;
   // Rows run from the bottom up, each padded to four bytes.
-  const pixels = data
+  const pixels = places
+    .map((y) => places.map((x) => (code.get(x, y) ? '\0' : '\xff')).join(''))
     .reverse()
-    .map((modules) => modules.map((dark) => (dark ? '\0' : '\xff')).join(''))
     .map((row) => row.padEnd(Math.ceil(size / 4) * 4).repeat(MODULE_PIXELS))
     .join('');
   const file = [HEADER_BYTES + pixels.length, 0, HEADER_BYTES];

@@ -1,4 +1,4 @@
-import type { IconName } from '@vqc/ui/icons';
+import type { GuestIconName } from '@vqc/ui/guest-icons';
 import clsx from 'clsx';
 import type { ComponentChildren, JSX } from 'preact';
 import { Icon } from './icon';
@@ -13,9 +13,8 @@ const LOOKS = {
 interface ButtonProps {
   children: ComponentChildren;
   look?: keyof typeof LOOKS;
-  icon?: IconName;
+  icon?: GuestIconName;
   busy?: boolean;
-  autofocus?: boolean;
   /** Without it, the button submits its form. */
   onClick?: () => void;
 }
@@ -25,18 +24,17 @@ export function Button({
   look = 'plain',
   icon,
   busy,
-  autofocus,
   onClick,
 }: ButtonProps): JSX.Element {
   return (
     <button
       aria-busy={busy}
-      autofocus={autofocus}
       class={clsx(
-        'rounded-control flex w-full cursor-pointer touch-manipulation items-center justify-center gap-2 border px-4 py-2 font-bold transition-transform active:scale-97',
+        'rounded-control flex w-full cursor-pointer touch-manipulation items-center justify-center gap-2 border px-4 py-2 font-bold active:opacity-70',
         LOOKS[look],
       )}
-      onClick={onClick}
+      // A double tap's second half may land on whatever the first one brought up.
+      onClick={({ detail }) => detail < 2 && onClick?.()}
       type={onClick ? 'button' : 'submit'}
     >
       {busy && (

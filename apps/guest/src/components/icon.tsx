@@ -1,9 +1,9 @@
-import { type IconName, iconPaths, iconStroke } from '@vqc/ui/icons';
+import { type GuestIconName, guestIconPaths, iconStroke } from '@vqc/ui/guest-icons';
 import clsx from 'clsx';
 import type { JSX } from 'preact';
 
 interface IconProps {
-  name: IconName;
+  name: GuestIconName;
   size?: string;
 }
 
@@ -16,7 +16,7 @@ export function Icon({ name, size = 'size-6' }: IconProps): JSX.Element {
       style={stroke}
       viewBox={viewBox}
     >
-      <path d={iconPaths[name]} />
+      <path d={guestIconPaths[name]} />
     </svg>
   );
 }

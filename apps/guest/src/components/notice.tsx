@@ -1,4 +1,4 @@
-import type { IconName } from '@vqc/ui/icons';
+import type { Standing } from '@vqc/ui/guest-words';
 import clsx from 'clsx';
 import type { ComponentChildren, JSX } from 'preact';
 import { Icon } from './icon';
@@ -10,23 +10,23 @@ export const TINTS = {
   stop: 'bg-stop-soft text-stop',
 };
 
-interface NoticeProps {
-  tone: keyof typeof TINTS;
-  icon: IconName;
-  title: string;
-  advice?: string;
+interface NoticeProps extends Standing {
   role?: 'alert' | 'status';
   children?: ComponentChildren;
 }
 
 export function Notice({ tone, icon, title, advice, role, children }: NoticeProps): JSX.Element {
   return (
-    <div class={clsx('rounded-card flex flex-col gap-3 p-4', TINTS[tone])} role={role}>
+    <div class={clsx('rounded-card flex flex-col gap-3 px-4 py-3', TINTS[tone])} role={role}>
       <div class="flex gap-3">
         <Icon name={icon} />
         <div class="min-w-0">
           <p class="font-bold">{title}</p>
-          {advice && <p class="text-ink mt-1 text-sm">{advice}</p>}
+          {advice && (
+            <p class="text-ink text-sm" dir="auto">
+              {advice}
+            </p>
+          )}
         </div>
       </div>
       {children}

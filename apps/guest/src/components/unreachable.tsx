@@ -1,18 +1,19 @@
 import type { JSX } from 'preact';
+import { words } from '@/lib/language';
 import { Button } from './button';
 import { Masthead, Page } from './page';
 
 interface UnreachableProps {
-  advice: string;
+  advice?: string;
   onRetry: () => void;
 }
 
 export function Unreachable({ advice, onRetry }: UnreachableProps): JSX.Element {
   return (
     <Page>
-      <Masthead advice={advice} title="No connection" />
+      <Masthead advice={advice} title={words.offline()} />
       <Button icon="reset" onClick={onRetry}>
-        Try again
+        {words.tryAgain()}
       </Button>
     </Page>
   );

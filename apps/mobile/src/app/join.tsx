@@ -1,1 +1,1 @@
-export { FindLineRoute as default } from '@/routes/find-line/route';
+export { FindLineRoute as default } from '@/routes/customer/route';

@@ -1,19 +1,19 @@
-import type { AlertAccess, Ticket, TicketAlerts } from '@vqc/models';
-import { alertNotice, type Notice, reminderNotice, vibrationFor } from '@vqc/ui/alert-wording';
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import type { AlertAccess, Reminder, Ticket, TicketAlerts } from '@vqc/models';
+import { alertNotice, type Notice, ticketNotice, vibrationFor } from '@vqc/ui/alert-wording';
 import * as Notifications from 'expo-notifications';
 import { Platform, Vibration } from 'react-native';
+import { useWords } from '@/lib/guest-words';
 import chimeSound from '../../assets/sounds/chime.wav';
+import { playSound } from './sound';
 
 const CHANNEL = 'turn';
 const REMINDER = 'reminder:';
 
-let player: AudioPlayer | undefined;
 /** A reminder's cancellation must not overtake its scheduling. */
 let lastReminder: Promise<unknown> = Promise.resolve();
 
 Notifications.setNotificationHandler({
-  // With the app open, the live position is better than a reminder from the estimate.
+  // With the app open, the live position is better than a reminder.
   handleNotification: async ({ request }) => {
     const show = !request.identifier.startsWith(REMINDER);
     return {
@@ -34,7 +34,7 @@ async function access(): Promise<AlertAccess> {
 async function ask(): Promise<void> {
   // Android 13 shows its prompt only once a channel exists. iOS has no channels.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Your turn in line',
+    name: useWords.getState().channel(),
     importance: Notifications.AndroidImportance.MAX,
   });
   await Notifications.requestPermissionsAsync();
@@ -51,27 +51,23 @@ async function notify(
   await Notifications.scheduleNotificationAsync({ identifier, content, trigger });
 }
 
-async function chime(): Promise<void> {
-  // Until a mode is set, iOS mutes the chime with the ring switch and stops the guest's music.
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-  player ??= createAudioPlayer(chimeSound);
-  await player.seekTo(0);
-  player.play();
-}
-
 function vibrate(onAndOff: number[]): void {
   // Android alternates pauses and buzzes. iOS buzzes for a fixed time, and takes only the pauses.
   const pauses = onAndOff.filter((_, index) => index % 2 === 1).map((pause) => pause + 400);
   Vibration.vibrate([0, ...(Platform.OS === 'ios' ? pauses : onAndOff)]);
 }
 
-async function replaceReminder(ticket: Ticket, delayMs: number | null): Promise<void> {
+async function replaceReminder(ticket: Ticket, reminder: Reminder | null): Promise<void> {
   const identifier = REMINDER + ticket.venueId;
   await Notifications.cancelScheduledNotificationAsync(identifier);
-  if (delayMs === null) return Notifications.dismissNotificationAsync(identifier);
-  await notify(identifier, ticket, reminderNotice(ticket), {
+  if (!reminder) return Notifications.dismissNotificationAsync(identifier);
+  const words = useWords.getState();
+  const notice = reminder.chosen
+    ? ticketNotice(words, ticket, words.reminder())
+    : ticketNotice(words, ticket, words.near(), words.nearAdvice());
+  await notify(identifier, ticket, notice, {
     type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
-    seconds: Math.round(delayMs / 1000),
+    seconds: Math.ceil(reminder.delayMs / 1000),
     channelId: CHANNEL,
   });
 }
@@ -82,12 +78,15 @@ export const ticketAlerts: TicketAlerts = {
   ask,
   raise: async (ticket, now) => {
     vibrate(vibrationFor(ticket));
-    const notice = alertNotice(ticket, now);
-    await Promise.all([chime(), notify(ticket.venueId, ticket, notice, { channelId: CHANNEL })]);
+    const notice = alertNotice(useWords.getState(), ticket, now);
+    await Promise.all([
+      playSound(chimeSound),
+      notify(ticket.venueId, ticket, notice, { channelId: CHANNEL }),
+    ]);
   },
   withdraw: (ticket) => Notifications.dismissNotificationAsync(ticket.venueId),
-  remind: (ticket, delayMs) => {
-    const replaced = lastReminder.then(() => replaceReminder(ticket, delayMs));
+  remind: (ticket, reminder) => {
+    const replaced = lastReminder.then(() => replaceReminder(ticket, reminder));
     lastReminder = Promise.allSettled([replaced]);
     return replaced;
   },

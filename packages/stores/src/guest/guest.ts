@@ -1,7 +1,9 @@
-import { type Api, type ApiOptions, createApi, type Result } from '@vqc/api';
+import { type ApiFor, type ApiOptions, createApiFor, type Result } from '@vqc/api';
 import type { Ticket } from '@vqc/models';
-import { isBygone } from '@vqc/rules';
+import { MINUTE_MS } from '@vqc/models/limits';
+import { isBygone, NO_TIMES } from '@vqc/rules';
 import type { StateStorage } from 'zustand/middleware';
+import { GUEST_STORAGE_KEY } from './storage-key';
 
 /** A ticket, with what is needed to show it truthfully without a network. */
 export interface HeldTicket {
@@ -12,7 +14,13 @@ export interface HeldTicket {
   heardAt: number;
   clockOffsetMs: number;
   toldToHeadBack: boolean;
-  hasPushTarget: boolean;
+  hasPushTarget?: boolean;
+  /** Opens this one ticket in any browser. */
+  link?: string;
+  /** For a ticket that came by its link: the key that stands in for the guest's token. */
+  key?: string;
+  /** The time to look again, once the guest has asked to be reminded of it. */
+  remindAt?: string;
 }
 
 interface Wallet {
@@ -27,7 +35,8 @@ export interface GuestOptions extends Pick<ApiOptions, 'baseUrl' | 'WebSocket'> 
 
 /** The anonymous guest that a device is: its token, and the tickets that it holds. */
 export interface Guest {
-  api: Api;
+  /** A client that goes by a link's key while there is one, and otherwise by the guest's token. */
+  connect: (key: () => string | undefined) => GuestApi;
   /** Makes a call with the guest's token, getting a new one when it is missing or has lapsed. */
   authorized: <Data>(call: () => Promise<Result<Data>>) => Promise<Result<Data>>;
   read: () => Promise<Wallet>;
@@ -36,17 +45,48 @@ export interface Guest {
   forget: (ticketId: string) => Promise<boolean>;
 }
 
-const GUEST_STORAGE_KEY = 'vqc.guest';
+/** All that a guest calls, which spares their page the whole table. Its type holds it to that. */
+const GUEST_ROUTES = {
+  startGuest: ['POST', '/auth/anonymous', 'anyone'],
+  getVenue: ['GET', '/venues/:id', 'visitor', 'door', 'display'],
+  getLine: ['GET', '/queue/:joinCode', 'anyone'],
+  joinLine: ['POST', '/queue/join', 'guest'],
+  getTicket: ['GET', '/tickets/:ticketId', 'guest'],
+  leaveLine: ['POST', '/tickets/:ticketId/leave', 'guest'],
+  runLate: ['POST', '/tickets/:ticketId/later', 'guest'],
+  linkTicket: ['POST', '/tickets/:ticketId/link', 'guest'],
+} as const;
+
+export type GuestApi = ApiFor<keyof typeof GUEST_ROUTES>;
 
 function isCurrent({ ticket, clockOffsetMs }: HeldTicket): boolean {
   return !isBygone(ticket, Date.now() + clockOffsetMs);
+}
+
+/** Release 1.1.0 stored tickets without these fields. */
+function complete({ ticket, ...held }: HeldTicket): HeldTicket {
+  const windowMs = Date.parse(`${ticket.expiresAt}`) - Date.parse(`${ticket.calledAt}`);
+  const lacking = {
+    ...NO_TIMES,
+    held: false,
+    heldAt: null,
+    notice: null,
+    atDoorAt: null,
+    lateUntil: null,
+    arrivalWindowMin: windowMs / MINUTE_MS || 1,
+    lineEnded: ticket.expiryCause === 'line_ended',
+  };
+  return { ...held, ticket: { ...lacking, ...ticket } };
 }
 
 export function createGuest({ storage, ...server }: GuestOptions): Guest {
   let wallet: Wallet = { format: 1, token: null, tickets: [] };
   let storable = true;
   let lastStep: Promise<unknown> = Promise.resolve();
-  const api = createApi({ ...server, token: () => wallet.token });
+
+  function connect(key?: () => string | undefined): GuestApi {
+    return createApiFor(GUEST_ROUTES, { ...server, token: () => key?.() ?? wallet.token });
+  }
 
   function inTurn<Value>(step: () => Promise<Value>): Promise<Value> {
     const result = lastStep.then(step);
@@ -59,7 +99,7 @@ export function createGuest({ storage, ...server }: GuestOptions): Guest {
     try {
       const stored: Wallet = JSON.parse((await storage.getItem(GUEST_STORAGE_KEY)) ?? '{}');
       if (storable && stored.format === 1) {
-        wallet = { ...stored, tickets: stored.tickets.filter(isCurrent) };
+        wallet = { ...stored, tickets: stored.tickets.filter(isCurrent).map(complete) };
       }
     } catch {
       // Blocked or damaged storage: what is in memory still serves this visit.
@@ -86,24 +126,24 @@ export function createGuest({ storage, ...server }: GuestOptions): Guest {
     const result = tried ? await call() : null;
     if (result && result[0]?.status !== 401) return result;
 
-    const [error, started] = await api.startGuest();
+    const [error, started] = await connect().startGuest();
     if (error) return [error, null];
     // If another tab got a token meanwhile, both use that one and so hold one ticket.
     await change(({ token }) => ({ token: token === tried ? started.token : token }));
     return call();
   }
 
+  /** Only what the server has just confirmed is kept, so the last tab to write is right. */
   function keep(held: HeldTicket): Promise<boolean> {
     return change(({ tickets }) => {
       const stored = tickets.find(({ ticket }) => ticket.venueId === held.ticket.venueId);
-      const newest = stored && stored.ticket.version > held.ticket.version ? stored : held;
       const joinCodes = [...new Set([...held.joinCodes, ...(stored?.joinCodes ?? [])])];
-      return { tickets: [{ ...newest, joinCodes }, ...tickets.filter((each) => each !== stored)] };
+      return { tickets: [{ ...held, joinCodes }, ...tickets.filter((each) => each !== stored)] };
     });
   }
 
   return {
-    api,
+    connect,
     authorized,
     read: () => inTurn(load),
     keep,

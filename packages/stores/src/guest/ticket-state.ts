@@ -1,6 +1,15 @@
 import type { ApiError } from '@vqc/api';
-import type { AlertAccess, Contact, LineFigures } from '@vqc/models';
+import type { AlertAccess, Contact, LineFigures, Ticket } from '@vqc/models';
 import type { HeldTicket } from './guest';
+
+export type TicketTask = 'joining' | 'leaving' | 'delaying' | 'linking';
+
+/** A link to a ticket that this device does not hold. Its guest must say whether it is theirs. */
+export interface Offer {
+  link: string;
+  /** Null until the server has been asked. */
+  ticket: Ticket | null;
+}
 
 export interface TicketState {
   /** False until storage has been read. */
@@ -9,12 +18,15 @@ export interface TicketState {
   /** The code leads nowhere. A ticket taken before it was changed is still held. */
   codeUnknown: boolean;
   held: HeldTicket | null;
-  /** False when the device refuses to store the ticket, so that a reload would lose it. */
+  offer: Offer | null;
+  /** False when the device refuses to store the ticket. */
   stored: boolean;
   contact: Contact;
-  busy: 'joining' | 'leaving' | null;
-  /** Why the last join or leave failed, or why the ticket is gone. */
-  problem: Pick<ApiError, 'code' | 'message'> | null;
+  /** How far the server's clock is ahead of the device's. */
+  clockOffsetMs: number;
+  busy: TicketTask | null;
+  /** Why the last task failed or, with no task, why the ticket is gone. */
+  problem: (Pick<ApiError, 'code' | 'field'> & { task?: TicketTask }) | null;
   access: AlertAccess;
 }
 
@@ -25,6 +37,13 @@ export interface TicketActions {
   /** Tries for as long as the line is watched, so that one tap is enough on a bad network. */
   join: (partySize?: number) => Promise<void>;
   leave: () => Promise<void>;
+  runLate: () => Promise<void>;
+  /** Offers the ticket that an address names, if it names one. `own` takes it without asking. */
+  openLink: (link: string, own?: boolean) => Promise<void>;
+  answerOffer: (use: boolean) => void;
+  /** The ticket's link, or undefined with a `problem` when it cannot be had. */
+  link: () => Promise<string | undefined>;
+  remindMe: () => Promise<void>;
   turnOnAlerts: () => Promise<void>;
   /** Catches up: for a return to the foreground or to the network. */
   wake: () => Promise<void>;
@@ -38,8 +57,10 @@ export const initialTicketState: TicketState = {
   line: null,
   codeUnknown: false,
   held: null,
+  offer: null,
   stored: true,
   contact: 'polling',
+  clockOffsetMs: 0,
   busy: null,
   problem: null,
   access: { notifications: 'unavailable', sound: true },

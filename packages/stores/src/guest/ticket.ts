@@ -1,10 +1,18 @@
-import { type ApiError, backoffMs, isUnanswered, type Result, type Stream } from '@vqc/api';
-import type { GuestEvent, LineFigures, PushGateway, Ticket, TicketAlerts } from '@vqc/models';
-import { isBygone, isLive, mayComeBack, ticketStage } from '@vqc/rules';
+import { backoffMs, type Result } from '@vqc/api';
+import type { LineFigures, PushGateway, Ticket, TicketAlerts } from '@vqc/models';
+import { isOfEarlierLine } from '@vqc/rules';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { supersedes } from '../versions';
 import type { Guest } from './guest';
 import { attempt, createTicketAlerter } from './ticket-alerter';
-import { initialTicketState, type TicketActions, type TicketState } from './ticket-state';
+import { followTicket } from './ticket-follower';
+import { createTicketLinks } from './ticket-links';
+import {
+  initialTicketState,
+  type TicketActions,
+  type TicketState,
+  type TicketTask,
+} from './ticket-state';
 
 export interface TicketStoreOptions {
   guest: Guest;
@@ -18,17 +26,11 @@ export interface TicketStoreOptions {
 
 export type TicketStore = StoreApi<TicketState> & TicketActions;
 
-const HEARTBEAT_MS = 25_000;
 const LINE_POLL_MS = 10_000;
-const TICKET_LOST = {
-  code: 'ticket_lost',
-  message: 'The venue no longer has your ticket. Join again, or ask at the entrance.',
-};
 
 /** One guest at one line: its figures until they join, then their ticket. */
 export function createTicketStore(options: TicketStoreOptions): TicketStore {
   const { guest, joinCode, push, alerts, line: sent } = options;
-  const { api } = guest;
   const store = createStore<TicketState>(() => ({
     ...initialTicketState,
     line: sent ?? null,
@@ -36,181 +38,141 @@ export function createTicketStore(options: TicketStoreOptions): TicketStore {
   }));
   const { getState: get, setState: set } = store;
   const alerter = createTicketAlerter(alerts);
-  let stream: Stream | null = null;
-  let connected = false;
-  let clockKnown = false;
+  const follower = followTicket(store, guest, joinCode, alerter);
+  const links = createTicketLinks(store, guest, follower);
+  const { api, readLine, readTicket } = follower;
   let watchers = 0;
   let closed = false;
-
-  function now(): number {
-    return clockKnown ? api.serverNow() : Date.now() + (get().held?.clockOffsetMs ?? 0);
-  }
-
-  function noteContact(error: ApiError | null): void {
-    const answered = !error || !isUnanswered(error);
-    clockKnown ||= answered;
-    if (answered) set({ contact: connected ? 'streaming' : 'polling' });
-    else set({ contact: 'offline' });
-  }
-
-  function hearStream(isConnected: boolean): void {
-    const { held, contact } = get();
-    connected = isConnected;
-    if (connected) set({ contact: 'streaming' });
-    else if (contact === 'streaming') set({ contact: 'polling' });
-    // The server speaks only of changes, so a heartbeat confirms what is held.
-    if (connected && held) accept(held.ticket, held.ticket.version);
-  }
-
-  function listen(): void {
-    const ticket = closed ? undefined : get().held?.ticket;
-    if (ticket && (isLive(ticket.status) || mayComeBack(ticket))) {
-      stream ??= api.openStream<GuestEvent>({
-        venueId: ticket.venueId,
-        heartbeatMs: HEARTBEAT_MS,
-        onEvent: (event) => accept(event.ticket, event.version),
-        onContact: hearStream,
-        poll: readTicket,
-      });
-      return;
-    }
-    stream?.close();
-    stream = null;
-    connected = false;
-  }
-
-  function drop(ticket: Ticket, unexplained: boolean): void {
-    set({ held: null, problem: unexplained ? TICKET_LOST : null });
-    alerter.withdraw(ticket);
-    guest.forget(ticket.id);
-    listen();
-  }
-
-  function accept(ticket: Ticket | null, version: number, hasPushTarget = false): void {
-    const { held } = get();
-    if (closed || (held && version < held.ticket.version)) return;
-    const heardAt = now();
-    if (!ticket || isBygone(ticket, heardAt)) {
-      if (held) drop(held.ticket, !ticket && isLive(held.ticket.status));
-      return;
-    }
-    const before = held?.ticket.id === ticket.id ? held : null;
-    const next = {
-      ticket,
-      joinCodes: [joinCode],
-      heardAt,
-      clockOffsetMs: heardAt - Date.now(),
-      toldToHeadBack: before?.toldToHeadBack || ticketStage(ticket, heardAt) === 'next',
-      hasPushTarget: isLive(ticket.status) && (before?.hasPushTarget || hasPushTarget),
-    };
-    set({ held: next, ...(before?.ticket.status !== ticket.status && { problem: null }) });
-    alerter.announce(before, ticket, heardAt);
-    guest.keep(next).then((stored) => set({ stored }));
-    listen();
-  }
-
-  /** Also finds a ticket taken in another tab, or one whose reply was lost. */
-  async function readTicket(): Promise<void> {
-    const id = get().held?.ticket.venueId ?? get().line?.venueId;
-    if (!id || !(await guest.read()).token) return;
-    const [error, venue] = await guest.authorized(() => api.getVenueAsGuest({ id }));
-    noteContact(error);
-    if (venue) accept(venue.ticket, venue.version);
-    if (error?.status === 404) accept(null, Number.POSITIVE_INFINITY);
-  }
-
-  async function readLine(): Promise<void> {
-    const [error, line] = await api.getLine({ joinCode });
-    noteContact(error);
-    if (error && isUnanswered(error)) return;
-    const refusalOver = line?.accepting && get().problem?.code === get().line?.refusal?.code;
-    set({ line, codeUnknown: !line, ...(refusalOver && { problem: null }) });
-  }
 
   async function readAccess(): Promise<void> {
     const access = await alerts.access();
     const { held, access: before } = get();
     set({ access });
     const allowed = access.notifications === 'granted' && before.notifications !== 'granted';
-    if (allowed && held && get().contact !== 'offline') alerter.renewReminder(held.ticket, now());
+    if (allowed && held && get().contact !== 'offline')
+      alerter.renewReminder(held, api.serverNow());
   }
 
-  async function open(): Promise<void> {
+  function prepareAlerts(): void {
+    attempt(alerts.prepare())?.then(readAccess);
+  }
+
+  async function turnOnAlerts(): Promise<void> {
+    await attempt(alerts.ask());
+    await readAccess();
+  }
+
+  async function remindMe(): Promise<void> {
+    const { held, clockOffsetMs } = get();
+    const remindAt = held?.ticket.lookAgainAt;
+    if (!remindAt) return;
+    if (alerts.addToCalendar) {
+      return alerts.addToCalendar(held.ticket, Date.parse(remindAt) - clockOffsetMs, held.link);
+    }
+    await turnOnAlerts();
+    follower.amend({ remindAt });
+    alerter.renewReminder(get().held ?? held, api.serverNow());
+  }
+
+  async function load(): Promise<void> {
     const { tickets } = await guest.read();
     const held = tickets.find(({ ticket, joinCodes }) =>
-      sent ? ticket.venueId === sent.venueId : joinCodes.includes(joinCode),
+      sent
+        ? ticket.venueId === sent.venueId && !isOfEarlierLine(ticket, sent)
+        : joinCodes.includes(joinCode),
     );
-    set({ held: held ?? null, loaded: true });
-    listen();
+    if (held) api.clock.assume(held.clockOffsetMs);
+    set({ held: held ?? null, clockOffsetMs: api.clock.offsetMs(), loaded: true });
+  }
+
+  async function start(): Promise<void> {
+    const { held } = get();
+    follower.listen();
     readAccess();
     if (sent === undefined) await Promise.all([readLine(), held && readTicket()]);
     if (sent !== undefined || !held) await readTicket();
   }
 
-  async function act(busy: TicketState['busy'], action: () => Promise<void>): Promise<void> {
+  async function act(busy: TicketTask, action: () => Promise<unknown>): Promise<void> {
     if (get().busy) return;
     set({ busy, problem: null });
     await action().finally(() => set({ busy: null }));
   }
 
-  function settle([error, ticket]: Result<Ticket>, hasPushTarget = false): void {
-    noteContact(error);
-    set({ problem: error });
-    if (ticket) accept(ticket, ticket.version, hasPushTarget);
+  /** Makes a call that answers with the ticket, and tells whether it did. */
+  async function change(task: TicketTask, send: () => Promise<Result<Ticket>>): Promise<boolean> {
+    const heldWhenAsked = get().held?.ticket.version;
+    const [error, ticket] = await follower.call(send);
+    set({ problem: error && { ...error, task } });
+    if (ticket && supersedes(ticket, get().held?.ticket, heldWhenAsked)) follower.hold(ticket);
+    return !error;
   }
 
   async function join(partySize?: number): Promise<void> {
-    attempt(alerts.prepare())?.then(readAccess);
+    prepareAlerts();
+    // A link's key is good for its own ticket alone.
+    if (get().held?.key) follower.drop();
     const pushTarget = await push.register().catch(() => null);
     for (let failures = 0; ; failures++) {
-      const result = await guest.authorized(() =>
-        api.joinLine({ joinCode, partySize, pushTarget }),
-      );
-      settle(result, pushTarget !== null);
-      if (!result[0]) return;
-      if (!isUnanswered(result[0])) return readLine();
+      if (await change('joining', () => api.joinLine({ joinCode, partySize, pushTarget }))) {
+        return follower.amend({ hasPushTarget: pushTarget !== null });
+      }
+      if (get().contact !== 'offline') return readLine();
       await new Promise((resolve) => setTimeout(resolve, backoffMs(failures)));
       if (closed || watchers === 0) return;
     }
   }
 
-  async function leave(): Promise<void> {
-    const ticketId = get().held?.ticket.id;
-    if (ticketId) settle(await guest.authorized(() => api.leaveLine({ ticketId })));
+  function changeHeld(task: TicketTask, name: 'leaveLine' | 'runLate'): Promise<void> {
+    return act(task, async () => {
+      const ticketId = get().held?.ticket.id;
+      if (!ticketId || (await change(task, () => api[name]({ ticketId })))) return;
+      // A refusal means that the ticket has moved on, perhaps by a try whose reply was lost.
+      if (get().contact !== 'offline') await readTicket();
+    });
+  }
+
+  function readFigures(): Promise<unknown> {
+    return Promise.all([readLine(), links.readOffer()]);
   }
 
   async function wake(): Promise<void> {
-    if (closed) return;
-    stream?.wake();
-    await Promise.all([readAccess(), watchers > 0 && readLine(), !stream && readTicket()]);
+    if (!closed)
+      await Promise.all([follower.catchUp(), readAccess(), watchers > 0 && readFigures()]);
   }
 
   function watchLine(): () => void {
     watchers += 1;
-    const polling = setInterval(readLine, LINE_POLL_MS);
+    const polling = setInterval(readFigures, LINE_POLL_MS);
     return () => {
       watchers -= 1;
       clearInterval(polling);
     };
   }
 
+  const loading = load();
+  loading.then(start);
   push.onMessage(wake);
-  open();
   return {
     ...store,
     readLine,
     watchLine,
     join: (partySize) => act('joining', () => join(partySize)),
-    leave: () => act('leaving', leave),
-    turnOnAlerts: async () => {
-      await attempt(alerts.ask());
-      await readAccess();
+    leave: () => changeHeld('leaving', 'leaveLine'),
+    runLate: () => changeHeld('delaying', 'runLate'),
+    openLink: (link, own) => loading.then(() => links.openLink(link, own)),
+    answerOffer: (use) => {
+      if (use) prepareAlerts();
+      links.answerOffer(use);
     },
+    link: links.link,
+    remindMe,
+    turnOnAlerts,
     wake,
-    now,
+    now: api.serverNow,
     close: () => {
       closed = true;
-      listen();
+      follower.close();
     },
   };
 }

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { DeferredScreen } from '@/components/deferred-screen';
+import { loadScreens } from './load-screens';
 
-// One chunk for both routes. Imported by each, it would join what every staff device loads.
-const loadScreens = (): Promise<typeof import('./screens')> => import('./screens');
-
-export function JoinRoute(): ReactNode {
-  return <DeferredScreen load={loadScreens}>{({ JoinScreen }) => <JoinScreen />}</DeferredScreen>;
-}
-
-export function TicketRoute(): ReactNode {
-  return (
-    <DeferredScreen load={loadScreens}>{({ TicketScreen }) => <TicketScreen />}</DeferredScreen>
+function guestRoute(name: 'FindScreen' | 'JoinScreen' | 'TicketScreen'): () => ReactNode {
+  return () => (
+    <DeferredScreen load={loadScreens}>
+      {({ InGuestLanguage, [name]: GuestScreen }) => (
+        <InGuestLanguage>
+          <GuestScreen />
+        </InGuestLanguage>
+      )}
+    </DeferredScreen>
   );
 }
+
+export const FindLineRoute = guestRoute('FindScreen');
+export const JoinRoute = guestRoute('JoinScreen');
+export const TicketRoute = guestRoute('TicketScreen');

@@ -1,10 +1,14 @@
-import type { HeldTicket } from '@vqc/stores/guest/guest';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createGuest, type HeldTicket } from '@vqc/stores/guest/guest';
 import { localPush } from '@vqc/stores/guest/push';
 import { createTicketStore, type TicketStore } from '@vqc/stores/guest/ticket';
-import { guest } from '@/lib/guest';
+import { serverUrl } from '@/lib/stores';
 import { onForeground } from '@/platform/foreground';
 import { onNetworkChange } from '@/platform/network';
 import { ticketAlerts } from '@/platform/ticket-alerts';
+
+/** Apart from any signed-in account: a ticket is never linked to an email. */
+export const guest = createGuest({ baseUrl: serverUrl, storage: AsyncStorage });
 
 /** Stores outlive their screens, so a call is heard wherever in the app its guest is. */
 export const ticketStores = new Map<string, TicketStore>();

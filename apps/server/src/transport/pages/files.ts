@@ -12,6 +12,8 @@ const HAS_EXTENSION = /\.\w+$/;
 export function routeFiles(app: FastifyInstance, webDir: string): void {
   function send(reply: FastifyReply, build: 'app' | 'guest', file: string): FastifyReply {
     const caching = HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+    // Only a page or a worker has a policy, and every byte counts towards a guest's first load.
+    if (HASHED.test(file)) reply.raw.removeHeader('content-security-policy');
     return reply.header('cache-control', caching).sendFile(file, join(webDir, build));
   }
 

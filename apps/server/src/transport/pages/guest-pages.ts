@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Board, LineFigures, PageData, Poster } from '@vqc/models';
-import { cleanCode } from '@vqc/rules';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import { chooseLanguage, cleanCode, type Language } from '@vqc/rules';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 /** Each gives null when there is no such code or key. Codes arrive cleaned. */
 export interface PageSources {
@@ -15,6 +15,7 @@ interface KeyedRoute {
   Params: { key: string };
 }
 
+const TYPED_ADDRESS = /^\/(j|poster|board|display|app)(\/[^/?]+)?\/*(\?.*)?$/i;
 const EMPTY_DATA = '>null</script>';
 
 /** Without a `<`, no venue's name can close the data block or open a comment in it. */
@@ -25,25 +26,26 @@ function withData(template: string, data: PageData): string {
 
 /** The figures travel with the HTML, which saves a guest one round trip on a slow network. */
 export function routeGuestPages(app: FastifyInstance, webDir: string, sources: PageSources): void {
-  let template: string | undefined;
+  const templates: Partial<Record<Language, string>> = {};
 
   async function send(reply: FastifyReply, found: boolean, data: PageData): Promise<FastifyReply> {
-    template ??= await readFile(join(webDir, 'guest', 'index.html'), 'utf8');
+    const { query, headers } = reply.request as FastifyRequest<{ Querystring: { lang?: unknown } }>;
+    const language = chooseLanguage(`${query.lang},${headers['accept-language']}`.split(','));
+    templates[language] ??= await readFile(join(webDir, 'guest', `${language}.html`), 'utf8');
     // Not no-store: a phone may then restore the tab from its cache when it has no network.
     return reply
       .code(found ? 200 : 404)
-      .header('cache-control', 'private, no-cache')
+      .headers({ 'cache-control': 'private, no-cache', 'content-language': language })
       .type('text/html; charset=utf-8')
-      .send(withData(template, data));
+      .send(withData(templates[language], data));
   }
 
-  app.get('/j', (_, reply) => send(reply, true, { page: 'join', line: null }));
-  for (const path of ['/j/:key', '/j/:key/']) {
-    app.get<KeyedRoute>(path, async ({ params }, reply) => {
-      const line = await sources.findLine(cleanCode(params.key));
-      return send(reply, line !== null, { page: 'join', line });
-    });
-  }
+  app.get('/j', (_, reply) => send(reply, true, { page: 'find' }));
+  app.get<KeyedRoute>('/j/:key', async ({ params }, reply) => {
+    if (!params.key) return send(reply, true, { page: 'find' });
+    const line = await sources.findLine(cleanCode(params.key));
+    return send(reply, line !== null, { page: 'join', line });
+  });
   app.get<KeyedRoute>('/poster/:key', async ({ params }, reply) => {
     const poster = await sources.findPoster(cleanCode(params.key));
     return send(reply, poster !== null, { page: 'poster', poster });
@@ -51,5 +53,15 @@ export function routeGuestPages(app: FastifyInstance, webDir: string, sources: P
   app.get<KeyedRoute>('/board/:key', async ({ params }, reply) => {
     const board = await sources.findBoard(params.key);
     return send(reply, board !== null, { page: 'board', board });
+  });
+  app.get('/display/:key', (_, reply) => send(reply, true, { page: 'display' }));
+
+  // An address as people type it is put right, and a browser is never shown the API's JSON.
+  app.get('/*', ({ url, headers }, reply) => {
+    const [, page, rest = '', query = ''] = TYPED_ADDRESS.exec(url) ?? [];
+    const meant = page && `/${page.toLowerCase()}${rest}${query}`;
+    if (meant && meant !== url) return reply.redirect(meant);
+    if (headers.accept?.includes('text/html')) return send(reply, false, { page: 'find' });
+    return reply.callNotFound();
   });
 }

@@ -1,79 +1,89 @@
 import type { Board } from '@vqc/models';
+import { timeToArriveMs } from '@vqc/rules';
 import { formatCountdown, formatNumberRuns, formatTicketNumber } from '@vqc/ui/format';
+import { standing } from '@vqc/ui/guest-words';
+import { describe } from '@vqc/ui/ticket-wording';
+import clsx from 'clsx';
 import type { JSX } from 'preact';
 import { Icon } from '@/components/icon';
+import { signs, words } from '@/lib/language';
+import { FittedList } from './fitted-list';
 
-/** In ems, for a monospaced face. */
-const CHARACTER_WIDTH = 0.62;
-const LINE_HEIGHT = 1.3;
+/** Beyond this many, the countdowns give way so that every number can still be read. */
+const TIMED_GROUPS = 12;
 
 interface CalledGroupsProps {
-  groups: Board['called'];
+  board: Board;
   now: number;
+  stale: boolean;
 }
 
-/** Sets from one number to fifty as large as will fit, whatever the shape of the screen. */
-function fittingSize(labels: string[]): string {
-  const labelWidth = (Math.max(...labels.map((label) => label.length)) + 1) * CHARACTER_WIDTH;
-  const sizes = labels.map((_, index) => {
-    const columns = index + 1;
-    const rows = Math.ceil(labels.length / columns);
-    return `min(${100 / (columns * labelWidth)}cqw, ${100 / (rows * LINE_HEIGHT)}cqh)`;
-  });
-  return `max(${sizes.join()})`;
-}
-
-export function CalledGroups({ groups, now }: CalledGroupsProps): JSX.Element {
-  const [newest, ...earlier] = groups;
+export function CalledGroups({ board, now, stale }: CalledGroupsProps): JSX.Element {
+  const [newest, ...earlier] = board.called;
   if (!newest) {
+    const { icon, title, advice } = board.lineEnded
+      ? describe(words, 'ended')
+      : standing('live', 'clock', signs.nobodyCalled(), signs.nobodyCalledAdvice());
     return (
       <section class="panel flex grow flex-col items-center justify-center gap-[1em] p-[2em] text-center">
-        <Icon name="clock" size="size-[4em] text-live" />
-        <h2 class="font-display text-[2.5em]/tight">Nobody is called yet</h2>
-        <p class="text-quiet">The next numbers will appear here.</p>
+        <Icon name={icon} size="size-[4em] text-live" />
+        <h2 class="font-display text-[2.5em]/tight">{title}</h2>
+        <p class="text-quiet">{advice}</p>
       </section>
     );
   }
 
-  const labels = newest.numbers.map(formatTicketNumber);
-  const timeLeft = (expiresAt: string): string => formatCountdown(Date.parse(expiresAt) - now);
+  const timeLeft = (expiresAt: string | null): string =>
+    expiresAt ? formatCountdown(timeToArriveMs(expiresAt, board.heldAt, now)) : '';
+  const crowded = earlier.length > TIMED_GROUPS;
+  const others = crowded
+    ? [
+        {
+          expiresAt: null,
+          numbers: earlier.flatMap(({ numbers }) => numbers).sort((a, b) => a - b),
+        },
+      ]
+    : earlier;
+  const runs = others.flatMap(({ numbers, expiresAt }) =>
+    formatNumberRuns(numbers)
+      .split(', ')
+      .map((run) => (expiresAt ? `${run} (${timeLeft(expiresAt)})` : run)),
+  );
+  const time = timeLeft(newest.expiresAt);
   return (
     <>
-      <section class="rounded-sheet bg-admit text-on-fill flex min-h-[16em] grow flex-col p-[1.25em]">
+      <section
+        class={clsx(
+          'rounded-sheet flex min-h-[12em] grow-2 flex-col p-[1.25em]',
+          stale ? 'bg-chosen' : 'bg-admit text-on-fill',
+        )}
+      >
         <div class="flex flex-wrap items-center justify-between gap-x-[1em]">
           <h2 class="font-display flex items-center gap-[.4em] text-[2.25em]/tight">
             <Icon name="call" size="size-[1em]" />
-            Now calling
+            {signs.nowCalling()}
           </h2>
           <p class="text-[1.25em] font-bold">
-            Group {newest.groupNo} · {timeLeft(newest.expiresAt)} left
+            {`${words.group({ number: newest.groupNo })} · ${time ? signs.remaining({ time }) : words.atDoor()}`}
           </p>
         </div>
-        <div aria-live="polite" class="[container-type:size] grow basis-0">
-          <ul
-            aria-label="Called numbers"
-            class="flex h-[100cqh] flex-wrap content-center justify-center gap-x-[1ch] leading-tight font-bold"
-            style={{ fontSize: fittingSize(labels) }}
-          >
-            {labels.map((label) => (
-              <li key={label}>{label}</li>
-            ))}
-          </ul>
+        <div aria-live="polite" class="flex grow">
+          <FittedList
+            items={newest.numbers.map(formatTicketNumber)}
+            label={signs.calledNumbers()}
+            largest={20}
+          />
         </div>
       </section>
-      {earlier.length > 0 && (
-        <section class="panel p-[1em]">
-          <h2 class="text-quiet text-[.8em] tracking-widest uppercase">Also called</h2>
-          <ul
-            class={`flex flex-wrap gap-x-[2em] ${earlier.length > 6 ? 'text-[.8em]' : 'text-[1.25em]'}`}
-          >
-            {earlier.map(({ groupNo, numbers, expiresAt }) => (
-              <li key={groupNo}>
-                <b class="text-admit text-[1.3em]">{formatNumberRuns(numbers)}</b>{' '}
-                <span class="text-quiet">{timeLeft(expiresAt)}</span>
-              </li>
-            ))}
-          </ul>
+      {runs.length > 0 && (
+        <section
+          class={clsx(
+            'panel text-admit flex min-h-[8em] flex-col p-[1em]',
+            runs.length > 4 && 'grow-2',
+          )}
+        >
+          <h2 class="text-quiet text-[.8em] uppercase">{signs.alsoCalled()}</h2>
+          <FittedList items={runs} label={signs.alsoCalled()} largest={2} />
         </section>
       )}
     </>

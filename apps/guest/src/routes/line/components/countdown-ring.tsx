@@ -1,6 +1,6 @@
 import { formatCountdown } from '@vqc/ui/format';
-import { guestWords } from '@vqc/ui/ticket-wording';
 import type { JSX } from 'preact';
+import { words } from '@/lib/language';
 
 interface CountdownRingProps {
   leftMs: number;
@@ -10,13 +10,13 @@ interface CountdownRingProps {
 export function CountdownRing({ leftMs, share }: CountdownRingProps): JSX.Element {
   return (
     <div
-      aria-label={guestWords.timeLeft}
+      aria-label={words.timeLeft()}
       class="relative grid size-28 shrink-0 place-items-center text-[26px] font-bold"
       role="timer"
     >
       <svg
         aria-hidden="true"
-        class="absolute -rotate-90 fill-none stroke-current"
+        class="absolute [transform:rotate(-90deg)] fill-none stroke-current"
         viewBox="0 0 28 28"
       >
         <circle cx="14" cy="14" opacity="0.25" r="13" stroke-width="2" />

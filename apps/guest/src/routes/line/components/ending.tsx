@@ -1,6 +1,6 @@
 import type { Ticket } from '@vqc/models';
 import { formatTicketNumber } from '@vqc/ui/format';
-import { describeEnding, guestWords } from '@vqc/ui/ticket-wording';
+import { describeEnding } from '@vqc/ui/ticket-wording';
 import clsx from 'clsx';
 import type { JSX } from 'preact';
 import { Button } from '@/components/button';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { TINTS } from '@/components/notice';
 import { Page } from '@/components/page';
 import { useTitle } from '@/hooks/use-title';
+import { words } from '@/lib/language';
 
 interface EndingProps {
   ticket: Ticket;
@@ -15,12 +16,12 @@ interface EndingProps {
 }
 
 export function Ending({ ticket, onDone }: EndingProps): JSX.Element {
-  const { tone, icon, title, advice } = describeEnding(ticket);
+  const { tone, icon, title, advice } = describeEnding(words, ticket);
   useTitle(`${title} · ${ticket.venueName}`);
   return (
     <Page>
       <div
-        class="panel mt-[6dvh] flex flex-col items-center gap-4 px-5 py-8 text-center"
+        class="panel mt-[6vh] flex flex-col items-center gap-4 px-5 py-8 text-center"
         role="alert"
       >
         <div class={clsx('rounded-sheet p-5', TINTS[tone])}>
@@ -32,7 +33,7 @@ export function Ending({ ticket, onDone }: EndingProps): JSX.Element {
           <bdi>{ticket.venueName}</bdi> · <b>{formatTicketNumber(ticket.number)}</b>
         </p>
       </div>
-      <Button onClick={onDone}>{guestWords.backToLine}</Button>
+      <Button onClick={onDone}>{words.backToLine()}</Button>
     </Page>
   );
 }

@@ -1,16 +1,17 @@
-import { guestWords } from '@vqc/ui/ticket-wording';
 import type { JSX } from 'preact';
 import { Icon } from '@/components/icon';
+import { words } from '@/lib/language';
 
 interface PartySizeProps {
   size: number;
   max: number;
+  disabled: boolean;
   onChange: (size: number) => void;
 }
 
-export function PartySize({ size, max, onChange }: PartySizeProps): JSX.Element {
+export function PartySize({ size, max, disabled, onChange }: PartySizeProps): JSX.Element {
   function step(to: number, icon: 'minus' | 'plus', label: string): JSX.Element {
-    const allowed = to >= 1 && to <= max;
+    const allowed = !disabled && to >= 1 && to <= max;
     return (
       <button
         // Not `disabled`, which would drop the keyboard's focus at either end.
@@ -28,14 +29,14 @@ export function PartySize({ size, max, onChange }: PartySizeProps): JSX.Element 
   return (
     <fieldset aria-labelledby="party" class="panel flex min-w-0 flex-col gap-3 p-4 text-center">
       <p class="eyebrow text-quiet" id="party">
-        {guestWords.partySize}
+        {words.partySize()}
       </p>
       <div class="flex items-center justify-between">
-        {step(size - 1, 'minus', 'Fewer people')}
+        {step(size - 1, 'minus', words.fewer())}
         <output class="text-4xl font-bold">{size}</output>
-        {step(size + 1, 'plus', 'More people')}
+        {step(size + 1, 'plus', words.more())}
       </div>
-      <p class="text-quiet text-xs">{guestWords.partyHint(max)}</p>
+      <p class="text-quiet text-xs">{words.partyHint({ count: max })}</p>
     </fieldset>
   );
 }

@@ -1,44 +1,56 @@
 import type { Ticket } from '@vqc/models';
-import { formatCount } from '@vqc/ui/format';
-import { type Standing, waitingFacts } from '@vqc/ui/ticket-wording';
+import type { Standing } from '@vqc/ui/guest-words';
+import { waitingFacts } from '@vqc/ui/ticket-wording';
 import clsx from 'clsx';
 import type { JSX } from 'preact';
 import { Facts } from '@/components/facts';
 import { Icon } from '@/components/icon';
+import { words } from '@/lib/language';
 
 interface PlaceProps {
   ticket: Ticket;
   standing: Standing;
+  turn: string | null;
+  lookAgainBy: string | null;
 }
 
-export function Place({ ticket, standing }: PlaceProps): JSX.Element {
-  const position = formatCount(ticket.position ?? 1);
-  const near = standing.tone === 'wait';
+export function Place({ ticket, standing, turn, lookAgainBy }: PlaceProps): JSX.Element {
+  const position = words.number(ticket.position ?? 1);
+  const amber = standing.tone === 'wait';
   return (
-    <section class={clsx('panel overflow-hidden text-center', near && 'border-wait')}>
-      <div class={clsx('px-4 py-3', near ? 'bg-wait text-on-fill' : 'pb-0')}>
+    <section class={clsx('panel overflow-hidden text-center', amber && 'border-wait')}>
+      <div class={clsx('border-edge border-b px-3 py-2', amber && 'bg-wait text-on-fill')}>
         <h2
           aria-live="assertive"
-          class="font-display flex items-center justify-center gap-2 text-[min(1.5rem,9vw)]/snug"
+          class="font-display flex items-center justify-center gap-2 text-xl"
         >
           <Icon name={standing.icon} />
           {standing.title}
         </h2>
-        <p class={clsx('text-sm text-balance', !near && 'text-quiet')}>{standing.advice}</p>
-      </div>
-      <div aria-label={`Position ${position}`} class="border-edge border-b pt-4 pb-3" role="img">
-        <span class="eyebrow text-quiet block">Position</span>{' '}
-        <span
-          class={clsx(
-            'block leading-none font-bold tracking-tighter',
-            position.length > 3 ? 'text-[min(22vw,88px)]' : 'text-[104px]',
-            near ? 'text-wait' : 'text-live',
+        {!lookAgainBy && <p class="text-sm text-balance">{standing.advice}</p>}
+        <p class="font-bold *:inline-block">
+          {turn}
+          {lookAgainBy && (
+            <span class="w-full">{` ${words.lookAgain({ time: lookAgainBy })}`}</span>
           )}
-        >
-          {position}
-        </span>
+        </p>
       </div>
-      <Facts facts={waitingFacts(ticket)} />
+      <div class="flex flex-wrap items-center gap-x-3 px-3 py-2">
+        <div aria-label={`${words.position()} ${position}`} class="grow" role="img">
+          <span class="eyebrow text-quiet block">{words.position()}</span>{' '}
+          <span
+            class={clsx(
+              'block leading-none font-bold',
+              position.length > 3 ? 'text-[40px]' : 'text-[72px]',
+              amber ? 'text-wait' : 'text-live',
+            )}
+            translate={false}
+          >
+            {position}
+          </span>
+        </div>
+        <Facts facts={waitingFacts(words, ticket)} />
+      </div>
     </section>
   );
 }

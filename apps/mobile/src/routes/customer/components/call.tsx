@@ -1,10 +1,11 @@
 import { formatCountdown } from '@vqc/ui/format';
-import { guestWords, type Standing } from '@vqc/ui/ticket-wording';
+import type { Standing } from '@vqc/ui/guest-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Circle } from 'react-native-progress';
 import { Figure, Heading, Prose } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
+import { useWords } from '@/lib/guest-words';
+import { Ring } from '@/platform/ring';
 
 const RING_SIZE = 112;
 const QUARTER_OPAQUE = '40';
@@ -17,6 +18,7 @@ interface CallProps {
 
 /** The head of the green screen. */
 export function Call({ standing, leftMs, share }: CallProps): ReactNode {
+  const words = useWords();
   const color = useColors()['on-fill'];
   return (
     <View className="flex-row flex-wrap-reverse items-center justify-center gap-3">
@@ -32,13 +34,11 @@ export function Call({ standing, leftMs, share }: CallProps): ReactNode {
           {standing.advice}
         </Prose>
       </View>
-      <View role="timer" aria-label={guestWords.timeLeft} className="items-center justify-center">
-        <Circle
-          animated={false}
+      <View role="timer" aria-label={words.timeLeft()} className="items-center justify-center">
+        <Ring
           progress={share}
           size={RING_SIZE}
           thickness={8}
-          borderWidth={0}
           color={color}
           unfilledColor={color + QUARTER_OPAQUE}
         />

@@ -1,31 +1,36 @@
-import { arrivalWindow, ticketStage } from '@vqc/rules';
+import { arrivalWindow, directionOf, mayRunLate, ticketStage } from '@vqc/rules';
 import type { HeldTicket } from '@vqc/stores/guest/guest';
 import type { TicketStore } from '@vqc/stores/guest/ticket';
 import { canTurnOnAlerts, mustStayOpen, type TicketState } from '@vqc/stores/guest/ticket-state';
+import { lateQuestion, leaveQuestion } from '@vqc/ui/action-wording';
 import {
+  describe,
   describeFreshness,
   describeKeepOpen,
   describeTicket,
-  guestWords,
-  screenshotAdvice,
+  describeTimes,
+  summarizeTicket,
+  ticketNotices,
 } from '@vqc/ui/ticket-wording';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Badge } from '@/components/badge';
 import { Button, IconButton } from '@/components/button';
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { goBack } from '@/components/header';
 import { Screen } from '@/components/screen';
-import { Heading } from '@/components/text';
+import { Heading, Prose } from '@/components/text';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
 import { useNow } from '@/hooks/use-now';
+import { useWords } from '@/lib/guest-words';
 import { keepOfflineCopy } from '@/platform/offline-copy';
 import { Call } from './call';
+import { LanguagePicker } from './language';
 import { Notice } from './notice';
 import { Place } from './place';
 import { Stub } from './stub';
+import { ConfirmedAction, SendTicket } from './ticket-actions';
 
 function StayAwake(): null {
   useKeepAwake();
@@ -39,16 +44,20 @@ interface LiveTicketProps {
 }
 
 export function LiveTicket({ store, state, held }: LiveTicketProps): ReactNode {
-  const { ticket, clockOffsetMs } = held;
+  const words = useWords();
+  const { ticket } = held;
+  const { clockOffsetMs } = state;
   // A new clock is read at once, so that a correction does not wait for the next second.
   const now = useNow(useCallback(() => Date.now() + clockOffsetMs, [clockOffsetMs]));
-  const [confirming, setConfirming] = useState(false);
   const stage = ticketStage(ticket, now);
-  const standing = describeTicket(ticket, now);
-  const freshness = describeFreshness(state.contact, held.heardAt, now);
+  const standing = describeTicket(words, ticket, now);
+  const times = describeTimes(words, ticket, now, clockOffsetMs);
+  const notices = ticketNotices(words, ticket);
+  const freshness = describeFreshness(words, state.contact, held.heardAt, now);
   const waiting = ticket.status === 'waiting';
   const green = stage === 'called';
   const keepOpen = mustStayOpen(state);
+  const reminded = Boolean(held.remindAt) && state.access.notifications === 'granted';
 
   useEffect(() => {
     keepOfflineCopy();
@@ -56,47 +65,68 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): ReactNode {
 
   return (
     <Backdrop green={green}>
-      <Screen bare title={`${standing.title} · ${ticket.venueName}`}>
+      <Screen bare title={`${summarizeTicket(words, ticket, now)} · ${ticket.venueName}`}>
         {green && <StatusBar style="inverted" />}
-        {(keepOpen || !waiting) && <StayAwake />}
-        <View className="flex-row flex-wrap items-center justify-end gap-3">
-          <IconButton icon="back" label="Back" onPress={() => goBack('/')} />
-          <Heading
-            level={1}
-            numberOfLines={2}
-            size="xl"
-            tone={green ? 'on-fill' : 'ink'}
-            className="shrink grow basis-32"
-          >
-            {ticket.venueName}
-          </Heading>
-          <Badge label={freshness.text} tone={freshness.live ? 'live' : 'quiet'} />
+        {(!waiting || (keepOpen && !times.lookAgainBy)) && <StayAwake />}
+        <View className="gap-3">
+          <View className="flex-row flex-wrap items-center justify-end gap-3">
+            <IconButton
+              icon={directionOf(words.lang) === 'rtl' ? 'forward' : 'back'}
+              label={words.back()}
+              onPress={() => goBack('/')}
+            />
+            <Heading
+              level={1}
+              numberOfLines={2}
+              plain
+              size="base"
+              tone={green ? 'on-fill' : 'ink'}
+              className="shrink grow basis-32"
+            >
+              {ticket.venueName}
+            </Heading>
+            <Badge label={freshness.text} tone={freshness.live ? 'live' : 'quiet'} />
+          </View>
+          {green && <Call standing={standing} {...arrivalWindow(ticket, now)} />}
+          {!green && !waiting && <Notice {...standing} />}
+          {waiting && <Place ticket={ticket} standing={standing} {...times} />}
+          {notices.map((notice) => (
+            <Notice key={notice.icon} {...notice} />
+          ))}
+          <Stub ticket={ticket} compact={waiting || notices.length > 0} />
+          {times.lookAgainBy && !reminded && (
+            <Button icon="calendar" label={words.remindMe()} onPress={store.remindMe} />
+          )}
+          {times.lookAgainBy && held.remindAt && (
+            <Prose strong role="status" className="text-center">
+              {reminded ? words.reminderSet({ time: times.lookAgainBy }) : words.reminderDenied()}
+            </Prose>
+          )}
+          {mayRunLate(ticket, now) && (
+            <ConfirmedAction
+              {...lateQuestion(words, state)}
+              icon="clock"
+              onConfirm={store.runLate}
+            />
+          )}
+          {keepOpen && (
+            <Notice {...describeKeepOpen(words, state.access, times.lookAgainBy)}>
+              {canTurnOnAlerts(state) && (
+                <Button icon="bell" label={words.turnOnAlerts()} onPress={store.turnOnAlerts} />
+              )}
+            </Notice>
+          )}
+          {!state.stored && <Notice {...describe(words, 'screenshot')} />}
+          <View className="flex-row flex-wrap gap-3">
+            <SendTicket store={store} className="max-w-full grow" />
+            <ConfirmedAction
+              {...leaveQuestion(words, state)}
+              className="max-w-full grow"
+              onConfirm={store.leave}
+            />
+          </View>
+          <LanguagePicker />
         </View>
-        {green && <Call standing={standing} {...arrivalWindow(ticket, now)} />}
-        {stage === 'overdue' && <Notice {...standing} />}
-        {waiting && <Place ticket={ticket} standing={standing} />}
-        {keepOpen && (
-          <Notice {...describeKeepOpen(state.access)}>
-            {canTurnOnAlerts(state) && (
-              <Button icon="bell" label={guestWords.turnOnAlerts} onPress={store.turnOnAlerts} />
-            )}
-          </Notice>
-        )}
-        <Stub ticket={ticket} />
-        {!state.stored && <Notice {...screenshotAdvice} />}
-        <Button icon="leave" label={guestWords.leave} onPress={() => setConfirming(true)} />
-        <ConfirmSheet
-          danger
-          visible={confirming}
-          title={guestWords.leaveTitle}
-          message={guestWords.leaveWarning}
-          confirmLabel={guestWords.leaveConfirm}
-          cancelLabel={guestWords.stay}
-          busy={state.busy === 'leaving'}
-          error={state.problem ? `${guestWords.stillInLine} ${state.problem.message}` : undefined}
-          onConfirm={store.leave}
-          onClose={() => setConfirming(false)}
-        />
       </Screen>
     </Backdrop>
   );

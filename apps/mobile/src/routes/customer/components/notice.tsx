@@ -1,4 +1,4 @@
-import type { Standing } from '@vqc/ui/ticket-wording';
+import type { Standing } from '@vqc/ui/guest-words';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,11 +15,11 @@ export function Notice({ tone, icon, title, advice, children }: NoticeProps): Re
     <View
       role="status"
       aria-live="polite"
-      className={clsx('rounded-card gap-3 p-4', tintTones[tone])}
+      className={clsx('rounded-card gap-3 px-4 py-3', tintTones[tone])}
     >
       <View className="flex-row gap-3">
         <Icon name={icon} tone={tone} size={24} />
-        <View className="flex-1 gap-1">
+        <View className="flex-1">
           <Prose strong size="base" tone={tone}>
             {title}
           </Prose>

@@ -1,38 +1,34 @@
 import type { Ticket } from '@vqc/models';
-import { describeCompany, guestWords, stubFacts } from '@vqc/ui/ticket-wording';
+import { describeCompany, stubFacts } from '@vqc/ui/ticket-wording';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Card, Divider } from '@/components/card';
+import { View } from 'react-native';
 import { QrCode } from '@/components/qr-code';
 import { Prose } from '@/components/text';
+import { useWords } from '@/lib/guest-words';
 import { Facts } from './facts';
 
-const LARGEST_QR = 288;
-/** The screen's and the card's padding and border, on both sides. */
-const MARGINS = 66;
+const SMALL_QR = 168;
+const LARGE_QR = 260;
 
 interface StubProps {
   ticket: Ticket;
+  /** Sets the QR beside the number, to leave room for whatever else must show at once. */
+  compact: boolean;
 }
 
 /** The part that is shown at the door. */
-export function Stub({ ticket }: StubProps): ReactNode {
-  const { width } = useWindowDimensions();
-  const company = describeCompany(ticket);
+export function Stub({ ticket, compact }: StubProps): ReactNode {
+  const words = useWords();
+  const company = describeCompany(words, ticket);
   return (
-    <Card>
-      <Facts facts={stubFacts(ticket)} />
-      <Divider />
-      <QrCode
-        value={ticket.token}
-        size={Math.min(LARGEST_QR, width - MARGINS)}
-        label={guestWords.qrLabel}
-      />
+    <View className="rounded-card border-edge bg-card flex-row flex-wrap items-center justify-center gap-3 border p-3">
+      <Facts facts={stubFacts(words, ticket)} />
+      <QrCode value={ticket.token} size={compact ? SMALL_QR : LARGE_QR} label={words.qrLabel()} />
       {company !== '' && (
-        <Prose strong size="base" className="text-center">
+        <Prose strong size="base" className="w-full text-center">
           {company}
         </Prose>
       )}
-    </Card>
+    </View>
   );
 }

@@ -1,10 +1,13 @@
-import { isLive } from '@vqc/rules';
-import { formatTicketNumber } from '@vqc/ui/format';
-import { router } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
-import { LinkRow } from '@/components/link-row';
-import { useHeldTickets } from '@/hooks/use-held-tickets';
-import { launch, ticketPath } from '@/lib/guest';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { GUEST_STORAGE_KEY } from '@vqc/stores/guest/storage-key';
+import type { ReactNode } from 'react';
+import { useLazyModule } from '@/hooks/use-lazy-module';
+import { type GuestScreens, loadScreens } from '@/routes/customer/load-screens';
+
+/** Most staff have never been in a line, and load none of a guest's code. */
+async function loadForGuest(): Promise<Partial<GuestScreens>> {
+  return (await AsyncStorage.getItem(GUEST_STORAGE_KEY)) ? loadScreens() : {};
+}
 
 interface HeldTicketsProps {
   /** Goes straight to a live ticket, once per launch. */
@@ -12,20 +15,6 @@ interface HeldTicketsProps {
 }
 
 export function HeldTickets({ reopen = false }: HeldTicketsProps): ReactNode {
-  const held = useHeldTickets();
-  const liveAt = held?.find(({ ticket }) => isLive(ticket.status))?.ticket.venueId;
-
-  useEffect(() => {
-    if (reopen && liveAt && !launch.ticketShown) router.push(ticketPath(liveAt));
-  }, [reopen, liveAt]);
-
-  return held?.map(({ ticket }) => (
-    <LinkRow
-      key={ticket.id}
-      icon="ticket"
-      label={`Your ticket ${formatTicketNumber(ticket.number)}`}
-      hint={ticket.venueName}
-      onPress={() => router.push(ticketPath(ticket.venueId))}
-    />
-  ));
+  const TicketRows = useLazyModule(loadForGuest).data?.TicketRows;
+  return TicketRows && <TicketRows reopen={reopen} />;
 }

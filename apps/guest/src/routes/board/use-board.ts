@@ -1,8 +1,9 @@
 import { createApi, isUnanswered } from '@vqc/api';
 import type { Board, BoardEvent, Contact } from '@vqc/models';
+import { steadyLine } from '@vqc/rules';
 import { useEffect, useState } from 'preact/hooks';
+import { useNow } from '@/hooks/use-now';
 import { onReturn } from '@/lib/on-return';
-import { useNow } from './use-now';
 
 interface LiveBoard {
   board: Board | null;
@@ -12,7 +13,10 @@ interface LiveBoard {
 
 const api = createApi({ baseUrl: () => location.origin, token: () => null });
 
-export function useBoard(key: string, sent: Board | null): LiveBoard & { now: number } {
+export function useBoard(
+  key: string,
+  sent: Board | null,
+): LiveBoard & { now: number; clockOffsetMs: number } {
   const [live, setLive] = useState<LiveBoard>({
     board: sent,
     contact: 'polling',
@@ -22,21 +26,27 @@ export function useBoard(key: string, sent: Board | null): LiveBoard & { now: nu
   useEffect(() => {
     if (!sent) return;
     const update = (change: Partial<LiveBoard>): void => setLive((old) => ({ ...old, ...change }));
+    const show = (board: Board | null): void =>
+      setLive((old) => ({ ...old, board: board && steadyLine(old.board, board, api.serverNow()) }));
     let connected = false;
 
     const stream = api.openStream<BoardEvent>({
       venueId: sent.venueId,
       boardKey: key,
-      onEvent: (board) => update({ board }),
+      onEvent: show,
       onContact: (isConnected) => {
+        if (isConnected) update({ contact: 'streaming', heardAt: api.serverNow() });
+        // Not live from this moment: the poll that follows may hang for a long time.
+        else if (connected) update({ contact: 'offline' });
         connected = isConnected;
-        if (connected) update({ contact: 'streaming', heardAt: api.serverNow() });
       },
       poll: async () => {
         const [error, board] = await api.getBoard({ key });
-        if (error && isUnanswered(error)) update({ contact: 'offline' });
         // A reply carries no version, so it yields to the stream.
-        else if (!connected) update({ board, contact: 'polling', heardAt: api.serverNow() });
+        if (connected) return;
+        if (error && isUnanswered(error)) return update({ contact: 'offline' });
+        show(board);
+        update({ contact: 'polling', heardAt: api.serverNow() });
       },
     });
     const stopListening = onReturn(stream.wake);
@@ -46,5 +56,5 @@ export function useBoard(key: string, sent: Board | null): LiveBoard & { now: nu
     };
   }, [key, sent]);
 
-  return { ...live, now: useNow(api.serverNow) };
+  return { ...live, now: useNow(api.serverNow), clockOffsetMs: api.clock.offsetMs() };
 }

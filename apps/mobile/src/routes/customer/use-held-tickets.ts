@@ -1,7 +1,7 @@
 import type { HeldTicket } from '@vqc/stores/guest/guest';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { guest } from '@/lib/guest';
+import { guest } from './ticket-stores';
 
 /** The tickets on this device as of the screen's last focus, or null until they are read. */
 export function useHeldTickets(): HeldTicket[] | null {
