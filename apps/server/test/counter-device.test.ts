@@ -4,7 +4,7 @@ import { createVenueHub } from '@vqc/stores/counter/venue-hub';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { memoryStorage } from '../../../packages/stores/test/memory-storage';
 import { startTestServer } from './harness';
-import { count, newMember, newVenue, ok } from './people';
+import { count, newMember, newPass, newVenue, ok } from './people';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -16,7 +16,8 @@ const offline = { pressBatch: failing(), getVenue: failing(), health: failing() 
 async function launch(person, venue, items = new Map(), link = {}) {
   const api = { ...person.api, ...link };
   const storage = memoryStorage(items);
-  const hub = createVenueHub({ api, storage, userId: person.userId, deviceId: 'main' });
+  const { userId, isPass } = person;
+  const hub = createVenueHub({ api, storage, userId, isPass, deviceId: 'main' });
   onTestFinished(hub.close);
   const open = hub.open(venue.id, venue);
   await open.presses.opened;
@@ -139,4 +140,54 @@ test('a press is no longer offered for undo once its session has ended', async (
   await device.venue.refresh();
   expect(device.presses.getState().last).toBeNull();
   expect((await launch(owner, venue, device.items)).presses.getState().last).toBeNull();
+});
+
+test('a refused minus leaves Undo on the press before it, and a recount ends that', async () => {
+  const { owner, venue } = await newVenue(server);
+  const { presses, venue: store } = await launch(owner, venue);
+  for (const delta of [2, -2, -1]) presses.press(delta);
+  await presses.flush();
+  expect(presses.getState().last.delta).toBe(-2);
+  await server.advance(1000);
+  store.takeCount(await ok(owner.api.recount(venue, { present: 9, deviceId: 'main' })));
+  presses.undo();
+  expect(presses.getState()).toMatchObject({ last: null, pending: [], present: 9, entries: 2 });
+});
+
+test('a late refusal is told until it is undone or the night is reset', async () => {
+  const { owner, venue } = await newVenue(server);
+  const { presses, api, venue: store } = await launch(owner, venue, new Map(), offline);
+  presses.press(-1);
+  presses.press(-1);
+  presses.undo();
+  await presses.flush();
+  Object.assign(api, owner.api);
+  await presses.flush();
+  expect(presses.getState().refusedLate).toHaveLength(1);
+  await server.advance(1000);
+  await ok(owner.api.reset(venue));
+  await store.refresh();
+  expect(presses.getState().refusedLate).toEqual([]);
+});
+
+test.each([
+  ['that ran out still delivers its presses', 3],
+  ['that was removed drops them', 0],
+])('a pass %s', async (_, landed) => {
+  const { owner, venue } = await newVenue(server);
+  const pass = await newPass(server, owner, venue, { hours: 1 });
+  const device = await launch({ api: pass.api, userId: pass.id, isPass: true }, venue);
+  await expect.poll(() => device.venue.refresh().then(() => pass.api.clock.read().sure)).toBe(true);
+  device.api.pressBatch = failing();
+  device.presses.press(3);
+  await device.presses.flush();
+  await server.advance(2000);
+  if (landed) await server.advance(2 * 3_600_000);
+  else await ok(owner.api.removePass({ id: venue.id, passId: pass.id }));
+  await device.venue.refresh();
+  expect([device.venue.getState().removed, device.hub.getState().pending]).toEqual([true, 1]);
+
+  device.api.pressBatch = pass.api.pressBatch;
+  await device.hub.wake();
+  expect([await presentAt(owner, venue), device.hub.getState().pending]).toEqual([landed, 0]);
 });

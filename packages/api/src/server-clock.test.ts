@@ -61,6 +61,15 @@ test("it follows the server's clock when that is set, and an overtaken answer do
   expect(error()).toBe(0);
 });
 
+test('an answer vouches for nothing if the phone was set forward while it was on its way', () => {
+  const { world, clock, exchange } = phone();
+  exchange();
+  const answer = clock.ask();
+  world.phoneAhead = HOUR;
+  answer(world.time);
+  expect(clock.read().sure).toBe(false);
+});
+
 test('a stored offset holds only until the server answers', () => {
   const { clock, exchange, error } = phone(HOUR);
   clock.assume(-HOUR);

@@ -46,7 +46,7 @@ export function createServerClock(
     const byWall = now.wall + offsetMs;
     const byTick = Math.round(heard.wall + offsetMs + now.tick - heard.tick);
     const near = [byWall, byTick].find((at) => Math.abs(allowed(at) - at) <= CLOCK_SLACK_MS);
-    doubtMs = near ? Math.min(doubtMs, tripMs) : tripMs;
+    doubtMs = near ? Math.min(doubtMs + Math.abs(near - byTick), tripMs) : tripMs;
     offsetMs = allowed(near ?? serverTime) - now.wall;
     heard = now;
   }

@@ -61,5 +61,7 @@ export function datingOf(made: Moment, now: ClockReading): Dating {
     return { ageMs: ticked, madeAtMs: made.sure || agree(made.at, latest) ? made.at : latest };
   }
   const madeAtMs = Math.max(0, likeliestTime(made, now, latest));
-  return { ageMs: Math.min(BOUNDS.pressAgeMs.max, Math.max(0, now.at - madeAtMs)), madeAtMs };
+  // The server dates nothing later than its age allows, so that is the least that any clock gives.
+  const ageMs = Math.min(BOUNDS.pressAgeMs.max, now.at - madeAtMs, now.wall - made.wall);
+  return { ageMs: Math.max(ticked, ageMs), madeAtMs };
 }

@@ -55,11 +55,16 @@ function peopleIn(offers: Offer[]): number {
 
 export async function renewOffer(draft: Draft): Promise<void> {
   const offers = await findOffers(draft);
-  if (offers.length === 0 && draft.venue.offeredSince === null) return;
+  const { venue, now } = draft;
+  const since = Math.min(offers[0]?.at ?? Infinity, venue.offeredSince ?? Infinity);
+  if (since === Infinity) return;
+  const offeredExits = peopleIn(offers);
   draft.setVenue({
-    offeredExits: peopleIn(offers),
+    offeredExits,
     offeredPastExits: peopleIn(offers.filter(({ at }) => at < countSetAt(draft))),
-    offeredSince: offers[0]?.at ?? null,
+    // Exits that have lost their room to later ones may get it back.
+    offeredSince: now - since < DAY_MS ? since : (offers[0]?.at ?? null),
+    lastRefusedAt: offeredExits < venue.offeredExits ? now : venue.lastRefusedAt,
   });
 }
 
