@@ -62,6 +62,10 @@ function withSite(caddyfile: string, domain: string, port: number): string {
 ${domain} {
 	header Strict-Transport-Security max-age=31536000
 	reverse_proxy 127.0.0.1:${port}
+	# Without this, Caddy logs the address of each guest whom it cannot put through.
+	handle_errors {
+		respond "The server is not answering. Try again in a moment." 502
+	}
 }
 ${SITE_END}`;
   return withPart(caddyfile, new RegExp(`${SITE_START}.*?${SITE_END}`, 's'), site);
