@@ -4,7 +4,8 @@ import subsetFont from 'subset-font';
 
 const range = (first, last) =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
-const characters = `${range(0x20, 0x7e)}${range(0xc0, 0xff)}\u00a0·±−–—‘’“”…→`;
+// `platform/fonts.web.ts` gives the browser the same ranges.
+const parts = { '': `${range(0x20, 0x7e)}\u00a0·±−–—‘’“”…→`, '-accented': range(0xc0, 0x17f) };
 
 const faces = {
   copy: ['jetbrains-mono', '400Regular/JetBrainsMono_400Regular.ttf'],
@@ -14,12 +15,15 @@ const faces = {
 
 for (const [name, [family, file]] of Object.entries(faces)) {
   const source = `node_modules/@expo-google-fonts/${family}`;
-  const subset = await subsetFont(await readFile(`${source}/${file}`), characters, {
+  const font = await readFile(`${source}/${file}`);
+  for (const [suffix, characters] of Object.entries(parts)) {
+  const subset = await subsetFont(font, characters, {
     targetFormat: 'woff2',
     keepFeatures: [],
     noLayoutClosure: true,
     noHinting: true,
   });
-  await writeFile(`assets/fonts/${name}.woff2`, subset);
+  await writeFile(`assets/fonts/${name}${suffix}.woff2`, subset);
+}
   await copyFile(`${source}/LICENSE_FONT`, `assets/fonts/${family}-license.txt`);
 }

@@ -1,4 +1,5 @@
-import { type BrowserType, chromium, firefox, type LaunchOptions } from '@playwright/test';
+import { chromium, type Page as PlaywrightPage } from '@playwright/test';
+import puppeteer, { type Page as PuppeteerPage } from 'puppeteer-core';
 import { freePort } from '../../../scripts/lib/ports.js';
 import { chromiumPath, programPath } from '../../../scripts/lib/programs.js';
 import { startDaemon } from './daemon';
@@ -18,25 +19,53 @@ export type Engine = (later: Later, proxy: string) => Promise<() => Promise<Brow
 
 const VIEWPORT = { width: 390, height: 844 };
 
-function playwrightEngine(type: BrowserType, options: () => Promise<LaunchOptions>): Engine {
-  return async (later, proxy) => {
-    const browser = await type.launch({ ...(await options()), proxy: { server: proxy } });
-    later(() => browser.close());
-    return async () => {
-      const page = await browser.newPage({ viewport: VIEWPORT, ignoreHTTPSErrors: true });
-      return {
-        open: (url) => page.goto(url),
-        evaluate: (expression) => page.evaluate(expression),
-        tap: (x, y) => page.mouse.click(x, y),
-        type: (text) => page.keyboard.type(text),
-        screenshot: () => page.screenshot(),
-      };
-    };
+function windowOf(page: PlaywrightPage | PuppeteerPage): BrowserWindow {
+  return {
+    open: (url) => page.goto(url),
+    evaluate: (expression) => page.evaluate(expression),
+    tap: (x, y) => page.mouse.click(x, y),
+    type: (text) => page.keyboard.type(text),
+    screenshot: async () => Buffer.from(await page.screenshot()),
   };
 }
 
-/** Playwright drives only a WebKit of its own making, so Debian's is driven by plain WebDriver. */
-const webKit: Engine = async (later, proxy) => async () => {
+const Chromium: Engine = async (later, proxy) => {
+  const browser = await chromium.launch({
+    executablePath: await chromiumPath(),
+    proxy: { server: proxy },
+    args: [
+      '--ignore-certificate-errors',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ],
+  });
+  later(() => browser.close());
+  return async () => windowOf(await browser.newPage({ viewport: VIEWPORT }));
+};
+
+const Firefox: Engine = async (later, proxy) => {
+  const [host, port] = proxy.split(':');
+  const browser = await puppeteer.launch({
+    browser: 'firefox',
+    executablePath: await programPath('firefox-esr'),
+    acceptInsecureCerts: true,
+    defaultViewport: VIEWPORT,
+    extraPrefsFirefox: {
+      'network.proxy.type': 1,
+      'network.proxy.http': host,
+      'network.proxy.http_port': Number(port),
+      'network.proxy.ssl': host,
+      'network.proxy.ssl_port': Number(port),
+      'network.proxy.allow_bypass': false,
+      'network.proxy.failover_direct': false,
+      'network.dns.forceResolve': '127.0.0.1',
+    },
+  });
+  later(() => browser.close());
+  return async () => windowOf(await (await browser.createBrowserContext()).newPage());
+};
+
+/** Spoken to in plain WebDriver. A driver has one window, and needs a display for it. */
+const WebKit: Engine = async (later, proxy) => async () => {
   const port = await freePort();
   const screen = '--server-args=-screen 0 1024x1024x24';
   const driver = ['xvfb-run', '--auto-servernum', screen, 'WebKitWebDriver', `--port=${port}`];
@@ -54,7 +83,8 @@ const webKit: Engine = async (later, proxy) => async () => {
 
   const alwaysMatch = {
     acceptInsecureCerts: true,
-    proxy: { proxyType: 'manual', httpProxy: proxy, sslProxy: `http://${proxy}` },
+    // WebDriver's own proxy setting leaves WebSockets out.
+    'webkitgtk:browserOptions': { args: ['--automation', `--proxy=http://${proxy}`] },
   };
   const { sessionId } = await command('', { capabilities: { alwaysMatch } });
   session += `/${sessionId}`;
@@ -79,23 +109,5 @@ const webKit: Engine = async (later, proxy) => async () => {
   };
 };
 
-export const engines: Record<string, Engine> = {
-  Chromium: playwrightEngine(chromium, async () => ({
-    executablePath: await chromiumPath(),
-    // Service workers pay no heed to the page's own leave to ignore certificates.
-    args: [
-      '--ignore-certificate-errors',
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-    ],
-  })),
-  Firefox: playwrightEngine(firefox, async () => ({
-    channel: 'moz-firefox',
-    executablePath: await programPath('firefox-esr'),
-    firefoxUserPrefs: {
-      'network.dns.forceResolve': '127.0.0.1',
-      'network.proxy.allow_bypass': false,
-      'network.proxy.failover_direct': false,
-    },
-  })),
-  WebKit: webKit,
-};
+/** Playwright drives only a Firefox and a WebKit of its own making, and these are Debian's. */
+export const engines = { Chromium, Firefox, WebKit };
