@@ -17,13 +17,13 @@ for (const [name, [family, file]] of Object.entries(faces)) {
   const source = `node_modules/@expo-google-fonts/${family}`;
   const font = await readFile(`${source}/${file}`);
   for (const [suffix, characters] of Object.entries(parts)) {
-  const subset = await subsetFont(font, characters, {
-    targetFormat: 'woff2',
-    keepFeatures: [],
-    noLayoutClosure: true,
-    noHinting: true,
-  });
-  await writeFile(`assets/fonts/${name}${suffix}.woff2`, subset);
-}
+    const subset = await subsetFont(font, characters, {
+      targetFormat: 'woff2',
+      keepFeatures: [],
+      noLayoutClosure: true,
+      noHinting: true,
+    });
+    await writeFile(`assets/fonts/${name}${suffix}.woff2`, subset);
+  }
   await copyFile(`${source}/LICENSE_FONT`, `assets/fonts/${family}-license.txt`);
 }

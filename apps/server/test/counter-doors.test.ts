@@ -11,7 +11,8 @@ afterAll(server.close);
 async function openDoors() {
   const scene = await openCounter(server);
   const { venue, doors } = scene;
-  const isSilentNow = (door) => isSilent(door.counting, Date.parse(door.lastContactAt), server.now());
+  const isSilentNow = (door) =>
+    isSilent(door.counting, Date.parse(door.lastContactAt), server.now());
   return {
     ...scene,
     change: ({ api }, deviceId, change) => api.changeDoor({ id: venue.id, deviceId }, change),
@@ -39,7 +40,12 @@ describe('silence', () => {
     const { owner, venue, change, silentAfter } = await openDoors();
     const staff = await newMember(server, owner, venue);
     await ok(change(owner, 'named', { name: 'Front' }));
-    for (const [person, deviceId] of [[staff, 'cellar'], [staff, 'looked'], [owner, 'home'], [owner, 'named']]) {
+    for (const [person, deviceId] of [
+      [staff, 'cellar'],
+      [staff, 'looked'],
+      [owner, 'home'],
+      [owner, 'named'],
+    ]) {
       await ok(change(person, deviceId, { counterOpen: true }));
     }
     await ok(change(staff, 'looked', { counterOpen: false }));

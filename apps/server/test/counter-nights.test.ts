@@ -60,7 +60,12 @@ describe('"Start a new night?"', () => {
   test("after a yes, an offline door's later presses of last night are still last night's", async () => {
     const { send, tally, sessions, answer } = await forgetToReset();
     await answer(true);
-    await send('side', press(3, { ageMs: 19 * HOUR_MS }), press(-18, { ageMs: 18 * HOUR_MS }), press(2, { ageMs: HOUR_MS }));
+    await send(
+      'side',
+      press(3, { ageMs: 19 * HOUR_MS }),
+      press(-18, { ageMs: 18 * HOUR_MS }),
+      press(2, { ageMs: HOUR_MS }),
+    );
     expect(await sessions()).toMatchObject([{ entries: 23, exits: 23, amended: true }]);
     expect(await tally()).toEqual([2, 2, 0]);
   });
@@ -79,7 +84,10 @@ describe('"Start a new night?"', () => {
 
   test('is withdrawn when an offline door shows that there was no pause', async () => {
     const { send, read } = await forgetToReset();
-    await send('side', ...[17, 14, 11, 8, 5, 2].map((hours) => press(1, { ageMs: hours * HOUR_MS })));
+    await send(
+      'side',
+      ...[17, 14, 11, 8, 5, 2].map((hours) => press(1, { ageMs: hours * HOUR_MS })),
+    );
     expect(await read()).not.toHaveProperty('pausedAt');
   });
 });
@@ -106,17 +114,20 @@ describe('the daily close', () => {
   test.each([
     ['forward', '2027-03-27', '2027-03-28T04:00:00.000Z'],
     ['back', '2027-10-30', '2027-10-31T05:00:00.000Z'],
-  ])('keeps its hour when the clocks go %s, though the server was down for days', async (_, day, endedAt) => {
-    const { server, send, sessions } = await openAt(day, { ...DAILY, timeZone: 'Europe/Oslo' });
-    await send('main', press(3));
-    await server.running.upkeep.stop();
-    server.running.upkeep.runNow = async () => {};
-    await server.advance(3 * DAY_MS);
-    await server.restart();
-    globalAgent.destroy();
-    expect((await send('main', press(1))).present).toBe(1);
-    expect(await sessions()).toMatchObject([{ entries: 3, endedAt }]);
-  });
+  ])(
+    'keeps its hour when the clocks go %s, though the server was down for days',
+    async (_, day, endedAt) => {
+      const { server, send, sessions } = await openAt(day, { ...DAILY, timeZone: 'Europe/Oslo' });
+      await send('main', press(3));
+      await server.running.upkeep.stop();
+      server.running.upkeep.runNow = async () => {};
+      await server.advance(3 * DAY_MS);
+      await server.restart();
+      globalAgent.destroy();
+      expect((await send('main', press(1))).present).toBe(1);
+      expect(await sessions()).toMatchObject([{ entries: 3, endedAt }]);
+    },
+  );
 
   test('makes no record of a day with no presses, until a late one shows that it had some', async () => {
     const { server, send, tally, sessions } = await openAt('2027-01-08', DAILY);

@@ -32,46 +32,54 @@ async function setScene(seed) {
   return { ...scene, venue: changed, pass, jumping: 'phones', closesAt };
 }
 
-test.for(seeds)('five devices count each press once, in its place, seed %i', async (seed, { expect }) => {
-  const scene = await setScene(seed);
-  const { api, venue, pass, closesAt } = scene;
-  const { made, corrections, tabs } = await simulate(seed, scene);
-  try {
-    await ok(api.settleExits(venue, { apply: true }));
-    const final = await ok(api.getVenue(venue));
-    const sessions = (await ok(api.listSessions(venue))).sessions
-      .filter(({ startedAt }) => startedAt >= venue.sessionStartedAt)
-      .sort((a, b) => a.startedAt.localeCompare(b.startedAt));
+test.for(seeds)(
+  'five devices count each press once, in its place, seed %i',
+  async (seed, { expect }) => {
+    const scene = await setScene(seed);
+    const { api, venue, pass, closesAt } = scene;
+    const { made, corrections, tabs } = await simulate(seed, scene);
+    try {
+      await ok(api.settleExits(venue, { apply: true }));
+      const final = await ok(api.getVenue(venue));
+      const sessions = (await ok(api.listSessions(venue))).sessions
+        .filter(({ startedAt }) => startedAt >= venue.sessionStartedAt)
+        .sort((a, b) => a.startedAt.localeCompare(b.startedAt));
 
-    const tooLate = tabs
-      .flatMap(({ device }) => (device.isPass ? device.made : []))
-      .filter(({ trueAt }) => trueAt >= Date.parse(pass.expiresAt));
-    const inTime = made.filter((press) => !tooLate.includes(press));
-    const undone = new Set(inTime.map(({ undoes }) => undoes?.id));
-    const standing = inTime.filter(({ id, undoes }) => !undoes && !undone.has(id));
-    // A day that the server knew no press of was closed without a record.
-    const hasClosed = sessions.some(({ endedAt }) => Date.parse(endedAt) === closesAt);
-    expect([
-      ...sessions.map(({ entries, exits, presentAtEnd }) => ({ entries, exits, present: presentAtEnd })),
-      { entries: final.sessionEntries, exits: final.sessionExits, present: final.present },
-    ]).toEqual(
-      trueTally([
-        ...standing.map(({ trueAt, delta }) => ({ at: trueAt, delta })),
-        ...corrections,
-        ...(hasClosed ? [{ at: closesAt, ends: true }] : []),
-      ]),
-    );
-    const isLeftOpen = ({ trueAt }) => trueAt >= Date.parse(final.sessionStartedAt) && trueAt < closesAt;
-    if (venue.dailyClose) expect(standing.filter(isLeftOpen)).toEqual([]);
+      const tooLate = tabs
+        .flatMap(({ device }) => (device.isPass ? device.made : []))
+        .filter(({ trueAt }) => trueAt >= Date.parse(pass.expiresAt));
+      const inTime = made.filter((press) => !tooLate.includes(press));
+      const undone = new Set(inTime.map(({ undoes }) => undoes?.id));
+      const standing = inTime.filter(({ id, undoes }) => !undoes && !undone.has(id));
+      // A day that the server knew no press of was closed without a record.
+      const hasClosed = sessions.some(({ endedAt }) => Date.parse(endedAt) === closesAt);
+      expect([
+        ...sessions.map(({ entries, exits, presentAtEnd }) => ({
+          entries,
+          exits,
+          present: presentAtEnd,
+        })),
+        { entries: final.sessionEntries, exits: final.sessionExits, present: final.present },
+      ]).toEqual(
+        trueTally([
+          ...standing.map(({ trueAt, delta }) => ({ at: trueAt, delta })),
+          ...corrections,
+          ...(hasClosed ? [{ at: closesAt, ends: true }] : []),
+        ]),
+      );
+      const isLeftOpen = ({ trueAt }) =>
+        trueAt >= Date.parse(final.sessionStartedAt) && trueAt < closesAt;
+      if (venue.dailyClose) expect(standing.filter(isLeftOpen)).toEqual([]);
 
-    const members = tabs.filter(({ device }) => !device.isPass);
-    const settled = { present: final.present, entries: final.sessionEntries, pending: [] };
-    const shown = () => members.map(({ presses }) => presses.getState());
-    await expect.poll(shown).toMatchObject(members.map(() => settled));
-    const stored = () => tabs.flatMap(({ device }) => [...device.items.keys()]);
-    await expect.poll(() => stored().filter((key) => key.includes('presses'))).toEqual([]);
-  } finally {
-    for (const tab of tabs) tab.kill();
-    await api.changeVenue(venue, { dailyClose: false });
-  }
-});
+      const members = tabs.filter(({ device }) => !device.isPass);
+      const settled = { present: final.present, entries: final.sessionEntries, pending: [] };
+      const shown = () => members.map(({ presses }) => presses.getState());
+      await expect.poll(shown).toMatchObject(members.map(() => settled));
+      const stored = () => tabs.flatMap(({ device }) => [...device.items.keys()]);
+      await expect.poll(() => stored().filter((key) => key.includes('presses'))).toEqual([]);
+    } finally {
+      for (const tab of tabs) tab.kill();
+      await api.changeVenue(venue, { dailyClose: false });
+    }
+  },
+);

@@ -18,7 +18,12 @@ async function stallCellar() {
   await scene.send('main', press(6, { ageMs: 60_000 }));
   const link = await openNetworkLink(server.url);
   const cellarApi = apiAt(link.url, owner.token);
-  const hub = createVenueHub({ ...owner, api: cellarApi, storage: memoryStorage(), deviceId: 'cellar' });
+  const hub = createVenueHub({
+    ...owner,
+    api: cellarApi,
+    storage: memoryStorage(),
+    deviceId: 'cellar',
+  });
   onTestFinished(() => [hub, link].map((each) => each.close()));
   const cellar = hub.open(venue.id);
   await cellar.venue.refresh();

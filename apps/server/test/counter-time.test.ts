@@ -112,7 +112,11 @@ describe("the server's clock runs an hour ahead, and is put right", () => {
     await send('a', press(1, { run, seq: 2 }));
     expect(await tally()).toEqual([26, 7, 0]);
     const { db } = server.running.context;
-    const events = await db.selectFrom('events').selectAll().where('venueId', '=', venue.id).execute();
+    const events = await db
+      .selectFrom('events')
+      .selectAll()
+      .where('venueId', '=', venue.id)
+      .execute();
     const contacts = (await read()).doors.map((door) => Date.parse(door.lastContactAt));
     expect(Math.max(...events.map(({ at }) => at), ...contacts)).toBeLessThan(server.now() + 1000);
   });
@@ -153,5 +157,7 @@ test("an age of years counts now and moves no session's start, but a new venue t
   const reply = await send('a', press(1, { ageMs: 3000 * DAY_MS }), press(1, { madeAtMs: 5 }));
   expect(reply).toMatchObject({ present: 2, sessionStartedAt: venue.sessionStartedAt });
   await send('a', press(1, { ageMs: 5 * DAY_MS }));
-  expect(server.now() - Date.parse((await read()).sessionStartedAt)).toBeGreaterThanOrEqual(5 * DAY_MS);
+  expect(server.now() - Date.parse((await read()).sessionStartedAt)).toBeGreaterThanOrEqual(
+    5 * DAY_MS,
+  );
 });

@@ -1,5 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type Api, NO_CONNECTION, type Result, type ServerClock, type StreamOptions } from '@vqc/api';
+import {
+  type Api,
+  NO_CONNECTION,
+  type Result,
+  type ServerClock,
+  type StreamOptions,
+} from '@vqc/api';
 import type { Chance } from './chance';
 
 type Packet = (fate: Fate) => Promise<unknown> | unknown;
@@ -29,7 +35,10 @@ export function createNetwork(chance: Chance, serverNow: () => number): Network 
   }
 
   /** A socket keeps its messages in order, but may lag far behind, or drop and come back. */
-  function openStream<Event>(api: Api, options: StreamOptions<Event>): ReturnType<Api['openStream']> {
+  function openStream<Event>(
+    api: Api,
+    options: StreamOptions<Event>,
+  ): ReturnType<Api['openStream']> {
     let backlog: Parameters<typeof options.onEvent>[] = [];
     let isClosed = false;
 

@@ -12,8 +12,6 @@ import { freeName, isTonights } from './door-names';
 import { reviewBy } from './sessions';
 import { endSilence, isDoorSilent } from './silences';
 
-export { isDoorSilent };
-
 /** A member, or a pass, on one device. */
 export interface DoorUser {
   deviceId: string;

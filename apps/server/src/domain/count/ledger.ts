@@ -16,9 +16,6 @@ import {
   tallyOf,
 } from './sessions';
 
-export { recordUndo } from './corrections';
-export const madeAt = (draft: Draft, _at: number): number => ledgerNow(draft);
-
 /** Who did something, from which door, and when. */
 export type Author = Pick<EventRow, 'id' | 'deviceId' | 'userId' | 'at'>;
 
