@@ -36,7 +36,7 @@ function project(platform) {
       '\\.css$': '<rootDir>/test/support/styles.js',
       ...preset.moduleNameMapper,
       // The same encoder, in a build that Jest can load.
-      '^lean-qr/nano$': 'lean-qr',
+      '^lean-qr/nano$': require.resolve('lean-qr', { paths: ['../../packages/ui'] }),
       // Node's builds, so that screens reach a real server.
       '^axios$': packageFile('axios', '../../packages/api', 'dist/node/axios.cjs'),
       '^ws$': packageFile('ws', '.', 'index.js'),

@@ -57,7 +57,7 @@ test('with the camera denied, Join a line takes a typed code', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
   const { venue } = await openLine();
   openApp('/join');
-  await heading('Camera access is off');
+  await heading('The camera is not available');
   await type('Venue code', venue.joinCode);
   await tap('Find the line');
   expect(await screen.findByRole('button', { name: 'Join line' })).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { heading, newOwner, ok, openApp, tap, type } from './support/app';
 
@@ -21,7 +21,8 @@ test('an administrator makes a pass, shares it and removes it', async () => {
 
   await tap('Done');
   await tap('Remove Side');
-  await tap('Remove');
+  await heading('Remove this pass?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
   await waitFor(async () => expect(await ok(api.listPasses(venue))).toEqual({ passes: [] }));
 });
 

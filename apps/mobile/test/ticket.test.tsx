@@ -151,7 +151,7 @@ test('a relaunch or a tapped reminder returns to the ticket, and leaving cancels
 
 test('"Remind me" schedules a notification for the time to look again, in the phone’s language', async () => {
   // The sample venue has been open for long enough to have a forecast.
-  const { token } = await host.signIn(DEMO_OWNER);
+  const { token } = await host.signIn('demo@example.com');
   const { venues } = await ok(apiWith(token).listVenues());
   answerPromptWith('granted');
   getLocales.mockReturnValue([{ languageTag: 'fi-FI' }, { languageTag: 'de-AT' }]);

@@ -35,7 +35,9 @@ const ANY_PASS = PASSES.map(() => YES);
 const NO_PASS = PASSES.map(() => NO);
 const DOORS = [NO, NO, 404, GONE, GONE, YES];
 const READERS = [NO, YES, 404, GONE, GONE, YES];
-const PRESSERS = [YES, NO, 404, GONE, YES, YES];
+const PRESSERS = [YES, NO, 404, GONE, GONE, YES];
+/** A pass that has run out gets an answer for each press, by when it was made. */
+const DELIVERERS = [YES, NO, 404, GONE, YES, YES];
 
 // Written out here rather than read from the routes, so that a wrong level there fails. Calls that
 // use something up come after those that need it.
@@ -49,7 +51,8 @@ const TABLE = [
   [VISITORS, READERS, 'getVenue stream'],
   [GUESTS.with(2, 'guest_only'), NO_PASS, 'joinLine'],
   [GUESTS, NO_PASS, 'getTicket runLate linkTicket'],
-  [MEMBERS, PRESSERS, 'press pressBatch'],
+  [MEMBERS, PRESSERS, 'press'],
+  [MEMBERS, DELIVERERS, 'pressBatch'],
   [MEMBERS, DOORS, 'recount settleExits listDoors changeDoor answerNewNight reset'],
   [MEMBERS, NO_PASS, 'listSessions getSessionSummary getSessionReport changeSession listEvents'],
   [MEMBERS, NO_PASS, 'getAnalytics getWeekPattern exportEvents exportSessions exportNights'],

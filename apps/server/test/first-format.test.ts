@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { MINUTE_MS } from '@vqc/models/limits';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { createVenueHub } from '@vqc/stores/counter/venue-hub';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { memoryStorage } from '../../../packages/stores/test/memory-storage';
+// All that 1.1.0 stored on a door's phone which then lost its signal, and went on counting.
+import phone from './fixtures/device-1.1.0.json';
 // What 1.1.0 answered just before its database was dumped, and what its devices then held.
 import release from './fixtures/release-1.1.0.json';
 import { newDatabaseUrl, startTestServer } from './harness';
@@ -97,6 +101,29 @@ describe('upgraded from 1.1.0 in the middle of a night', () => {
       waiting: 1,
     });
     expect((await ok(owner.reset(venue))).session).toMatchObject({ entries: 18, peak: 18 });
+  });
+
+  test("a door's phone opens with its pending presses, which land at their own times", async () => {
+    const server = await upgraded();
+    await server.advance(5 * MINUTE_MS);
+    vi.setSystemTime(server.now());
+    onTestFinished(vi.useRealTimers);
+    const items = new Map(
+      Object.entries(phone).map(([key, value]) => [key, JSON.stringify(value)]),
+    );
+    const { token, userId } = phone['vqc.account'].state.user;
+    const api = apiAt(server.url, token);
+    const hub = createVenueHub({ api, storage: memoryStorage(items), userId, deviceId: 'side' });
+    onTestFinished(hub.close);
+
+    const { presses } = hub.open(venue.id);
+    await presses.opened;
+    expect(presses.getState()).toMatchObject({ present: 19, entries: 21 });
+    expect(await presses.flush()).toBeNull();
+    expect(await ok(api.getVenue(venue))).toMatchObject({ present: 19, sessionEntries: 21 });
+    const { events } = await ok(api.listEvents(venue, { date: '2026-01-09' }));
+    const secondsOn = ({ at }) => (Date.parse(at) - Date.parse(release.stoppedAt)) / 1000;
+    expect(events.slice(-6).map(secondsOn)).toEqual([5, 10, 15, 20, 25, 30]);
   });
 
   test('a code and an invite from before still work, and a removed member stays out', async () => {

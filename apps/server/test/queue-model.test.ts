@@ -60,7 +60,7 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
   });
   const list: Entry[] = [];
   // Arrival windows run on `windowMin`, which a hold stops.
-  let [present, lastNumber, nowMin, windowMin, held] = [0, 0, 0, 0, false];
+  let [present, lastNumber, nowMin, windowMin, heldMin, held] = [0, 0, 0, 0, 0, false];
   const having = (...statuses: TicketStatus[]) =>
     list.filter(({ status }) => statuses.includes(status));
   const isIn = (entry: Entry, ...statuses: TicketStatus[]) => statuses.includes(entry.status);
@@ -125,10 +125,13 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
       return later(entry);
     },
     hold() {
+      if (!held) heldMin = 0;
       held = true;
       return line.hold(true);
     },
     resume() {
+      // Only those who are called as it ends get the hold's time back.
+      for (const entry of held ? having('noshow') : []) entry.dueMin &&= entry.dueMin - heldMin;
       held = false;
       return line.hold(false);
     },
@@ -156,7 +159,8 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
     },
     async wait() {
       nowMin += WAIT_MIN;
-      if (!held) windowMin += WAIT_MIN;
+      if (held) heldMin += WAIT_MIN;
+      else windowMin += WAIT_MIN;
       put(
         having('called').filter(({ dueMin }) => Number(dueMin) <= windowMin),
         { status: 'expired' },
@@ -193,14 +197,15 @@ async function compare(steps: { kind: Kind; pick: number }[]): Promise<void> {
   try {
     for (const { kind, pick } of [{ kind: 'join', pick: 0 } as const, ...steps]) {
       await actions[kind](list[pick % list.length] as Entry, pick);
-      expect((await line.live()).map((t) => [t.number, t.status, t.position])).toEqual(
-        having('waiting', 'called').map((e) => [e.number, e.status, positionOf(e)]),
-      );
+      expect(await line.now(), kind).toMatchObject({ present, held });
+      expect(
+        (await line.live()).map((t) => [t.number, t.status, t.position]),
+        kind,
+      ).toEqual(having('waiting', 'called').map((e) => [e.number, e.status, positionOf(e)]));
     }
     expect((await Promise.all(list.map(read))).map((t) => [t.status, t.position])).toEqual(
       list.map((entry) => [entry.status, positionOf(entry)]),
     );
-    expect(await line.now()).toMatchObject({ present, held });
     await expect
       .poll(() => [store.getState().called, store.getState().waiting].map(numbersOf))
       .toEqual([having('called'), having('waiting')].map((part) => part.map((e) => e.number)));

@@ -39,6 +39,7 @@ export async function open({
   const alerts = {
     access: async () => ({ notifications: 'granted', sound: true }),
     prepare: async () => {},
+    ask: async () => {},
     withdraw: async () => {},
     raise: async ({ status }) => raised.push(status),
     remind: async (_, reminder) => reminders.push(reminder),

@@ -89,8 +89,8 @@ test('running late whose reply was lost is no failure when it is tried again', a
   await expect.poll(async () => (await ok(owner.api.getVenue(venue))).waiting).toBe(1);
   link.set('good');
   await lost;
-  await phone.store.runLate();
-  expect(phone.ticket().status).toBe('waiting');
+  while (phone.ticket().status === 'called') await phone.store.runLate();
+  expect(phone.state()).toMatchObject({ held: { ticket: { status: 'waiting' } }, problem: null });
 });
 
 test('a link that opens with no signal is offered once there is one, and spares the ticket that is held', async () => {

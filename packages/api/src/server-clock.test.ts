@@ -43,12 +43,14 @@ test('a stalled first answer leaves it unsure, until a prompt one', () => {
   expect([error(), clock.read().sure]).toEqual([0, true]);
 });
 
-test.each(['phoneAhead', 'slept'])('it is unsure from a slip (%s) to the next answer', (slip) => {
+test.each(['phoneAhead', 'slept'])('it is unsure from a slip (%s) to a prompt answer', (slip) => {
   const { world, clock, exchange, error } = phone();
   exchange();
   world[slip] += HOUR;
   expect(clock.read().sure).toBe(false);
   exchange(0, 5000);
+  expect(error()).toBe(0);
+  exchange();
   expect([error(), clock.read().sure]).toEqual([0, true]);
 });
 

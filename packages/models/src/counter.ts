@@ -1,4 +1,4 @@
-import { array, type InferType, mixed, object, string } from 'yup';
+import { array, boolean, type InferType, mixed, object, string } from 'yup';
 import {
   deviceId,
   instant,
@@ -116,10 +116,11 @@ export const batchReplySchema = countSchema.shape({ results: array(pressResultSc
 export type BatchReply = InferType<typeof batchReplySchema>;
 
 /** What a door pass that has run out is told of its presses, in place of any count. */
-export interface LateReply {
-  late: true;
-  results: Omit<PressResult, 'delta' | 'present'>[];
-}
+export const lateReplySchema = object({
+  late: boolean<true>().required(),
+  results: array(pressResultSchema.omit(['delta', 'present'])).required(),
+});
+export type LateReply = InferType<typeof lateReplySchema>;
 
 export const recountRequestSchema = object({
   id: uuid,

@@ -55,15 +55,13 @@ export function openApiDocument(info: { title: string; version: string }): Json 
   function operation(name: models.CallName): Json {
     const [method, path, access, ...passes]: models.Route = models.routes[name];
     const forPasses = passes.length > 0 ? ` Also for a ${passes.join(' or ')} pass.` : '';
-    const { summary, input, reply }: models.CallSchemas = models.calls[name];
+    const { summary, input, reply, otherReplies = [] }: models.CallSchemas = models.calls[name];
     const query = fieldsOf(method === 'GET' ? input : undefined).map(([key, field]) => ({
       name: key,
       in: 'query',
       required: !field.spec.optional,
       schema: refer(field),
     }));
-    const replies =
-      access === 'visitor' ? [reply, models.guestVenueSchema, models.displaySchema] : [reply];
     return {
       operationId: name,
       summary,
@@ -73,7 +71,7 @@ export function openApiDocument(info: { title: string; version: string }): Json 
       ...(input &&
         method !== 'GET' && { requestBody: { required: true, content: content(input) } }),
       responses: {
-        '2XX': { description: 'Done', content: content(...replies) },
+        '2XX': { description: 'Done', content: content(reply, ...otherReplies) },
         default: { $ref: '#/components/responses/Error' },
       },
     };

@@ -38,7 +38,10 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(async () => {}),
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/report.pdf' })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 Object.assign(globalThis, { WebSocket: require('ws'), IS_REACT_ACT_ENVIRONMENT: false });

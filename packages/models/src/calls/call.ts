@@ -7,6 +7,8 @@ export interface CallSchemas {
   input?: AnyObjectSchema;
   /** A string schema stands for a CSV file. */
   reply: Schema;
+  /** What a guest or a pass may be told instead. */
+  otherReplies?: Schema[];
 }
 
 export const errorSchema = object({ code: words, message: words, field: string() });

@@ -10,11 +10,13 @@ export const counterCalls = {
     summary: 'Count people in or out',
     input: counter.pressRequestSchema,
     reply: object({ present: integer, version: integer }),
+    otherReplies: [counter.lateReplySchema],
   },
   pressBatch: {
     summary: 'Deliver presses and undos in order',
     input: counter.batchRequestSchema,
     reply: counter.batchReplySchema,
+    otherReplies: [counter.lateReplySchema],
   },
   recount: {
     summary: 'Set the number inside',

@@ -1,6 +1,8 @@
 import { array, object } from 'yup';
 import { deviceId, uuid } from '../fields';
+import { guestVenueSchema } from '../queue';
 import type { venueRoutes } from '../routes/venues';
+import { displaySchema } from '../staff';
 import { newVenueSchema, venueChangeSchema, venueSchema } from '../venue';
 import { type CallSchemas, errorSchema, nothing } from './call';
 
@@ -22,6 +24,7 @@ export const venueCalls = {
     summary: "Read a venue; a guest gets only the line's figures and their ticket",
     input: object({ deviceId }),
     reply: venueSchema,
+    otherReplies: [guestVenueSchema, displaySchema],
   },
   changeVenue: { summary: 'Change settings', input: venueChangeSchema, reply: venueSchema },
   changeJoinCode: { summary: 'Replace the join code', reply: venueSchema },

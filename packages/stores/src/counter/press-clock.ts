@@ -25,7 +25,9 @@ function agree(one: number, other: number): boolean {
 }
 
 export function momentOf(clock: ClockReading, after: number, previous?: Moment): Moment {
-  const at = Math.max(clock.at, after, previous?.at ?? 0);
+  // Presses of different launches are put in order by time alone, so they must not share one.
+  const earliest = previous ? previous.at + Number(previous.tick === null) : 0;
+  const at = Math.max(clock.at, after, earliest);
   return { ...clock, at, after, ...(!agree(at, clock.at) && { read: clock.at, sure: false }) };
 }
 

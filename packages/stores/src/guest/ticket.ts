@@ -125,10 +125,11 @@ export function createTicketStore(options: TicketStoreOptions): TicketStore {
 
   function changeHeld(task: TicketTask, name: 'leaveLine' | 'runLate'): Promise<void> {
     return act(task, async () => {
-      const ticketId = get().held?.ticket.id;
+      const { id: ticketId, status } = get().held?.ticket ?? {};
       if (!ticketId || (await change(task, () => api[name]({ ticketId })))) return;
       // A refusal means that the ticket has moved on, perhaps by a try whose reply was lost.
       if (get().contact !== 'offline') await readTicket();
+      if (get().held?.ticket.status !== status) set({ problem: null });
     });
   }
 

@@ -6,6 +6,7 @@ import { noteRewrite } from '../../domain/count/ledger';
 import { type RecordedSession, saveSession } from '../../domain/count/session-records';
 import { startNextSession } from '../../domain/count/sessions';
 import { readStretch } from '../../domain/count/stretch';
+import { lastRecountIn } from '../../domain/curve/event-pages';
 import { lineAfterReset } from '../../domain/line/settings';
 import { renewOffer } from './offered-exits';
 
@@ -33,17 +34,7 @@ async function sharesSince(draft: Draft, at: number): Promise<Map<string, Share>
 
 async function lastRecountBefore({ commit, venue }: Draft, at: number): Promise<number | null> {
   if (venue.recountedAt === null || venue.recountedAt < at) return venue.recountedAt;
-  const recount = await commit.trx
-    .selectFrom('events')
-    .select('at')
-    .where('venueId', '=', venue.id)
-    .where((event) => event.between('at', venue.sessionStartedAt, at - 1))
-    .where('kind', '=', 'recount')
-    .where('undoneAt', 'is', null)
-    .orderBy('at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return recount?.at ?? null;
+  return lastRecountIn(commit.trx, { venueId: venue.id, from: venue.sessionStartedAt, to: at });
 }
 
 /** Gives the session that has just started all that has happened since its start. */
