@@ -16,7 +16,7 @@ function textOffScreen() {
   const scrollsSideways = (node) =>
     node !== null &&
     (/auto|scroll/.test(getComputedStyle(node).overflowX) || scrollsSideways(node.parentElement));
-  return [...document.querySelectorAll('[dir="auto"], button')]
+  return [...document.querySelectorAll('[dir="auto"]:not(:empty), button')]
     .filter((node) => {
       const { left, right, width } = node.getBoundingClientRect();
       return width > 0 && (left < -1 || right > innerWidth + 1) && !scrollsSideways(node);

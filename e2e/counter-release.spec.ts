@@ -13,7 +13,7 @@ test('moves to a new release when reopened or hidden, never under a thumb', asyn
 }) => {
   const { owner, venue } = await newVenue(server);
   const [html, worker] = [await built('index.html'), await built('sw.js')];
-  const revision = createHash('sha256').update(html).digest('hex').slice(0, 16);
+  const revision = createHash('md5').update(html).digest('hex');
   const files = (release) => ({
     '/app/index.html': ['text/html', html.replace('<html', `<html data-release="${release}"`)],
     '/app/sw.js': ['text/javascript', worker.replace(revision, release)],

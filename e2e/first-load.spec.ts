@@ -1,26 +1,13 @@
 import { expect, newVenue, screenOf, test } from './support';
+import { FIRST_LOAD_BUDGETS, watchFirstLoad } from './support/first-load';
 
-const BUDGET_BYTES = 350_000;
-
-test('a first visit can count after less than 350 kB, fonts and headers included', async ({
-  server,
-  device,
-}) => {
-  const { owner, venue } = await newVenue(server);
-  // The service worker fetches the other screens later, and counting does not wait for it.
-  const { page } = await device({ user: owner, serviceWorkers: 'block' });
-  await page.goto(screenOf(venue, 'counter'));
-  await page.getByRole('button', { name: '+1 in' }).click();
-  await expect(page.getByTestId('count')).toHaveText('1');
-
-  const bytes = await page.evaluate(async () => {
-    await document.fonts.ready;
-    const loads = [
-      ...performance.getEntriesByType('navigation'),
-      ...performance.getEntriesByType('resource'),
-    ];
-    return (loads as PerformanceResourceTiming[]).reduce((sum, load) => sum + load.transferSize, 0);
+for (const [encoding, budget] of Object.entries(FIRST_LOAD_BUDGETS)) {
+  test(`with ${encoding}, a first visit has a live Counter within ${budget} bytes`, async ({ server, device }) => {
+    const { owner, venue } = await newVenue(server);
+    // The service worker fetches the other screens later, and counting does not wait for it.
+    const { page } = await device({ user: owner, insecure: encoding === 'gzip', serviceWorkers: 'block' });
+    const { bytes } = await watchFirstLoad(page, screenOf(venue, 'counter'));
+    expect(bytes).toBeGreaterThan(budget / 2);
+    expect(bytes).toBeLessThanOrEqual(budget);
   });
-  console.log(`First load to a usable Counter: ${bytes} bytes`);
-  expect(bytes).toBeLessThan(BUDGET_BYTES);
-});
+}

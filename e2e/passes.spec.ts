@@ -71,6 +71,7 @@ test('two nights in a row run on a door pass, a sensor and a display', async ({
   await expect(door.page.getByText(/This pass ends at/)).toBeVisible();
   await door.page.route('**/count/batch', (route) => route.abort());
   await door.press(-1);
+  await door.context.clock.setSystemTime(Date.now() + 30 * MINUTE_MS);
   await server.advance(30 * MINUTE_MS);
   await expect(heading(door.page, 'This pass has ended')).toBeVisible();
   await expect(door.page.getByText('1 press not sent yet')).toBeVisible();

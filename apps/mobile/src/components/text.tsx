@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { createContext, type ReactNode, use } from 'react';
+import { Children, createContext, isValidElement, type ReactNode, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { growAtMost } from '@/platform/text-scale';
 import { Locale } from './locale';
@@ -39,12 +39,23 @@ interface StyledTextProps extends TextProps {
   size?: keyof typeof sizes;
 }
 
+/**
+ * A browser that translates the page replaces its text nodes. React can then still set an element's
+ * whole text, but would go on changing a part of it that is no longer shown.
+ */
+function asWholeTexts(children: ReactNode): ReactNode {
+  const parts = Children.toArray(children);
+  if (!parts.some(isValidElement)) return parts.join('');
+  return Children.map(parts, (part) => (isValidElement(part) ? part : <Text>{part}</Text>));
+}
+
 function StyledText({
   tone = 'ink',
   size = 'sm',
   maxFontSizeMultiplier,
   className,
   style,
+  children,
   ...props
 }: StyledTextProps): ReactNode {
   const [sizeClass, points] = sizes[size];
@@ -56,7 +67,9 @@ function StyledText({
       {...limit}
       {...props}
       style={limit.style ? [limit.style, style] : style}
-    />
+    >
+      {asWholeTexts(children)}
+    </Text>
   );
 }
 

@@ -22,9 +22,10 @@ export function Touchable({
   className,
   ...props
 }: TouchableProps): ReactNode {
-  function press(tap?: GestureResponderEvent): void {
-    if (disabled || (tap && isSecondTap(tap.nativeEvent))) return;
-    if (tap && !repeats) guardSpot(tap.nativeEvent);
+  // For Enter, react-native-web hands on the browser's own event, which has no `nativeEvent`.
+  function press({ nativeEvent: tap }: Partial<GestureResponderEvent> = {}): void {
+    if (disabled || (tap && isSecondTap(tap))) return;
+    if (tap && !repeats) guardSpot(tap);
     onPress();
   }
 

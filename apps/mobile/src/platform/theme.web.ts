@@ -2,9 +2,10 @@ import type { Theme } from '@vqc/stores/account/device';
 import { palettes } from '@vqc/ui/palette';
 import { createStore } from 'zustand';
 
-const darkQuery = matchMedia('(prefers-color-scheme: dark)');
-const look = createStore(() => ({ theme: 'system' as Theme, systemIsDark: darkQuery.matches }));
-darkQuery.addEventListener('change', ({ matches }) => look.setState({ systemIsDark: matches }));
+const DARK = '(prefers-color-scheme: dark)';
+const look = createStore(() => ({ theme: 'system' as Theme, systemIsDark: matchMedia(DARK).matches }));
+// A query of its own: Chromium drops the event of one whose `matches` is read first.
+matchMedia(DARK).addEventListener('change', ({ matches }) => look.setState({ systemIsDark: matches }));
 
 function overrides(theme: keyof typeof palettes): string {
   const colors = Object.entries(palettes[theme]).map(([name, hex]) => `--${name}:${hex};`);
