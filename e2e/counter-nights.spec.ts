@@ -8,9 +8,11 @@ import {
   newMember,
   newVenue,
   ok,
-  test,
+  screenOf,
+  signedIn,
 } from './support';
 import { counterOn, openCounter } from './support/counter';
+import { guestTest as test } from './support/guests';
 
 test('a forgotten reset is asked about on every door, and one answer serves all', async ({
   server,
@@ -55,19 +57,19 @@ test('the Counter tells of guests on their way, and of newcomers who walk past t
 test('a door that loses its signal before its first press is reported, and an owner at home is not', async ({
   server,
   device,
+  link,
 }) => {
   const scene = await newVenue(server);
   const staff = await newMember(server, scene.owner, scene.venue);
   const main = await openCounter(device, scene);
-  const home = await openCounter(device, scene);
-  const cellar = await openCounter(device, { ...scene, owner: staff });
+  const path = link.url + screenOf(scene.venue, 'counter');
+  for (const person of [scene.owner, staff]) {
+    await openCounter(device, scene, { ...signedIn(link.url, person), path });
+  }
   await expect
     .poll(async () => (await ok(staff.api.listDoors(scene.venue))).doors)
     .toMatchObject([{ counting: true }]);
-  for (const { context } of [home, cellar]) {
-    await context.setOffline(true);
-    await context.close();
-  }
+  link.set('dead');
   await server.advance(2 * MINUTE_MS);
   await expect(main.page.getByText(/silent/)).toHaveText([/silent for 2 min/]);
 });

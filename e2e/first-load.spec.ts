@@ -1,12 +1,22 @@
 import { expect, newVenue, screenOf, test } from './support';
-import { FIRST_LOAD_BUDGETS, watchFirstLoad } from './support/first-load';
+import { FIRST_LOAD_BUDGETS, weighFirstLoad } from './support/first-load';
+import { INSECURE_HOST } from './support/watch';
 
 for (const [encoding, budget] of Object.entries(FIRST_LOAD_BUDGETS)) {
-  test(`with ${encoding}, a first visit has a live Counter within ${budget} bytes`, async ({ server, device }) => {
+  test(`with ${encoding}, a first visit has a live Counter within ${budget} bytes`, async ({
+    server,
+    device,
+  }) => {
     const { owner, venue } = await newVenue(server);
     // The service worker fetches the other screens later, and counting does not wait for it.
-    const { page } = await device({ user: owner, insecure: encoding === 'gzip', serviceWorkers: 'block' });
-    const { bytes } = await watchFirstLoad(page, screenOf(venue, 'counter'));
+    const { page } = await device({
+      user: owner,
+      insecure: encoding === 'gzip',
+      serviceWorkers: 'block',
+    });
+    const origin =
+      encoding === 'gzip' ? server.url.replace('127.0.0.1', INSECURE_HOST) : server.url;
+    const bytes = await weighFirstLoad(page, origin, screenOf(venue, 'counter'));
     expect(bytes).toBeGreaterThan(budget / 2);
     expect(bytes).toBeLessThanOrEqual(budget);
   });

@@ -1,7 +1,7 @@
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress } from 'node:zlib';
 import { pnpm, root, run, withProgress } from './commands.js';
 import { buildMessages } from './messages.js';
 import { whenChanged } from './stamps.js';
@@ -15,6 +15,8 @@ const COMMON_INPUTS = ['package.json', 'pnpm-lock.yaml', 'scripts/lib/parts.js']
  * @returns {Promise<void>}
  */
 async function writeCompressedTwins(folder) {
+  // Plain HTTP gets no Brotli, and Zopfli's gzip is 3% smaller than zlib's.
+  const { gzipAsync } = await import('@gfx/zopfli');
   const entries = await readdir(folder, { recursive: true, withFileTypes: true });
   const files = entries.filter((entry) => entry.isFile() && COMPRESSIBLE.test(entry.name));
   await Promise.all(
@@ -22,7 +24,7 @@ async function writeCompressedTwins(folder) {
       const path = join(parentPath, name);
       const content = await readFile(path);
       await writeFile(`${path}.br`, await promisify(brotliCompress)(content));
-      await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: 9 }));
+      await writeFile(`${path}.gz`, await gzipAsync(content, { numiterations: 1 }));
     }),
   );
 }

@@ -67,7 +67,7 @@ async function readCatalogue(language) {
 }
 
 /**
- * Writes `MODULE/LANGUAGE.js` for each, and `app.js`, which loads the app's on demand.
+ * Writes `MODULE/LANGUAGE.js` for each, and `app.js`, which loads the app's translations on demand.
  * @param {string} folder
  * @returns {Promise<void>}
  */
@@ -97,6 +97,8 @@ export async function compileMessages(folder) {
     await Promise.all(builds);
   }
 
-  const loaders = languages.map((language) => `${language}: () => import('./app/${language}.js')`);
+  const loaders = languages
+    .filter((language) => language !== 'en')
+    .map((language) => `${language}: () => import('./app/${language}.js')`);
   await writeFile(join(folder, 'app.js'), `export const loaders = { ${loaders.join(', ')} };\n`);
 }

@@ -1,7 +1,9 @@
-import type { ApiError, Result } from '@vqc/api';
+import { type ApiError, isUnanswered, type Result } from '@vqc/api';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { onForeground } from '@/platform/foreground';
+
+const RETRY_MS = 8000;
 
 /** The signal tells when the answer is no longer wanted. */
 type Load<Data> = (signal: AbortSignal) => Promise<Result<Data>>;
@@ -51,6 +53,13 @@ export function useFocusLoad<Data>(load: Load<Data>, everyMs?: number): Loaded<D
       };
     }, [reload, everyMs]),
   );
+
+  // Figures that are marked as old renew themselves. An empty screen offers Try again instead.
+  useEffect(() => {
+    if (!held?.data || !held.error || !isUnanswered(held.error)) return;
+    const timer = setTimeout(() => latest.current?.signal.aborted || reload(), RETRY_MS);
+    return () => clearTimeout(timer);
+  }, [held, reload]);
 
   if (held?.load !== load) return { data: null, error: null, reload };
   return { data: held.data, error: held.error, reload };

@@ -20,7 +20,8 @@ export const useWords = create<Words & Messages<'app'>>(() =>
 /** A browser with no signal may fail to load a language, and then keeps the one that it has. */
 async function speak(language: Language): Promise<void> {
   wanted = language;
-  const loaded = await loaders[language]().catch(() => null);
+  const loaded =
+    language === 'en' ? { default: english } : await loaders[language]().catch(() => null);
   if (!loaded || wanted !== language) return;
   useWords.setState(createWords(language, loaded.default, deviceLocales()));
 }

@@ -3,9 +3,14 @@ import { palettes } from '@vqc/ui/palette';
 import { createStore } from 'zustand';
 
 const DARK = '(prefers-color-scheme: dark)';
-const look = createStore(() => ({ theme: 'system' as Theme, systemIsDark: matchMedia(DARK).matches }));
+const look = createStore(() => ({
+  theme: 'system' as Theme,
+  systemIsDark: matchMedia(DARK).matches,
+}));
 // A query of its own: Chromium drops the event of one whose `matches` is read first.
-matchMedia(DARK).addEventListener('change', ({ matches }) => look.setState({ systemIsDark: matches }));
+matchMedia(DARK).addEventListener('change', ({ matches }) =>
+  look.setState({ systemIsDark: matches }),
+);
 
 function overrides(theme: keyof typeof palettes): string {
   const colors = Object.entries(palettes[theme]).map(([name, hex]) => `--${name}:${hex};`);

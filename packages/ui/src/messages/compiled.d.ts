@@ -7,4 +7,4 @@ declare const messages: Messages<'line'> & Messages<'app'>;
 export default messages;
 
 /** `app` */
-export const loaders: Record<Language, () => Promise<{ default: typeof messages }>>;
+export const loaders: Record<Exclude<Language, 'en'>, () => Promise<{ default: typeof messages }>>;

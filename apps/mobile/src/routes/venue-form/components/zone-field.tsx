@@ -1,3 +1,4 @@
+import { isKnownZone } from '@vqc/rules';
 import { formatTime } from '@vqc/ui/format';
 import { type ComponentProps, type ReactNode, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
@@ -7,15 +8,6 @@ import { api } from '@/lib/stores';
 import { matchZones, readZone } from '../time-zones';
 
 const MOST_OFFERS = 4;
-
-/** Null for a zone that this device does not know. */
-function timeIn(zone: string): string | null {
-  try {
-    return formatTime(api.serverNow(), zone);
-  } catch {
-    return null;
-  }
-}
 
 interface ZoneFieldProps extends ComponentProps<typeof Field> {
   value: string;
@@ -33,7 +25,7 @@ export function ZoneField({
   const input = useRef<TextInput>(null);
   const [typing, setTyping] = useState(false);
   const zone = readZone(value);
-  const time = timeIn(zone);
+  const time = isKnownZone(zone) && formatTime(api.serverNow(), zone);
   const offers = typing && !(time && value === zone) ? matchZones(value, MOST_OFFERS) : [];
 
   function choose(chosen: string): void {
