@@ -29,8 +29,13 @@ async function shrink(file) {
 
 execFileSync('expo', ['export', '--platform', 'web', '--no-minify', '--output-dir', FOLDER], {
   stdio: 'inherit',
-  // Expo's tree shaking, which takes 10 kB off the first load.
-  env: { ...process.env, EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' },
+  // Tree shaking, and exports without getters, take 15 kB off the first load. So no `export let`.
+  env: {
+    ...process.env,
+    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+    EXPO_UNSTABLE_TREE_SHAKING: '1',
+    EXPO_UNSTABLE_LIVE_BINDINGS: '0',
+  },
 });
 await Promise.all((await readdir(SCRIPTS)).map((name) => shrink(join(SCRIPTS, name))));
 
