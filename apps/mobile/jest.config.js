@@ -26,17 +26,16 @@ function project(platform) {
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', babel],
+      '\\.mjs$': ['babel-jest', babel],
       '\\.wav$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
     },
     // These packages are published only as ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(gifted-charts-core|uuid|'),
+      pattern.replace('(?!(', '(?!(gifted-charts-core|lean-qr|uuid|'),
     ),
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/styles.js',
       ...preset.moduleNameMapper,
-      // The same encoder, in a build that Jest can load.
-      '^lean-qr/nano$': require.resolve('lean-qr', { paths: ['../../packages/ui'] }),
       // Node's builds, so that screens reach a real server.
       '^axios$': packageFile('axios', '../../packages/api', 'dist/node/axios.cjs'),
       '^ws$': packageFile('ws', '.', 'index.js'),

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal, Share } from 'react-native';
 import { heading, newOwner, ok, openApp, tap, type } from './support/app';
 
 test('an administrator makes a pass, shares it and removes it', async () => {
@@ -22,7 +22,7 @@ test('an administrator makes a pass, shares it and removes it', async () => {
   await tap('Done');
   await tap('Remove Side');
   await heading('Remove this pass?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  fireEvent.press(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name: 'Remove' }));
   await waitFor(async () => expect(await ok(api.listPasses(venue))).toEqual({ passes: [] }));
 });
 

@@ -150,12 +150,11 @@ test('a relaunch or a tapped reminder returns to the ticket, and leaving cancels
 });
 
 test('"Remind me" schedules a notification for the time to look again, in the phone’s language', async () => {
-  // The sample venue has been open for long enough to have a forecast.
-  const { token } = await host.signIn('demo@example.com');
-  const { venues } = await ok(apiWith(token).listVenues());
+  const { api, venue } = await lineOf(15);
+  await ok(api.press(venue, { delta: 20, kind: 'in', deviceId: 'side', ageMs: 20 * 60_000 }));
   answerPromptWith('granted');
   getLocales.mockReturnValue([{ languageTag: 'fi-FI' }, { languageTag: 'de-AT' }]);
-  openApp(`/j/${venues[0].joinCode}`);
+  openApp(`/j/${venue.joinCode}`);
   await tap('Jetzt anstellen');
   await tap('Erinnere mich');
   await screen.findByText(/^Erinnerung um \d+:\d\d$/);
@@ -163,7 +162,7 @@ test('"Remind me" schedules a notification for the time to look again, in the ph
   await waitFor(() =>
     expect([...scheduled.values()][0].content.title).toBe('Schau auf dein Ticket'),
   );
-  const [store] = ticketStores.values();
+  const store = ticketStores.get(venue.joinCode);
   const dueInMs = Date.parse(store.getState().held.ticket.lookAgainAt) - store.now();
   expect(Math.abs([...scheduled.values()][0].trigger.seconds - dueInMs / 1000)).toBeLessThan(30);
 

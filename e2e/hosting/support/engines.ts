@@ -42,7 +42,8 @@ const Chromium: Engine = async (later, proxy) => {
   return async () => windowOf(await browser.newPage({ viewport: VIEWPORT }));
 };
 
-const Firefox: Engine = async (later, proxy) => {
+/** One for each window, since it hides all but its newest, and a hidden page draws nothing. */
+const Firefox: Engine = async (later, proxy) => async () => {
   const [host, port] = proxy.split(':');
   const browser = await puppeteer.launch({
     browser: 'firefox',
@@ -61,7 +62,7 @@ const Firefox: Engine = async (later, proxy) => {
     },
   });
   later(() => browser.close());
-  return async () => windowOf(await (await browser.createBrowserContext()).newPage());
+  return windowOf(await browser.newPage());
 };
 
 /** Spoken to in plain WebDriver. A driver has one window, and needs a display for it. */

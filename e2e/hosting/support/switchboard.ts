@@ -29,6 +29,14 @@ export async function openSwitchboard(site: string, port: number): Promise<Switc
     socket.write('HTTP/1.1 200 Connected\r\n\r\n');
     return pipeline(socket, connect(port, '127.0.0.1'), socket, ignore);
   });
+  // WebKit asks a proxy for a plain WebSocket as it does for a page.
+  proxy.on('upgrade', ({ url = '', headers }, socket) => {
+    if (!isSite(url)) return socket.destroy();
+    const onward = connect(port, '127.0.0.1');
+    const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}`);
+    onward.write([`GET ${new URL(url).pathname} HTTP/1.1`, ...lines, '', ''].join('\r\n'));
+    return pipeline(socket, onward, socket, ignore);
+  });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   return {
     address: `127.0.0.1:${(proxy.address() as AddressInfo).port}`,
