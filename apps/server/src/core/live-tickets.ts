@@ -68,7 +68,11 @@ export class LiveTickets {
 
   /** The waiting tickets from index `start` up to, but not including, `end`. */
   slice(start: number, end?: number): TicketRow[] {
-    return this.waitingSeqs.slice(start, end).map((seq) => this.bySeq.get(seq) as TicketRow);
+    return this.seqs(start, end).map((seq) => this.bySeq.get(seq) as TicketRow);
+  }
+
+  seqs(start: number, end?: number): number[] {
+    return this.waitingSeqs.slice(start, end);
   }
 
   /** The waiting tickets that calls pass over, because their guests are running late. */

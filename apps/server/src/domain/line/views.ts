@@ -51,7 +51,7 @@ export function lineTicketViews(state: VenueState, tickets: TicketRow[]): LineTi
   return tickets.map((ticket) => lineTicketView(state, ticket));
 }
 
-type Place = Pick<Ticket, 'position' | 'estimatedWaitMin' | 'turnAt' | 'lookAgainAt'>;
+export type Place = Pick<Ticket, 'position' | 'estimatedWaitMin' | 'turnAt' | 'lookAgainAt'>;
 
 /** All of a ticket that moves with the line. */
 export function placeView(state: VenueState, position: number | null): Place {

@@ -10,10 +10,24 @@ const SLICE = 100;
 const RETRY_MS = 500;
 const NOBODY: readonly GuestPhone[] = [];
 
+class PhoneBook<Key> extends Map<Key, readonly GuestPhone[]> {
+  enter(key: Key, phone: GuestPhone): void {
+    this.set(key, (this.get(key) ?? NOBODY).concat(phone));
+  }
+
+  strike(key: Key, phone: GuestPhone): void {
+    const others = this.get(key)?.filter((other) => other !== phone) ?? NOBODY;
+    if (others.length > 0) this.set(key, others);
+    else this.delete(key);
+  }
+}
+
 /** Tells a venue's guests of their own tickets: changes of status first, then the line in order. */
 export class GuestFeed {
   /** By the guest's id, or by the ticket's for those who came through its link. */
-  private readonly phones = new Map<string, GuestPhone[]>();
+  private readonly phones = new PhoneBook<string>();
+  /** By their ticket's `seq`, so that a walk along the line need not touch the tickets. */
+  private readonly places = new PhoneBook<number | undefined>();
   private readonly urgent = new Set<GuestPhone>();
   /** The `seq` that the walk along the line goes on from, or null between walks. */
   private cursor: number | null = null;
@@ -32,12 +46,12 @@ export class GuestFeed {
   /** Sends the guest's ticket now, and returns what ends the subscription. */
   add(socket: WebSocket, holderId: string, ticket: TicketRow | undefined): () => void {
     const phone = new GuestPhone(socket, this.state, ticket);
-    this.phones.set(holderId, [...(this.phones.get(holderId) ?? []), phone]);
+    this.phones.enter(holderId, phone);
+    this.places.enter(ticket?.seq, phone);
     phone.tellAfresh();
     return () => {
-      const others = this.phones.get(holderId)?.filter((other) => other !== phone) ?? [];
-      if (others.length > 0) this.phones.set(holderId, others);
-      else this.phones.delete(holderId);
+      this.phones.strike(holderId, phone);
+      this.places.strike(phone.ticket?.seq, phone);
     };
   }
 
@@ -46,6 +60,8 @@ export class GuestFeed {
     for (const ticket of tickets) {
       for (const phone of this.phonesOf(ticket)) {
         if (phone.ticket && phone.ticket.seq > ticket.seq) continue;
+        this.places.strike(phone.ticket?.seq, phone);
+        this.places.enter(ticket.seq, phone);
         phone.ticket = ticket;
         this.urgent.add(phone);
       }
@@ -98,15 +114,15 @@ export class GuestFeed {
     const { line } = this.state;
     const [now, elapsed] = [this.context.now(), performance.now()];
     let position = line.aheadOf(this.cursor ?? 0);
-    const tickets = line.slice(position, position + SLICE);
-    for (const ticket of tickets) {
+    const seqs = line.seqs(position, position + SLICE);
+    for (const seq of seqs) {
       position += 1;
-      for (const phone of this.phonesOf(ticket)) {
+      for (const phone of this.places.get(seq) ?? NOBODY) {
         if (phone.tellPlace(position, now, elapsed)) continue;
         this.retry ??= setTimeout(() => this.tellPlaces(), RETRY_MS).unref();
       }
     }
-    const last = tickets[SLICE - 1];
-    this.cursor = last ? last.seq + 1 : null;
+    const last = seqs[SLICE - 1];
+    this.cursor = last ? last + 1 : null;
   }
 }

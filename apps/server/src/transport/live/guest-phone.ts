@@ -1,10 +1,10 @@
-import type { GuestEvent, Ticket } from '@vqc/models';
+import type { GuestEvent } from '@vqc/models';
 import { SECOND_MS } from '@vqc/models/limits';
 import { steadyTimes } from '@vqc/rules';
 import type { WebSocket } from 'ws';
 import type { VenueState } from '../../core/venue-state';
 import type { TicketRow } from '../../db/tables';
-import { placeView, ticketView } from '../../domain/line/views';
+import { type Place, placeView, ticketView } from '../../domain/line/views';
 import { send } from './send';
 
 /** This many moves in a row are told at once. The allowance then comes back one move at a time. */
@@ -14,7 +14,10 @@ const MS_PER_MOVE = { near: SECOND_MS, far: 15 * SECOND_MS };
 
 /** One guest's socket, and what it has been told. */
 export class GuestPhone {
-  private told: Ticket | null = null;
+  /** Null unless the ticket is waiting. */
+  private told: Place | null = null;
+  /** The JSON of the ticket's other fields. Writing it anew would be a third of a move's cost. */
+  private otherFields = '';
   private allowance = MOVES_AT_ONCE;
   private movedAt = 0;
 
@@ -25,8 +28,18 @@ export class GuestPhone {
   ) {}
 
   tellAfresh(): void {
-    this.told = this.ticket ? ticketView(this.state, this.ticket) : null;
-    this.send();
+    const { socket, state, ticket } = this;
+    if (!ticket) {
+      const event: GuestEvent = { type: 'ticket', version: state.venue.lineVersion, ticket: null };
+      send(socket, JSON.stringify(event), 'guest');
+      return;
+    }
+    const { position, estimatedWaitMin, turnAt, lookAgainAt, version, ...others } = ticketView(
+      state,
+      ticket,
+    );
+    this.otherFields = JSON.stringify(others).slice(1, -1);
+    this.tell({ position, estimatedWaitMin, turnAt, lookAgainAt });
   }
 
   /**
@@ -35,7 +48,7 @@ export class GuestPhone {
    */
   tellPlace(position: number, now: number, elapsed: number): boolean {
     const { told, state } = this;
-    if (told?.status !== 'waiting') return true;
+    if (!told) return true;
     const place = placeView(state, position);
     const isSamePlace =
       told.position === position && told.estimatedWaitMin === place.estimatedWaitMin;
@@ -50,17 +63,14 @@ export class GuestPhone {
     if (allowance < 1 || this.socket.bufferedAmount > 0) return false;
     this.allowance = allowance - 1;
     this.movedAt = elapsed;
-    Object.assign(told, place).version = state.venue.lineVersion;
-    this.send();
+    this.tell(place);
     return true;
   }
 
-  private send(): void {
-    const event: GuestEvent = {
-      type: 'ticket',
-      version: this.state.venue.lineVersion,
-      ticket: this.told,
-    };
-    send(this.socket, JSON.stringify(event), 'guest');
+  private tell(place: Place): void {
+    const version = `"version":${this.state.venue.lineVersion}`;
+    const ticket = `{${version},${this.otherFields},${JSON.stringify(place).slice(1)}`;
+    send(this.socket, `{"type":"ticket",${version},"ticket":${ticket}}`, 'guest');
+    this.told = place.position === null ? null : place;
   }
 }
