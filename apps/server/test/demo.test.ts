@@ -16,6 +16,7 @@ test.skipIf(clusterUrl).each(['2027-03-29T09:00:05Z', '2027-11-06T22:58:00Z'])(
     const [venue] = (await ok(api.listVenues())).venues;
     expect(venue.present).toBeGreaterThan(230);
     expect(venue.waiting).toBeGreaterThan(5);
+    expect((await ok(api.getLine(venue))).turnAt).not.toBeNull();
     expect((await ok(api.listPasses(venue))).passes).toMatchObject([
       { kind: 'door' },
       { kind: 'display' },
@@ -29,10 +30,12 @@ test.skipIf(clusterUrl).each(['2027-03-29T09:00:05Z', '2027-11-06T22:58:00Z'])(
       presentAtEnd: venue.present,
     };
     for (const { id: sessionId, ...stored } of [running, ...sessions]) {
-      const { session, curve, periods } = await ok(
+      const { session, curve, periods, silences, usual } = await ok(
         api.getSessionReport({ id: venue.id, sessionId }),
       );
       expect(session).toMatchObject(stored);
+      expect(silences.length).toBeLessThanOrEqual(1);
+      if (sessionId === running.id) expect(usual.nights).toBe(8);
       expect(Math.max(...curve.map(({ peak }) => peak))).toBe(session.peak);
       expect(sum(periods, 'entries')).toBe(stored.entries);
     }

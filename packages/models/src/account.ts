@@ -42,4 +42,3 @@ export const planStatusSchema = object({
   /** False when the server has no receipt verifier. */
   purchasesAvailable: yesNo,
 });
-export type PlanStatus = InferType<typeof planStatusSchema>;

@@ -8,31 +8,15 @@ const rising = (a: number, b: number): number => a - b;
 
 /** A venue's live tickets, indexed so that no question about one walks the line. */
 export class LiveTickets {
-  private readonly bySeq: Map<number, TicketRow>;
-  private readonly byGuest: Map<string, TicketRow>;
-  private readonly byNumber: Map<number, TicketRow>;
-  private readonly calledBySeq: Map<number, TicketRow>;
-  private readonly onceLate: Set<TicketRow>;
+  private readonly bySeq = new Map<number, TicketRow>();
+  private readonly byGuest = new Map<string, TicketRow>();
+  private readonly byNumber = new Map<number, TicketRow>();
+  private readonly calledBySeq = new Map<number, TicketRow>();
+  private readonly onceLate = new Set<TicketRow>();
   /** Called tickets that a scan has told to wait by the door. */
-  readonly atDoor: Set<TicketRow>;
-  private waitingSeqs: number[];
-  calledPeople: number;
-
-  constructor(original?: LiveTickets) {
-    this.bySeq = new Map(original?.bySeq);
-    this.byGuest = new Map(original?.byGuest);
-    this.byNumber = new Map(original?.byNumber);
-    this.calledBySeq = new Map(original?.calledBySeq);
-    this.onceLate = new Set(original?.onceLate);
-    this.atDoor = new Set(original?.atDoor);
-    this.waitingSeqs = original?.waitingSeqs.slice() ?? [];
-    this.calledPeople = original?.calledPeople ?? 0;
-  }
-
-  /** Shares the rows, which are never changed in place. */
-  copy(): LiveTickets {
-    return new LiveTickets(this);
-  }
+  readonly atDoor = new Set<TicketRow>();
+  private waitingSeqs: number[] = [];
+  calledPeople = 0;
 
   get waiting(): number {
     return this.waitingSeqs.length;

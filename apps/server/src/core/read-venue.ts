@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { CounterRow, Db } from '../db/tables';
 import { type Change, VenueState } from './venue-state';
 
-const TICKETS_A_PAGE = 500;
+const TICKETS_A_PAGE = 250;
 
 export function readCounter(db: Db, venueId: string): Promise<CounterRow | undefined> {
   return db.selectFrom('counters').selectAll().where('venueId', '=', venueId).executeTakeFirst();

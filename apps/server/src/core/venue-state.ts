@@ -1,5 +1,9 @@
+import { setImmediate } from 'node:timers/promises';
+import { chunks } from '../db/bulk';
 import type { CounterRow, DoorRow, MemberRow, TicketRow, VenueRow } from '../db/tables';
 import { LiveTickets } from './live-tickets';
+
+const COPIED_AT_ONCE = 2000;
 
 /** The rows of a venue that changed after version `since`. Rows are replaced, never mutated. */
 export interface Change {
@@ -38,11 +42,14 @@ export class VenueState {
     this.line.apply(change.tickets);
   }
 
-  /** A state of its own, which shares this one's rows. */
-  copy(): VenueState {
+  /** A state of its own, as this one is now. Presses get their turn while a long line is copied. */
+  async copy(): Promise<VenueState> {
     const { counter, venue, members, doors, line } = this;
     const rows = { counter, venue, members: [...members.values()], doors: [...doors.values()] };
-    return new VenueState({ ...rows, since: -1, tickets: [] }, line.copy());
+    const [tickets = [], ...pages] = chunks(line.called().concat(line.slice(0)), COPIED_AT_ONCE);
+    const state = new VenueState({ ...rows, since: -1, tickets });
+    for (const page of pages) state.line.apply(await setImmediate(page));
+    return state;
   }
 }
 

@@ -48,6 +48,7 @@ function scopeOf(jobs: Job[]): CommitScope {
  */
 export class Writer {
   private readonly states = new Map<string, VenueState>();
+  private readonly loads = new Map<string, Promise<void>>();
   private readonly waiting: Job[] = [];
   private draining: Promise<void> | undefined;
   /** How many commits could not be saved. */
@@ -75,10 +76,10 @@ export class Writer {
     eventIds: readonly string[] = [],
   ): Promise<T> {
     const enqueue = (): Promise<T> => this.enqueue({ venueIds, eventIds }, command);
-    const unread = venueIds.filter((id) => !this.states.has(id) && !this.mirror.peek(id));
+    const unread = venueIds.filter((id) => !this.states.has(id));
     if (unread.length === 0) return enqueue();
     // Read inside the commit, a long line would keep every other venue waiting.
-    return Promise.all(unread.map((id) => this.mirror.sync(id))).then(enqueue);
+    return Promise.all(unread.map((id) => this.load(id))).then(enqueue);
   }
 
   async idle(): Promise<void> {
@@ -87,6 +88,17 @@ export class Writer {
 
   dropUnused(): void {
     dropUnused(this.states);
+  }
+
+  private load(venueId: string): Promise<void> {
+    const { mirror, states, loads } = this;
+    async function copyFromMirror(): Promise<void> {
+      const state = await (mirror.peek(venueId) ?? (await mirror.sync(venueId)))?.copy();
+      if (state && !states.has(venueId)) states.set(venueId, state);
+    }
+    const loading = loads.get(venueId) ?? copyFromMirror().finally(() => loads.delete(venueId));
+    loads.set(venueId, loading);
+    return loading;
   }
 
   private enqueue<T>(
@@ -176,7 +188,7 @@ export class Writer {
     for (const counter of counters) {
       const state =
         this.states.get(counter.venueId) ??
-        this.mirror.peek(counter.venueId)?.copy() ??
+        (await this.mirror.peek(counter.venueId)?.copy()) ??
         (await withLiveTickets(trx, await readChange(trx, counter)));
       if (state.counter.version !== counter.version) {
         state.apply(await readChange(trx, counter, state));

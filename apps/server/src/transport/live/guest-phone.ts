@@ -1,6 +1,6 @@
 import type { GuestEvent } from '@vqc/models';
 import { SECOND_MS } from '@vqc/models/limits';
-import { steadyTimes } from '@vqc/rules';
+import { NO_TIMES, steadyTimes } from '@vqc/rules';
 import type { WebSocket } from 'ws';
 import type { VenueState } from '../../core/venue-state';
 import type { TicketRow } from '../../db/tables';
@@ -12,10 +12,11 @@ const MOVES_AT_ONCE = 12;
 const NEAR_PLACES = 200;
 const MS_PER_MOVE = { near: SECOND_MS, far: 15 * SECOND_MS };
 
+const quoted = (time: string | null): string | null => time && `"${time}"`;
+
 /** One guest's socket, and what it has been told. */
 export class GuestPhone {
-  /** Null unless the ticket is waiting. */
-  private told: Place | null = null;
+  private readonly told: Place = { position: null, estimatedWaitMin: null, ...NO_TIMES };
   /** The JSON of the ticket's other fields. Writing it anew would be a third of a move's cost. */
   private otherFields = '';
   private allowance = MOVES_AT_ONCE;
@@ -48,7 +49,7 @@ export class GuestPhone {
    */
   tellPlace(position: number, now: number, elapsed: number): boolean {
     const { told, state } = this;
-    if (!told) return true;
+    if (told.position === null) return true;
     const place = placeView(state, position);
     const isSamePlace =
       told.position === position && told.estimatedWaitMin === place.estimatedWaitMin;
@@ -68,9 +69,11 @@ export class GuestPhone {
   }
 
   private tell(place: Place): void {
+    const { position, estimatedWaitMin, turnAt, lookAgainAt } = Object.assign(this.told, place);
     const version = `"version":${this.state.venue.lineVersion}`;
-    const ticket = `{${version},${this.otherFields},${JSON.stringify(place).slice(1)}`;
+    const figures = `"position":${position},"estimatedWaitMin":${estimatedWaitMin}`;
+    const times = `"turnAt":${quoted(turnAt)},"lookAgainAt":${quoted(lookAgainAt)}`;
+    const ticket = `{${version},${figures},${times},${this.otherFields}}`;
     send(this.socket, `{"type":"ticket",${version},"ticket":${ticket}}`, 'guest');
-    this.told = place.position === null ? null : place;
   }
 }

@@ -7,7 +7,8 @@ const MAX_BUFFERED_BYTES = { staff: 1024 * 1024, guest: 8 * 1024 };
 
 export function send(socket: WebSocket, message: string, to: 'staff' | 'guest'): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES[to]) socket.terminate();
-  if (socket.readyState === socket.OPEN) socket.send(message);
+  // For a string, Node would allocate memory at each write. A small buffer comes from its pool.
+  if (socket.readyState === socket.OPEN) socket.send(Buffer.from(message), { binary: false });
 }
 
 export function refuse(

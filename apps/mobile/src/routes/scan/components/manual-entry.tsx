@@ -75,7 +75,7 @@ export function ManualEntry({ scanner }: ManualEntryProps): ReactNode {
           onSubmitEditing={submit}
         />
       </View>
-      <Button label="Check ticket" variant="primary" icon="keyboard" onPress={submit} />
+      <Button label="Check ticket" icon="keyboard" onPress={submit} />
     </View>
   );
 }
