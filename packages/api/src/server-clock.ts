@@ -11,6 +11,8 @@ export interface ClockReading extends DeviceTime {
   at: number;
   /** The server has answered promptly in this launch, and neither clock has slipped since. */
   sure: boolean;
+  /** How far off `at` may be, because the answers that it rests on were slow. */
+  doubtMs?: number;
 }
 
 export interface ServerClock {
@@ -55,7 +57,8 @@ export function createServerClock(
     read: () => {
       const now = readDevice();
       const slipMs = Math.abs(now.wall - heard.wall - (now.tick - heard.tick));
-      return { ...now, at: now.wall + offsetMs, sure: Math.max(slipMs, doubtMs) <= CLOCK_SLACK_MS };
+      const sure = Math.max(slipMs, doubtMs) <= CLOCK_SLACK_MS;
+      return { ...now, at: now.wall + offsetMs, sure, ...(doubtMs < Infinity && { doubtMs }) };
     },
     ask: () => {
       const asked = readDevice();

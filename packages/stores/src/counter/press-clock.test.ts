@@ -35,6 +35,14 @@ test("with no clock left to trust, a press stays by the server's last word", () 
   expect(dated({ wrongAtPress: 24 * HOUR, restarted: true, laterMs: HOUR })).toBe(HEARD);
 });
 
+test('a press dated by a stalled answer is put right after a restart', () => {
+  const clock = { at: MADE - 9000, wall: MADE, tick: 0, sure: false, doubtMs: 12_000 };
+  const now = { at: MADE + MINUTE, wall: MADE + MINUTE, tick: 0, sure: true };
+  const made = { ...momentOf(clock, HEARD), tick: null };
+  expect(needsFreshClock(made, now)).toBe(true);
+  expect(datingOf(made, now).madeAtMs).toBe(MADE);
+});
+
 test('the server is asked the time only when the device cannot vouch for it', () => {
   const clock = { at: MADE, wall: MADE, tick: 0, sure: true };
   const [made, unsure] = [momentOf(clock, HEARD), { ...clock, sure: false }];

@@ -11,6 +11,7 @@ export interface Moment {
   /** The server's clock as the device read it, where that is not `at`. */
   read?: number;
   sure?: boolean;
+  doubtMs?: number;
   /** The server's last word, which it certainly follows. */
   after?: number;
 }
@@ -36,8 +37,9 @@ function isSteadySince(made: Moment, now: ClockReading): boolean {
   return made.tick !== null && agree(now.wall - made.wall, now.tick - made.tick);
 }
 
+/** A moment can be dated when two of these hold. */
 export function needsFreshClock(made: Moment, now: ClockReading): boolean {
-  return !now.sure && !(made.sure && isSteadySince(made, now));
+  return [made.sure, now.sure, isSteadySince(made, now)].filter(Boolean).length < 2;
 }
 
 /**
@@ -45,12 +47,15 @@ export function needsFreshClock(made: Moment, now: ClockReading): boolean {
  * on that clock does. Mostly only one of them falls between the server's last word and `latest`.
  */
 function likeliestTime(made: Moment, now: ClockReading, latest: number): number {
-  const { read = made.at, after = 0 } = made;
+  const { read = made.at, after = 0, doubtMs = 0 } = made;
   const earliest = after <= latest + CLOCK_SLACK_MS ? after : 0;
-  const possible = [read, now.at - (now.wall - made.wall)].filter(
+  const byAge = now.at - (now.wall - made.wall);
+  const possible = [read, byAge].filter(
     (at) => earliest - CLOCK_SLACK_MS <= at && at <= latest + CLOCK_SLACK_MS,
   );
   if (possible.length === 0) return (made.tick === null && earliest) || latest;
+  // A stalled answer explains the difference, with no need for any clock to have been set.
+  if (possible.includes(byAge) && Math.abs(byAge - read) <= doubtMs) return byAge;
   const likeliest = Math.min(...possible);
   const isReadRight = made.sure || agree(read, latest) || agree(read, likeliest);
   return isReadRight && possible.includes(read) ? read : likeliest;
