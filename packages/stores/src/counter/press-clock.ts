@@ -1,5 +1,5 @@
 import { CLOCK_SLACK_MS, type ClockReading } from '@vqc/api';
-import { BOUNDS } from '@vqc/models/limits';
+import { BOUNDS, MINUTE_MS } from '@vqc/models/limits';
 
 /** One moment on every clock that a device has, each of which can mislead in its own way. */
 export interface Moment {
@@ -20,6 +20,9 @@ export interface Dating {
   ageMs: number;
   madeAtMs: number;
 }
+
+/** For a launch that never heard the server, and went by what an earlier one had stored. */
+const STORED_OFFSET_DOUBT_MS = 5 * MINUTE_MS;
 
 function agree(one: number, other: number): boolean {
   return Math.abs(one - other) <= CLOCK_SLACK_MS;
@@ -47,7 +50,7 @@ export function needsFreshClock(made: Moment, now: ClockReading): boolean {
  * on that clock does. Mostly only one of them falls between the server's last word and `latest`.
  */
 function likeliestTime(made: Moment, now: ClockReading, latest: number): number {
-  const { read = made.at, after = 0, doubtMs = 0 } = made;
+  const { read = made.at, after = 0, doubtMs = STORED_OFFSET_DOUBT_MS } = made;
   const earliest = after <= latest + CLOCK_SLACK_MS ? after : 0;
   const byAge = now.at - (now.wall - made.wall);
   const possible = [read, byAge].filter(
