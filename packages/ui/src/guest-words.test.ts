@@ -1,5 +1,4 @@
 import { chooseLanguage, LANGUAGES } from '@vqc/rules';
-import { loaders } from '@vqc/ui/compiled/app';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { checkCatalogue } from '../scripts/compile-messages.js';
 import { createWords } from './guest-words';
@@ -7,7 +6,7 @@ import german from './messages/de.json';
 import english from './messages/en.json';
 
 const wordsIn = async (language, locales = []) =>
-  createWords(language, (await loaders[language]()).default, locales);
+  createWords(language, (await import(`../dist/app/${language}.js`)).default, locales);
 
 test.each([
   [['fi-FI', 'sv;q=0.8', 'en'], 'sv'],
