@@ -1,6 +1,7 @@
 import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
 import { HOUR_MS, MINUTE_MS } from '@vqc/models/limits';
+import { programPath } from '../scripts/lib/programs.js';
 import {
   expect,
   expectAccessible,
@@ -46,6 +47,7 @@ test('two nights in a row run on a door pass, a sensor and a display', async ({
   const { page: fitter } = await device({ path: await makePass(office, 'Sensor', 'Turnstile') });
   await button(fitter, 'Get the command').click();
   const command = await fitter.getByText(/^curl /).innerText();
+  await programPath('curl');
   const turnstile = () => promisify(exec)(`${command} --noproxy '*' --fail`);
   const firstLink = await makePass(office, 'Door', 'Kim');
   const door = counterOn(await device({ path: firstLink, serviceWorkers: 'block' }));

@@ -3,8 +3,12 @@ import { INSECURE_HOST } from './watch';
 
 export const FIRST_LOAD_BUDGETS = { brotli: 300_000, gzip: 350_000 };
 
-const TRANSFERRED = `document.fonts.ready.then(() =>
-  performance.getEntries().reduce((sum, entry) => sum + (entry.transferSize ?? 0), 0))`;
+// Routing turns the browser's cache off, so a file that it would have kept is counted once.
+const TRANSFERRED = `document.fonts.ready.then(() => {
+  const keyOf = (entry) => (entry.initiatorType === 'fetch' ? entry : entry.name);
+  const sizes = new Map(performance.getEntries().map((entry) => [keyOf(entry), entry.transferSize]));
+  return [...sizes.values()].reduce((sum, size = 0) => sum + size, 0);
+})`;
 
 /**
  * The bytes that a live Counter takes: page, code, fonts and calls, each with about 300 for its
