@@ -14,9 +14,12 @@ test('moves to a new release when reopened or hidden, never under a thumb', asyn
   const { owner, venue } = await newVenue(server);
   const [html, worker] = [await built('index.html'), await built('sw.js')];
   const revision = createHash('md5').update(html).digest('hex');
+  // A screen's code that only the first release has.
+  const [entry, dropped] = /\{url:"([^"]+\/sign-in-\w+\.js)",revision:null\},/.exec(worker);
   const files = (release) => ({
     '/app/index.html': ['text/html', html.replace('<html', `<html data-release="${release}"`)],
-    '/app/sw.js': ['text/javascript', worker.replace(revision, release)],
+    '/app/sw.js': ['text/javascript', worker.replace(revision, release).replace(entry, '')],
+    [dropped]: ['text/plain', 'gone'],
   });
 
   // Playwright cannot replace a worker's script, so a proxy plays the upgraded server.
@@ -44,15 +47,23 @@ test('moves to a new release when reopened or hidden, never under a thumb', asyn
 
     async function releaseWhileCounting(name) {
       released = files(name);
-      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-      await expect
-        .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-        .toBe('installed');
+      await page.evaluate(
+        () =>
+          new Promise((resolve) => {
+            navigator.serviceWorker.addEventListener('controllerchange', () => resolve());
+            document.dispatchEvent(new Event('visibilitychange'));
+          }),
+      );
       await press(1);
       await expect(page.locator('html')).not.toHaveAttribute('data-release', name);
     }
 
     await releaseWhileCounting('second');
+    const code = await page.evaluate(
+      async (url) => (await fetch(url, { cache: 'no-store' })).text(),
+      dropped,
+    );
+    expect(code).toBe(await built(dropped.replace('/app/', '')));
     await page.reload();
     await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
     await press(1);
@@ -64,6 +75,10 @@ test('moves to a new release when reopened or hidden, never under a thumb', asyn
     });
     await expect(page.locator('html')).toHaveAttribute('data-release', 'third');
     await expect(figure).toHaveText('4');
+    expect(await page.evaluate(() => caches.keys())).toEqual([
+      expect.stringContaining('second'),
+      expect.stringContaining('third'),
+    ]);
   } finally {
     proxy.close();
     proxy.closeAllConnections();

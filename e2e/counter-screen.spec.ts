@@ -64,6 +64,7 @@ test('loses no tap of two fast thumbs, and takes a keyboard', async ({ server, d
   }
   await expect(page.getByRole('status').filter({ hasText: 'INSIDE' })).toContainText('25');
   await button('Doors').tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('+');
   await expect
     .poll(() => ok(scene.owner.api.getVenue(scene.venue)))

@@ -1,17 +1,32 @@
 const OUTLIVES_UNLOAD_MS = 5000;
 
+// Browsers offer service workers only over HTTPS.
+const workers = 'serviceWorker' in navigator && !__DEV__ ? navigator.serviceWorker : null;
+
 let isStarted = false;
 let isTouched = false;
+let isOutdated = false;
 
 function touch(): void {
   isTouched = true;
 }
 
 /** A reload must cost nobody a press or typed text. */
-function mayReload(): boolean {
+function moveOn(): void {
   const isBareCounter =
     location.pathname.endsWith('/counter') && !document.querySelector('[aria-modal]');
-  return isBareCounter && (document.hidden || !isTouched);
+  if (isOutdated && isBareCounter && (document.hidden || !isTouched)) location.reload();
+}
+
+/** Notices when a newer release than this page's is on the device. Call it as the app starts. */
+export function watchForRelease(): void {
+  let release = workers?.controller;
+  workers?.addEventListener('controllerchange', () => {
+    // The first worker holds the release that is already running.
+    isOutdated = Boolean(release);
+    release = workers.controller;
+    moveOn();
+  });
 }
 
 /**
@@ -19,40 +34,16 @@ function mayReload(): boolean {
  * sight. Call it once the Counter is usable, so that the download never holds up a first visit.
  */
 export async function keepOfflineCopy(): Promise<void> {
-  // Browsers offer service workers only over HTTPS.
-  if (isStarted || __DEV__ || !('serviceWorker' in navigator)) return;
+  if (isStarted || !workers) return;
   isStarted = true;
   addEventListener('pointerdown', touch, { capture: true });
   addEventListener('keydown', touch, { capture: true });
-
-  const { serviceWorker } = navigator;
-  let release = serviceWorker.controller;
-  let isOutdated = false;
-  const registration = await serviceWorker.register('/app/sw.js', { scope: '/' }).catch(() => null);
-  if (!registration) return;
-
-  function moveOn(): void {
-    if (!mayReload()) return;
-    if (isOutdated) location.reload();
-    else registration?.waiting?.postMessage('take-over');
-  }
-
-  function watchInstall(): void {
-    registration?.installing?.addEventListener('statechange', moveOn);
-  }
-
-  registration.addEventListener('updatefound', watchInstall);
-  serviceWorker.addEventListener('controllerchange', () => {
-    // The first worker holds the release that is already running.
-    isOutdated = release !== null;
-    release = serviceWorker.controller;
-    moveOn();
-  });
-  document.addEventListener('visibilitychange', () => {
-    // A page is also hidden as it unloads, when the next is already coming from the old release.
-    if (document.hidden) setTimeout(moveOn, OUTLIVES_UNLOAD_MS);
-    else registration.update().catch(() => {});
-  });
-  watchInstall();
   moveOn();
+
+  const registration = await workers.register('/app/sw.js', { scope: '/' }).catch(() => null);
+  document.addEventListener('visibilitychange', () => {
+    // A page is also hidden as it unloads, and a reload then would undo the way out.
+    if (document.hidden) setTimeout(moveOn, OUTLIVES_UNLOAD_MS);
+    else registration?.update().catch(() => {});
+  });
 }

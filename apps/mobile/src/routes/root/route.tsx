@@ -7,9 +7,11 @@ import { ToastHost } from '@/components/toast-host';
 import { useColors } from '@/hooks/use-colors';
 import { device, loadStores } from '@/lib/stores';
 import { loadFonts } from '@/platform/fonts';
+import { watchForRelease } from '@/platform/offline-copy';
 import { applyTheme } from '@/platform/theme';
 
 SplashScreen.preventAutoHideAsync();
+watchForRelease();
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
