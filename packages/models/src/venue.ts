@@ -5,14 +5,7 @@ import { flag, instant, integer, mustBe, text, wholeNumber, words, yesNo } from 
 import { BOUNDS } from './limits';
 import { lineChangeFields, lineSettingsSchema } from './line-settings';
 import { roleSchema } from './staff';
-
-function isTimeZone(timeZone: string | undefined): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
+import { isKnownZone } from './time-zone';
 
 export const newVenueSchema = object({
   name: text(BOUNDS.venueName).required(),
@@ -20,7 +13,7 @@ export const newVenueSchema = object({
   groupSize: wholeNumber(BOUNDS.groupSize).required(),
   arrivalWindowMin: wholeNumber(BOUNDS.arrivalWindowMin).required(),
   timeZone: text({ min: 1, max: 64 }).test('zone', mustBe('a zone like Europe/Oslo'), (zone) =>
-    isTimeZone(zone?.trim()),
+    isKnownZone(zone?.trim()),
   ),
   /** The hour of the venue's clock at which its day begins. */
   dayStartHour: wholeNumber(BOUNDS.dayStartHour),

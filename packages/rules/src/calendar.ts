@@ -5,23 +5,16 @@ export interface VenueClock {
   dayStartHour: number;
 }
 
-export function isKnownZone(timeZone: string | undefined): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
 /** A device that does not know the zone keeps to its own, which at the door is the venue's. */
 export function dateFormat(
   locale: string,
-  { timeZone, ...options }: Intl.DateTimeFormatOptions,
+  options: Intl.DateTimeFormatOptions,
 ): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(locale, {
-    ...options,
-    ...(isKnownZone(timeZone) && { timeZone }),
-  });
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch {
+    return new Intl.DateTimeFormat(locale, { ...options, timeZone: undefined });
+  }
 }
 
 const wallClocks = new Map<string, Intl.DateTimeFormat>();

@@ -70,13 +70,9 @@ export function mayRunLate(ticket: Ticket, now: number): boolean {
   return ticketStage(ticket, now) === 'called' && !ticket.lateUntil && !ticket.atDoorAt;
 }
 
-export function wasMissed({ status, expiryCause }: Ticket): boolean {
-  return status === 'noshow' || (status === 'expired' && expiryCause === 'window');
-}
-
 /** Staff can undo a no-show and call a late guest again. Every other ending is final. */
-export function mayComeBack(ticket: Ticket): boolean {
-  return wasMissed(ticket) && !ticket.lineEnded;
+export function mayComeBack({ status, expiryCause, lineEnded }: Ticket): boolean {
+  return !lineEnded && (status === 'noshow' || (status === 'expired' && expiryCause === 'window'));
 }
 
 /** A guest who returns another night should see the line, not how their last ticket ended. */

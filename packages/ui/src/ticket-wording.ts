@@ -1,6 +1,6 @@
 import type { AlertAccess, Contact, Ticket } from '@vqc/models';
 import { CODE_LENGTH, MINUTE_MS } from '@vqc/models/limits';
-import { groupsAhead, ticketStage, upcoming, wasMissed } from '@vqc/rules';
+import { groupsAhead, mayComeBack, ticketStage, upcoming } from '@vqc/rules';
 import { formatTicketNumber } from './format';
 import { type Fact, type Standing, standing, type Words } from './guest-words';
 import { describeHold, describeNotice, estimateFact } from './join-wording';
@@ -29,7 +29,7 @@ export function describe(words: Words, name: keyof typeof LOOKS): Standing {
 export function describeEnding(words: Words, ticket: Ticket): Standing {
   const { status, expiryCause } = ticket;
   if (status === 'admitted' || status === 'left') return describe(words, status);
-  if (wasMissed(ticket) && !ticket.lineEnded) {
+  if (mayComeBack(ticket)) {
     const name = status === 'noshow' ? status : 'expired';
     const advice = `${words[`${name}Advice`]()} ${words.secondChance()}`;
     return standing('stop', name === 'noshow' ? 'warning' : 'clock', words[name](), advice);

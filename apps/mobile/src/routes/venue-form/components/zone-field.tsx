@@ -1,4 +1,4 @@
-import { isKnownZone } from '@vqc/rules';
+import { isKnownZone } from '@vqc/models/time-zone';
 import { formatTime } from '@vqc/ui/format';
 import { type ComponentProps, type ReactNode, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
