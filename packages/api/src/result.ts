@@ -17,3 +17,13 @@ export const NO_CONNECTION: ApiError = {
 export function isUnanswered({ status }: ApiError): boolean {
   return status === 0 || status === 429 || status >= 500;
 }
+
+/** Hands a call's data to `take`, unless it failed, and passes its result on. */
+export async function onSuccess<Data>(
+  call: Promise<Result<Data>>,
+  take: (data: Data) => void,
+): Promise<Result<Data>> {
+  const result = await call;
+  if (!result[0]) take(result[1]);
+  return result;
+}

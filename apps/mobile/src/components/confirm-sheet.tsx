@@ -9,9 +9,8 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
-  busy?: boolean;
-  /** Why the last try failed. The sheet stays open for another. */
-  error?: string;
+  /** How the confirmed action is going. After a failure the sheet stays open for another try. */
+  progress?: { busy: boolean; error?: { message: string } | null };
   onConfirm: () => void;
   /** Details between the message and the buttons. */
   children?: ReactNode;
@@ -22,8 +21,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   danger = false,
-  busy,
-  error,
+  progress,
   onConfirm,
   children,
   ...sheet
@@ -32,11 +30,11 @@ export function ConfirmSheet({
     <Sheet {...sheet}>
       {message && <Prose tone="quiet">{message}</Prose>}
       {children}
-      {error && <Banner tone="stop" message={error} />}
+      {progress?.error && <Banner tone="stop" message={progress.error.message} />}
       <Button
         label={confirmLabel}
         variant={danger ? 'danger' : 'primary'}
-        busy={busy}
+        busy={progress?.busy}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} onPress={sheet.onClose} />

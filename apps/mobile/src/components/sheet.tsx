@@ -11,7 +11,6 @@ import { Heading } from './text';
 import { ToastHost } from './toast-host';
 
 export interface SheetProps {
-  visible: boolean;
   title: string;
   /** The title holds a name that people gave. */
   plainTitle?: boolean;
@@ -20,13 +19,12 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A short task over the screen: from the bottom on a phone, centred on a tablet. */
-export function Sheet({ visible, title, plainTitle, onClose, children }: SheetProps): ReactNode {
+/** A short task over the screen, open while mounted: from the bottom, or centred on a tablet. */
+export function Sheet({ title, plainTitle, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const centred = useTwoPanes();
   const { close } = use(Locale);
   const localeProps = useLocaleProps();
-  if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="bg-scrim flex-1" {...localeProps}>

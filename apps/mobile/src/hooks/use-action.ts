@@ -9,9 +9,13 @@ export interface Action<Args extends unknown[], Data> {
   clearError: () => void;
 }
 
-/** A call that a person starts, with its progress and failure. A double tap runs it once. */
+/**
+ * A call that a person starts, with its progress and failure. A double tap runs it once.
+ * `onDone` follows a success.
+ */
 export function useAction<Args extends unknown[], Data>(
   call: (...args: Args) => Promise<Result<Data>>,
+  onDone?: (data: Data) => void,
 ): Action<Args, Data> {
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
@@ -27,6 +31,7 @@ export function useAction<Args extends unknown[], Data>(
       setBusy(false);
     });
     setError(failure);
+    if (!failure) onDone?.(data);
     return data;
   }
 

@@ -1,4 +1,4 @@
-import { type Api, isUnanswered, type Result } from '@vqc/api';
+import { type Api, isUnanswered, onSuccess, type Result } from '@vqc/api';
 import type { AcceptedPass, SignIn } from '@vqc/models';
 import { MINUTE_MS } from '@vqc/models/limits';
 import { cleanEmail, cleanTyped, SIGN_IN_CODE_MINUTES } from '@vqc/rules';
@@ -85,15 +85,6 @@ export function createAccountStore({ api, storage, sendFarewell }: AccountNeeds)
     const ending = user ? [{ token: user.token, serverUrl }] : [];
     store.setState({ ...NOBODY, ...next, farewells: [...farewells, ...ending] });
     sendFarewells();
-  }
-
-  async function onSuccess<Data>(
-    call: Promise<Result<Data>>,
-    take: (data: Data) => void,
-  ): Promise<Result<Data>> {
-    const result = await call;
-    if (!result[0]) take(result[1]);
-    return result;
   }
 
   const becomeUser = (user: SignIn): void => replaceUser({ user });

@@ -66,13 +66,11 @@ export function AccountCard(): ReactNode {
       <LinkRow icon="trash" label="Delete my account" onPress={() => ask('delete')} />
       {asked && (
         <ConfirmSheet
-          visible
           danger
           title={questions[asked.question].title}
           message={questions[asked.question].message}
           confirmLabel={questions[asked.question].confirmLabel}
-          busy={leave.busy}
-          error={leave.error?.message}
+          progress={leave}
           onConfirm={() => confirm(asked.question)}
           onClose={() => setAsked(null)}
         >

@@ -21,17 +21,18 @@ export function PassCard({ pass }: PassCardProps): ReactNode {
       <Prose tone="quiet">It ends {formatDayAndTime(pass.expiresAt)}.</Prose>
       <Divider />
       <LinkRow icon="leave" label="Sign out" onPress={() => setAsked(true)} />
-      <ConfirmSheet
-        danger
-        visible={asked}
-        title="Sign out?"
-        message="This ends the pass. To count here again you need a new one."
-        confirmLabel="End the pass"
-        onConfirm={account.signOut}
-        onClose={() => setAsked(false)}
-      >
-        <UnsentPresses count={pending} />
-      </ConfirmSheet>
+      {asked && (
+        <ConfirmSheet
+          danger
+          title="Sign out?"
+          message="This ends the pass. To count here again you need a new one."
+          confirmLabel="End the pass"
+          onConfirm={account.signOut}
+          onClose={() => setAsked(false)}
+        >
+          <UnsentPresses count={pending} />
+        </ConfirmSheet>
+      )}
     </Card>
   );
 }

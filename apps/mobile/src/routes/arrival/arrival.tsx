@@ -29,12 +29,12 @@ async function costOfChanging(): Promise<string | null> {
 
 /** Uses a one-time link as soon as it is opened, and asks first only if something would be lost. */
 export function Arrival({ title, noun, take, onTaken }: ArrivalProps): ReactNode {
-  const { run, error } = useAction(take);
+  const { run, error } = useAction(take, onTaken);
   const [cost, setCost] = useState<string | null>(null);
 
-  async function proceed(): Promise<void> {
+  function proceed(): void {
     setCost(null);
-    if (await run()) onTaken?.();
+    run();
   }
 
   const decide = useEffectEvent((found: string | null) => (found ? setCost(found) : proceed()));

@@ -8,7 +8,7 @@ interface InviteCodeSheetProps {
 
 export function InviteCodeSheet({ onClose }: InviteCodeSheetProps): ReactNode {
   return (
-    <Sheet visible title="Your invite" onClose={onClose}>
+    <Sheet title="Your invite" onClose={onClose}>
       <InviteCodeForm autoFocus variant="primary" onLeave={onClose} />
     </Sheet>
   );

@@ -52,14 +52,11 @@ function Invitation({ code }: InvitationProps): ReactNode {
   const { data, error, reload } = useFocusLoad(
     useCallback(() => api.previewInvite({ code }), [code]),
   );
-  const accept = useAction(api.acceptInvite);
-
-  async function join(): Promise<void> {
-    const venue = await accept.run({ code });
-    if (!venue) return;
+  const accept = useAction(api.acceptInvite, (venue) => {
     venueList.remember(venue);
     router.replace(venuePath(venue.id, 'counter'));
-  }
+  });
+  const join = (): unknown => accept.run({ code });
 
   if (error && !isUnanswered(error)) {
     return (

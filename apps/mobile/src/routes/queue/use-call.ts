@@ -1,11 +1,12 @@
-import type { LineTicket } from '@vqc/models';
+import type { Group, LineTicket } from '@vqc/models';
 import { isRunningLate, type NextCall, nextCall } from '@vqc/stores/line/line-list';
-import { useAction } from '@/hooks/use-action';
+import { type Action, useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-now';
 import { useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
+import { toastFailure } from '@/lib/toast';
 import { useLine, useOpenLine } from './use-line';
-import { announceCall, toastFailure } from './wording';
+import { announceCall } from './wording';
 
 const LATENESS_STEP_MS = 5000;
 
@@ -33,21 +34,8 @@ export function useNextCall(): NextCall {
   return nextCall(useCallable(), venue);
 }
 
-interface Calling {
-  busy: boolean;
-  /** Says how it went in a toast, and resolves to whether anyone was called. */
-  call: () => Promise<boolean>;
-}
-
-export function useCall(thoseWhoFit: boolean): Calling {
+/** Says how it went in a toast. */
+export function useCall(thoseWhoFit: boolean): Action<[], Group> {
   const { actions } = useOpenLine();
-  const { run, busy } = useAction(() => toastFailure(actions.call(thoseWhoFit)));
-
-  async function call(): Promise<boolean> {
-    const group = await run();
-    if (group) announceCall(group);
-    return group !== null;
-  }
-
-  return { busy, call };
+  return useAction(() => toastFailure(actions.call(thoseWhoFit)), announceCall);
 }

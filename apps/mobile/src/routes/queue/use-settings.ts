@@ -2,7 +2,7 @@ import type { VenueChange } from '@vqc/models';
 import { useRef, useState } from 'react';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
-import { toastFailure } from './wording';
+import { toastFailure } from '@/lib/toast';
 
 interface Settings {
   /** Changes that the server has not yet answered. They show at once, and spring back if it fails. */

@@ -1,4 +1,3 @@
-import type { Result } from '@vqc/api';
 import type { Group, LineTicket } from '@vqc/models';
 import { peopleIn } from '@vqc/rules';
 import type { NextCall } from '@vqc/stores/line/line-list';
@@ -44,11 +43,4 @@ export function announceCall({ groupNo, tickets }: Group): void {
 
 export function announceRemoval({ ended }: { ended: number }): void {
   showToast(`Removed ${formatQuantity(ended, 'ticket')}`, 'success');
-}
-
-/** For an action that has no sheet to show its failure in. */
-export async function toastFailure<Data>(action: Promise<Result<Data>>): Promise<Result<Data>> {
-  const result = await action;
-  if (result[0]) showToast(result[0].message, 'error');
-  return result;
 }

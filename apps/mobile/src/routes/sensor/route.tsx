@@ -26,7 +26,7 @@ async function fetchCommand(code: string): Promise<Result<string>> {
 export function SensorRoute(): ReactNode {
   const code = cleanCode(useLocalSearchParams<{ code: string }>().code);
   const [command, setCommand] = useState<string | null>(null);
-  const { run, busy, error } = useAction(fetchCommand);
+  const { run, busy, error } = useAction(fetchCommand, setCommand);
   return (
     <Screen title="Sensor pass" back="/">
       {!command && (
@@ -35,12 +35,7 @@ export function SensorRoute(): ReactNode {
             A turnstile, beam or script counts by sending one web request for each person.
           </Prose>
           <Refusal error={error} />
-          <Button
-            label="Get the command"
-            variant="primary"
-            busy={busy}
-            onPress={() => run(code).then(setCommand)}
-          />
+          <Button label="Get the command" variant="primary" busy={busy} onPress={() => run(code)} />
         </Card>
       )}
       {command && (

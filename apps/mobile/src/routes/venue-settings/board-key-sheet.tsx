@@ -12,26 +12,23 @@ interface BoardKeySheetProps {
 export function BoardKeySheet({ onClose }: BoardKeySheetProps): ReactNode {
   const { venue } = useOpenVenue();
   const id = useVenue((current) => current.id);
-  const { run, busy, error } = useAction(() => api.changeBoardKey({ id }));
-
-  async function renew(): Promise<void> {
-    const renewed = await run();
-    if (!renewed) return;
-    venue.takeSettings(renewed);
-    showToast('The board has a new address', 'success');
-    onClose();
-  }
+  const renew = useAction(
+    () => api.changeBoardKey({ id }),
+    (renewed) => {
+      venue.takeSettings(renewed);
+      showToast('The board has a new address', 'success');
+      onClose();
+    },
+  );
 
   return (
     <ConfirmSheet
-      visible
       danger
       title="Renew the board’s address?"
       message="Whoever has the address sees each new join code. Every open board stops at once: open it again from the Queue tab. Posters and tickets go on working."
       confirmLabel="Renew address"
-      busy={busy}
-      error={error?.message}
-      onConfirm={renew}
+      progress={renew}
+      onConfirm={renew.run}
       onClose={onClose}
     />
   );

@@ -25,15 +25,15 @@ function useParting(
 ): Action<[], object> {
   const { venue } = useOpenVenue();
   const id = useVenue((current) => current.id);
-  return useAction(async () => {
-    const result = await call({ id });
-    if (result[0]) return result;
-    router.dismissTo('/venues');
-    venueList.forget(id);
-    venue.remove();
-    showToast(doneMessage, 'success');
-    return result;
-  });
+  return useAction(
+    () => call({ id }),
+    () => {
+      router.dismissTo('/venues');
+      venueList.forget(id);
+      venue.remove();
+      showToast(doneMessage, 'success');
+    },
+  );
 }
 
 function OwnProWarning(): ReactNode {
@@ -46,17 +46,15 @@ function OwnProWarning(): ReactNode {
 export function LeaveVenueSheet({ onClose }: PartingSheetProps): ReactNode {
   const { name, role } = useVenue(({ name, role }) => ({ name, role }));
   const pending = usePresses((presses) => presses.pending.length);
-  const { run, busy, error } = useParting(api.leaveVenue, `You have left ${name}`);
+  const leave = useParting(api.leaveVenue, `You have left ${name}`);
   return (
     <ConfirmSheet
-      visible
       danger
       title="Leave this venue?"
       message={`You lose ${name} on every device. A new invite lets you back in.`}
       confirmLabel="Leave venue"
-      busy={busy}
-      error={error?.message}
-      onConfirm={run}
+      progress={leave}
+      onConfirm={leave.run}
       onClose={onClose}
     >
       {role === 'admin' && <OwnProWarning />}
@@ -69,23 +67,21 @@ export function DeleteVenueSheet({ onClose }: PartingSheetProps): ReactNode {
   const name = useVenue((venue) => venue.name);
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
-  const { run, busy, error } = useParting(api.deleteVenue, `${name} is deleted`);
+  const deletion = useParting(api.deleteVenue, `${name} is deleted`);
   const isNamed = cleanName(typed) !== '' && foldName(typed) === foldName(name);
 
   function confirm(): void {
     setTried(true);
-    if (isNamed) run();
+    if (isNamed) deletion.run();
   }
 
   return (
     <ConfirmSheet
-      visible
       danger
       title="Delete this venue?"
       message="Its history, staff and passes go, and its line ends. Every door and guest is told. This cannot be undone."
       confirmLabel="Delete venue"
-      busy={busy}
-      error={error?.message}
+      progress={deletion}
       onConfirm={confirm}
       onClose={onClose}
     >

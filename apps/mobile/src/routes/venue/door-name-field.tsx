@@ -16,16 +16,16 @@ export function DoorNameField(): ReactNode {
   const id = useVenue((current) => current.id);
   const saved = useVenue(({ doors }) => doors.find((door) => door.deviceId === deviceId)?.name);
   const [draft, setDraft] = useState<string | null>(null);
-  const rename = useAction((name: string) => api.changeDoor({ id, deviceId }, { name }));
+  const rename = useAction(
+    (name: string) => api.changeDoor({ id, deviceId }, { name }),
+    (door) => {
+      venue.takeDoor(door);
+      setDraft((typed) => (typed === draft ? null : typed));
+      showToast('Door name saved', 'success');
+    },
+  );
   const changed = draft !== null && draft.trim() !== (saved ?? '');
-
-  async function save(): Promise<void> {
-    const door = changed && (await rename.run(draft.trim()));
-    if (!door) return;
-    venue.takeDoor(door);
-    setDraft((typed) => (typed === draft ? null : typed));
-    showToast('Door name saved', 'success');
-  }
+  const save = (): unknown => changed && rename.run(draft.trim());
 
   return (
     <View className="gap-2">

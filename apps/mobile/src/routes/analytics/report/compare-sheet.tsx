@@ -32,7 +32,7 @@ export function CompareSheet({
   );
 
   return (
-    <Sheet visible title="Compare with" onClose={onClose}>
+    <Sheet title="Compare with" onClose={onClose}>
       <Answer to={page}>
         {({ sessions, total, offset: shown }) => {
           const others = sessions.filter((session) => session.id !== sessionId);

@@ -68,7 +68,7 @@ export function NameSheet({ session, onClose }: NameSheetProps): ReactNode {
   }
 
   return (
-    <Sheet visible title="Name and note" onClose={close}>
+    <Sheet title="Name and note" onClose={close}>
       <Field
         label="Name"
         placeholder="Halloween"

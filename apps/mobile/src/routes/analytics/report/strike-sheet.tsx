@@ -23,16 +23,14 @@ export function StrikeSheet({ recounts, onClose }: StrikeSheetProps): ReactNode 
   const { id, timeZone } = useVenue(({ id, timeZone }) => ({ id, timeZone }));
   const [chosen, setChosen] = useState<Correction>();
   const [reason, setReason] = useState('');
-  const strike = useAction(api.strikeRecount);
-
-  async function confirm(): Promise<void> {
-    if (!chosen || !(await strike.run({ id, eventId: chosen.id }, { reason }))) return;
+  const strike = useAction(api.strikeRecount, () => {
     venue.refresh();
     onClose();
-  }
+  });
+  const confirm = (): unknown => chosen && strike.run({ id, eventId: chosen.id }, { reason });
 
   return (
-    <Sheet visible title="Strike out a recount" onClose={onClose}>
+    <Sheet title="Strike out a recount" onClose={onClose}>
       {!chosen &&
         recounts.map((recount) => (
           <LinkRow

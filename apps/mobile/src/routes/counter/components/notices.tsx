@@ -72,13 +72,15 @@ export function Notices(): ReactNode {
         />
       ))}
       {!listing && offer}
-      <Sheet visible={listing} title="Notices" onClose={() => setListing(false)}>
-        {notices.map((notice) => (
-          <NoticeBanner key={notice.key} notice={notice} />
-        ))}
-        {notices.length === 0 && <Prose tone="quiet">Nothing needs your attention.</Prose>}
-        {offer}
-      </Sheet>
+      {listing && (
+        <Sheet title="Notices" onClose={() => setListing(false)}>
+          {notices.map((notice) => (
+            <NoticeBanner key={notice.key} notice={notice} />
+          ))}
+          {notices.length === 0 && <Prose tone="quiet">Nothing needs your attention.</Prose>}
+          {offer}
+        </Sheet>
+      )}
     </>
   );
 }

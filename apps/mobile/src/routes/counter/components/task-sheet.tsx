@@ -16,9 +16,10 @@ export function TaskSheet({ task, onClose }: TaskSheetProps): ReactNode {
   const { data, error, reload } = useLazyModule(loadSheets);
   const Task = data?.sheets[task];
   if (Task) return <Task onClose={onClose} />;
+  if (!error) return null;
   return (
-    <Sheet visible={error !== null} title="Counter" onClose={onClose}>
-      {error && <ErrorState error={error} onRetry={reload} />}
+    <Sheet title="Counter" onClose={onClose}>
+      <ErrorState error={error} onRetry={reload} />
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { showToast } from '@/lib/toast';
 export function useCorrection<Args extends unknown[], Data>(
   what: string,
   call: (attempt: Attempt, ...args: Args) => Promise<Result<Data>>,
+  onDone: (data: Data) => void,
 ): Action<Args, Data> {
   const { presses } = useOpenVenue();
   const [correction] = useState(() => createCorrection(presses));
@@ -22,7 +23,8 @@ export function useCorrection<Args extends unknown[], Data>(
     },
     [correction, what],
   );
-  return useAction((...args: Args) =>
-    correction.run(JSON.stringify(args), (attempt) => call(attempt, ...args)),
+  return useAction(
+    (...args: Args) => correction.run(JSON.stringify(args), (attempt) => call(attempt, ...args)),
+    onDone,
   );
 }

@@ -1,4 +1,4 @@
-import type { Result } from '@vqc/api';
+import { onSuccess } from '@vqc/api';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
 import { formatCount, formatQuantity, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/use-now';
 import { useSilentDoors } from '@/hooks/use-silent-doors';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
 import { api, device } from '@/lib/stores';
-import { showToast } from '@/lib/toast';
+import { toastFailure } from '@/lib/toast';
 import { useIsCurrent, useSync } from './use-sync';
 
 export interface NoticeAnswer {
@@ -31,16 +31,6 @@ export interface Notice {
 }
 
 const PASS_WARNING_MS = 30 * MINUTE_MS;
-
-async function sendThen<Data>(
-  call: Promise<Result<Data>>,
-  take: (data: Data) => void,
-): Promise<Result<Data>> {
-  const [error, data] = await call;
-  if (error) showToast(error.message, 'error');
-  else take(data);
-  return call;
-}
 
 /** What this device knows by itself. */
 function useDeviceNotices(): Notice[] {
@@ -86,8 +76,8 @@ function useCountNotices(onReviewOffer: () => void): Notice[] {
   const newNight = useAction(async (start: boolean) => {
     await presses.flush();
     const { deviceId } = device.getState();
-    return sendThen(api.answerNewNight({ id }, { start, deviceId }), venue.takeCount);
-  });
+    return toastFailure(api.answerNewNight({ id }, { start, deviceId }));
+  }, venue.takeCount);
 
   const notices: Notice[] = [];
   if (pausedAt) {
@@ -104,7 +94,7 @@ function useCountNotices(onReviewOffer: () => void): Notice[] {
   }
   for (const [deviceId, message] of silentDoors) {
     const onPress = (): unknown =>
-      sendThen(api.changeDoor({ id, deviceId }, { signOff: true }), venue.takeDoor);
+      toastFailure(onSuccess(api.changeDoor({ id, deviceId }, { signOff: true }), venue.takeDoor));
     const action = { icon: 'cross', label: 'Dismiss', onPress } as const;
     notices.push({ key: `silent ${deviceId}`, tone: 'wait', message, action });
   }
@@ -150,7 +140,9 @@ function useLineNotices(): Notice[] {
   const notices: Notice[] = [];
   if (isWalkedPast) {
     const onPress = (): unknown =>
-      sendThen(api.changeVenue({ id }, { queueBelowCapacity: true }), venue.takeSettings);
+      toastFailure(
+        onSuccess(api.changeVenue({ id }, { queueBelowCapacity: true }), venue.takeSettings),
+      );
     notices.push({
       key: 'gate',
       tone: 'wait',

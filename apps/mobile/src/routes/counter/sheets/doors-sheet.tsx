@@ -39,17 +39,15 @@ export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
     useCallback(() => api.listDoors({ id }), [id]),
     PACE_EVERY_MS,
   );
-  const signOff = useCorrection('The sign-off', () =>
-    api.changeDoor({ id, deviceId }, { signOff: true }),
+  const signOff = useCorrection(
+    'The sign-off',
+    () => api.changeDoor({ id, deviceId }, { signOff: true }),
+    (door) => {
+      venue.takeDoor(door);
+      onClose();
+      showToast('Signed off. A press signs this door on again.', 'success');
+    },
   );
-
-  async function leaveDoor(): Promise<void> {
-    const door = await signOff.run();
-    if (!door) return;
-    venue.takeDoor(door);
-    onClose();
-    showToast('Signed off. A press signs this door on again.', 'success');
-  }
 
   // A device that only watches is not a door.
   const listed = doors
@@ -57,7 +55,7 @@ export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
     .sort((a, b) => formatDoor(a).localeCompare(formatDoor(b)));
 
   return (
-    <Sheet visible title="Doors" onClose={onClose}>
+    <Sheet title="Doors" onClose={onClose}>
       {!isCurrent && <Banner icon="offline" message="No connection: these figures may be old" />}
       {listed.length === 0 && <Prose tone="quiet">A door appears here with its first press.</Prose>}
       {listed.map((door) => (
@@ -72,7 +70,7 @@ export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
       <DoorNameField />
       <Refusal error={signOff.error} />
       {doors.some((door) => door.deviceId === deviceId && door.counting) && (
-        <Button label="Sign off this door" icon="leave" busy={signOff.busy} onPress={leaveDoor} />
+        <Button label="Sign off this door" icon="leave" busy={signOff.busy} onPress={signOff.run} />
       )}
     </Sheet>
   );

@@ -19,8 +19,11 @@ export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
   const exits = useVenue(({ offeredExits }) => offeredExits);
   const pastExits = useVenue(({ offeredPastExits = 0 }) => offeredPastExits);
   const present = usePresses((state) => state.present);
-  const settle = useCorrection('Your answer', ({ id }, apply: boolean) =>
-    api.settleExits({ id: venueId }, { id, apply, deviceId: device.getState().deviceId }),
+  const settle = useCorrection(
+    'Your answer',
+    ({ id }, apply: boolean) =>
+      api.settleExits({ id: venueId }, { id, apply, deviceId: device.getState().deviceId }),
+    venue.takeCount,
   );
 
   // Another door may answer first.
@@ -28,13 +31,8 @@ export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
     if (exits === 0) onClose();
   }, [exits, onClose]);
 
-  async function answer(apply: boolean): Promise<void> {
-    const count = await settle.run(apply);
-    if (count) venue.takeCount(count);
-  }
-
   return (
-    <Sheet visible title="Apply refused exits?" onClose={onClose}>
+    <Sheet title="Apply refused exits?" onClose={onClose}>
       <Prose tone="quiet">
         People were counted out while the counter said 0. A door that was offline has since reported
         earlier entries, so those exits were probably real.
@@ -56,9 +54,9 @@ export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
         label={`Apply ${formatQuantity(exits, 'exit')}`}
         variant="primary"
         busy={settle.busy}
-        onPress={() => answer(true)}
+        onPress={() => settle.run(true)}
       />
-      <Button label="Keep the count" onPress={() => answer(false)} />
+      <Button label="Keep the count" onPress={() => settle.run(false)} />
     </Sheet>
   );
 }

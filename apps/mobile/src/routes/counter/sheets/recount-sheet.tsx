@@ -28,32 +28,33 @@ export function RecountSheet({ onClose }: RecountSheetProps): ReactNode {
   const [doubted, setDoubted] = useState<number | null>(null);
   const present = readWholeNumber(typed);
   const isDoubted = present !== null && present === doubted;
-  const recount = useCorrection('The head count', (attempt, inside: number) =>
-    api.recount(
-      { id: venueId },
-      { ...attempt, present: inside, deviceId: device.getState().deviceId },
-    ),
+  const recount = useCorrection(
+    'The head count',
+    (attempt, inside: number) =>
+      api.recount(
+        { id: venueId },
+        { ...attempt, present: inside, deviceId: device.getState().deviceId },
+      ),
+    (count) => {
+      venue.takeCount(count);
+      onClose();
+    },
   );
 
-  async function confirm(): Promise<void> {
+  function confirm(): void {
     const isValid = present !== null && present <= max;
     setInvalid(!isValid);
     if (!isValid) return;
-    if (present > maxCapacity * DOUBTED_ABOVE && !isDoubted) return setDoubted(present);
-    const count = await recount.run(present);
-    if (!count) return;
-    venue.takeCount(count);
-    onClose();
+    if (present > maxCapacity * DOUBTED_ABOVE && !isDoubted) setDoubted(present);
+    else recount.run(present);
   }
 
   return (
     <ConfirmSheet
-      visible
       title="Recount"
       message="Set the number inside after a head count or a mistaken reset. Entries and exits stay as they are."
       confirmLabel={isDoubted ? `Yes, ${formatCount(present)} are inside` : 'Set the count'}
-      busy={recount.busy}
-      error={recount.error?.message}
+      progress={recount}
       onConfirm={confirm}
       onClose={onClose}
     >

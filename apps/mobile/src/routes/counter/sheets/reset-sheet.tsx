@@ -1,4 +1,5 @@
 import type { Result } from '@vqc/api';
+import type { Attempt } from '@vqc/stores/counter/correction';
 import { createLineActions } from '@vqc/stores/line/line-actions';
 import { formatCount } from '@vqc/ui/format';
 import { type ReactNode, useState } from 'react';
@@ -31,35 +32,31 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
   const [endsLine, setEndsLine] = useState(false);
   const [line] = useState(() => createLineActions(api, venueId));
 
-  const reset = useCorrection('The reset', async (attempt): Promise<Result<string>> => {
+  async function send(attempt: Attempt): Promise<Result<string>> {
     const [lineError] = endsLine ? await line.end() : [];
     if (lineError) return [lineError, null];
     const [error] = await api.reset({ id: venueId }, { ...attempt, sessionId });
     if (error && error.code !== 'session_ended') return [error, null];
     await venue.refresh();
     return [null, error ? 'Another door has just reset the counter' : 'Session saved to Analytics'];
-  });
+  }
 
-  async function confirm(): Promise<void> {
-    const outcome = await reset.run();
-    if (!outcome) return;
+  const reset = useCorrection('The reset', send, (outcome) => {
     onClose();
     showToast(outcome, 'success');
-  }
+  });
 
   const lineFate = endsLine
     ? 'Every ticket expires, and guests are told.'
     : 'Guests keep their places in line.';
   return (
     <ConfirmSheet
-      visible
       danger
       title="Reset the counter?"
       message={`This saves the session and starts every door at 0. ${lineFate}`}
       confirmLabel="Reset to 0"
-      busy={reset.busy}
-      error={reset.error?.message}
-      onConfirm={confirm}
+      progress={reset}
+      onConfirm={reset.run}
       onClose={onClose}
     >
       <Figures

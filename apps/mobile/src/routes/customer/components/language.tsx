@@ -33,22 +33,24 @@ export function LanguagePicker(): ReactNode {
         className="self-center"
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={label()} onClose={() => setOpen(false)}>
-        <View className="flex-row flex-wrap gap-2">
-          {LANGUAGES.map((language) => (
-            <Button
-              key={language}
-              icon={language === lang ? 'check' : undefined}
-              label={LANGUAGE_NAMES[language]}
-              className="grow basis-32"
-              onPress={() => {
-                pickLanguage(language);
-                setOpen(false);
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
+      {open && (
+        <Sheet title={label()} onClose={() => setOpen(false)}>
+          <View className="flex-row flex-wrap gap-2">
+            {LANGUAGES.map((language) => (
+              <Button
+                key={language}
+                icon={language === lang ? 'check' : undefined}
+                label={LANGUAGE_NAMES[language]}
+                className="grow basis-32"
+                onPress={() => {
+                  pickLanguage(language);
+                  setOpen(false);
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -19,6 +19,7 @@ export function ConfirmedAction({
   icon,
   className,
   advice,
+  busy,
   problem,
   ...sheet
 }: ConfirmedActionProps): ReactNode {
@@ -26,13 +27,14 @@ export function ConfirmedAction({
   return (
     <>
       <Button icon={icon} label={label} className={className} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        {...sheet}
-        visible={asking}
-        message={advice}
-        error={problem ?? undefined}
-        onClose={() => setAsking(false)}
-      />
+      {asking && (
+        <ConfirmSheet
+          {...sheet}
+          message={advice}
+          progress={{ busy, error: problem ? { message: problem } : null }}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -5,9 +5,10 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
+import { toastFailure } from '@/lib/toast';
 import { useOpenLine } from '../use-line';
 import { QueueStatusContext } from '../use-queue-status';
-import { announceRemoval, toastFailure } from '../wording';
+import { announceRemoval } from '../wording';
 
 interface BurstNoticeProps {
   burst: QueueStatus['bursts'][number];
@@ -16,13 +17,8 @@ interface BurstNoticeProps {
 function BurstNotice({ burst }: BurstNoticeProps): ReactNode {
   const { actions } = useOpenLine();
   const since = useVenue(({ timeZone }) => formatTime(burst.since, timeZone));
-  const remove = useAction(() => toastFailure(actions.removeBurst(burst.id)));
+  const remove = useAction(() => toastFailure(actions.removeBurst(burst.id)), announceRemoval);
   const allow = useAction(() => toastFailure(actions.allowBurst(burst.id)));
-
-  async function removeThem(): Promise<void> {
-    const outcome = await remove.run();
-    if (outcome) announceRemoval(outcome);
-  }
 
   return (
     <Banner
@@ -34,7 +30,7 @@ function BurstNotice({ burst }: BurstNoticeProps): ReactNode {
         label="Remove those tickets"
         variant="danger"
         busy={remove.busy}
-        onPress={removeThem}
+        onPress={remove.run}
       />
     </Banner>
   );

@@ -16,7 +16,7 @@ export function CallButton({ warns }: CallButtonProps): ReactNode {
   const colors = useColors();
   const held = useVenue((venue) => venue.held);
   const next = useNextCall();
-  const { busy, call } = useCall(false);
+  const { busy, run: call } = useCall(false);
   const group = warns && !next.groupFits ? formatShortage(next) : sizeUp(next.group);
 
   return (

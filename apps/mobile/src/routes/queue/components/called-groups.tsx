@@ -11,9 +11,9 @@ import { Heading, Prose } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useAction } from '@/hooks/use-action';
 import { useVenue } from '@/hooks/use-venue';
+import { toastFailure } from '@/lib/toast';
 import { useWindowClock } from '../use-call';
 import { useLine, useOpenLine, useQueueScreen } from '../use-line';
-import { toastFailure } from '../wording';
 import { TicketChips } from './ticket-chips';
 
 /** Any more would push the waiting line off the screen. */
@@ -31,14 +31,10 @@ function GroupCard({ group }: GroupCardProps): ReactNode {
   const leftMs = group.expiresAt - useWindowClock();
   const windowMs = Math.max(leftMs, useVenue((venue) => venue.arrivalWindowMin) * MINUTE_MS);
   const tone = leftMs <= MINUTE_MS ? 'wait' : 'live';
-  const noShow = useAction(() =>
-    toastFailure(actions.markNoShow(group.tickets.slice(0, MAX_TICKETS_AT_ONCE))),
+  const noShow = useAction(
+    () => toastFailure(actions.markNoShow(group.tickets.slice(0, MAX_TICKETS_AT_ONCE))),
+    (marked) => offerUndo(marked.tickets),
   );
-
-  async function markRest(): Promise<void> {
-    const marked = await noShow.run();
-    if (marked) offerUndo(marked.tickets);
-  }
 
   return (
     <View role="group" aria-label={name} className="rounded-card border-edge bg-card border pb-3">
@@ -60,7 +56,7 @@ function GroupCard({ group }: GroupCardProps): ReactNode {
           accessibilityLabel={`No-show for the rest of group ${group.groupNo}`}
           variant="plain"
           busy={noShow.busy}
-          onPress={markRest}
+          onPress={noShow.run}
         />
       </View>
       <View className="gap-3 px-3">

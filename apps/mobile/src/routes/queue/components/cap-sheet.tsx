@@ -19,24 +19,25 @@ export function CapSheet({ onClose }: CapSheetProps): ReactNode {
   const [tried, setTried] = useState(false);
   const maxWaiting = typed.trim() ? (readWholeNumber(typed) ?? 0) : null;
   const isValid = maxWaiting === null || (maxWaiting >= 1 && maxWaiting <= MAX_LINE_LENGTH);
-  const save = useAction(() => api.changeVenue({ id }, { maxWaiting }));
+  const save = useAction(
+    () => api.changeVenue({ id }, { maxWaiting }),
+    (changed) => {
+      venue.takeSettings(changed);
+      onClose();
+    },
+  );
 
-  async function confirm(): Promise<void> {
+  function confirm(): void {
     setTried(true);
-    const changed = isValid && (await save.run());
-    if (!changed) return;
-    venue.takeSettings(changed);
-    onClose();
+    if (isValid) save.run();
   }
 
   return (
     <ConfirmSheet
-      visible
       title="Cap the line"
       message="With this many tickets waiting, newcomers are told that the line is full."
       confirmLabel="Save"
-      busy={save.busy}
-      error={save.error?.message}
+      progress={save}
       onConfirm={confirm}
       onClose={onClose}
     >

@@ -14,7 +14,7 @@ export function FindSheet({ onClose }: FindSheetProps): ReactNode {
   // "#00" is on its way to being a number.
   const isWrong = number === null && /[^#0\s]/.test(typed);
   return (
-    <Sheet visible title="Find a ticket" onClose={onClose}>
+    <Sheet title="Find a ticket" onClose={onClose}>
       <Field
         code
         autoFocus

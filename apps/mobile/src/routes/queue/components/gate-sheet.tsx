@@ -18,7 +18,7 @@ export function GateSheet({ onClose }: GateSheetProps): ReactNode {
   }
 
   return (
-    <Sheet visible title="When may guests join?" onClose={onClose}>
+    <Sheet title="When may guests join?" onClose={onClose}>
       <LinkRow
         icon="queue"
         label="At any time"

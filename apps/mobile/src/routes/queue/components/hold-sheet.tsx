@@ -18,17 +18,17 @@ export function HoldSheet({ onDone, onCancel }: StepProps): ReactNode {
   // As it was on opening: if another door holds the line too, Hold must not turn into Resume.
   const [{ held, notice }] = useState(useVenue(({ held, notice }) => ({ held, notice })));
   const [typed, setTyped] = useState(notice ?? '');
-  const hold = useAction(changeHold);
-  const post = useAction(changeHold);
+  const hold = useAction(changeHold, onDone);
+  const post = useAction(changeHold, onDone);
   const { length } = [...typed.trim()];
   const edit: HoldChange = typed.trim() === (notice ?? '') ? {} : { notice: typed };
 
-  async function save(action: typeof hold, change: HoldChange): Promise<void> {
-    if (length <= LONGEST && (await action.run(change))) onDone();
+  function save(action: typeof hold, change: HoldChange): void {
+    if (length <= LONGEST) action.run(change);
   }
 
   return (
-    <Sheet visible title="Hold and notice" onClose={onCancel}>
+    <Sheet title="Hold and notice" onClose={onCancel}>
       <Prose tone="quiet">
         On hold, nobody is called and called guests' time stands still. Guests can still join.
       </Prose>

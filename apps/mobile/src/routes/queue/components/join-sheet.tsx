@@ -18,7 +18,7 @@ export function JoinSheet({ onClose }: JoinSheetProps): ReactNode {
     ({ joinCode, joinUrl, posterUrl, boardUrl }) => ({ joinCode, joinUrl, posterUrl, boardUrl }),
   );
   return (
-    <Sheet visible title="Scan to join" onClose={onClose}>
+    <Sheet title="Scan to join" onClose={onClose}>
       <QrCode value={joinUrl} size={248} label="QR to join the line" />
       <View className="items-center gap-0.5">
         <Label>Venue code</Label>

@@ -16,51 +16,42 @@ export interface StepProps {
 export function NewCodeSheet({ onDone, onCancel }: StepProps): ReactNode {
   const { venue } = useOpenVenue();
   const id = useVenue((current) => current.id);
-  const change = useAction(() => api.changeJoinCode({ id }));
-
-  async function confirm(): Promise<void> {
-    const changed = await change.run();
-    if (!changed) return;
-    venue.takeSettings(changed);
-    onDone();
-    showToast(`The new code is ${changed.joinCode}. Print the poster again.`, 'success');
-  }
+  const change = useAction(
+    () => api.changeJoinCode({ id }),
+    (changed) => {
+      venue.takeSettings(changed);
+      onDone();
+      showToast(`The new code is ${changed.joinCode}. Print the poster again.`, 'success');
+    },
+  );
 
   return (
     <ConfirmSheet
-      visible
       danger
       title="Change the join code?"
       message="The old QR, link and posters stop working. Tickets already held stay valid, and the board shows the new QR."
       confirmLabel="Change code"
-      busy={change.busy}
-      error={change.error?.message}
-      onConfirm={confirm}
+      progress={change}
+      onConfirm={change.run}
       onClose={onCancel}
     />
   );
 }
 
 export function EndLineSheet({ onDone, onCancel }: StepProps): ReactNode {
-  const end = useAction(useOpenLine().actions.end);
-
-  async function confirm(): Promise<void> {
-    const outcome = await end.run();
-    if (!outcome) return;
+  const end = useAction(useOpenLine().actions.end, ({ ended }) => {
     onDone();
-    showToast(`Line ended: ${formatQuantity(outcome.ended, 'ticket')} expired`, 'success');
-  }
+    showToast(`Line ended: ${formatQuantity(ended, 'ticket')} expired`, 'success');
+  });
 
   return (
     <ConfirmSheet
-      visible
       danger
       title="End the line?"
       message="The queue closes, every waiting and called ticket expires, and the guests are told. This cannot be undone."
       confirmLabel="End line now"
-      busy={end.busy}
-      error={end.error?.message}
-      onConfirm={confirm}
+      progress={end}
+      onConfirm={end.run}
       onClose={onCancel}
     />
   );

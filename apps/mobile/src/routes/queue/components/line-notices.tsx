@@ -5,10 +5,10 @@ import { Button } from '@/components/button';
 import { useAction } from '@/hooks/use-action';
 import { useSilentDoors } from '@/hooks/use-silent-doors';
 import { useConnection, useVenue } from '@/hooks/use-venue';
+import { toastFailure } from '@/lib/toast';
 import { useOpenLine, useQueueScreen } from '../use-line';
 import { QueueStatusContext } from '../use-queue-status';
 import { useSettings } from '../use-settings';
-import { toastFailure } from '../wording';
 import { BurstNotices } from './burst-notices';
 
 function HoldNotices(): ReactNode {

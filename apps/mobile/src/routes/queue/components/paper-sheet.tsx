@@ -30,16 +30,11 @@ export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
   }));
   const [chosenSize, setChosenSize] = useState(1);
   const [ticket, setTicket] = useState<Ticket | null>(null);
-  const issue = useAction(actions.issue);
   const partySize = Math.min(chosenSize, maxPartySize);
-
-  async function issueTicket(): Promise<void> {
-    const issued = await issue.run(partySize);
-    if (issued) setTicket(issued);
-  }
+  const issue = useAction(() => actions.issue(partySize), setTicket);
 
   return (
-    <Sheet visible title="Paper ticket" onClose={onClose}>
+    <Sheet title="Paper ticket" onClose={onClose}>
       {!ticket && (
         <>
           <Prose tone="quiet">
@@ -56,7 +51,7 @@ export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
             />
           )}
           <Refusal error={issue.error} />
-          <Button label="Issue ticket" variant="primary" busy={issue.busy} onPress={issueTicket} />
+          <Button label="Issue ticket" variant="primary" busy={issue.busy} onPress={issue.run} />
         </>
       )}
       {ticket && (

@@ -30,29 +30,30 @@ export function RemoveSheet({ onDone, onCancel }: StepProps): ReactNode {
 
   const findRange = useCallback(() => places.between(from, to), [places, from, to]);
   const { data: shown } = useFocusLoad(findRange);
-  const remove = useAction(async (): Promise<Result<{ ended: number }>> => {
+
+  async function send(): Promise<Result<{ ended: number }>> {
     const [error, range] = await findRange();
     if (error) return [error, null];
     return range ? actions.removeRange(range) : [null, { ended: 0 }];
-  });
+  }
 
-  async function confirm(): Promise<void> {
-    setTried(true);
-    const outcome = isValid && (await remove.run());
-    if (!outcome) return;
+  const remove = useAction(send, (outcome) => {
     onDone();
     announceRemoval(outcome);
+  });
+
+  function confirm(): void {
+    setTried(true);
+    if (isValid) remove.run();
   }
 
   return (
     <ConfirmSheet
-      visible
       danger
       title="Remove places"
       message={`Give places in the line, not ticket numbers: it had ${formatCount(places.length)} when this opened, and places count as they were then. Their tickets expire and their guests are told. This cannot be undone.`}
       confirmLabel={isValid ? `Remove ${formatQuantity(count, 'ticket')}` : 'Remove tickets'}
-      busy={remove.busy}
-      error={remove.error?.message}
+      progress={remove}
       onConfirm={confirm}
       onClose={onCancel}
     >

@@ -40,7 +40,7 @@ export function RoomAdvice(): ReactNode {
   const next = useNextCall();
   const { room, group, groupFits, fitting } = next;
   const held = useVenue((venue) => venue.held);
-  const { busy, call } = useCall(true);
+  const { busy, run: call } = useCall(true);
   const [confirming, setConfirming] = useState(false);
   if (held) return null;
   const most =
@@ -64,17 +64,18 @@ export function RoomAdvice(): ReactNode {
           onPress={() => (groupFits ? setConfirming(true) : call())}
         />
       )}
-      <ConfirmSheet
-        visible={confirming}
-        title="Call all who fit?"
-        message={`This calls up to ${most} at once, in order, and stops at the first party that does not fit.`}
-        confirmLabel="Call them"
-        busy={busy}
-        onConfirm={async () => (await call()) && setConfirming(false)}
-        onClose={() => setConfirming(false)}
-      >
-        <DoorWarning {...next} />
-      </ConfirmSheet>
+      {confirming && (
+        <ConfirmSheet
+          title="Call all who fit?"
+          message={`This calls up to ${most} at once, in order, and stops at the first party that does not fit.`}
+          confirmLabel="Call them"
+          progress={{ busy }}
+          onConfirm={async () => (await call()) && setConfirming(false)}
+          onClose={() => setConfirming(false)}
+        >
+          <DoorWarning {...next} />
+        </ConfirmSheet>
+      )}
     </>
   );
 }

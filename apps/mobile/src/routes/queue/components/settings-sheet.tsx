@@ -36,7 +36,7 @@ export function SettingsSheet({ onClose }: SettingsSheetProps): ReactNode {
   const stepProps = { onDone: onClose, onCancel: closeStep };
 
   return (
-    <Sheet visible title="Line settings" onClose={onClose}>
+    <Sheet title="Line settings" onClose={onClose}>
       <LinkRow icon="pause" label="Hold and notice" onPress={() => setStep('hold')} />
       <Divider />
       <Toggle

@@ -31,14 +31,15 @@ export function SummonButton({ summons, onAsk, onPress, ...button }: SummonButto
   return (
     <>
       <Button {...button} onPress={fits ? onPress : ask} />
-      <ConfirmSheet
-        visible={asking}
-        title="Not enough room"
-        message={`This calls ${formatShortage({ group: summons, room })}. If everyone who is called comes, the venue goes over capacity.`}
-        confirmLabel={`${button.label} anyway`}
-        onConfirm={confirm}
-        onClose={() => setAsking(false)}
-      />
+      {asking && (
+        <ConfirmSheet
+          title="Not enough room"
+          message={`This calls ${formatShortage({ group: summons, room })}. If everyone who is called comes, the venue goes over capacity.`}
+          confirmLabel={`${button.label} anyway`}
+          onConfirm={confirm}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -19,7 +19,7 @@ export function TicketSheet({ ticket, onClose }: TicketSheetProps): ReactNode {
   // A stored position is right only at the moment it was sent.
   const position = index < 0 ? null : index + 1;
   return (
-    <Sheet visible title="Ticket" onClose={onClose}>
+    <Sheet title="Ticket" onClose={onClose}>
       {held && <TicketDetails ticket={{ ...held, position }} onDone={onClose} />}
       {/* Its guest has come in or left since the sheet opened. */}
       {!held && <FoundTicket number={ticket.number} onDone={onClose} />}

@@ -4,10 +4,10 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { showToast } from '@/lib/toast';
+import { showToast, toastFailure } from '@/lib/toast';
 import { useWindowClock } from '../use-call';
 import { useOpenLine, useQueueScreen } from '../use-line';
-import { nameTickets, toastFailure } from '../wording';
+import { nameTickets } from '../wording';
 import { SummonButton } from './summon-button';
 
 /** After this, a no-show is undone from its ticket. */
@@ -21,21 +21,18 @@ export function UndoBar({ tickets }: UndoBarProps): ReactNode {
   const { actions } = useOpenLine();
   const { offerUndo } = useQueueScreen();
   const now = useWindowClock();
-  const undo = useAction(() => toastFailure(actions.undoNoShow(tickets)));
+  const undo = useAction(
+    () => toastFailure(actions.undoNoShow(tickets)),
+    ({ tickets: back, leftOut: [leftOut] }) => {
+      offerUndo([]);
+      if (leftOut) showToast(`${back.length} of ${tickets.length} back. ${leftOut.message}`);
+    },
+  );
 
   useEffect(() => {
     const timer = tickets.length > 0 ? setTimeout(() => offerUndo([]), OFFERED_MS) : undefined;
     return () => clearTimeout(timer);
   }, [tickets, offerUndo]);
-
-  async function takeBack(): Promise<void> {
-    const undone = await undo.run();
-    if (!undone) return;
-    offerUndo([]);
-    const [leftOut] = undone.leftOut;
-    if (leftOut)
-      showToast(`${undone.tickets.length} of ${tickets.length} back. ${leftOut.message}`);
-  }
 
   return (
     <View
@@ -51,7 +48,7 @@ export function UndoBar({ tickets }: UndoBarProps): ReactNode {
         summons={tickets.filter((ticket) => isStillDue(ticket, now))}
         // Offered afresh, so that the question does not vanish while it is read.
         onAsk={() => offerUndo([...tickets])}
-        onPress={takeBack}
+        onPress={undo.run}
       />
     </View>
   );

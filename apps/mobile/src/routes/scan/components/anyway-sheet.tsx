@@ -17,7 +17,6 @@ export function AnywaySheet({ scanner, scan }: AnywaySheetProps): ReactNode {
   const inside = `That makes ${formatCount(after)} of ${formatCount(capacity)} inside`;
   return (
     <ConfirmSheet
-      visible
       danger={after > capacity}
       title={`Let ${formatTicketNumber(number)} in?`}
       message={after > capacity ? `${inside}, which is over capacity.` : `${inside}.`}

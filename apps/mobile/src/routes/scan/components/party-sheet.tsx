@@ -15,21 +15,17 @@ export function PartySheet({ scanner }: PartySheetProps): ReactNode {
   const counted = admitted?.partySize ?? 1;
   const number = formatTicketNumber(admitted?.number ?? 0);
   const [came, setCame] = useState(counted - 1);
-  const correct = useAction(correctParty);
-
-  async function confirm(): Promise<void> {
-    if (await correct.run(came)) showToast(`${number} now counts as ${came}`, 'success');
-  }
+  const correct = useAction(correctParty, () =>
+    showToast(`${number} now counts as ${came}`, 'success'),
+  );
 
   return (
     <ConfirmSheet
-      visible
       title="How many came?"
       message={`${number} was counted as ${counted}. The count drops by the difference.`}
       confirmLabel={`Count ${came}`}
-      busy={correct.busy}
-      error={correct.error?.message}
-      onConfirm={confirm}
+      progress={correct}
+      onConfirm={() => correct.run(came)}
       onClose={() => ask(null)}
     >
       <Stepper label="People" value={came} min={1} max={counted - 1} onChange={setCame} />

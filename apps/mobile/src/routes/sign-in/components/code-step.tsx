@@ -22,7 +22,14 @@ export function CodeStep({ email, notice, invite }: CodeStepProps): ReactNode {
   const [code, setCode] = useState('');
   const [incomplete, setIncomplete] = useState(false);
   const verify = useAction(account.signIn);
-  const resend = useAction(account.requestCode);
+  const resend = useAction(
+    () => account.requestCode(email, invite),
+    () => {
+      verify.clearError();
+      setCode('');
+      showToast('A new code is on its way', 'success');
+    },
+  );
   const unanswered = verify.error !== null && isUnanswered(verify.error);
   const refusal = unanswered ? undefined : verify.error?.message;
 
@@ -31,13 +38,6 @@ export function CodeStep({ email, notice, invite }: CodeStepProps): ReactNode {
     const complete = cleanTyped(code).length === CODE_LENGTH.signIn;
     setIncomplete(!complete);
     if (complete) verify.run(email, code);
-  }
-
-  async function sendAgain(): Promise<void> {
-    if (!(await resend.run(email, invite))) return;
-    verify.clearError();
-    setCode('');
-    showToast('A new code is on its way', 'success');
   }
 
   return (
@@ -65,7 +65,7 @@ export function CodeStep({ email, notice, invite }: CodeStepProps): ReactNode {
           onPress={submit}
         />
       </Card>
-      <Button label="Send a new code" variant="plain" busy={resend.busy} onPress={sendAgain} />
+      <Button label="Send a new code" variant="plain" busy={resend.busy} onPress={resend.run} />
       <Button
         label="Use another email"
         variant="plain"

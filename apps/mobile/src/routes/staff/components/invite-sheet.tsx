@@ -29,24 +29,23 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
   const venueName = useVenue(({ name }) => name);
   const [role, setRole] = useState<Role>('staff');
   const [invite, setInvite] = useState<Invite | null>(null);
-  const { run, busy, error } = useAction(() => api.createInvite({ id: venueId }, { role }));
-
-  async function create(): Promise<void> {
-    const created = await run();
-    if (!created) return;
-    setInvite(created);
-    onCreated();
-    share(inviteMessage(created, venueName));
-  }
+  const { run, busy, error } = useAction(
+    () => api.createInvite({ id: venueId }, { role }),
+    (created) => {
+      setInvite(created);
+      onCreated();
+      share(inviteMessage(created, venueName));
+    },
+  );
 
   return (
-    <Sheet visible title="Invite someone" onClose={onClose}>
+    <Sheet title="Invite someone" onClose={onClose}>
       {!invite && (
         <>
           <Segmented label="Role" options={roleOptions} value={role} onChange={setRole} />
           <Prose tone="quiet">{roleAbilities[role]}</Prose>
           <Refusal error={error} planVenueId={venueId} onLeave={onClose} />
-          <Button label="Create invite" variant="primary" busy={busy} onPress={create} />
+          <Button label="Create invite" variant="primary" busy={busy} onPress={run} />
         </>
       )}
       {invite && (

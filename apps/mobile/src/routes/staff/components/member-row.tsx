@@ -23,8 +23,13 @@ export function MemberRow({ member, proUserIds, now, onChanged }: MemberRowProps
   // The role is fixed when the question is asked, so a refresh cannot turn the answer around.
   const [asked, setAsked] = useState<Member['role'] | 'remove' | null>(null);
   const target = { id: member.venueId, memberId: member.id };
-  const change = useAction((to: Member['role'] | 'remove') =>
-    to === 'remove' ? api.removeMember(target) : api.changeRole(target, { role: to }),
+  const change = useAction(
+    (to: Member['role'] | 'remove') =>
+      to === 'remove' ? api.removeMember(target) : api.changeRole(target, { role: to }),
+    () => {
+      setAsked(null);
+      onChanged();
+    },
   );
 
   function close(): void {
@@ -32,17 +37,9 @@ export function MemberRow({ member, proUserIds, now, onChanged }: MemberRowProps
     change.clearError();
   }
 
-  async function confirm(): Promise<void> {
-    if (!asked || !(await change.run(asked))) return;
-    close();
-    onChanged();
-  }
-
   const sheet = {
-    visible: true,
-    busy: change.busy,
-    error: change.error?.message,
-    onConfirm: confirm,
+    progress: change,
+    onConfirm: () => asked && change.run(asked),
     onClose: close,
     children: <ProWarning proUserIds={proUserIds} userId={member.userId} />,
   };

@@ -32,12 +32,7 @@ export function PassForm({ onCreated, onLeave }: PassFormProps): ReactNode {
     const hours = kind === 'door' ? (readWholeNumber(typedHours) ?? 0) : undefined;
     const pass = { kind, name: cleanName(name), hours };
     return withId(JSON.stringify(pass), (id) => api.createPass({ id: venueId }, { ...pass, id }));
-  });
-
-  async function create(): Promise<void> {
-    const created = await run();
-    if (created) onCreated(created);
-  }
+  }, onCreated);
 
   const errorOf = (field: string, advice: string): string | undefined =>
     error?.field === field ? advice : undefined;
@@ -52,7 +47,7 @@ export function PassForm({ onCreated, onLeave }: PassFormProps): ReactNode {
         autoCapitalize="words"
         value={name}
         onChangeText={setName}
-        onSubmitEditing={create}
+        onSubmitEditing={run}
       />
       {kind === 'door' && (
         <Field
@@ -62,11 +57,11 @@ export function PassForm({ onCreated, onLeave }: PassFormProps): ReactNode {
           inputMode="numeric"
           value={typedHours}
           onChangeText={setTypedHours}
-          onSubmitEditing={create}
+          onSubmitEditing={run}
         />
       )}
       {!error?.field && <Refusal error={error} planVenueId={venueId} onLeave={onLeave} />}
-      <Button label="Create pass" variant="primary" busy={busy} onPress={create} />
+      <Button label="Create pass" variant="primary" busy={busy} onPress={run} />
     </>
   );
 }

@@ -71,7 +71,6 @@ export function PassesCard({ passes, now, onChanged }: PassesCardProps): ReactNo
       ))}
       {shown && (
         <Sheet
-          visible
           plainTitle={shown !== 'form'}
           title={shown === 'form' ? 'New pass' : shown.name}
           onClose={close}
@@ -82,13 +81,11 @@ export function PassesCard({ passes, now, onChanged }: PassesCardProps): ReactNo
       )}
       {toRemove && (
         <ConfirmSheet
-          visible
           danger
           title="Remove this pass?"
           message={`${toRemove.name} stops working at once. Presses not yet sent from there are dropped.`}
           confirmLabel="Remove"
-          busy={removal.busy}
-          error={removal.error?.message}
+          progress={removal}
           onConfirm={() => removal.run(toRemove.id).then((done) => done && close())}
           onClose={close}
         />

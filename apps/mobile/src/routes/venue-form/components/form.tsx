@@ -51,7 +51,7 @@ export function VenueForm({
   const [submitted, setSubmitted] = useState(false);
   const [saved, setSaved] = useState<Venue | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const saving = useAction(save);
+  const saving = useAction(save, setSaved);
 
   const [problems, settings] = readDraft(draft);
   const edited = (Object.keys(draft) as (keyof Draft)[]).filter(
@@ -68,12 +68,12 @@ export function VenueForm({
     if (saved) leave(saved);
   }, [saved]);
 
-  async function submit(): Promise<void> {
+  function submit(): void {
     setSubmitted(true);
     if (problems?.timeZone || problems?.dayStartHour) setUnfolded(true);
     if (!settings) return;
     const changed = Object.fromEntries(edited.map((name) => [name, settings[name]]));
-    setSaved(await saving.run(settings, changed));
+    saving.run(settings, changed);
   }
 
   function field(name: FieldName, hint: string): ComponentProps<typeof ZoneField> {
@@ -147,7 +147,6 @@ export function VenueForm({
       </Card>
       {leaving && (
         <ConfirmSheet
-          visible
           danger
           title="Discard your changes?"
           confirmLabel="Discard"

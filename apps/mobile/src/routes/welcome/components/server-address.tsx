@@ -34,11 +34,8 @@ export function ServerAddress(): ReactNode {
   const current = useStore(account, serverUrl);
   const [open, setOpen] = useState(!current);
   const [typed, setTyped] = useState(current);
-  const change = useAction(adopt);
-
-  async function save(): Promise<void> {
-    if (await change.run(typed)) setOpen(false);
-  }
+  const change = useAction(adopt, () => setOpen(false));
+  const save = (): unknown => change.run(typed);
 
   return (
     <Card>
@@ -48,21 +45,23 @@ export function ServerAddress(): ReactNode {
         hint={current || 'Not set'}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title="Server" onClose={() => setOpen(false)}>
-        <Field
-          label="Server address"
-          hint="The address that the venue opens in a browser."
-          placeholder="https://door.example.com"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-          error={change.error?.message}
-          value={typed}
-          onChangeText={setTyped}
-          onSubmitEditing={save}
-        />
-        <Button label="Use this server" variant="primary" busy={change.busy} onPress={save} />
-      </Sheet>
+      {open && (
+        <Sheet title="Server" onClose={() => setOpen(false)}>
+          <Field
+            label="Server address"
+            hint="The address that the venue opens in a browser."
+            placeholder="https://door.example.com"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            error={change.error?.message}
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={save}
+          />
+          <Button label="Use this server" variant="primary" busy={change.busy} onPress={save} />
+        </Sheet>
+      )}
     </Card>
   );
 }
