@@ -1,3 +1,4 @@
+import { venueRows } from '../db/queries';
 import type { Command, Draft } from './draft';
 import { Refusal, refused } from './refusals';
 
@@ -11,11 +12,9 @@ async function firstOutcome<T>(
 ): Promise<Outcome<T>> {
   const { trx } = draft.commit;
   const venueId = draft.venue.id;
-  const earlier = await trx
-    .selectFrom('actions')
+  const earlier = await venueRows(trx, 'actions', venueId)
     .select(['kind', 'outcome'])
     .where('id', '=', id)
-    .where('venueId', '=', venueId)
     .executeTakeFirst();
   if (earlier?.kind === kind) return JSON.parse(earlier.outcome);
   if (earlier) throw refused('id_in_use', 'This id already belongs to another action');

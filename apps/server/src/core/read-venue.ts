@@ -1,11 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
-import type { CounterRow, Db } from '../db/tables';
+import { venueRows } from '../db/queries';
+import type { CounterRow, Db, TicketRow } from '../db/tables';
+import { pagesOf } from './pages';
 import { type Change, VenueState } from './venue-state';
 
 const TICKETS_A_PAGE = 250;
 
 export function readCounter(db: Db, venueId: string): Promise<CounterRow | undefined> {
-  return db.selectFrom('counters').selectAll().where('venueId', '=', venueId).executeTakeFirst();
+  return venueRows(db, 'counters', venueId).selectAll().executeTakeFirst();
 }
 
 /** Reads what `known` lacks, or all but the tickets. `trx` must see the venue as it was at `counter`. */
@@ -16,9 +17,9 @@ export async function readChange(
 ): Promise<Change> {
   const { venueId } = counter;
   const since = known?.counter.version ?? -1;
-  const members = trx.selectFrom('members').selectAll().where('venueId', '=', venueId);
-  const doors = trx.selectFrom('doors').selectAll().where('venueId', '=', venueId);
-  const tickets = trx.selectFrom('tickets').selectAll().where('venueId', '=', venueId);
+  const members = venueRows(trx, 'members', venueId).selectAll();
+  const doors = venueRows(trx, 'doors', venueId).selectAll();
+  const tickets = venueRows(trx, 'tickets', venueId).selectAll();
   const venue = await trx
     .selectFrom('venues')
     .selectAll()
@@ -42,19 +43,10 @@ export async function readChange(
  */
 export async function withLiveTickets(db: Db, rest: Change): Promise<VenueState> {
   const state = new VenueState(rest);
-  for (let afterSeq = 0; ; await setImmediate()) {
-    const page = await db
-      .selectFrom('tickets')
-      .selectAll()
-      .where('venueId', '=', rest.venue.id)
-      .where('endedAt', 'is', null)
-      .where('seq', '>', afterSeq)
-      .orderBy('seq')
-      .limit(TICKETS_A_PAGE)
-      .execute();
-    state.line.apply(page);
-    const last = page[TICKETS_A_PAGE - 1];
-    if (!last) return state;
-    afterSeq = last.seq;
-  }
+  const live = venueRows(db, 'tickets', rest.venue.id).selectAll().where('endedAt', 'is', null);
+  const pages = pagesOf<TicketRow>(TICKETS_A_PAGE, (last) =>
+    live.where('seq', '>', last?.seq ?? 0).orderBy('seq'),
+  );
+  for await (const page of pages) state.line.apply(page);
+  return state;
 }

@@ -1,6 +1,7 @@
 import type { Plan } from '@vqc/models';
 import { mayAdd } from '@vqc/rules';
 import { DateTime } from 'luxon';
+import { countRows, venueRows } from '../../db/queries';
 import type { Db, UserRow, VenueRow } from '../../db/tables';
 
 /** What is stored for a time that never comes. */
@@ -29,11 +30,9 @@ export function hasPro(source: PlanSource, user: UserRow, zone: string): boolean
 
 /** Always read from the database: `plan grant` changes it from another process. */
 export async function proAdminsOf(source: PlanSource, venue: PlacedVenue): Promise<UserRow[]> {
-  const admins = await source.db
-    .selectFrom('members')
+  const admins = await venueRows(source.db, 'members', venue.id)
     .innerJoin('users', 'users.id', 'members.userId')
     .selectAll('users')
-    .where('venueId', '=', venue.id)
     .where('role', '=', 'admin')
     .where('status', '=', 'active')
     .execute();
@@ -45,13 +44,8 @@ export async function venuePlan(source: PlanSource, venue: PlacedVenue): Promise
   return (await proAdminsOf(source, venue)).length > 0 ? 'pro' : 'free';
 }
 
-export async function countVenuesHeld(db: Db, userId: string): Promise<number> {
-  const { held } = await db
-    .selectFrom('venues')
-    .select(({ fn }) => fn.countAll<number>().as('held'))
-    .where('holderId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return held;
+export function countVenuesHeld(db: Db, userId: string): Promise<number> {
+  return countRows(db.selectFrom('venues').where('holderId', '=', userId));
 }
 
 /** Whether one more venue may count against this user's plan. */

@@ -1,6 +1,7 @@
 import type { Draft } from '../../core/draft';
 import { Refusal } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
+import { venueRows } from '../../db/queries';
 import type { MemberRow } from '../../db/tables';
 import type { Context } from '../context';
 import { signOffDoors } from '../count/doors';
@@ -36,10 +37,8 @@ async function withdrawCodes(draft: Draft, { venueId, userId }: MemberRow): Prom
     .where('venueId', '=', venueId)
     .where('createdBy', '=', userId)
     .execute();
-  const unused = await trx
-    .selectFrom('passes')
+  const unused = await venueRows(trx, 'passes', venueId)
     .select('id')
-    .where('venueId', '=', venueId)
     .where('createdBy', '=', userId)
     .where('deviceId', 'is', null)
     .execute();

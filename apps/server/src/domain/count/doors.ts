@@ -5,6 +5,7 @@ import type { Draft } from '../../core/draft';
 import { refused } from '../../core/refusals';
 import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
+import { venueRows } from '../../db/queries';
 import type { Db, DoorRow } from '../../db/tables';
 import { hasAccess } from '../access/members';
 import type { Context } from '../context';
@@ -130,10 +131,8 @@ export function doorViews(state: VenueState, now: number): Door[] {
 }
 
 export async function pacedDoors(db: Db, state: VenueState, now: number): Promise<PacedDoor[]> {
-  const rows = await db
-    .selectFrom('events')
+  const rows = await venueRows(db, 'events', state.venue.id)
     .select(({ fn }) => ['deviceId', fn.sum<number>(fn('abs', ['delta'])).as('people')])
-    .where('venueId', '=', state.venue.id)
     .where('at', '>=', now - DOOR_PACE_WINDOW_MS)
     .where('kind', 'in', ['in', 'out', 'scan'])
     .where('undoneAt', 'is', null)

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { NIGHT_PAUSE_MS, type Tally } from '@vqc/rules';
-import type { SelectQueryBuilder } from 'kysely';
 import type { Draft } from '../../core/draft';
-import type { CounterColumns, Db, SessionRow, Tables } from '../../db/tables';
+import { venueRows } from '../../db/queries';
+import type { CounterColumns, Db, SessionRow } from '../../db/tables';
+import { sessionStartedBy } from '../curve/look-ups';
 import { forgetSumsFrom } from '../curve/quarters';
 import { scratchOf } from './scratch';
 
@@ -85,20 +86,6 @@ export async function startSession(
   };
 }
 
-function sessionsOf(db: Db, venueId: string): SelectQueryBuilder<Tables, 'sessions', SessionRow> {
-  return db.selectFrom('sessions').selectAll().where('venueId', '=', venueId).limit(1);
-}
-
-/** The last session to have started at or before a time. */
-export function sessionStartedBy(
-  db: Db,
-  venueId: string,
-  at: number,
-): Promise<SessionRow | undefined> {
-  const earlier = sessionsOf(db, venueId).where('startedAt', '<=', at);
-  return earlier.orderBy('startedAt', 'desc').executeTakeFirst();
-}
-
 /**
  * The ended session that a time before the running one falls in. The first session stretches back
  * to take in anything earlier; if that is the running one, there is nothing to return.
@@ -108,9 +95,10 @@ async function endedSessionAt(draft: Draft, at: number): Promise<EndedSession | 
     if (session.startedAt <= at && at < session.endedAt) return session;
   }
   const { trx } = draft.commit;
+  const sessions = venueRows(trx, 'sessions', draft.venue.id).selectAll();
   const row =
     (await sessionStartedBy(trx, draft.venue.id, at)) ??
-    (await sessionsOf(trx, draft.venue.id).orderBy('startedAt').executeTakeFirstOrThrow());
+    (await sessions.orderBy('startedAt').limit(1).executeTakeFirstOrThrow());
 
   const startedAt = Math.min(row.startedAt, at);
   if (startedAt < row.startedAt) {

@@ -1,8 +1,8 @@
 import type { Command } from '../../core/draft';
 import type { Context } from '../context';
 import { curveStartingAt, followCurve, UNSETTLED_MS } from '../curve/curve';
+import { sessionStartedBy } from '../curve/look-ups';
 import { scratchOf } from './scratch';
-import { sessionStartedBy } from './sessions';
 
 /**
  * For a command that will make its commit follow a session's curve. The part before `changesFrom` is

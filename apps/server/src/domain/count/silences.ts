@@ -2,6 +2,7 @@ import { isSilent } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
 import type { VenueState } from '../../core/venue-state';
 import { chunks } from '../../db/bulk';
+import { venueRows } from '../../db/queries';
 import type { Db, DoorRow } from '../../db/tables';
 import type { TimeRange } from '../curve/event-pages';
 import { scratchOf } from './scratch';
@@ -43,10 +44,8 @@ export async function silencesIn(
   const lasting = silentDoors(state, now)
     .map(({ deviceId, lastContactAt }) => ({ deviceId, from: lastContactAt, to: null }))
     .filter(({ from }) => from < range.to);
-  const ended = await db
-    .selectFrom('silences')
+  const ended = await venueRows(db, 'silences', state.venue.id)
     .select(['deviceId', 'from', 'to'])
-    .where('venueId', '=', state.venue.id)
     .where('to', '>', range.from)
     .where('from', '<', range.to)
     .execute();

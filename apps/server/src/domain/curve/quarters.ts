@@ -1,7 +1,10 @@
 import type { Draft } from '../../core/draft';
+import { pagesOf } from '../../core/pages';
+import { venueRows } from '../../db/queries';
 import type { Db, QuarterRow, VenueRow } from '../../db/tables';
 import { floorTo, QUARTER_MS } from './clock';
-import { giveWay, type TimeRange } from './event-pages';
+import type { TimeRange } from './event-pages';
+import { sessionStartedBy } from './look-ups';
 import { drawnLevel, type Point, peopleOf, type Step, walkCurve } from './walk';
 
 export type Quarter = Omit<QuarterRow, 'venueId'>;
@@ -49,10 +52,8 @@ function addStep(quarters: Quarter[], step: Step, { level, capacity }: Point): v
 export async function levelBefore(source: QuarterSource, at: number): Promise<number> {
   const { db, venue, signal } = source;
   const summedTo = at === venue.summedTo ? at : Math.min(venue.summedTo, floorTo(at, QUARTER_MS));
-  const stored = await db
-    .selectFrom('quarters')
+  const stored = await venueRows(db, 'quarters', venue.id)
     .select('level')
-    .where('venueId', '=', venue.id)
     .where('at', '<', summedTo)
     .orderBy('at', 'desc')
     .limit(1)
@@ -60,13 +61,8 @@ export async function levelBefore(source: QuarterSource, at: number): Promise<nu
   const level = stored?.level ?? 0;
   if (summedTo === at) return level;
 
-  const { resetAt } = await db
-    .selectFrom('sessions')
-    .select(({ fn }) => fn.max<number | null>('startedAt').as('resetAt'))
-    .where('venueId', '=', venue.id)
-    .where('startedAt', '<', at)
-    .executeTakeFirstOrThrow();
-  const from = Math.max(summedTo, resetAt ?? summedTo);
+  const session = await sessionStartedBy(db, venue.id, at - 1);
+  const from = Math.max(summedTo, session?.startedAt ?? summedTo);
   const span = { venueId: venue.id, from, to: at, level, signal };
   return (await walkCurve(db, span, [], () => {})).level;
 }
@@ -84,22 +80,15 @@ export async function sumQuarters(source: QuarterSource, range: TimeRange): Prom
 }
 
 async function storedQuarters(source: QuarterSource, range: TimeRange): Promise<Quarter[]> {
+  const stored = venueRows(source.db, 'quarters', source.venue.id)
+    .select(['at', 'lastAt', 'entries', 'exits', 'peak', 'capacity', 'level'])
+    .where('at', '<', range.to)
+    .orderBy('at');
+  const after = (last?: Quarter): typeof stored =>
+    stored.where('at', '>', last?.at ?? range.from - 1);
   const quarters: Quarter[] = [];
-  for (let { from } = range; ; await giveWay(source.signal)) {
-    const page = await source.db
-      .selectFrom('quarters')
-      .select(['at', 'lastAt', 'entries', 'exits', 'peak', 'capacity', 'level'])
-      .where('venueId', '=', source.venue.id)
-      .where('at', '>=', from)
-      .where('at', '<', range.to)
-      .orderBy('at')
-      .limit(ROWS_PER_PAGE)
-      .execute();
-    quarters.push(...page);
-    const last = page[ROWS_PER_PAGE - 1];
-    if (!last) return quarters;
-    from = last.at + 1;
-  }
+  for await (const page of pagesOf(ROWS_PER_PAGE, after, source.signal)) quarters.push(...page);
+  return quarters;
 }
 
 /** The sums of a range: stored ones as far as they go, and the rest from its events. */

@@ -1,3 +1,4 @@
+import { venueRows } from '../../db/queries';
 import type { Db, EventRow } from '../../db/tables';
 import { capacityAt, readCapacities } from './capacities';
 import { type EventSpan, eventPages } from './event-pages';
@@ -58,10 +59,8 @@ export async function walkCurve<Column extends keyof EventRow>(
   const point = { level: span.level, capacity: capacityAt(capacities, from) };
   if (to <= from) return point;
 
-  const resets = await db
-    .selectFrom('sessions')
+  const resets = await venueRows(db, 'sessions', venueId)
     .select('startedAt as at')
-    .where('venueId', '=', venueId)
     .where('startedAt', '>=', from)
     .where('startedAt', '<', to)
     .execute();

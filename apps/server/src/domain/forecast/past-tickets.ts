@@ -7,6 +7,7 @@ import {
   wasCalled,
 } from '@vqc/rules';
 import type { VenueState } from '../../core/venue-state';
+import { venueRows } from '../../db/queries';
 import type { Db, TicketRow } from '../../db/tables';
 import type { Context } from '../context';
 
@@ -37,10 +38,8 @@ export async function passedTickets(
 ): Promise<PassedTicket[]> {
   const { venue, line } = state;
   const upTo = (seq: number, limit: number): Promise<PassedTicket[]> =>
-    db
-      .selectFrom('tickets')
+    venueRows(db, 'tickets', venue.id)
       .select(COLUMNS)
-      .where('venueId', '=', venue.id)
       .where('seq', '<=', seq)
       .orderBy('seq', 'desc')
       .limit(limit)

@@ -10,9 +10,10 @@ import {
   type TurnTimes,
   timetableOf,
 } from '@vqc/rules';
+import { giveWay } from '../../core/pages';
 import type { VenueState } from '../../core/venue-state';
+import { venueRows } from '../../db/queries';
 import type { Context } from '../context';
-import { giveWay } from '../curve/event-pages';
 import { MOST_TICKETS_READ, passedTickets, ticketsAsOf } from './past-tickets';
 import { historyOf, readTraffic, type TrafficRead } from './traffic';
 
@@ -121,10 +122,8 @@ export class VenueForecast {
   }
 
   private async countCallsSince(): Promise<void> {
-    const { people } = await this.context.db
-      .selectFrom('tickets')
+    const { people } = await venueRows(this.context.db, 'tickets', this.state.venue.id)
       .select(({ fn }) => fn.sum('partySize').as('people'))
-      .where('venueId', '=', this.state.venue.id)
       .where('version', '>=', this.since.version)
       .where('calledAt', '>=', this.since.at)
       .executeTakeFirstOrThrow();

@@ -4,6 +4,7 @@ import type { Draft } from '../../core/draft';
 import type { LiveTickets } from '../../core/live-tickets';
 import { notFound } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
+import { venueRows } from '../../db/queries';
 import type { Db, TicketRow, VenueRow } from '../../db/tables';
 
 const SAME_NUMBER_SHOWN = 10;
@@ -18,10 +19,8 @@ export function findTicket(
 
 /** Numbers restart with each session, so several tickets may have had one. Newest first. */
 export function ticketsNumbered(db: Db, venueId: string, number: number): Promise<TicketRow[]> {
-  return db
-    .selectFrom('tickets')
+  return venueRows(db, 'tickets', venueId)
     .selectAll()
-    .where('venueId', '=', venueId)
     .where('number', '=', number)
     .orderBy('seq', 'desc')
     .limit(SAME_NUMBER_SHOWN)
@@ -42,11 +41,9 @@ export async function newestTicket(
   const { line, venue } = state;
   const stored =
     line.ofGuest(ownerId) ??
-    (await db
-      .selectFrom('tickets')
+    (await venueRows(db, 'tickets', venue.id)
       .selectAll()
       .where('customerId', '=', ownerId)
-      .where('venueId', '=', venue.id)
       .orderBy('seq', 'desc')
       .limit(1)
       .executeTakeFirst()) ??
@@ -63,10 +60,8 @@ export function missedTickets(
   limit: number,
 ): Promise<TicketRow[]> {
   return (
-    db
-      .selectFrom('tickets')
+    venueRows(db, 'tickets', venue.id)
       .selectAll()
-      .where('venueId', '=', venue.id)
       // Spelt out, because a partial index does not serve bound values.
       .where(sql<boolean>`(status = 'noshow' or "expiryCause" = 'window')`)
       .where('endedAt', '>=', tonightSince(venue.sessionStartedAt, now))

@@ -1,11 +1,12 @@
 import { DAY_MS } from '@vqc/models/limits';
 import { sql } from 'kysely';
 import type { Draft } from '../../core/draft';
+import { venueRows } from '../../db/queries';
 import type { VenueRow } from '../../db/tables';
 import { DEVICE_SLACK_MS, type Jump, LEAST_JUMP_MS } from '../../domain/count/clock-watch';
 import { readRuns, storeRuns } from '../../domain/count/marks';
 import { saveSession } from '../../domain/count/session-records';
-import { sessionStartedBy } from '../../domain/count/sessions';
+import { sessionStartedBy } from '../../domain/curve/look-ups';
 import { forgetSumsFrom } from '../../domain/curve/quarters';
 import { endOfLastGap, eventTime } from './moments';
 
@@ -28,10 +29,8 @@ const STORED_TIMES = {
 
 /** A moment is an event or the start of a session. */
 async function momentAfter(draft: Draft, at: number): Promise<number> {
-  const session = await draft.commit.trx
-    .selectFrom('sessions')
+  const session = await venueRows(draft.commit.trx, 'sessions', draft.venue.id)
     .select(({ fn }) => fn.min('startedAt').as('startedAt'))
-    .where('venueId', '=', draft.venue.id)
     .where('startedAt', '>', at)
     .executeTakeFirst();
   return Math.min(session?.startedAt ?? Infinity, await eventTime(draft, '>', at));
@@ -59,10 +58,8 @@ async function moveBack(draft: Draft, from: number, byMs: number, since: number)
   }
 
   forgetSumsFrom(draft, from - byMs);
-  const ended = await trx
-    .selectFrom('sessions')
+  const ended = await venueRows(trx, 'sessions', venue.id)
     .selectAll()
-    .where('venueId', '=', venue.id)
     .where('startedAt', '>=', Math.min(since, from - byMs))
     .where('endedAt', '>=', from - byMs)
     .$narrowType<{ endedAt: number }>()

@@ -6,7 +6,7 @@ import { noteRewrite } from '../../domain/count/ledger';
 import { type RecordedSession, saveSession } from '../../domain/count/session-records';
 import { startNextSession } from '../../domain/count/sessions';
 import { readStretch } from '../../domain/count/stretch';
-import { lastRecountIn } from '../../domain/curve/event-pages';
+import { lastRecountIn } from '../../domain/curve/look-ups';
 import { lineAfterReset } from '../../domain/line/settings';
 import { renewOffer } from './offered-exits';
 

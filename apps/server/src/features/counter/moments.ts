@@ -2,6 +2,7 @@ import { DAY_MS } from '@vqc/models/limits';
 import type { Draft } from '../../core/draft';
 import { type ClockWatch, DEVICE_SLACK_MS } from '../../domain/count/clock-watch';
 import { countSetAt, ledgerNow } from '../../domain/count/sessions';
+import { nearestEventTime } from '../../domain/curve/look-ups';
 
 /** What a device says of when it did something. */
 export interface Dated {
@@ -35,22 +36,13 @@ export function dateOf(draft: Draft, arrival: Arrival, { ageMs = 0, madeAtMs }: 
   return byAge < createdAt - BACKLOG_MS ? fresh : byAge;
 }
 
-/** The time of the venue's nearest event after, or before, a time. */
+/** The time of the nearest event after, or before, a time, this commit's included. */
 export async function eventTime(
   draft: Draft,
   side: '>' | '<',
   at = Number.MAX_SAFE_INTEGER,
 ): Promise<number> {
-  const trx = await draft.query();
-  const nearest = await trx
-    .selectFrom('events')
-    .select('at')
-    .where('venueId', '=', draft.venue.id)
-    .where('at', side, at)
-    .orderBy('at', side === '>' ? 'asc' : 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return nearest?.at ?? (side === '>' ? Infinity : -Infinity);
+  return nearestEventTime(await draft.query(), draft.venue.id, side, at);
 }
 
 /**

@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@vqc/models/limits';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Draft } from '../../core/draft';
+import { venueRows } from '../../db/queries';
 import { recordPress } from '../../domain/count/ledger';
 import { scratchOf } from '../../domain/count/scratch';
 import { countSetAt } from '../../domain/count/sessions';
@@ -13,10 +14,8 @@ type Offer = Step & { people: number };
 /** A refusal from before the change matters only if it was judged by what came after it. */
 async function refusalsInDoubt(draft: Draft, changedAt: number): Promise<Required<Place>[]> {
   const trx = await draft.query();
-  const refusals = await trx
-    .selectFrom('events')
+  const refusals = await venueRows(trx, 'events', draft.venue.id)
     .select(['at', 'version'])
-    .where('venueId', '=', draft.venue.id)
     // Only a literal lets SQLite use the index of open refusals.
     .where('refusedOpen', '>', sql.lit(0))
     .where('at', '>=', changedAt - DAY_MS)

@@ -1,9 +1,10 @@
 import type { Correction } from '@vqc/models';
+import { giveWay } from '../../core/pages';
 import { iso } from '../../core/time';
 import { chunks } from '../../db/bulk';
+import { venueRows } from '../../db/queries';
 import type { EventRow } from '../../db/tables';
 import { readAuthorNames } from '../../domain/access/names';
-import { giveWay } from '../../domain/curve/event-pages';
 import type { DoorLog } from './door-log';
 import { horizon, type Scope } from './range';
 
@@ -15,10 +16,8 @@ async function readCorrections(scope: Scope, { correctedAt }: DoorLog): Promise<
   const earliest = horizon(scope);
   for (const kind of ['undo', 'recount'] as const) {
     for (const times of chunks([...correctedAt[kind]].filter((at) => at >= earliest))) {
-      const page = await scope.db
-        .selectFrom('events')
+      const page = await venueRows(scope.db, 'events', scope.venue.id)
         .select(COLUMNS)
-        .where('venueId', '=', scope.venue.id)
         .where('at', 'in', times)
         .where('kind', '=', kind)
         .execute();
@@ -32,11 +31,7 @@ async function readCorrections(scope: Scope, { correctedAt }: DoorLog): Promise<
 export async function listCorrections(scope: Scope, log: DoorLog): Promise<Correction[]> {
   const { db, venue } = scope;
   const rows = await readCorrections(scope, log);
-  const strikes = await db
-    .selectFrom('strikes')
-    .selectAll()
-    .where('venueId', '=', venue.id)
-    .execute();
+  const strikes = await venueRows(db, 'strikes', venue.id).selectAll().execute();
   const authors = await readAuthorNames(
     db,
     [...rows, ...strikes].map(({ userId }) => userId),

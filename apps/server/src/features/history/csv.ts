@@ -3,10 +3,11 @@ import type { FileQuery, SortedFileQuery } from '@vqc/models';
 import { MINUTE_MS } from '@vqc/models/limits';
 import { venueDay } from '@vqc/rules';
 import { stringify } from 'csv-stringify/sync';
+import { giveWay, pagesOf } from '../../core/pages';
 import { planLimit, Refusal } from '../../core/refusals';
 import type { RecordedSession } from '../../domain/count/session-records';
 import { timeWriter } from '../../domain/curve/clock';
-import { eventPages, giveWay, type TimeRange } from '../../domain/curve/event-pages';
+import { eventPages, type TimeRange } from '../../domain/curve/event-pages';
 import type { CsvFile } from '../call';
 import { readDoorNames } from './door-names';
 import { CORRECTIONS } from './events';
@@ -73,18 +74,13 @@ export async function exportEvents(scope: Scope, query: FileQuery): Promise<CsvF
 }
 
 /** Those that had ended by the moment of asking: a reset would shift the pages. */
-async function* sessionPages(
+function sessionPages(
   scope: Scope,
   sessions: Sessions,
   query: SortedFileQuery,
 ): AsyncGenerator<RecordedSession[]> {
   const ended = sorted(sessions.where('endedAt', '<', endOfNow(scope)), query);
-  for (let offset = 0; ; offset += SESSIONS_PER_PAGE) {
-    const page = await ended.limit(SESSIONS_PER_PAGE).offset(offset).execute();
-    if (page.length > 0) yield page;
-    if (page.length < SESSIONS_PER_PAGE) return;
-    await giveWay();
-  }
+  return pagesOf(SESSIONS_PER_PAGE, (_, rowsRead) => ended.offset(rowsRead));
 }
 
 export async function exportSessions(scope: Scope, query: SortedFileQuery): Promise<CsvFile> {

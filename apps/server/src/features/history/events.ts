@@ -1,6 +1,7 @@
 import type { InputOf, ReplyOf } from '@vqc/models';
 import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import { iso } from '../../core/time';
+import { countRows, venueRows } from '../../db/queries';
 import type { EventRow } from '../../db/tables';
 import { readDoorNames } from './door-names';
 import { readDay, type Scope, visiblePart } from './range';
@@ -15,9 +16,7 @@ export async function listEvents(
 ): Promise<ReplyOf<'listEvents'>> {
   const { date, offset = 0, limit = DEFAULT_PAGE_SIZE } = query;
   const { from, to } = visiblePart(readDay(date, scope), scope);
-  const listed = scope.db
-    .selectFrom('events')
-    .where('venueId', '=', scope.venue.id)
+  const listed = venueRows(scope.db, 'events', scope.venue.id)
     .where('at', '>=', from)
     .where('at', '<', to)
     .where((event) => event('delta', '<>', 0).or('kind', 'in', CORRECTIONS));
@@ -28,9 +27,7 @@ export async function listEvents(
     .limit(limit)
     .offset(offset)
     .execute();
-  const { total } = await listed
-    .select(({ fn }) => fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow();
+  const total = await countRows(listed);
   const names = await readDoorNames(scope);
   const events = rows.map((row) => ({
     ...row,

@@ -1,10 +1,10 @@
 import { cleanName } from '@vqc/rules';
+import { giveWay } from '../../core/pages';
 import { planLimit } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
 import { venuePlan } from '../../domain/access/plans';
 import type { Context } from '../../domain/context';
 import { withSettledCurve } from '../../domain/count/settled-curve';
-import { giveWay } from '../../domain/curve/event-pages';
 import { venueIdsOf } from '../../domain/venue/lookup';
 import type { Handlers, Sender } from '../call';
 import { readAnalytics } from './analytics';

@@ -1,6 +1,7 @@
 import type { LineCost, LineReport, TicketStatus } from '@vqc/models';
+import { pagesOf } from '../../core/pages';
 import type { TicketRow } from '../../db/tables';
-import { giveWay, type TimeRange } from '../../domain/curve/event-pages';
+import type { TimeRange } from '../../domain/curve/event-pages';
 import { median } from './median';
 import type { Scope } from './range';
 
@@ -23,21 +24,11 @@ export interface LineHistory {
   waits: TimeRange[];
 }
 
-async function* ticketPages(scope: Scope, sessionId: string): AsyncGenerator<PastTicket[]> {
-  for (let after = 0; ; await giveWay(scope.signal)) {
-    const page = await scope.db
-      .selectFrom('tickets')
-      .select(COLUMNS)
-      .where('sessionId', '=', sessionId)
-      .where('seq', '>', after)
-      .orderBy('seq')
-      .limit(TICKETS_PER_PAGE)
-      .execute();
-    yield page;
-    const last = page[TICKETS_PER_PAGE - 1];
-    if (!last) return;
-    after = last.seq;
-  }
+function ticketPages({ db, signal }: Scope, sessionId: string): AsyncGenerator<PastTicket[]> {
+  const tickets = db.selectFrom('tickets').select(COLUMNS).where('sessionId', '=', sessionId);
+  const after = (last?: PastTicket): typeof tickets =>
+    tickets.where('seq', '>', last?.seq ?? 0).orderBy('seq');
+  return pagesOf(TICKETS_PER_PAGE, after, signal);
 }
 
 /** What became of the tickets that joined during a session. */

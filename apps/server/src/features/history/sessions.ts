@@ -2,18 +2,19 @@ import type { ListedSession, SessionPage, SessionQuery } from '@vqc/models';
 import { DAY_MS, DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { badInput, notFound, planLimit } from '../../core/refusals';
+import { countRows, type SelectFrom, venueRows } from '../../db/queries';
 import type { SessionRow, Tables } from '../../db/tables';
 import { type RecordedSession, sessionRecord } from '../../domain/count/session-records';
 import type { TimeRange } from '../../domain/curve/event-pages';
 import { ALL_TIME, horizon, readRange, type Scope, unlessHidden } from './range';
 
-export type Sessions = SelectQueryBuilder<Tables, 'sessions', object>;
+export type Sessions = SelectFrom<'sessions'>;
 type Sorting = Pick<SessionQuery, 'sort' | 'order'>;
 
 export const isCounted = sql<SqlBool>`entries + exits + peak > 0`;
 
 function sessionsOf({ db, venue }: Scope): Sessions {
-  return db.selectFrom('sessions').where('venueId', '=', venue.id);
+  return venueRows(db, 'sessions', venue.id);
 }
 
 /** The ended sessions that opened in a range, less those that closed before the plan's horizon. */
@@ -57,11 +58,6 @@ export async function spanningInto(scope: Scope, range: TimeRange): Promise<List
   return spans ? sessionRecord(row, scope.venue) : null;
 }
 
-async function countOf(sessions: Sessions): Promise<number> {
-  const counted = sessions.select(({ fn }) => fn.countAll<number>().as('count'));
-  return (await counted.executeTakeFirstOrThrow()).count;
-}
-
 /** How many of these sessions the sort puts ahead of the one with this id. */
 async function placeOf(
   scope: Scope,
@@ -76,7 +72,7 @@ async function placeOf(
   if (!row) throw badInput(field, `${field} must come from this venue's list of sessions`);
   const keys = sortKeys(query);
   const ahead = sql.raw(query.order === 'asc' ? '<' : '>');
-  return countOf(
+  return countRows(
     sessions.where(
       sql<SqlBool>`(${sql.join(keys.map(sql.ref))}) ${ahead} (${sql.join(keys.map((key) => row[key]))})`,
     ),
@@ -99,7 +95,7 @@ export async function listSessions(scope: Scope, query: SessionQuery): Promise<S
     scope.db.selectFrom('sessions').where('id', 'in', page),
     query,
   ).execute();
-  const total = await countOf(matching);
+  const total = await countRows(matching);
   const next = offset + limit < total ? rows.at(-1)?.id : undefined;
   const sessions = rows.map((row) => sessionRecord(row, scope.venue));
   return { sessions, spanning: await spanningInto(scope, range), offset, total, next };

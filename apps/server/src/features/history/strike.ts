@@ -5,7 +5,7 @@ import { prepareToStartFrom } from '../../domain/count/corrections';
 import { NO_DOOR, noteRewrite, setTally } from '../../domain/count/ledger';
 import { sessionAt, tallyOf } from '../../domain/count/sessions';
 import { readStretch } from '../../domain/count/stretch';
-import { lastRecountIn } from '../../domain/curve/event-pages';
+import { lastRecountIn } from '../../domain/curve/look-ups';
 
 export async function findRecount(db: Db, venueId: string, eventId: string): Promise<EventRow> {
   const recount = await db

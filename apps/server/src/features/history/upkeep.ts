@@ -1,11 +1,12 @@
 import type { Draft } from '../../core/draft';
+import { giveWay } from '../../core/pages';
 import type { CommitSteps } from '../../core/writer';
 import { chunks } from '../../db/bulk';
+import { venueRows } from '../../db/queries';
 import type { NightColumns } from '../../db/tables';
 import type { Context } from '../../domain/context';
 import { floorTo, QUARTER_MS } from '../../domain/curve/clock';
 import { curveStartingAt, followCurve, UNSETTLED_MS } from '../../domain/curve/curve';
-import { giveWay } from '../../domain/curve/event-pages';
 import { nightOf } from '../../domain/curve/night';
 import { forgetSumsFrom, sumQuarters } from '../../domain/curve/quarters';
 
@@ -31,10 +32,8 @@ async function sumFurther(draft: Draft): Promise<void> {
   const db = await draft.query();
   const { venue } = draft;
   const from = venue.summedTo;
-  const ahead = db
-    .selectFrom('events')
+  const ahead = venueRows(db, 'events', venue.id)
     .select('at')
-    .where('venueId', '=', venue.id)
     .where('at', '>=', from)
     .orderBy('at')
     .limit(1);

@@ -1,8 +1,10 @@
 import type { PatternHour, RangeQuery, WeekPattern } from '@vqc/models';
 import { HOUR_MS } from '@vqc/models/limits';
 import { addDays, venueDay } from '@vqc/rules';
+import { giveWay } from '../../core/pages';
 import { dayStart, periodsIn, wallTime } from '../../domain/curve/clock';
-import { giveWay, type TimeRange } from '../../domain/curve/event-pages';
+import type { TimeRange } from '../../domain/curve/event-pages';
+import { nearestEventTime } from '../../domain/curve/look-ups';
 import { keepHigher } from '../../domain/curve/quarters';
 import { ALL_TIME, readRange, type Scope, visiblePart } from './range';
 import { findSession, isCounted, sessionsIn, sorted } from './sessions';
@@ -20,13 +22,8 @@ const MOST_DAYS = 13 * 7;
 
 /** The last 13 weeks of a range in which anything was counted. */
 async function coveredPart({ db, venue }: Scope, range: TimeRange): Promise<TimeRange | null> {
-  const { last } = await db
-    .selectFrom('events')
-    .select(({ fn }) => fn.max<number | null>('at').as('last'))
-    .where('venueId', '=', venue.id)
-    .where('at', '<', range.to)
-    .executeTakeFirstOrThrow();
-  if (last === null || last < range.from) return null;
+  const last = await nearestEventTime(db, venue.id, '<', range.to);
+  if (last < range.from) return null;
   const earliest = dayStart(addDays(venueDay(last, venue), 1 - MOST_DAYS), venue);
   return quartersAround(Math.max(range.from, earliest), last);
 }

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
 import { type CallLimits, roomAhead, roomAtDoors, type Turnout } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
 import type { VenueState } from '../../core/venue-state';
+import { venueRows } from '../../db/queries';
 import { readTurnout } from '../../domain/forecast/past-tickets';
 import { historyOf } from '../../domain/forecast/traffic';
 import { roomIn } from './calling';
@@ -32,10 +33,8 @@ async function exitsPerMin(draft: Draft): Promise<number> {
   let earlier = earlierExits.get(state);
   if (earlier?.basis !== basis) {
     const trx = await draft.query();
-    const { delta } = await trx
-      .selectFrom('events')
+    const { delta } = await venueRows(trx, 'events', venue.id)
       .select(({ fn }) => fn.sum('curveDelta').as('delta'))
-      .where('venueId', '=', venue.id)
       .where('at', '>=', Math.max(venue.sessionStartedAt, now - EXITS_OVER_MIN * MINUTE_MS))
       .where('kind', '=', 'out')
       .executeTakeFirstOrThrow();

@@ -1,5 +1,6 @@
 import type { InputOf, ReplyOf } from '@vqc/models';
 import type { VenueState } from '../../core/venue-state';
+import { venueRows } from '../../db/queries';
 import type { Db } from '../../db/tables';
 
 /** Counts the tickets that have stopped waiting since `version` as if they were still in line. */
@@ -10,10 +11,8 @@ export async function findPlace(
 ): Promise<ReplyOf<'findPlace'>> {
   const start = line.aheadOf(afterSeq + 1);
   const waiting = line.slice(start, start + place);
-  const gone = await db
-    .selectFrom('tickets')
+  const gone = await venueRows(db, 'tickets', venue.id)
     .select(['seq', 'number'])
-    .where('venueId', '=', venue.id)
     .where('version', '>', version)
     .where('seq', '>', afterSeq)
     .where('status', '!=', 'waiting')

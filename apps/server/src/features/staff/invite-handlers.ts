@@ -5,6 +5,7 @@ import type { Draft } from '../../core/draft';
 import { Refusal } from '../../core/refusals';
 import { randomCode, readCode } from '../../core/secrets';
 import { iso } from '../../core/time';
+import { venueRows } from '../../db/queries';
 import type { Db, InviteRow } from '../../db/tables';
 import type { Context } from '../../domain/context';
 import { venueView } from '../../domain/venue/views';
@@ -74,10 +75,8 @@ export function inviteHandlers(
 
   return {
     async listInvites({ params }) {
-      const invites = await db
-        .selectFrom('invites')
+      const invites = await venueRows(db, 'invites', params.id)
         .selectAll()
-        .where('venueId', '=', params.id)
         .where('usedBy', 'is', null)
         .where('expiresAt', '>', now())
         .orderBy('expiresAt', 'desc')

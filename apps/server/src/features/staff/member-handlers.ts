@@ -2,6 +2,7 @@ import type { Member } from '@vqc/models';
 import type { Draft } from '../../core/draft';
 import { notFound, refused } from '../../core/refusals';
 import { iso } from '../../core/time';
+import { venueRows } from '../../db/queries';
 import type { Db, MemberRow } from '../../db/tables';
 import { activeMembers, requireMember } from '../../domain/access/members';
 import { proAdminsOf } from '../../domain/access/plans';
@@ -10,11 +11,9 @@ import type { Context } from '../../domain/context';
 import type { Handlers } from '../call';
 
 async function readMembers(db: Db, venueId: string): Promise<Member[]> {
-  const rows = await db
-    .selectFrom('members')
+  const rows = await venueRows(db, 'members', venueId)
     .innerJoin('users', 'users.id', 'members.userId')
     .select(['members.id', 'venueId', 'userId', 'email', 'role', 'status', 'lastSeenAt'])
-    .where('venueId', '=', venueId)
     .where('status', '=', 'active')
     .orderBy('email')
     .execute();

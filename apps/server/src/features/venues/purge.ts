@@ -1,4 +1,5 @@
 import { deleteInSteps } from '../../core/in-steps';
+import { venueRows } from '../../db/queries';
 import type { Context } from '../../domain/context';
 
 const SMALL_TABLES = [
@@ -20,7 +21,7 @@ export async function purgeVenue({ writer, mirror }: Context, id: string): Promi
   await deleteInSteps(writer, 'tickets', ['id'], ['venueId', '=', id]);
   await deleteInSteps(writer, 'quarters', ['venueId', 'at'], ['venueId', '=', id]);
   await writer.runAcross([], async ({ trx }) => {
-    const passes = trx.selectFrom('passes').select('id').where('venueId', '=', id);
+    const passes = venueRows(trx, 'passes', id).select('id');
     await trx.deleteFrom('tokens').where('ownerId', 'in', passes).execute();
     for (const table of SMALL_TABLES)
       await trx.deleteFrom(table).where('venueId', '=', id).execute();
