@@ -1,12 +1,11 @@
-import type { Door, PacedDoor } from '@vqc/models';
-import { DAY_MS, DOOR_PACE_WINDOW_MS, DOOR_SILENT_AFTER_MS, SECOND_MS } from '@vqc/models/limits';
+import type { Door } from '@vqc/models';
+import { DAY_MS, DOOR_SILENT_AFTER_MS, SECOND_MS } from '@vqc/models/limits';
 import { NIGHT_PAUSE_MS } from '@vqc/rules';
 import type { Draft } from '../../core/draft';
 import { refused } from '../../core/refusals';
 import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
-import { venueRows } from '../../db/queries';
-import type { Db, DoorRow } from '../../db/tables';
+import type { DoorRow } from '../../db/tables';
 import { hasAccess } from '../access/members';
 import type { Context } from '../context';
 import { freeName, isTonights } from './door-names';
@@ -128,19 +127,4 @@ export function doorViews(state: VenueState, now: number): Door[] {
     )
     .sort((a, b) => (a.deviceId < b.deviceId ? -1 : 1))
     .map((door) => doorView(state, door));
-}
-
-export async function pacedDoors(db: Db, state: VenueState, now: number): Promise<PacedDoor[]> {
-  const rows = await venueRows(db, 'events', state.venue.id)
-    .select(({ fn }) => ['deviceId', fn.sum<number>(fn('abs', ['delta'])).as('people')])
-    .where('at', '>=', now - DOOR_PACE_WINDOW_MS)
-    .where('kind', 'in', ['in', 'out', 'scan'])
-    .where('undoneAt', 'is', null)
-    .groupBy('deviceId')
-    .execute();
-  const recent = new Map(rows.map((row) => [row.deviceId, row.people]));
-  return doorViews(state, now).map((door) => ({
-    ...door,
-    recentPeople: recent.get(door.deviceId) ?? 0,
-  }));
 }

@@ -1,6 +1,4 @@
-import { sql } from 'kysely';
 import type { Draft } from '../../core/draft';
-import type { DoorRow } from '../../db/tables';
 import { prepareToStartFrom } from '../../domain/count/corrections';
 import { noteRewrite } from '../../domain/count/ledger';
 import { type RecordedSession, saveSession } from '../../domain/count/session-records';
@@ -8,29 +6,8 @@ import { startNextSession } from '../../domain/count/sessions';
 import { readStretch } from '../../domain/count/stretch';
 import { lastRecountIn } from '../../domain/curve/look-ups';
 import { lineAfterReset } from '../../domain/line/settings';
+import { NO_SHARE, type Share, sharesSince } from './door-shares';
 import { renewOffer } from './offered-exits';
-
-type Share = Pick<DoorRow, 'entries' | 'exits'>;
-
-const NO_SHARE: Share = { entries: 0, exits: 0 };
-
-/** Each door's entries and exits from a time on, by device. */
-async function sharesSince(draft: Draft, at: number): Promise<Map<string, Share>> {
-  const rows = await draft.commit.trx
-    .selectFrom('events')
-    .select([
-      'deviceId',
-      sql<number>`sum(case when delta > 0 then delta else 0 end)`.as('entries'),
-      sql<number>`sum(case when delta < 0 then -delta else 0 end)`.as('exits'),
-    ])
-    .where('venueId', '=', draft.venue.id)
-    .where('at', '>=', at)
-    .where('kind', 'in', ['in', 'out', 'scan'])
-    .where('undoneAt', 'is', null)
-    .groupBy('deviceId')
-    .execute();
-  return new Map(rows.map(({ deviceId, ...share }) => [deviceId, share]));
-}
 
 async function lastRecountBefore({ commit, venue }: Draft, at: number): Promise<number | null> {
   if (venue.recountedAt === null || venue.recountedAt < at) return venue.recountedAt;
@@ -66,7 +43,7 @@ export async function endSession(
   const since = await readStretch(draft, { at: endedAt - 1 });
   await prepareToStartFrom(draft, since, 0);
   noteRewrite(draft, endedAt, false);
-  const shares = await sharesSince(draft, endedAt);
+  const shares = await sharesSince(draft.commit.trx, draft.venue.id, endedAt);
   const total = (figure: keyof Share): number =>
     [...shares.values()].reduce((sum, share) => sum + share[figure], 0);
 

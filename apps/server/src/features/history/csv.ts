@@ -9,7 +9,6 @@ import type { RecordedSession } from '../../domain/count/session-records';
 import { timeWriter } from '../../domain/curve/clock';
 import { eventPages, type TimeRange } from '../../domain/curve/event-pages';
 import type { CsvFile } from '../call';
-import { readDoorNames } from './door-names';
 import { CORRECTIONS } from './events';
 import { endOfNow, readRange, type Scope } from './range';
 import { isCounted, type Sessions, sessionsIn, sorted } from './sessions';
@@ -18,6 +17,7 @@ import { isCounted, type Sessions, sessionsIn, sorted } from './sessions';
 type Page = (string | number)[][];
 
 const SESSIONS_PER_PAGE = 500;
+const EVENT_COLUMNS = ['kind', 'delta', 'presentAfter', 'deviceId'] as const;
 const HEADERS = {
   events: 'timestamp,kind,delta,present_after,device',
   sessions: 'started,ended,entries,exits,peak',
@@ -49,15 +49,11 @@ export async function exportEvents(scope: Scope, query: FileQuery): Promise<CsvF
   const { from, to } = exportedRange(query, scope);
   // It ends at the moment of asking, or a busy door could keep the file growing.
   const span = { venueId: scope.venue.id, from, to: Math.min(to, endOfNow(scope)) };
-  const names = await readDoorNames(scope);
+  // Copied, so that a door which is renamed meanwhile has one name throughout the file.
+  const doors = new Map(scope.state.doors);
   const time = timeWriter(scope.venue.timeZone, query.times);
   async function* pages(): AsyncGenerator<Page> {
-    for await (const page of eventPages(scope.db, span, [
-      'kind',
-      'delta',
-      'presentAfter',
-      'deviceId',
-    ])) {
+    for await (const page of eventPages(scope.db, span, EVENT_COLUMNS)) {
       const rows = page
         .filter(({ kind, delta }) => delta !== 0 || CORRECTIONS.includes(kind))
         .map(({ at, kind, delta, presentAfter, deviceId }) => [
@@ -65,7 +61,7 @@ export async function exportEvents(scope: Scope, query: FileQuery): Promise<CsvF
           kind,
           delta,
           presentAfter,
-          names.get(deviceId) ?? deviceId,
+          doors.get(deviceId)?.name ?? deviceId,
         ]);
       if (rows.length > 0) yield rows;
     }

@@ -3,7 +3,6 @@ import { DEFAULT_PAGE_SIZE } from '@vqc/models/limits';
 import { iso } from '../../core/time';
 import { countRows, venueRows } from '../../db/queries';
 import type { EventRow } from '../../db/tables';
-import { readDoorNames } from './door-names';
 import { readDay, type Scope, visiblePart } from './range';
 
 /** These are rows of a table or a file even when they changed nothing. A press refused whole is not. */
@@ -28,11 +27,10 @@ export async function listEvents(
     .offset(offset)
     .execute();
   const total = await countRows(listed);
-  const names = await readDoorNames(scope);
   const events = rows.map((row) => ({
     ...row,
     at: iso(row.at),
-    device: names.get(row.deviceId) ?? row.deviceId,
+    device: scope.state.doors.get(row.deviceId)?.name ?? row.deviceId,
   }));
   return { events, offset, total };
 }

@@ -36,18 +36,19 @@ type HistoryCall =
 export function historyHandlers(context: Context): Handlers<HistoryCall> {
   const { db, mirror } = context;
 
-  async function scopeOf(call: { state: VenueState; sender: Sender }): Promise<Scope> {
+  async function scopeOf({ state, sender }: { state: VenueState; sender: Sender }): Promise<Scope> {
     // Just after an upgrade, whoever asks for a venue's history moves it to the front.
-    while ((await dateOldSessions(context, call.state.venue.id)) > 0);
-    const { venue } = call.state;
+    while ((await dateOldSessions(context, state.venue.id)) > 0);
+    const { venue } = state;
     const now = context.now();
-    return { db, venue, now, plan: await venuePlan(context, venue), signal: call.sender.signal };
+    return { db, venue, state, now, plan: await venuePlan(context, venue), signal: sender.signal };
   }
 
   return {
     listSessions: async (call) => listSessions(await scopeOf(call), call.input),
-    getSessionSummary: async (call) =>
-      summarize(await scopeOf(call), call.input, call.state.counter),
+    getSessionSummary: async (call) => summarize(await scopeOf(call), call.input),
+    getSessionReport: async (call) =>
+      reportSession(await scopeOf(call), call.params.sessionId, call.input.compare?.toLowerCase()),
     getWeekPattern: async (call) => readWeekPattern(await scopeOf(call), call.input),
     listEvents: async (call) => listEvents(await scopeOf(call), call.input),
     getAnalytics: async (call) => readAnalytics(await scopeOf(call), call.input),
@@ -64,16 +65,6 @@ export function historyHandlers(context: Context): Handlers<HistoryCall> {
       }
       if (scopes.length === 0) throw planLimit('export');
       return exportNights(scopes, input);
-    },
-
-    async getSessionReport(call) {
-      const { state, params, input } = call;
-      return reportSession(
-        await scopeOf(call),
-        state,
-        params.sessionId,
-        input.compare?.toLowerCase(),
-      );
     },
 
     async changeSession(call) {

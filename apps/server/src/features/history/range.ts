@@ -3,6 +3,7 @@ import { DAY_MS, FREE_PLAN, HOUR_MS, MAX_ANALYTICS_DAYS } from '@vqc/models/limi
 import { addDays, daysBetween, venueDay } from '@vqc/rules';
 import { DateTime } from 'luxon';
 import { badInput, planLimit } from '../../core/refusals';
+import type { VenueState } from '../../core/venue-state';
 import type { Db, VenueRow } from '../../db/tables';
 import { dayStart, daysLater, hourStart } from '../../domain/curve/clock';
 import type { TimeRange } from '../../domain/curve/event-pages';
@@ -10,7 +11,9 @@ import type { TimeRange } from '../../domain/curve/event-pages';
 /** A venue as one request sees it. */
 export interface Scope {
   db: Db;
+  /** As it was when the request came. `state` moves on with each commit. */
   venue: VenueRow;
+  state: VenueState;
   plan: Plan;
   now: number;
   /** Aborts once nobody waits for the answer. */

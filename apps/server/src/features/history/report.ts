@@ -1,11 +1,9 @@
 import type { SessionReport } from '@vqc/models';
 import { NIGHT_PAUSE_MS } from '@vqc/rules';
 import { iso, isoOrNull } from '../../core/time';
-import type { VenueState } from '../../core/venue-state';
 import { readAuthorNames } from '../../domain/access/names';
 import { silencesIn } from '../../domain/count/silences';
 import { listCorrections } from './corrections';
-import { readDoorNames } from './door-names';
 import { drawCurve, listPeriods } from './graph';
 import { horizon, type Scope } from './range';
 import { readUsual } from './usual';
@@ -13,20 +11,19 @@ import { type WalkedSession, walkSession } from './walked-session';
 
 async function reportDoors(
   scope: Scope,
-  state: VenueState,
   { session, curve, log, night }: WalkedSession,
 ): Promise<Pick<SessionReport, 'doors' | 'shifts' | 'silences'>> {
   const earliest = horizon(scope);
-  const names = await readDoorNames(scope);
-  const door = (deviceId: string) => ({ deviceId, name: names.get(deviceId) ?? null });
+  const { db, state, now } = scope;
+  const door = (deviceId: string) => ({ deviceId, name: state.doors.get(deviceId)?.name ?? null });
   const shifts = [...log.shifts.values()].flat().filter(({ last }) => last >= earliest);
   const authors = await readAuthorNames(
-    scope.db,
+    db,
     shifts.map(({ userId }) => userId),
   );
   const closedAt = session.closedAt ? night.closedAt : curve.to;
   const open = { from: Math.max(night.openedAt, earliest), to: closedAt };
-  const silences = session.quiet ? [] : await silencesIn(scope.db, state, open, scope.now);
+  const silences = session.quiet ? [] : await silencesIn(db, state, open, now);
 
   return {
     doors: [...log.shifts]
@@ -58,7 +55,6 @@ async function reportDoors(
 /** Totals and the verdict on capacity always cover the whole session, even where the plan hides its start. */
 export async function reportSession(
   scope: Scope,
-  state: VenueState,
   sessionId: string,
   compare?: string,
 ): Promise<SessionReport> {
@@ -93,7 +89,7 @@ export async function reportSession(
     ...graph,
     ...listPeriods(scope, own),
     ...(await readUsual(scope, own, graph.curveResolution)),
-    ...(await reportDoors(scope, state, own)),
+    ...(await reportDoors(scope, own)),
     undos,
     recounts: corrections.length - undos,
     corrections,

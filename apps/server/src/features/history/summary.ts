@@ -2,7 +2,6 @@ import type { InputOf, Metric, SessionSummary, SessionSums } from '@vqc/models';
 import { sql } from 'kysely';
 import { iso } from '../../core/time';
 import { chunks } from '../../db/bulk';
-import type { CounterRow } from '../../db/tables';
 import { sessionRecord } from '../../domain/count/session-records';
 import type { TimeRange } from '../../domain/curve/event-pages';
 import { horizon, periodEarlier, readRange, type Scope, unlessHidden } from './range';
@@ -27,8 +26,8 @@ async function sumsIn(scope: Scope, range: TimeRange): Promise<SessionSums> {
 export async function summarize(
   scope: Scope,
   query: InputOf<'getSessionSummary'>,
-  counter: CounterRow,
 ): Promise<SessionSummary> {
+  const { counter } = scope.state;
   const range = unlessHidden(readRange(query, scope), scope);
   const rows = await sorted(sessionsIn(scope, range), { order: 'asc' })
     .clearSelect()
