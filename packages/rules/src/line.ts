@@ -32,6 +32,16 @@ export function joinRefusal(gate: Gate): JoinRefusal | null {
   return { code: 'queue_not_open', message };
 }
 
+/** People are waiting in an open line, while newcomers are sent straight to the entrance. */
+export function isWalkedPast(gate: Gate): boolean {
+  return (
+    gate.queueOpen &&
+    gate.waiting > 0 &&
+    !gate.queueBelowCapacity &&
+    gate.present < gate.maxCapacity
+  );
+}
+
 export function isLive(status: TicketStatus): boolean {
   return status === 'waiting' || status === 'called';
 }

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@vqc/models/limits';
 import { v4 as uuid } from 'uuid';
 
 /** Whoever does the same thing again this long after a failure means a new action. */
-export const RETRY_WITHIN_MS = MINUTE_MS;
+const RETRY_WITHIN_MS = MINUTE_MS;
 
 /** Sends an action under an id. Actions with the same `key` are tries at the same thing. */
 export type WithId = <Data>(

@@ -22,7 +22,6 @@ export const iconPaths = {
   search: 'M8 4h5l4 4v5l-4 4H8l-4-4V8zM16 16l4 4',
   settings: 'M3 7h3M12 7h9M6 4h6v6H6zM3 17h9M18 17h3M12 14h6v6h-6z',
   staff: 'M6 4h6v6H6zM3 20v-3l3-3h6l3 3v3M16 4h2v6h-2M19 15l2 2v3',
-  table: 'M3 5h18v14H3zM3 10h18M10 5v14',
   torch: 'M7 3h10v4l-2 4v10H9V11L7 7zM7 7h10M12 14v1',
   trash: 'M4 7h16M9 7V3h6v4M6 7v14h12V7M10 11v6M14 11v6',
   undo: 'M8 5L4 9l4 4M5 9h12l3 3v4l-3 3h-7',

@@ -1,6 +1,6 @@
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue, useVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 
 interface AdminOnlyProps {
@@ -13,7 +13,7 @@ interface OnlyIfProps extends AdminOnlyProps {
 
 /** Leads anyone else to the Counter, whether they came by a link or have just lost the role. */
 export function OnlyIf({ allowed, children }: OnlyIfProps): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   useFocusEffect(
     useCallback(() => {
       if (!allowed) router.navigate(venuePath(id, 'counter'));

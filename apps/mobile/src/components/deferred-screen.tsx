@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { useLazyModule } from '@/hooks/use-lazy-module';
 import { restart } from '@/platform/restart';
 import { Backdrop } from './backdrop';
-import { IconButton } from './button';
-import { goBack } from './header';
-import { ErrorState, LoadingState } from './states';
+import { BackButton } from './header';
+import { NotLoaded } from './states';
 
 interface DeferredScreenProps<Module> {
   load: () => Promise<Module>;
@@ -19,10 +18,9 @@ export function DeferredScreen<Module>({ load, children }: DeferredScreenProps<M
   return (
     <Backdrop>
       <View role="main" className="flex-1 px-4 py-3">
-        {error && <IconButton icon="back" label="Back" onPress={() => goBack('/')} />}
+        {error && <BackButton fallback="/" />}
         {/* A restart also finds the code after an upgrade has renamed it. */}
-        {error && <ErrorState error={error} onRetry={() => restart(reload)} />}
-        {!error && <LoadingState />}
+        <NotLoaded error={error} onRetry={() => restart(reload)} />
       </View>
     </Backdrop>
   );

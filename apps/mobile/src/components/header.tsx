@@ -16,22 +16,21 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
-export function goBack(fallback: Href): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(fallback);
+interface BackButtonProps {
+  /** Where it leads when the screen was opened by a link. */
+  fallback: Href;
+}
+
+export function BackButton({ fallback }: BackButtonProps): ReactNode {
+  const { dir, back } = use(Locale);
+  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace(fallback));
+  return <IconButton icon={dir === 'rtl' ? 'forward' : 'back'} label={back} onPress={goBack} />;
 }
 
 export function Header({ title, plainTitle, label, back, actions }: HeaderProps): ReactNode {
-  const locale = use(Locale);
   return (
     <View className="min-h-12 flex-row flex-wrap content-center items-center gap-3">
-      {back && (
-        <IconButton
-          icon={locale.dir === 'rtl' ? 'forward' : 'back'}
-          label={locale.back}
-          onPress={() => goBack(back)}
-        />
-      )}
+      {back && <BackButton fallback={back} />}
       <View className="web:min-w-[min(7rem,168px)] shrink grow basis-28">
         {label && (
           <Label numberOfLines={1} maxFontSizeMultiplier={DISPLAY_GROWTH}>

@@ -88,3 +88,13 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
     </EmptyState>
   );
 }
+
+interface NotLoadedProps extends LoadingStateProps {
+  error: ApiError | null;
+  onRetry: () => void;
+}
+
+/** Stands in for what is still loading, or has failed to. */
+export function NotLoaded({ error, onRetry, label }: NotLoadedProps): ReactNode {
+  return error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState label={label} />;
+}

@@ -15,9 +15,7 @@ const sizes = {
   '2xl': ['text-2xl', 24],
   '3xl': ['text-3xl', 30],
   '4xl': ['text-4xl', 36],
-  '5xl': ['text-5xl', 48],
   '6xl': ['text-6xl', 60],
-  '7xl': ['text-7xl', 72],
   /** For a size that is measured, and given in `style`. */
   none: ['', 0],
 } as const;
@@ -103,12 +101,12 @@ export function Label({ tone = 'quiet', className, ...props }: StyledTextProps):
 
 interface HeadingProps extends StyledTextProps {
   children: string;
-  level?: 1 | 2 | 3;
+  level?: 1 | 2;
   /** For a name or other words that people gave, which the pixel face would make hard to read. */
   plain?: boolean;
 }
 
-const headingSizes = { 1: '3xl', 2: 'xl', 3: 'lg' } as const;
+const headingSizes = { 1: '3xl', 2: 'xl' } as const;
 
 export function Heading({
   children,

@@ -9,18 +9,16 @@ interface ToggleProps {
   hint?: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** A switch whose whole row is the touch target. */
-export function Toggle({ label, hint, value, onChange, disabled = false }: ToggleProps): ReactNode {
+export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3"
     >

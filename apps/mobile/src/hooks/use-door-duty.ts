@@ -1,23 +1,22 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import { api, device } from '@/lib/stores';
+import { api } from '@/lib/stores';
 import { isForeground } from '@/platform/foreground';
-import { useOpenVenue, useVenue } from './use-venue';
+import { useOpenVenue } from './use-venue';
 
 /**
  * Tells the server while a screen that counts is in view. A door that then loses its signal is
  * reported even before its first press, and one that was only looked at and put away is not.
  */
 export function useDoorDuty(): void {
-  const { venue, presses } = useOpenVenue();
-  const id = useVenue((current) => current.id);
+  const { id, deviceId, venue, presses } = useOpenVenue();
 
   useFocusEffect(
     useCallback(() => {
       function report(counterOpen: boolean): void {
         if (!counterOpen && presses.getState().pending.length > 0) return;
-        api.changeDoor({ id, deviceId: device.getState().deviceId }, { counterOpen });
+        api.changeDoor({ id, deviceId }, { counterOpen });
       }
       if (isForeground()) report(true);
       const appState = AppState.addEventListener('change', () => report(isForeground()));
@@ -30,6 +29,6 @@ export function useDoorDuty(): void {
         appState.remove();
         report(false);
       };
-    }, [id, venue, presses]),
+    }, [id, deviceId, venue, presses]),
   );
 }

@@ -6,7 +6,6 @@ import { formatMinutes } from '@vqc/ui/format';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useOpenVenue } from '@/hooks/use-venue';
-import { device } from '@/lib/stores';
 
 export function silenceOf(door: Door, now: number): string | null {
   const lastContactAt = Date.parse(door.lastContactAt);
@@ -19,13 +18,13 @@ export function silenceOf(door: Door, now: number): string | null {
  * server's last word, so a device that is itself cut off does not blame the others.
  */
 export function useSilentDoors(): [deviceId: string, warning: string][] {
-  const ownId = useStore(device, ({ deviceId }) => deviceId);
+  const open = useOpenVenue();
   const warnings = useStore(
-    useOpenVenue().venue,
+    open.venue,
     useShallow(({ venue, heardAt }) => {
       const found: Record<string, string> = {};
       for (const door of venue?.doors ?? []) {
-        const silence = door.deviceId !== ownId && silenceOf(door, heardAt);
+        const silence = door.deviceId !== open.deviceId && silenceOf(door, heardAt);
         if (silence) found[door.deviceId] = `${formatDoor(door)} ${silence}: the count may be off`;
       }
       return found;

@@ -8,7 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 export const VenueContext = createContext<OpenVenue | null>(null);
 
-/** The open venue's stores, for actions. Reading them this way causes no render. */
+/** The open venue's id and stores, for actions. Reading them this way causes no render. */
 export function useOpenVenue(): OpenVenue {
   const open = use(VenueContext);
   if (!open) throw new Error('This screen belongs inside a VenueProvider');
@@ -24,6 +24,13 @@ export function useVenue<Part>(select: (venue: Venue) => Part): Part {
     useOpenVenue().venue,
     // The provider shows its children only once there is a venue.
     useShallow(({ venue }) => select(venue as Venue)),
+  );
+}
+
+/** `useVenue` for fields that are shown as they are. */
+export function useVenueFields<Name extends keyof Venue>(...names: Name[]): Pick<Venue, Name> {
+  return useVenue(
+    (venue) => Object.fromEntries(names.map((name) => [name, venue[name]])) as Pick<Venue, Name>,
   );
 }
 

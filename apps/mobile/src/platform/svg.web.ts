@@ -9,10 +9,6 @@ function element(tag: keyof SVGElementTagNameMap): (props: ShapeProps) => ReactN
   return ({ testID, ...props }) => createElement(tag, { 'data-testid': testID, ...props });
 }
 
-export const Circle = element('circle');
-export const ClipPath = element('clipPath');
-export const Defs = element('defs');
 export const G = element('g');
 export const Path = element('path');
-export const Rect = element('rect');
 export const Svg = element('svg');

@@ -5,6 +5,9 @@ import { createPressStore, type PressStore } from './press-store';
 import { createVenueStore, type VenueStore } from './venue-store';
 
 export interface OpenVenue {
+  id: string;
+  /** This device, which is one of its doors. */
+  deviceId: string;
   venue: VenueStore;
   presses: PressStore;
 }
@@ -26,7 +29,7 @@ export interface VenueHub extends StoreApi<HubState> {
 
 /** An account's venues on this device. It outlives every screen, so presses go on being delivered. */
 export function createVenueHub(account: AccountScope, onRemoved?: () => void): VenueHub {
-  const { storage } = account;
+  const { storage, deviceId } = account;
   const store = createStore<HubState>(() => ({ pending: 0 }));
   const venues = new Map<string, OpenVenue>();
   let closed = false;
@@ -47,7 +50,7 @@ export function createVenueHub(account: AccountScope, onRemoved?: () => void): V
     if (known) return known;
     const scope = { ...account, venueId };
     const venue = createVenueStore(scope, listed);
-    const opened = { venue, presses: createPressStore(scope, venue) };
+    const opened = { id: venueId, deviceId, venue, presses: createPressStore(scope, venue) };
     venues.set(venueId, opened);
     opened.presses.subscribe(countPending);
     venue.subscribe(({ removed }, before) => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLazyModule } from '@/hooks/use-lazy-module';
-import { ErrorState, LoadingState } from '../states';
+import { NotLoaded } from '../states';
 import { ENGLISH, type QrCameraProps } from './props';
 
 const loadCamera = (): Promise<typeof import('./camera')> => import('./camera');
@@ -9,6 +9,5 @@ const loadCamera = (): Promise<typeof import('./camera')> => import('./camera');
 export function QrCamera(props: QrCameraProps): ReactNode {
   const { data, error, reload } = useLazyModule(loadCamera);
   if (data) return <data.CameraOrReason {...props} />;
-  if (error) return <ErrorState error={error} onRetry={reload} />;
-  return <LoadingState label={(props.words ?? ENGLISH).starting} />;
+  return <NotLoaded error={error} onRetry={reload} label={(props.words ?? ENGLISH).starting} />;
 }

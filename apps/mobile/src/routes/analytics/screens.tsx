@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { Segmented } from '@/components/segmented';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { PanesScroll, useRoomForPanes } from './components/columns';
 import { PlanRefusal } from './components/plan-notice';
@@ -23,7 +23,7 @@ const tabs = [
 ] as const;
 
 export function AnalyticsScreen(): ReactNode {
-  const { name, plan } = useVenue(({ name, plan }) => ({ name, plan }));
+  const { name, plan } = useVenueFields('name', 'plan');
   const today = useToday();
   const [{ tab, day = today, range: choice }, changeView] = useView(
     plan === 'pro' ? 'month' : 'week',
@@ -94,7 +94,7 @@ export function AnalyticsScreen(): ReactNode {
 
 export function SessionScreen(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
-  const { id, name } = useVenue(({ id, name }) => ({ id, name }));
+  const { id, name } = useVenueFields('id', 'name');
   return (
     <Naming>
       <Screen title="Session" label={name} back={venuePath(id, 'analytics')}>

@@ -38,6 +38,11 @@ export const weekdayNames = [
   'Sunday',
 ];
 
+/** `06:00` */
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
+
 /** `9 Jan` */
 export function formatShortDay(at: string | number, timeZone: string): string {
   return formatDate(at, timeZone).replace(/ \d+$/, '');

@@ -11,7 +11,7 @@ import { InviteCodeForm } from '@/components/invite-code-form';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
 import { SignedIn } from '@/components/signed-in';
-import { EmptyState, ErrorState, LoadingState } from '@/components/states';
+import { EmptyState, NotLoaded } from '@/components/states';
 import { Prose } from '@/components/text';
 import { usePass } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
@@ -70,8 +70,7 @@ function Invitation({ code }: InvitationProps): ReactNode {
       </EmptyState>
     );
   }
-  if (error && !data) return <ErrorState error={error} onRetry={reload} />;
-  if (!data) return <LoadingState />;
+  if (!data) return <NotLoaded error={error} onRetry={reload} />;
   return (
     <Card label="You are invited to" plainTitle title={data.venueName}>
       <Badge label={roleNames[data.role]} tone="live" icon="staff" className="self-start" />

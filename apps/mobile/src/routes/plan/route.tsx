@@ -8,10 +8,10 @@ import { Button } from '@/components/button';
 import { Card, Divider } from '@/components/card';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
-import { ErrorState, LoadingState } from '@/components/states';
+import { NotLoaded } from '@/components/states';
 import { Prose } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useOpenVenue, useVenue, useVenueFields } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { api } from '@/lib/stores';
 import { billing, type Product } from '@/platform/billing';
@@ -22,11 +22,11 @@ import { usePurchase } from './use-purchase';
 const REFRESH_MS = 5000;
 
 export function PlanRoute(): ReactNode {
-  const { id, name } = useVenue(({ id, name }) => ({ id, name }));
+  const { id, name } = useVenueFields('id', 'name');
   return (
     <AdminOnly>
       <Screen label={name} title="Plan" back={venuePath(id, 'settings')}>
-        <PlanDetails venueId={id} />
+        <PlanDetails />
       </Screen>
     </AdminOnly>
   );
@@ -36,12 +36,8 @@ async function loadProducts(): Promise<Result<Product[]>> {
   return [null, await billing.products().catch(() => [])];
 }
 
-interface PlanDetailsProps {
-  venueId: string;
-}
-
-function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
-  const { venue } = useOpenVenue();
+function PlanDetails(): ReactNode {
+  const { id: venueId, venue } = useOpenVenue();
   const timeZone = useVenue((current) => current.timeZone);
   const { data, error, reload } = useFocusLoad(
     useCallback(() => api.getPlan({ id: venueId }), [venueId]),
@@ -50,7 +46,7 @@ function PlanDetails({ venueId }: PlanDetailsProps): ReactNode {
   const products = useFocusLoad(loadProducts).data;
   const { upgrade, restore } = usePurchase(venueId, () => Promise.all([reload(), venue.refresh()]));
 
-  if (!data) return error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />;
+  if (!data) return <NotLoaded error={error} onRetry={reload} />;
   const { plan, proUntil, holderEmail, purchasesAvailable } = data;
   const limits = planLimits[plan];
   const uses = {

@@ -2,7 +2,7 @@ import type { Group, LineTicket } from '@vqc/models';
 import { isRunningLate, type NextCall, nextCall } from '@vqc/stores/line/line-list';
 import { type Action, useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-now';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenue, useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { toastFailure } from '@/lib/toast';
 import { useLine, useOpenLine } from './use-line';
@@ -25,12 +25,7 @@ export function useCallable(): LineTicket[] {
 
 /** Whom each kind of call would take now. */
 export function useNextCall(): NextCall {
-  const venue = useVenue(({ maxCapacity, present, calledPeople, groupSize }) => ({
-    maxCapacity,
-    present,
-    calledPeople,
-    groupSize,
-  }));
+  const venue = useVenueFields('maxCapacity', 'present', 'calledPeople', 'groupSize');
   return nextCall(useCallable(), venue);
 }
 

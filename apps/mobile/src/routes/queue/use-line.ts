@@ -3,7 +3,7 @@ import { createLineStore, type LineState } from '@vqc/stores/line/line';
 import { createLineActions, type LineActions } from '@vqc/stores/line/line-actions';
 import { createContext, use, useEffect, useState } from 'react';
 import { type StoreApi, useStore } from 'zustand';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 
 export type QueueSheet = 'find' | 'gate' | 'hold' | 'join' | 'paper' | 'settings' | LineTicket;
@@ -24,11 +24,10 @@ export const QueueScreenContext = createContext<QueueScreen | null>(null);
 
 /** Keeps the open venue's line live for as long as the caller is mounted. */
 export function useLiveLine(): OpenLine {
-  const { venue } = useOpenVenue();
-  const venueId = useVenue(({ id }) => id);
+  const { id, venue } = useOpenVenue();
   const [line] = useState(() => ({
-    store: createLineStore(api, venueId),
-    actions: createLineActions(api, venueId, () => {
+    store: createLineStore(api, id),
+    actions: createLineActions(api, id, () => {
       // With no stream to bring the change, the next poll could be 10 s away.
       if (venue.getState().connection !== 'live') venue.refresh();
     }),

@@ -2,7 +2,7 @@ import type { Result } from '@vqc/api';
 import type { QueueStatus } from '@vqc/models';
 import { NO_TIMES, steadyTimes } from '@vqc/rules';
 import { createContext, useCallback, useRef } from 'react';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { useFollowedLoad } from './use-followed-load';
 
@@ -12,7 +12,7 @@ export const QueueStatusContext = createContext<QueueStatus | null>(null);
 
 /** The forecast, and what needs staff's attention. Null while the server has not just said. */
 export function useQueueStatus(): QueueStatus | null {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   const shown = useRef(NO_TIMES);
   const load = useCallback(async (): Promise<Result<QueueStatus>> => {
     const [error, status] = await api.getQueue({ id });

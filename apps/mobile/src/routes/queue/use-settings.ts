@@ -1,6 +1,6 @@
 import type { VenueChange } from '@vqc/models';
 import { useRef, useState } from 'react';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { toastFailure } from '@/lib/toast';
 
@@ -12,8 +12,7 @@ interface Settings {
 }
 
 export function useSettings(): Settings {
-  const { venue } = useOpenVenue();
-  const id = useVenue((current) => current.id);
+  const { id, venue } = useOpenVenue();
   const [queued, setQueued] = useState<VenueChange[]>([]);
   // One at a time, so that quick taps reach the server in the order they were made.
   const turn = useRef(Promise.resolve());

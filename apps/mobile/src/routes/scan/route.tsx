@@ -8,7 +8,7 @@ import { Screen } from '@/components/screen';
 import { BAR_GROWTH, TextGrowth } from '@/components/text';
 import { useDoorDuty } from '@/hooks/use-door-duty';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
-import { useConnection, usePresses, useVenue } from '@/hooks/use-venue';
+import { useConnection, usePresses, useVenueFields } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { ScannerKeys } from '@/platform/scanner-keys';
 import { DoorCalling } from '@/routes/queue/components/door-calling';
@@ -19,7 +19,7 @@ import { ScanOutcome } from './components/scan-outcome';
 import { useScanner } from './use-scanner';
 
 export function ScanRoute(): ReactNode {
-  const { id, name } = useVenue(({ id, name }) => ({ id, name }));
+  const { id, name } = useVenueFields('id', 'name');
   const scanner = useScanner();
   const { checking, question, check } = useStore(scanner);
   const offline = useConnection() === 'offline';

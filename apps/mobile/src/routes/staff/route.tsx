@@ -7,10 +7,10 @@ import { Panes } from '@/components/panes';
 import { ReachNotice } from '@/components/reach-notice';
 import { Refusal } from '@/components/refusal';
 import { Screen } from '@/components/screen';
-import { ErrorState, LoadingState } from '@/components/states';
+import { NotLoaded } from '@/components/states';
 import { Prose } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { InviteRow } from './components/invite-row';
 import { InviteSheet } from './components/invite-sheet';
@@ -37,7 +37,7 @@ async function loadStaff(id: string): Promise<Result<Staff>> {
 }
 
 export function StaffRoute(): ReactNode {
-  const { id, name } = useVenue(({ id, name }) => ({ id, name }));
+  const { id, name } = useVenueFields('id', 'name');
   const { data, error, reload } = useFocusLoad(
     useCallback(() => loadStaff(id), [id]),
     REFRESH_MS,
@@ -49,8 +49,7 @@ export function StaffRoute(): ReactNode {
   );
   return (
     <Screen wide label={name} title="Staff" actions={invite}>
-      {!data && error && <ErrorState error={error} onRetry={reload} />}
-      {!data && !error && <LoadingState />}
+      {!data && <NotLoaded error={error} onRetry={reload} />}
       {data && <Refusal error={error} />}
       {data && (
         <Panes
@@ -83,9 +82,7 @@ export function StaffRoute(): ReactNode {
           }
         />
       )}
-      {inviting && (
-        <InviteSheet venueId={id} onCreated={reload} onClose={() => setInviting(false)} />
-      )}
+      {inviting && <InviteSheet onCreated={reload} onClose={() => setInviting(false)} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { CHARACTER_WIDTH, Prose } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { useTextScale } from '@/platform/text-scale';
 import { useTabs } from './use-tabs';
 
@@ -23,7 +23,7 @@ function useLabelSize(labels: string[]): number {
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   const current = state.routes[state.index]?.name;
   const shown = useTabs();
   const fontSize = useLabelSize(shown.map(({ label }) => label));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { useAction } from '@/hooks/use-action';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 
@@ -10,8 +10,7 @@ interface BoardKeySheetProps {
 }
 
 export function BoardKeySheet({ onClose }: BoardKeySheetProps): ReactNode {
-  const { venue } = useOpenVenue();
-  const id = useVenue((current) => current.id);
+  const { id, venue } = useOpenVenue();
   const renew = useAction(
     () => api.changeBoardKey({ id }),
     (renewed) => {

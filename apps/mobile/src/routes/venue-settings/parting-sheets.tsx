@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Field } from '@/components/field';
 import { type Action, useAction } from '@/hooks/use-action';
 import { useFocusLoad } from '@/hooks/use-focus-load';
-import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
+import { useOpenVenue, usePresses, useVenue, useVenueFields } from '@/hooks/use-venue';
 import { account, api, venueList } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 import { UnsentPresses } from '@/routes/account/unsent-presses';
@@ -23,8 +23,7 @@ function useParting(
   call: (params: { id: string }) => Promise<Result<object>>,
   doneMessage: string,
 ): Action<[], object> {
-  const { venue } = useOpenVenue();
-  const id = useVenue((current) => current.id);
+  const { id, venue } = useOpenVenue();
   return useAction(
     () => call({ id }),
     () => {
@@ -37,14 +36,14 @@ function useParting(
 }
 
 function OwnProWarning(): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   const userId = useStore(account, ({ user }) => user?.userId);
   const { data } = useFocusLoad(useCallback(() => api.listMembers({ id }), [id]));
   return data && userId && <ProWarning proUserIds={data.proUserIds} userId={userId} />;
 }
 
 export function LeaveVenueSheet({ onClose }: PartingSheetProps): ReactNode {
-  const { name, role } = useVenue(({ name, role }) => ({ name, role }));
+  const { name, role } = useVenueFields('name', 'role');
   const pending = usePresses((presses) => presses.pending.length);
   const leave = useParting(api.leaveVenue, `You have left ${name}`);
   return (

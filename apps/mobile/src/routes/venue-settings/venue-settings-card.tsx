@@ -3,19 +3,15 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Card, Divider } from '@/components/card';
 import { LinkRow } from '@/components/link-row';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { planNames } from '@/routes/plan/plans';
 import { BoardKeySheet } from './board-key-sheet';
 import { DeleteVenueSheet, LeaveVenueSheet } from './parting-sheets';
 
 export function VenueSettingsCard(): ReactNode {
-  const { id, isAdmin, plan, maxCapacity } = useVenue(({ id, role, plan, maxCapacity }) => ({
-    id,
-    isAdmin: role === 'admin',
-    plan,
-    maxCapacity,
-  }));
+  const { id, role, plan, maxCapacity } = useVenueFields('id', 'role', 'plan', 'maxCapacity');
+  const isAdmin = role === 'admin';
   const [sheet, setSheet] = useState<'board' | 'leave' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
   return (

@@ -6,14 +6,12 @@ import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { useAction } from '@/hooks/use-action';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
-import { api, device } from '@/lib/stores';
+import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 
 /** The name that other devices see for this one's door. */
 export function DoorNameField(): ReactNode {
-  const { venue } = useOpenVenue();
-  const { deviceId } = device.getState();
-  const id = useVenue((current) => current.id);
+  const { id, deviceId, venue } = useOpenVenue();
   const saved = useVenue(({ doors }) => doors.find((door) => door.deviceId === deviceId)?.name);
   const [draft, setDraft] = useState<string | null>(null);
   const rename = useAction(

@@ -1,7 +1,7 @@
 import { Stack, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { SignedIn } from '@/components/signed-in';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { venueList } from '@/lib/stores';
 import { VenueProvider } from './venue-provider';
 
@@ -9,7 +9,7 @@ export function VenueLayout(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <SignedIn venueId={id}>
-      <VenueProvider venueId={id}>
+      <VenueProvider key={id} venueId={id}>
         <VenueScreens />
       </VenueProvider>
     </SignedIn>
@@ -18,7 +18,7 @@ export function VenueLayout(): ReactNode {
 
 /** Drawn only for a venue that did open, so a wrong link never becomes the one to start with. */
 function VenueScreens(): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   useFocusEffect(
     useCallback(() => {
       venueList.setState({ lastVenueId: id });

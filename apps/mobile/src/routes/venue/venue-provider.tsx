@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/states';
+import { EmptyState, NotLoaded } from '@/components/states';
 import { usePass } from '@/hooks/use-account';
 import { VenueContext } from '@/hooks/use-venue';
 import { venueHub, venueList } from '@/lib/stores';
@@ -14,12 +14,8 @@ interface VenueProviderProps {
   children: ReactNode;
 }
 
-/** Keeps a venue live, and shows its children from the moment that there is one to show. */
-export function VenueProvider(props: VenueProviderProps): ReactNode {
-  return <OpenedVenue key={props.venueId} {...props} />;
-}
-
-function OpenedVenue({ venueId, children }: VenueProviderProps): ReactNode {
+/** Keeps one venue live, and shows its children from the moment that there is one to show. */
+export function VenueProvider({ venueId, children }: VenueProviderProps): ReactNode {
   const [open] = useState(() => {
     const listed = venueList.getState().venues?.find(({ id }) => id === venueId);
     return venueHub().open(venueId, listed);
@@ -55,8 +51,7 @@ function OpenedVenue({ venueId, children }: VenueProviderProps): ReactNode {
           <Button label="Back to venues" variant="primary" onPress={leave} />
         </EmptyState>
       )}
-      {!removed && error && <ErrorState error={error} onRetry={open.venue.refresh} />}
-      {!removed && !error && <LoadingState />}
+      {!removed && <NotLoaded error={error} onRetry={open.venue.refresh} />}
     </Screen>
   );
 }

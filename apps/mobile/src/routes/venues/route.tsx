@@ -9,7 +9,7 @@ import { LinkRow } from '@/components/link-row';
 import { Panes } from '@/components/panes';
 import { Screen } from '@/components/screen';
 import { SignedIn } from '@/components/signed-in';
-import { EmptyState, ErrorState, LoadingState } from '@/components/states';
+import { EmptyState, NotLoaded } from '@/components/states';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { venueList } from '@/lib/stores';
 import { AccountCard } from '@/routes/account/account-card';
@@ -37,7 +37,7 @@ function VenueCards(): ReactNode {
   const { error, reload } = useFocusLoad(venueList.refresh, REFRESH_MS);
   const { venues, removed } = useStore(venueList);
 
-  if (!venues) return error ? <ErrorState error={error} onRetry={reload} /> : <LoadingState />;
+  if (!venues) return <NotLoaded error={error} onRetry={reload} />;
   return (
     <>
       {removed.length > 0 && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { ErrorState, LoadingState } from '@/components/states';
+import { NotLoaded } from '@/components/states';
 import type { Loaded } from '@/hooks/use-focus-load';
 import { PlanRefusal } from './plan-notice';
 
@@ -16,8 +16,7 @@ interface AnswerProps<Data> {
 export function Answer<Data>({ to, secondary, children }: AnswerProps<Data>): ReactNode {
   const { data, error, reload } = to;
   if (error?.code === 'plan_limit') return <PlanRefusal error={error} />;
-  if (!data && error) return <ErrorState error={error} onRetry={reload} />;
-  if (!data) return <LoadingState />;
+  if (!data) return <NotLoaded error={error} onRetry={reload} />;
   return (
     <>
       {error && !secondary && (

@@ -9,7 +9,7 @@ export interface Room {
   lineHeight: number;
 }
 
-export const usualLetter = { letterWidth: 7.2, lineHeight: 16 };
+const usualLetter = { letterWidth: 7.2, lineHeight: 16 };
 const narrowestCard = 254;
 const probe = '0000000000';
 

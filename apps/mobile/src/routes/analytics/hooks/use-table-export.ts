@@ -1,7 +1,7 @@
 import type { SortedFileQuery } from '@vqc/models';
 import type { Action } from '@/hooks/use-action';
 import { useCsvExport } from '@/hooks/use-csv-export';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 
 const calls = {
@@ -18,7 +18,7 @@ function fileName(table: Table, { from, to }: SortedFileQuery): string {
 
 /** Exports one of the open venue's tables, with times that a spreadsheet can sort and chart. */
 export function useTableExport(): Action<[Table, SortedFileQuery], string> {
-  const { id, plan } = useVenue(({ id, plan }) => ({ id, plan }));
+  const { id, plan } = useVenueFields('id', 'plan');
   const csv = useCsvExport();
   return {
     ...csv,

@@ -3,7 +3,7 @@ import { LinkRow } from '@/components/link-row';
 import { Pager } from '@/components/pager';
 import { Sheet } from '@/components/sheet';
 import { Prose } from '@/components/text';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { Answer } from '../components/answer';
 import { useHistory } from '../hooks/use-history';
@@ -24,7 +24,7 @@ export function CompareSheet({
   onChoose,
   onClose,
 }: CompareSheetProps): ReactNode {
-  const { id, timeZone } = useVenue(({ id, timeZone }) => ({ id, timeZone }));
+  const { id, timeZone } = useVenueFields('id', 'timeZone');
   const [offset, setOffset] = useState(0);
   const page = useHistory(
     useCallback(() => api.listSessions({ id }, { offset, limit, without: 'quiet' }), [id, offset]),

@@ -8,7 +8,7 @@ import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useOpenVenue, useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { formatMoment } from '../wording';
 import { formatCorrection } from './tables';
@@ -20,7 +20,7 @@ interface StrikeSheetProps {
 
 export function StrikeSheet({ recounts, onClose }: StrikeSheetProps): ReactNode {
   const { venue } = useOpenVenue();
-  const { id, timeZone } = useVenue(({ id, timeZone }) => ({ id, timeZone }));
+  const { id, timeZone } = useVenueFields('id', 'timeZone');
   const [chosen, setChosen] = useState<Correction>();
   const [reason, setReason] = useState('');
   const strike = useAction(api.strikeRecount, () => {

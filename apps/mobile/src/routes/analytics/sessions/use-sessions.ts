@@ -2,7 +2,7 @@ import type { ListedSession, RangeQuery, SessionPage, SessionSummary } from '@vq
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Loaded } from '@/hooks/use-focus-load';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { useHistory } from '../hooks/use-history';
 import type { Sorting } from './ranges';
@@ -33,7 +33,7 @@ export interface Sessions {
 }
 
 export function useSessions({ from, to }: RangeQuery, { sort, order }: Sorting): Sessions {
-  const { id, plan } = useVenue(({ id, plan }) => ({ id, plan }));
+  const { id, plan } = useVenueFields('id', 'plan');
   const bars = useWindowDimensions().width < phoneWidth ? 40 : 72;
   const range = [from, to, plan].join();
   const [picked, setPicked] = useScoped<ListedSession>(range);

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Prose } from '@/components/text';
 import { useColors } from '@/hooks/use-colors';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { marksPerLabel } from '../charts/axes';
 import { Legend } from '../charts/legend';
@@ -13,7 +13,7 @@ import { Answer } from '../components/answer';
 import { Measured } from '../components/measured';
 import { Table } from '../components/table';
 import { useHistory } from '../hooks/use-history';
-import { formatShortDay, weekdayNames } from '../wording';
+import { formatHour, formatShortDay, weekdayNames } from '../wording';
 
 const label = 'How full, by weekday and hour';
 const weekdays = weekdayNames.map((name, index) => ({
@@ -22,10 +22,6 @@ const weekdays = weekdayNames.map((name, index) => ({
 }));
 /** In letters: a weekday's name, and a gap. */
 const nameWidth = 4;
-
-function formatHour(hour: number): string {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
 
 interface Grid {
   /** Every hour from the first that was counted to the last, in the order of the venue's day. */
@@ -111,7 +107,7 @@ function Figures({ hours, percentAt }: Grid): ReactNode {
 }
 
 export function WeekCard({ from, to }: RangeQuery): ReactNode {
-  const { id, dayStartHour } = useVenue(({ id, dayStartHour }) => ({ id, dayStartHour }));
+  const { id, dayStartHour } = useVenueFields('id', 'dayStartHour');
   const load = useCallback(() => api.getWeekPattern({ id }, { from, to }), [id, from, to]);
   const pattern = useHistory(load);
   const [tableShown, setTableShown] = useState(false);

@@ -6,7 +6,7 @@ import { Card } from '@/components/card';
 import { Pager } from '@/components/pager';
 import { EmptyState } from '@/components/states';
 import { Prose } from '@/components/text';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { Answer } from '../components/answer';
 import { type Column, Table } from '../components/table';
@@ -28,7 +28,7 @@ interface EventTableProps {
 }
 
 export function EventTable({ day, live }: EventTableProps): ReactNode {
-  const { id, timeZone } = useVenue(({ id, timeZone }) => ({ id, timeZone }));
+  const { id, timeZone } = useVenueFields('id', 'timeZone');
   const [offset, setOffset] = useState(0);
   const load = useCallback(
     () => api.listEvents({ id }, { date: day, offset, limit }),

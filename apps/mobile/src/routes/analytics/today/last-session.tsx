@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback } from 'react';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { SessionLink } from '../components/session-link';
 import { useHistory } from '../hooks/use-history';
@@ -10,7 +10,7 @@ interface LastSessionProps {
 
 /** The morning after, today is empty, and whoever opens Analytics has come for last night. */
 export function LastSession({ today }: LastSessionProps): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   const load = useCallback(() => api.listSessions({ id }, { limit: 1, without: 'quiet' }), [id]);
   const session = useHistory(load).data?.sessions[0];
   return session && <SessionLink label="Last session" session={session} today={today} />;

@@ -2,7 +2,7 @@ import type { Analytics, Period } from '@vqc/models';
 import { formatCount, formatDay } from '@vqc/ui/format';
 import { type ReactNode, useCallback } from 'react';
 import { Card } from '@/components/card';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { OccupancyCard } from '../charts/occupancy-card';
 import { Answer } from '../components/answer';
@@ -12,7 +12,7 @@ import { periodsPerPage, periodTable } from '../components/period-table';
 import { HistoryLimit } from '../components/plan-notice';
 import { Stats } from '../components/stats';
 import { useHistory } from '../hooks/use-history';
-import { formatClock } from '../wording';
+import { formatClock, formatHour } from '../wording';
 import { DayPicker, type DayPickerProps } from './day-picker';
 import { EventTable } from './event-table';
 import { LastSession } from './last-session';
@@ -26,14 +26,10 @@ function hoursWithPeaks({ hours, occupancy }: Analytics): Period[] {
 }
 
 export function TodayTab({ day, today, onPick }: DayPickerProps): ReactNode {
-  const { id, timeZone, dayStartHour } = useVenue(({ id, timeZone, dayStartHour }) => ({
-    id,
-    timeZone,
-    dayStartHour,
-  }));
+  const { id, timeZone, dayStartHour } = useVenueFields('id', 'timeZone', 'dayStartHour');
   const load = useCallback(() => api.getAnalytics({ id }, { from: day, to: day }), [id, day]);
   const analytics = useHistory(load, { live: day === today });
-  const dayName = `${formatDay(day, 'UTC')} · from ${String(dayStartHour).padStart(2, '0')}:00, ${timeZone}`;
+  const dayName = `${formatDay(day, 'UTC')} · from ${formatHour(dayStartHour)}, ${timeZone}`;
 
   return (
     <>

@@ -9,7 +9,7 @@ import { Badge } from '@/components/badge';
 import { IconButton } from '@/components/button';
 import { Heading, Prose } from '@/components/text';
 import { usePass } from '@/hooks/use-account';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenue, useVenueFields } from '@/hooks/use-venue';
 import { useSync } from '../hooks/use-sync';
 
 const syncWords: Record<Connection, string> = {
@@ -20,8 +20,7 @@ const syncWords: Record<Connection, string> = {
 };
 
 export function CounterHeader(): ReactNode {
-  const name = useVenue((venue) => venue.name);
-  const waiting = useVenue((venue) => venue.waiting);
+  const { name, waiting } = useVenueFields('name', 'waiting');
   const accepting = useVenue((venue) => joinRefusal(venue) === null);
   const turnsAway = useVenue((venue) => !venue.queueOpen && venue.present >= venue.maxCapacity);
   const pass = usePass();

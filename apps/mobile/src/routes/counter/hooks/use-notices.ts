@@ -1,5 +1,6 @@
 import { onSuccess } from '@vqc/api';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@vqc/models/limits';
+import { isWalkedPast } from '@vqc/rules';
 import { formatCount, formatQuantity, formatTime } from '@vqc/ui/format';
 import type { IconName } from '@vqc/ui/icons';
 import { router } from 'expo-router';
@@ -8,8 +9,9 @@ import { usePass } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-now';
 import { useSilentDoors } from '@/hooks/use-silent-doors';
-import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
-import { api, device } from '@/lib/stores';
+import { useOpenVenue, usePresses, useVenue, useVenueFields } from '@/hooks/use-venue';
+import { venuePath } from '@/lib/paths';
+import { api } from '@/lib/stores';
 import { toastFailure } from '@/lib/toast';
 import { useIsCurrent, useSync } from './use-sync';
 
@@ -66,17 +68,12 @@ function useDeviceNotices(): Notice[] {
 
 /** Reasons to doubt the count. */
 function useCountNotices(onReviewOffer: () => void): Notice[] {
-  const { venue, presses } = useOpenVenue();
-  const { id, offeredExits, pausedAt } = useVenue(({ id, offeredExits, pausedAt }) => ({
-    id,
-    offeredExits,
-    pausedAt,
-  }));
+  const { id, deviceId: ownId, venue, presses } = useOpenVenue();
+  const { offeredExits, pausedAt } = useVenueFields('offeredExits', 'pausedAt');
   const silentDoors = useSilentDoors();
   const newNight = useAction(async (start: boolean) => {
     await presses.flush();
-    const { deviceId } = device.getState();
-    return toastFailure(api.answerNewNight({ id }, { start, deviceId }));
+    return toastFailure(api.answerNewNight({ id }, { start, deviceId: ownId }));
   }, venue.takeCount);
 
   const notices: Notice[] = [];
@@ -124,21 +121,16 @@ function useRefusalNotices(): Notice[] {
 }
 
 function useLineNotices(): Notice[] {
-  const { venue } = useOpenVenue();
-  const { id, isAdmin, isWalkedPast, hasBurst } = useVenue((current) => ({
-    id: current.id,
+  const { id, venue } = useOpenVenue();
+  const { isAdmin, walkedPast, hasBurst } = useVenue((current) => ({
     isAdmin: current.role === 'admin',
-    isWalkedPast:
-      current.queueOpen &&
-      !current.queueBelowCapacity &&
-      current.waiting > 0 &&
-      current.present < current.maxCapacity,
+    walkedPast: isWalkedPast(current),
     // A copy stored by an earlier release has no such list.
     hasBurst: current.waiting > 0 && current.burstIds?.length > 0,
   }));
 
   const notices: Notice[] = [];
-  if (isWalkedPast) {
+  if (walkedPast) {
     const onPress = (): unknown =>
       toastFailure(
         onSuccess(api.changeVenue({ id }, { queueBelowCapacity: true }), venue.takeSettings),
@@ -151,7 +143,7 @@ function useLineNotices(): Notice[] {
     });
   }
   if (isAdmin && hasBurst) {
-    const onPress = (): void => router.navigate(`/venues/${id}/queue`);
+    const onPress = (): void => router.navigate(venuePath(id, 'queue'));
     const action = { icon: 'forward', label: 'Review joins', onPress } as const;
     notices.push({ key: 'burst', tone: 'wait', message: 'Many joins from one network', action });
   }

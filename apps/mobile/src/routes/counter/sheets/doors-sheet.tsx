@@ -15,7 +15,7 @@ import { Prose } from '@/components/text';
 import { useFocusLoad } from '@/hooks/use-focus-load';
 import { silenceOf } from '@/hooks/use-silent-doors';
 import { useOpenVenue, useVenue } from '@/hooks/use-venue';
-import { api, device } from '@/lib/stores';
+import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 import { DoorNameField } from '@/routes/venue/door-name-field';
 import { useCorrection } from '../hooks/use-correction';
@@ -29,9 +29,7 @@ interface DoorsSheetProps {
 }
 
 export function DoorsSheet({ onClose }: DoorsSheetProps): ReactNode {
-  const { venue } = useOpenVenue();
-  const { deviceId } = device.getState();
-  const id = useVenue((current) => current.id);
+  const { id, deviceId, venue } = useOpenVenue();
   const doors = useVenue((current) => current.doors);
   const heardAt = useStore(venue, (state) => state.heardAt);
   const isCurrent = useIsCurrent();

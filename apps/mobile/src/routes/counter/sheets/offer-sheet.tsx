@@ -5,7 +5,7 @@ import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
 import { Prose } from '@/components/text';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
-import { api, device } from '@/lib/stores';
+import { api } from '@/lib/stores';
 import { useCorrection } from '../hooks/use-correction';
 import { Figures } from './figures';
 
@@ -14,15 +14,13 @@ interface OfferSheetProps {
 }
 
 export function OfferSheet({ onClose }: OfferSheetProps): ReactNode {
-  const { venue } = useOpenVenue();
-  const venueId = useVenue(({ id }) => id);
+  const { id: venueId, deviceId, venue } = useOpenVenue();
   const exits = useVenue(({ offeredExits }) => offeredExits);
   const pastExits = useVenue(({ offeredPastExits = 0 }) => offeredPastExits);
   const present = usePresses((state) => state.present);
   const settle = useCorrection(
     'Your answer',
-    ({ id }, apply: boolean) =>
-      api.settleExits({ id: venueId }, { id, apply, deviceId: device.getState().deviceId }),
+    ({ id }, apply: boolean) => api.settleExits({ id: venueId }, { id, apply, deviceId }),
     venue.takeCount,
   );
 

@@ -6,7 +6,7 @@ import { Banner } from '@/components/banner';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Field } from '@/components/field';
 import { useOpenVenue, usePresses, useVenue } from '@/hooks/use-venue';
-import { api, device } from '@/lib/stores';
+import { api } from '@/lib/stores';
 import { useCorrection } from '../hooks/use-correction';
 
 const { min, max } = BOUNDS.recount;
@@ -19,8 +19,7 @@ interface RecountSheetProps {
 }
 
 export function RecountSheet({ onClose }: RecountSheetProps): ReactNode {
-  const { venue } = useOpenVenue();
-  const venueId = useVenue(({ id }) => id);
+  const { id, deviceId, venue } = useOpenVenue();
   const maxCapacity = useVenue((current) => current.maxCapacity);
   const shown = usePresses(({ present }) => present);
   const [typed, setTyped] = useState('');
@@ -30,11 +29,7 @@ export function RecountSheet({ onClose }: RecountSheetProps): ReactNode {
   const isDoubted = present !== null && present === doubted;
   const recount = useCorrection(
     'The head count',
-    (attempt, inside: number) =>
-      api.recount(
-        { id: venueId },
-        { ...attempt, present: inside, deviceId: device.getState().deviceId },
-      ),
+    (attempt, inside: number) => api.recount({ id }, { ...attempt, present: inside, deviceId }),
     (count) => {
       venue.takeCount(count);
       onClose();

@@ -18,8 +18,7 @@ interface ResetSheetProps {
 }
 
 export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
-  const { venue } = useOpenVenue();
-  const venueId = useVenue(({ id }) => id);
+  const { id, venue } = useOpenVenue();
   const waiting = useVenue((current) => current.waiting);
   const [present, entries] = usePresses((state) => [state.present, state.entries] as const);
   const silentDoors = useSilentDoors();
@@ -30,12 +29,12 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactNode {
       current.role === 'admin' && (current.queueOpen || current.waiting + current.calledPeople > 0),
   );
   const [endsLine, setEndsLine] = useState(false);
-  const [line] = useState(() => createLineActions(api, venueId));
+  const [line] = useState(() => createLineActions(api, id));
 
   async function send(attempt: Attempt): Promise<Result<string>> {
     const [lineError] = endsLine ? await line.end() : [];
     if (lineError) return [lineError, null];
-    const [error] = await api.reset({ id: venueId }, { ...attempt, sessionId });
+    const [error] = await api.reset({ id }, { ...attempt, sessionId });
     if (error && error.code !== 'session_ended') return [error, null];
     await venue.refresh();
     return [null, error ? 'Another door has just reset the counter' : 'Session saved to Analytics'];

@@ -1,4 +1,4 @@
-import { arrivalWindow, directionOf, mayRunLate, ticketStage } from '@vqc/rules';
+import { arrivalWindow, mayRunLate, ticketStage } from '@vqc/rules';
 import type { HeldTicket } from '@vqc/stores/guest/guest';
 import type { TicketStore } from '@vqc/stores/guest/ticket';
 import { canTurnOnAlerts, mustStayOpen, type TicketState } from '@vqc/stores/guest/ticket-state';
@@ -17,8 +17,8 @@ import { type ReactNode, useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Badge } from '@/components/badge';
-import { Button, IconButton } from '@/components/button';
-import { goBack } from '@/components/header';
+import { Button } from '@/components/button';
+import { BackButton } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { Heading, Prose } from '@/components/text';
 import { useKeepAwake } from '@/hooks/use-keep-awake';
@@ -70,11 +70,7 @@ export function LiveTicket({ store, state, held }: LiveTicketProps): ReactNode {
         {(!waiting || (keepOpen && !times.lookAgainBy)) && <StayAwake />}
         <View className="gap-3">
           <View className="flex-row flex-wrap items-center justify-end gap-3">
-            <IconButton
-              icon={directionOf(words.lang) === 'rtl' ? 'forward' : 'back'}
-              label={words.back()}
-              onPress={() => goBack('/')}
-            />
+            <BackButton fallback="/" />
             <Heading
               level={1}
               numberOfLines={2}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { BAR_GROWTH, Prose, TextGrowth } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { venuePath } from '@/lib/paths';
 import { CallButton } from './call-button';
 
@@ -15,7 +15,7 @@ interface DockProps {
 
 /** The door's main actions, under the thumb. Whatever comes and goes sits above them. */
 export function Dock({ warns, children }: DockProps): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   return (
     <TextGrowth value={BAR_GROWTH}>
       {children}

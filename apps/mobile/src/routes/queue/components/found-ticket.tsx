@@ -1,8 +1,8 @@
 import { formatDayAndTime, formatTicketNumber } from '@vqc/ui/format';
 import { type ReactNode, useCallback } from 'react';
-import { ErrorState, LoadingState } from '@/components/states';
+import { NotLoaded } from '@/components/states';
 import { Prose } from '@/components/text';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { useTonightSince } from '@/routes/scan/use-tonight-since';
 import { useFollowedLoad } from '../use-followed-load';
@@ -17,14 +17,13 @@ interface FoundTicketProps {
 
 /** Asks the server, so it also finds tickets that have ended or are far down the line. */
 export function FoundTicket({ number, onDone }: FoundTicketProps): ReactNode {
-  const { id, timeZone } = useVenue(({ id, timeZone }) => ({ id, timeZone }));
+  const { id, timeZone } = useVenueFields('id', 'timeZone');
   const tonightSince = useTonightSince();
   const { data, error, reload } = useFollowedLoad(
     useCallback(() => api.listTickets({ id }, { number, limit: 1 }), [id, number]),
     REST_MS,
   );
-  if (error) return <ErrorState error={error} onRetry={reload} />;
-  if (!data) return <LoadingState label="Looking" />;
+  if (error || !data) return <NotLoaded error={error} onRetry={reload} label="Looking" />;
 
   // Numbers restart with each session. The newest ticket is the one that holds this one now.
   const [ticket] = data.tickets;

@@ -7,7 +7,7 @@ import { Refusal } from '@/components/refusal';
 import { Sheet } from '@/components/sheet';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { useOpenLine } from '../use-line';
 import type { StepProps } from './line-confirmations';
 
@@ -16,7 +16,7 @@ const LONGEST = BOUNDS.lineNotice.max;
 export function HoldSheet({ onDone, onCancel }: StepProps): ReactNode {
   const { changeHold } = useOpenLine().actions;
   // As it was on opening: if another door holds the line too, Hold must not turn into Resume.
-  const [{ held, notice }] = useState(useVenue(({ held, notice }) => ({ held, notice })));
+  const [{ held, notice }] = useState(useVenueFields('held', 'notice'));
   const [typed, setTyped] = useState(notice ?? '');
   const hold = useAction(changeHold, onDone);
   const post = useAction(changeHold, onDone);

@@ -6,7 +6,7 @@ import { QrCode } from '@/components/qr-code';
 import { ReachNotice } from '@/components/reach-notice';
 import { Sheet } from '@/components/sheet';
 import { Figure, Label, Prose } from '@/components/text';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
 
 interface JoinSheetProps {
@@ -14,8 +14,11 @@ interface JoinSheetProps {
 }
 
 export function JoinSheet({ onClose }: JoinSheetProps): ReactNode {
-  const { joinCode, joinUrl, posterUrl, boardUrl } = useVenue(
-    ({ joinCode, joinUrl, posterUrl, boardUrl }) => ({ joinCode, joinUrl, posterUrl, boardUrl }),
+  const { joinCode, joinUrl, posterUrl, boardUrl } = useVenueFields(
+    'joinCode',
+    'joinUrl',
+    'posterUrl',
+    'boardUrl',
   );
   return (
     <Sheet title="Scan to join" onClose={onClose}>

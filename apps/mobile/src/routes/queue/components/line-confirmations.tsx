@@ -2,7 +2,7 @@ import { formatQuantity } from '@vqc/ui/format';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { useAction } from '@/hooks/use-action';
-import { useOpenVenue, useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { showToast } from '@/lib/toast';
 import { useOpenLine } from '../use-line';
@@ -14,8 +14,7 @@ export interface StepProps {
 }
 
 export function NewCodeSheet({ onDone, onCancel }: StepProps): ReactNode {
-  const { venue } = useOpenVenue();
-  const id = useVenue((current) => current.id);
+  const { id, venue } = useOpenVenue();
   const change = useAction(
     () => api.changeJoinCode({ id }),
     (changed) => {

@@ -4,7 +4,7 @@ import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { DISPLAY_GROWTH, Figure, Label, Prose } from '@/components/text';
 import type { Tone } from '@/components/tone';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenue, useVenueFields } from '@/hooks/use-venue';
 import { QueueStatusContext } from '../use-queue-status';
 
 interface LineFigureProps {
@@ -35,17 +35,11 @@ function Forecast(): ReactNode {
 }
 
 export function LineFigures(): ReactNode {
-  const { waiting, calledPeople, present, maxCapacity } = useVenue(
-    ({ waiting, calledPeople, present, maxCapacity }) => ({
-      waiting,
-      calledPeople,
-      present,
-      maxCapacity,
-    }),
-  );
+  const venue = useVenueFields('waiting', 'calledPeople', 'present', 'maxCapacity', 'callAhead');
+  const { waiting, calledPeople, present, maxCapacity } = venue;
   const room = roomLeft(maxCapacity, present, calledPeople);
   // Calling ahead is meant to call more people than there is room for.
-  const isShort = useVenue(({ callAhead }) => (callAhead ? present > maxCapacity : room < 0));
+  const isShort = venue.callAhead ? present > maxCapacity : room < 0;
   // No-break spaces keep each figure beside its word.
   const sum = [
     `${formatCount(maxCapacity)}\u00a0capacity`,

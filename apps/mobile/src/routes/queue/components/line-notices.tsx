@@ -1,10 +1,11 @@
+import { isWalkedPast } from '@vqc/rules';
 import { formatCount, formatTicketNumber } from '@vqc/ui/format';
 import { type ReactNode, use } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { useAction } from '@/hooks/use-action';
 import { useSilentDoors } from '@/hooks/use-silent-doors';
-import { useConnection, useVenue } from '@/hooks/use-venue';
+import { useConnection, useVenue, useVenueFields } from '@/hooks/use-venue';
 import { toastFailure } from '@/lib/toast';
 import { useOpenLine, useQueueScreen } from '../use-line';
 import { QueueStatusContext } from '../use-queue-status';
@@ -13,7 +14,7 @@ import { BurstNotices } from './burst-notices';
 
 function HoldNotices(): ReactNode {
   const { changeHold } = useOpenLine().actions;
-  const { held, notice } = useVenue(({ held, notice }) => ({ held, notice }));
+  const { held, notice } = useVenueFields('held', 'notice');
   const resume = useAction(() => toastFailure(changeHold({ held: false })));
   const clear = useAction(() => toastFailure(changeHold({ notice: null })));
   return (
@@ -79,11 +80,11 @@ function CallingNotice(): ReactNode {
 function GateNotice(): ReactNode {
   const settings = useSettings();
   const { openSheet } = useQueueScreen();
-  const { isAdmin, open, gateChosen, bypassed } = useVenue((venue) => ({
+  const { isAdmin, open, gateChosen, walkedPast } = useVenue((venue) => ({
     isAdmin: venue.role === 'admin',
     open: venue.queueOpen,
     gateChosen: venue.gateChosen,
-    bypassed: venue.waiting > 0 && !venue.queueBelowCapacity && venue.present < venue.maxCapacity,
+    walkedPast: isWalkedPast(venue),
   }));
 
   if (!open && !isAdmin) {
@@ -100,7 +101,7 @@ function GateNotice(): ReactNode {
       </Banner>
     );
   }
-  if (!bypassed || !isAdmin) return null;
+  if (!walkedPast || !isAdmin) return null;
   return (
     <Banner
       tone="wait"

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/sheet';
 import { Stepper } from '@/components/stepper';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { useOpenLine } from '../use-line';
 import { PaperSlip } from './paper-slip';
 
@@ -24,10 +24,7 @@ interface PaperSheetProps {
 
 export function PaperSheet({ onClose }: PaperSheetProps): ReactNode {
   const { actions } = useOpenLine();
-  const { maxPartySize, timeZone } = useVenue(({ maxPartySize, timeZone }) => ({
-    maxPartySize,
-    timeZone,
-  }));
+  const { maxPartySize, timeZone } = useVenueFields('maxPartySize', 'timeZone');
   const [chosenSize, setChosenSize] = useState(1);
   const [ticket, setTicket] = useState<Ticket | null>(null);
   const partySize = Math.min(chosenSize, maxPartySize);

@@ -8,7 +8,7 @@ import { Field } from '@/components/field';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useFocusLoad } from '@/hooks/use-focus-load';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { parseTicketNumber } from '@/lib/ticket-number';
 import { useOpenLine } from '../use-line';
@@ -17,7 +17,7 @@ import type { StepProps } from './line-confirmations';
 
 export function RemoveSheet({ onDone, onCancel }: StepProps): ReactNode {
   const { store, actions } = useOpenLine();
-  const venue = useVenue(({ id, waiting, version }) => ({ id, waiting, version }));
+  const venue = useVenueFields('id', 'waiting', 'version');
   const [places] = useState(() => pinPlaces(api, venue, store.getState().waiting));
   const [typed, setTyped] = useState({ from: '', to: '' });
   const [tried, setTried] = useState(false);

@@ -7,7 +7,7 @@ import { LinkRow } from '@/components/link-row';
 import { Sheet } from '@/components/sheet';
 import { Stepper } from '@/components/stepper';
 import { Toggle } from '@/components/toggle';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { useOpenLine } from '../use-line';
 import { useSettings } from '../use-settings';
 import { CapSheet } from './cap-sheet';
@@ -22,10 +22,14 @@ interface SettingsSheetProps {
 export function SettingsSheet({ onClose }: SettingsSheetProps): ReactNode {
   const { unsaved, change } = useSettings();
   const { actions } = useOpenLine();
-  const saved = useVenue((venue) => {
-    const { queueOpen, queueBelowCapacity, autoCall, callAhead, maxPartySize, maxWaiting } = venue;
-    return { queueOpen, queueBelowCapacity, autoCall, callAhead, maxPartySize, maxWaiting };
-  });
+  const saved = useVenueFields(
+    'queueOpen',
+    'queueBelowCapacity',
+    'autoCall',
+    'callAhead',
+    'maxPartySize',
+    'maxWaiting',
+  );
   const shown = { ...saved, ...unsaved };
   const [step, setStep] = useState<'hold' | 'cap' | 'remove' | 'code' | 'end' | null>(null);
 

@@ -4,7 +4,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
 import { Heading } from '@/components/text';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { useCallable } from '../use-call';
 import { useLine, useOpenLine, useQueueScreen } from '../use-line';
 import { WaitingRow } from './waiting-row';
@@ -53,7 +53,7 @@ export function WaitingList({ above }: WaitingListProps): ReactNode {
   const { store } = useOpenLine();
   const { openSheet } = useQueueScreen();
   const waiting = useLine((line) => line.waiting);
-  const { groupSize, timeZone } = useVenue(({ groupSize, timeZone }) => ({ groupSize, timeZone }));
+  const { groupSize, timeZone } = useVenueFields('groupSize', 'timeZone');
   const callable = useCallable();
   const nextGroup = callable.slice(0, groupSize);
   const [headerHeight, measureHeader] = useHeight(0);

@@ -8,7 +8,7 @@ import { Segmented } from '@/components/segmented';
 import { Sheet } from '@/components/sheet';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useVenue } from '@/hooks/use-venue';
+import { useVenueFields } from '@/hooks/use-venue';
 import { share } from '@/lib/share';
 import { api } from '@/lib/stores';
 import { inviteMessage } from '../invite-message';
@@ -20,17 +20,16 @@ const roleOptions = (['staff', 'admin'] as const).map((value) => ({
 }));
 
 interface InviteSheetProps {
-  venueId: string;
   onCreated: () => void;
   onClose: () => void;
 }
 
-export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): ReactNode {
-  const venueName = useVenue(({ name }) => name);
+export function InviteSheet({ onCreated, onClose }: InviteSheetProps): ReactNode {
+  const { id, name: venueName } = useVenueFields('id', 'name');
   const [role, setRole] = useState<Role>('staff');
   const [invite, setInvite] = useState<Invite | null>(null);
   const { run, busy, error } = useAction(
-    () => api.createInvite({ id: venueId }, { role }),
+    () => api.createInvite({ id }, { role }),
     (created) => {
       setInvite(created);
       onCreated();
@@ -44,7 +43,7 @@ export function InviteSheet({ venueId, onCreated, onClose }: InviteSheetProps): 
         <>
           <Segmented label="Role" options={roleOptions} value={role} onChange={setRole} />
           <Prose tone="quiet">{roleAbilities[role]}</Prose>
-          <Refusal error={error} planVenueId={venueId} onLeave={onClose} />
+          <Refusal error={error} planVenueId={id} onLeave={onClose} />
           <Button label="Create invite" variant="primary" busy={busy} onPress={run} />
         </>
       )}

@@ -11,7 +11,7 @@ import { Refusal } from '@/components/refusal';
 import { Segmented } from '@/components/segmented';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 
 const kindOptions = PASS_KINDS.map((value) => ({ value, label: passNames[value] }));
@@ -23,7 +23,7 @@ interface PassFormProps {
 }
 
 export function PassForm({ onCreated, onLeave }: PassFormProps): ReactNode {
-  const venueId = useVenue((venue) => venue.id);
+  const { id: venueId } = useOpenVenue();
   const [withId] = useState(createActionIds);
   const [kind, setKind] = useState<PassKind>('door');
   const [name, setName] = useState('');

@@ -8,7 +8,7 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Sheet } from '@/components/sheet';
 import { Prose } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { useVenue } from '@/hooks/use-venue';
+import { useOpenVenue } from '@/hooks/use-venue';
 import { api } from '@/lib/stores';
 import { PassForm } from './pass-form';
 import { PassHandout } from './pass-handout';
@@ -32,7 +32,7 @@ function describe({ kind, code, expiresAt, lastSeenAt }: Pass, now: number): str
 }
 
 export function PassesCard({ passes, now, onChanged }: PassesCardProps): ReactNode {
-  const id = useVenue((venue) => venue.id);
+  const { id } = useOpenVenue();
   const [shown, setShown] = useState<Pass | 'form' | null>(null);
   const [toRemove, setToRemove] = useState<Pass | null>(null);
   const removal = useAction((passId: string) => api.removePass({ id, passId }));
