@@ -6,7 +6,7 @@ import type { Context } from '../domain/context';
 import { LEAST_JUMP_MS } from '../domain/count/clock-watch';
 import { dayStart } from '../domain/curve/clock';
 import { closeCount, nextDayStart } from '../features/counter/day-end';
-import { finishClearing, startEndingLine } from '../features/line/clearing';
+import { endedStretch, finishClearing, startEndingLine } from '../features/line/clearing';
 
 const SETTINGS = ['dailyClose', 'timeZone', 'dayStartHour'] as const;
 
@@ -61,13 +61,7 @@ export async function closeDueDays({ db, writer, now }: Context): Promise<void> 
   for (const { id } of due) {
     const venue = await writer.run(id, (draft) => draft.venue);
     if (!isUnderWay(venue)) continue;
-    const rest = {
-      cause: 'line_ended',
-      firstSeq: 0,
-      lastSeq: venue.lineEndedSeq,
-      version: 0,
-    } as const;
-    await finishClearing(writer, id, { ended: 0, rest });
+    await finishClearing(writer, id, { ended: 0, rest: endedStretch(venue) });
     await writer.run(id, (draft) => schedule(draft, draft.venue.closedAt));
   }
 }

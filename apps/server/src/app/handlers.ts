@@ -1,6 +1,7 @@
 import type { CallName } from '@vqc/models';
 import type { Context } from '../domain/context';
-import { type AccountOptions, accountHandlers } from '../features/accounts/handlers';
+import type { SignInCodes } from '../features/accounts/codes';
+import { accountHandlers } from '../features/accounts/handlers';
 import { billingHandlers } from '../features/billing/handlers';
 import type { ReceiptVerifier } from '../features/billing/verifier';
 import type { Handlers } from '../features/call';
@@ -14,7 +15,8 @@ import { venueHandlers } from '../features/venues/handlers';
 import { deleteAccount } from './delete-account';
 import { startDeletingVenue } from './delete-venue';
 
-export interface HandlerOptions extends AccountOptions {
+export interface HandlerOptions {
+  codes: SignInCodes;
   verifier?: ReceiptVerifier;
 }
 
@@ -32,7 +34,7 @@ export function allHandlers(
       await finish();
       return {};
     },
-    ...accountHandlers(context, options),
+    ...accountHandlers(context, options.codes),
     ...venueHandlers(context),
     ...counterHandlers(context),
     ...historyHandlers(context),

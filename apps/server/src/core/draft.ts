@@ -25,7 +25,10 @@ export interface SharedCommit {
 
 export type Command<T> = (draft: Draft) => T | Promise<T>;
 
-type Unversioned<Row> = Omit<Row, 'version'>;
+/** Runs a command on one locked venue. Events in `eventIds` are loaded for it if they exist. */
+export type Write = <T>(command: Command<T>, eventIds?: string[]) => Promise<T>;
+
+export type Unversioned<Row> = Omit<Row, 'version'>;
 
 /**
  * One locked venue during a commit. Its setters change the writer's own copy of the venue and note

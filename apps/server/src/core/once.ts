@@ -1,5 +1,5 @@
 import { venueRows } from '../db/queries';
-import type { Command, Draft } from './draft';
+import type { Command, Draft, Write } from './draft';
 import { Refusal, refused } from './refusals';
 
 type Outcome<T> = { reply: T } | { refusal: ConstructorParameters<typeof Refusal> };
@@ -29,7 +29,7 @@ async function firstOutcome<T>(
 
 /** Runs an action through `write` unless its id has been seen, and gives the same outcome either way. */
 export async function once<T>(
-  write: <Answer>(command: Command<Answer>) => Promise<Answer>,
+  write: Write,
   kind: string,
   actionId: string | undefined,
   action: Command<T>,

@@ -23,12 +23,10 @@ export class VenueState {
   readonly members = new Map<string, MemberRow>();
   /** By device id. */
   readonly doors = new Map<string, DoorRow>();
+  readonly line = new LiveTickets();
   used = true;
 
-  constructor(
-    whole: Change,
-    readonly line = new LiveTickets(),
-  ) {
+  constructor(whole: Change) {
     this.counter = whole.counter;
     this.venue = whole.venue;
     this.apply(whole);

@@ -3,7 +3,7 @@ import { type Database, RolledBack } from '../db/database';
 import type { CommitScope } from '../db/opening';
 import type { CounterRow, Db } from '../db/tables';
 import { Commit } from './commit';
-import type { Draft } from './draft';
+import type { Command, Draft } from './draft';
 import type { Mirror } from './mirror';
 import { readChange, withLiveTickets } from './read-venue';
 import { Refusal } from './refusals';
@@ -61,11 +61,7 @@ export class Writer {
   ) {}
 
   /** Runs a command on one locked venue. Events in `eventIds` are loaded for it if they exist. */
-  run<T>(
-    venueId: string,
-    command: (draft: Draft) => T | Promise<T>,
-    eventIds: readonly string[] = [],
-  ): Promise<T> {
+  run<T>(venueId: string, command: Command<T>, eventIds: readonly string[] = []): Promise<T> {
     return this.runAcross([venueId], (commit) => command(commit.draft(venueId)), eventIds);
   }
 

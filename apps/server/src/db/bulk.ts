@@ -12,7 +12,6 @@ export function* chunks<Item>(items: readonly Item[], size = ROWS_PER_STATEMENT)
 const KEYS = {
   events: [],
   tickets: [],
-  sessions: [],
   venues: ['id'],
   counters: ['venueId'],
   doors: ['venueId', 'deviceId'],

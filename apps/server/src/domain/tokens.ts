@@ -2,10 +2,10 @@ import { DAY_MS, SECOND_MS } from '@vqc/models/limits';
 import { LRUCache } from 'lru-cache';
 import { nanoid } from 'nanoid';
 import { hashOf } from '../core/secrets';
+import { FOREVER } from '../core/time';
 import type { Writer } from '../core/writer';
 import type { Database } from '../db/database';
 import type { Db, TokenRow } from '../db/tables';
-import { FOREVER } from './access/plans';
 
 /** How long a token lasts without use. */
 const LIFETIME_MS = { user: 90 * DAY_MS, guest: 7 * DAY_MS };

@@ -9,7 +9,7 @@ import type {
   ReplyOf,
   routes,
 } from '@vqc/models';
-import type { Command } from '../core/draft';
+import type { Command, Write } from '../core/draft';
 import type { VenueState } from '../core/venue-state';
 import type { TokenRow } from '../db/tables';
 
@@ -39,7 +39,7 @@ export interface VenueCall extends SignedCall {
   /** Up to date for a GET. Other calls decide on their draft instead. */
   state: VenueState;
   /** Runs a command on the locked venue, and checks the caller's role again there. */
-  write: <T>(command: Command<T>, eventIds?: string[]) => Promise<T>;
+  write: Write;
   /** Like `write`, but with no further effect and the same outcome when the id comes again. */
   act: <T>(id: string | undefined, command: Command<T>) => Promise<T>;
 }

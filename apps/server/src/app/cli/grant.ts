@@ -1,10 +1,9 @@
 import { newEmail } from '@vqc/models';
 import { cleanEmail } from '@vqc/rules';
 import { DateTime } from 'luxon';
-import { iso } from '../../core/time';
+import { FOREVER, iso } from '../../core/time';
 import { openDatabase } from '../../db/open';
 import type { UserRow } from '../../db/tables';
-import { FOREVER } from '../../domain/access/plans';
 import { ensureUser } from '../../features/accounts/users';
 import type { Settings } from '../settings';
 

@@ -41,11 +41,3 @@ export interface PurchaseRow {
   userId: string;
   expiresAt: number;
 }
-
-export interface AccountTables {
-  users: UserRow;
-  signInCodes: SignInCodeRow;
-  signInLinks: SignInLinkRow;
-  tokens: TokenRow;
-  purchases: PurchaseRow;
-}

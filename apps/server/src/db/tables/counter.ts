@@ -88,10 +88,3 @@ export interface EventRow {
   /** It arrived a minute or more after it was made, or after a reset, a recount or its pass's end. */
   late: Bit;
 }
-
-export interface CounterTables {
-  counters: CounterRow;
-  doors: DoorRow;
-  events: EventRow;
-  silences: SilenceRow;
-}

@@ -65,7 +65,3 @@ export interface TicketRow {
   scanEventId: string | null;
   version: number;
 }
-
-export interface LineTables {
-  tickets: TicketRow;
-}

@@ -58,9 +58,3 @@ export interface StrikeRow {
   userId: string;
   reason: string;
 }
-
-export interface SessionTables {
-  sessions: SessionRow;
-  quarters: QuarterRow;
-  strikes: StrikeRow;
-}

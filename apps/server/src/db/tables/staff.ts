@@ -36,9 +36,3 @@ export interface InviteRow {
   expiresAt: number;
   usedBy: string | null;
 }
-
-export interface StaffTables {
-  members: MemberRow;
-  invites: InviteRow;
-  passes: PassRow;
-}

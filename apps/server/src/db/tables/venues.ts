@@ -26,8 +26,3 @@ export interface CapacityRow {
   at: number;
   maxCapacity: number;
 }
-
-export interface VenueTables {
-  venues: VenueRow;
-  capacities: CapacityRow;
-}

@@ -1,11 +1,31 @@
-import type { PassKind } from '@vqc/models';
-import type { Command } from '../../core/draft';
+import { randomUUID } from 'node:crypto';
+import type { PassKind, Role } from '@vqc/models';
+import type { Unversioned, Write } from '../../core/draft';
 import { notFound, Refusal } from '../../core/refusals';
 import type { VenueState } from '../../core/venue-state';
 import type { Writer } from '../../core/writer';
 import type { MemberRow } from '../../db/tables';
 
 export type Rank = 'member' | 'admin';
+
+export function newMember(
+  venueId: string,
+  userId: string,
+  role: Role,
+  now: number,
+): Unversioned<MemberRow> {
+  return {
+    id: randomUUID(),
+    venueId,
+    userId,
+    role,
+    status: 'active',
+    roleSince: now,
+    lastSeenAt: now,
+    passKind: null,
+    expiresAt: null,
+  };
+}
 
 export function accessRemoved(message = 'Access removed'): Refusal {
   return new Refusal(403, 'access_removed', message);
@@ -61,7 +81,7 @@ export function writeAs(
   userId: string,
   needs: Rank,
   graceMs = 0,
-): <T>(command: Command<T>, eventIds?: string[]) => Promise<T> {
+): Write {
   return (command, eventIds) =>
     writer.run(
       venueId,

@@ -14,8 +14,7 @@ export type RecordedSession = EndedSession & NightColumns;
 /** Stores an ended session's totals, with its peak and night worked out afresh from its events. */
 export async function saveSession(
   draft: Draft,
-  id: string,
-  session: Omit<Partial<SessionRow>, 'id'> & Pick<EndedSession, 'startedAt' | 'endedAt'>,
+  session: Partial<SessionRow> & Pick<EndedSession, 'id' | 'startedAt' | 'endedAt'>,
 ): Promise<RecordedSession> {
   const trx = await draft.query();
   const { startedAt, endedAt, entries, exits, presentAtEnd, recountedAt, resetBy, amended } =
@@ -31,15 +30,10 @@ export async function saveSession(
     .updateTable('sessions')
     .set({ endedAt, entries, exits, presentAtEnd, recountedAt, resetBy, amended })
     .set({ peak: curve.peak, ...night })
-    .where('id', '=', id)
+    .where('id', '=', session.id)
     .returningAll()
     .executeTakeFirstOrThrow();
   return { ...row, ...night, endedAt };
-}
-
-export async function saveAmendments(draft: Draft): Promise<void> {
-  for (const session of scratchOf(draft).amended.values())
-    await saveSession(draft, session.id, session);
 }
 
 /** The night is not stored, so that it follows a change of the venue's zone or start of day. */

@@ -16,6 +16,18 @@ type SessionStart = Pick<
   'sessionId' | 'sessionStartedAt' | keyof typeof NEW_SESSION
 >;
 
+/** The counter's columns of a new venue, besides those of its first session. */
+export const NEW_COUNTER: Omit<CounterColumns, keyof SessionStart> = {
+  lastRefusedAt: null,
+  offeredExits: 0,
+  offeredPastExits: 0,
+  offeredSince: null,
+  reviewAt: null,
+  closedAt: null,
+  closesAt: null,
+  historyVersion: 0,
+};
+
 /** When the count was last set outright, by a reset or a recount. */
 export function countSetAt({ venue }: Pick<Draft, 'venue'>): number {
   return venue.recountedAt ?? venue.sessionStartedAt;
@@ -46,11 +58,7 @@ export function notePressTime(draft: Draft, at: number): void {
 }
 
 /** Stores a running session, and returns what its venue must then hold. */
-export async function startNextSession(
-  trx: Db,
-  venueId: string,
-  at: number,
-): Promise<SessionStart> {
+export async function startSession(trx: Db, venueId: string, at: number): Promise<SessionStart> {
   const id = randomUUID();
   await trx
     .insertInto('sessions')
@@ -66,24 +74,6 @@ export async function startNextSession(
     })
     .execute();
   return { sessionId: id, sessionStartedAt: at, ...NEW_SESSION };
-}
-
-/** Stores a new venue's first session, and returns the counter's columns of that venue. */
-export async function startSession(
-  trx: Db,
-  venueId: string,
-  at: number,
-): Promise<Omit<CounterColumns, 'historyVersion'>> {
-  return {
-    ...(await startNextSession(trx, venueId, at)),
-    lastRefusedAt: null,
-    offeredExits: 0,
-    offeredPastExits: 0,
-    offeredSince: null,
-    reviewAt: null,
-    closedAt: null,
-    closesAt: null,
-  };
 }
 
 /**

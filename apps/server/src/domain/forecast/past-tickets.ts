@@ -1,15 +1,7 @@
-import {
-  type PastTicket,
-  roomAtDoors,
-  type Turnout,
-  tonightSince,
-  turnoutOf,
-  wasCalled,
-} from '@vqc/rules';
+import { type PastTicket, type Turnout, tonightSince, turnoutOf, wasCalled } from '@vqc/rules';
 import type { VenueState } from '../../core/venue-state';
 import { venueRows } from '../../db/queries';
 import type { Db, TicketRow } from '../../db/tables';
-import type { Context } from '../context';
 
 const COLUMNS = [
   'seq',
@@ -74,9 +66,4 @@ export async function readTurnout(db: Db, state: VenueState, now: number): Promi
   const count = Math.min(MOST_TICKETS_READ, 300 + 2 * state.line.calledPeople);
   const tickets = await passedTickets(db, state, now, count);
   return turnoutOf(ticketsAsOf(tickets, Infinity).filter(wasCalled));
-}
-
-/** How many more people can be called now without outrunning the doors. */
-export async function readDoorRoom({ db, now }: Context, state: VenueState): Promise<number> {
-  return roomAtDoors(await readTurnout(db, state, now()), state.venue.arrivalWindowMin);
 }

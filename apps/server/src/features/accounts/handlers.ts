@@ -12,10 +12,6 @@ import { Ration } from './ration';
 import { signOut } from './sign-out';
 import { ensureUser, isWelcome, requireSoundEmail } from './users';
 
-export interface AccountOptions {
-  codes: SignInCodes;
-}
-
 /** The same for everyone, so that it does not tell who works here. */
 const CLOSED_NOTICE =
   'This server sends a code only to its owners, their staff and people with an invite: by mail, ' +
@@ -23,7 +19,7 @@ const CLOSED_NOTICE =
 
 export function accountHandlers(
   context: Context,
-  { codes }: AccountOptions,
+  codes: SignInCodes,
 ): Handlers<'requestCode' | 'verifyCode' | 'verifyLink' | 'startGuest' | 'signOut'> {
   const { db, writer, tokens, now } = context;
   const codesSent = new Ration([

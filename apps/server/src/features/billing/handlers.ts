@@ -1,10 +1,10 @@
 import type { Draft } from '../../core/draft';
 import { refused } from '../../core/refusals';
 import { hashOf } from '../../core/secrets';
-import { isoOrNull } from '../../core/time';
+import { FOREVER, isoOrNull } from '../../core/time';
 import type { UserRow } from '../../db/tables';
 import { countSeats, requireMember } from '../../domain/access/members';
-import { countVenuesHeld, FOREVER, proAdminsOf, proEndOf } from '../../domain/access/plans';
+import { countVenuesHeld, proAdminsOf, proEndOf } from '../../domain/access/plans';
 import { readUser } from '../../domain/access/users';
 import type { Context } from '../../domain/context';
 import type { Handlers } from '../call';

@@ -64,7 +64,7 @@ async function moveBack(draft: Draft, from: number, byMs: number, since: number)
     .where('endedAt', '>=', from - byMs)
     .$narrowType<{ endedAt: number }>()
     .execute();
-  for (const session of ended) await saveSession(draft, session.id, session);
+  for (const session of ended) await saveSession(draft, session);
 }
 
 /**

@@ -2,7 +2,7 @@ import type { Draft } from '../../core/draft';
 import { prepareToStartFrom } from '../../domain/count/corrections';
 import { noteRewrite } from '../../domain/count/ledger';
 import { type RecordedSession, saveSession } from '../../domain/count/session-records';
-import { startNextSession } from '../../domain/count/sessions';
+import { startSession } from '../../domain/count/sessions';
 import { readStretch } from '../../domain/count/stretch';
 import { lastRecountIn } from '../../domain/curve/look-ups';
 import { lineAfterReset } from '../../domain/line/settings';
@@ -49,7 +49,8 @@ export async function endSession(
 
   const { venue, counter, doors } = draft.state;
   const isRecountedSince = since.to < Infinity;
-  const session = await saveSession(draft, venue.sessionId, {
+  const session = await saveSession(draft, {
+    id: venue.sessionId,
     startedAt: venue.sessionStartedAt,
     endedAt,
     entries: counter.entries - total('entries'),
@@ -61,7 +62,7 @@ export async function endSession(
   const present = isRecountedSince ? counter.present : counter.present - since.level;
   draft.setCounter(present, total('entries'), total('exits'));
   draft.setVenue({
-    ...(await startNextSession(draft.commit.trx, venue.id, endedAt)),
+    ...(await startSession(draft.commit.trx, venue.id, endedAt)),
     recountedAt: isRecountedSince ? venue.recountedAt : null,
   });
   await handOver(draft, session.id);

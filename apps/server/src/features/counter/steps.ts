@@ -3,7 +3,7 @@ import type { CommitSteps } from '../../core/writer';
 import { type ClockWatch, type Jump, LEAST_JUMP_MS } from '../../domain/count/clock-watch';
 import { keepCheckpoint } from '../../domain/count/cover';
 import { scratchOf } from '../../domain/count/scratch';
-import { saveAmendments } from '../../domain/count/session-records';
+import { saveSession } from '../../domain/count/session-records';
 import { countSetAt } from '../../domain/count/sessions';
 import { saveSilences } from '../../domain/count/silences';
 import { repairTimes } from './clock-repair';
@@ -29,7 +29,7 @@ export function counterSteps(clockWatch: ClockWatch): CommitSteps {
       const { amended, silences, oldestAt } = scratchOf(draft);
       const { closedAt } = draft.venue;
       if (closedAt !== null && oldestAt < closedAt) await closeLateDays(draft, closedAt);
-      if (amended.size > 0) await saveAmendments(draft);
+      for (const session of amended.values()) await saveSession(draft, session);
       if (isOfferInDoubt(draft)) await renewOffer(draft);
       if (isReviewDue(draft)) await reviewNight(draft);
       if (silences.length > 0) await saveSilences(draft);

@@ -3,7 +3,7 @@ import { MAX_TICKETS_AT_ONCE } from '@vqc/models/limits';
 import type { Draft } from '../../core/draft';
 import { badInput } from '../../core/refusals';
 import type { Writer } from '../../core/writer';
-import type { TicketRow } from '../../db/tables';
+import type { TicketRow, VenueRow } from '../../db/tables';
 import { findBurst, withBurst } from '../../domain/line/bursts';
 import { endedLine } from '../../domain/line/settings';
 import { expire } from './endings';
@@ -43,11 +43,14 @@ async function clearSome(draft: Draft, stretch: Stretch): Promise<Clearing> {
   };
 }
 
+/** All that was in the line when it was last ended, whatever has changed since. */
+export function endedStretch({ lineEndedSeq }: VenueRow): Stretch {
+  return { cause: 'line_ended', firstSeq: 0, lastSeq: lineEndedSeq, version: 0 };
+}
+
 export function startEndingLine(draft: Draft): Promise<Clearing> {
-  const { lastSeq } = draft.venue;
   draft.setLine(endedLine(draft.venue));
-  const { version } = draft.state.counter;
-  return clearSome(draft, { cause: 'line_ended', firstSeq: 0, lastSeq, version });
+  return clearSome(draft, endedStretch(draft.venue));
 }
 
 /** Places count from 1, and both ends are included. */

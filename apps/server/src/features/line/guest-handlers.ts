@@ -1,6 +1,6 @@
 import type { Ticket } from '@vqc/models';
 import { isLive, ticketLinkOf } from '@vqc/rules';
-import type { Command } from '../../core/draft';
+import type { Write } from '../../core/draft';
 import { once } from '../../core/once';
 import { notFound } from '../../core/refusals';
 import type { Db, TicketRow } from '../../db/tables';
@@ -69,7 +69,7 @@ export function guestHandlers(
 
     async runLate(call) {
       const ticket = await ownTicket(db, call);
-      const write = <T>(command: Command<T>): Promise<T> => writer.run(ticket.venueId, command);
+      const write: Write = (command) => writer.run(ticket.venueId, command);
       await once(write, `runLate ${ticket.id}`, call.input.id, async (draft) =>
         runLate(draft, await ownTicket(await draft.query(), call)),
       );

@@ -17,40 +17,6 @@ interface Party {
   burstId?: string;
 }
 
-type FreshTicket = Pick<
-  TicketRow,
-  | 'token'
-  | 'status'
-  | 'calledAt'
-  | 'groupNo'
-  | 'expiresAt'
-  | 'atDoorAt'
-  | 'lateUntil'
-  | 'turnAtJoining'
-  | 'burstId'
-  | 'endedAt'
-  | 'expiryCause'
-  | 'scanEventId'
->;
-
-/** How every ticket starts, whoever holds it. */
-export function freshTicket(): FreshTicket {
-  return {
-    token: randomCode(CODE_LENGTH.token),
-    status: 'waiting',
-    calledAt: null,
-    groupNo: null,
-    expiresAt: null,
-    atDoorAt: null,
-    lateUntil: null,
-    turnAtJoining: null,
-    burstId: null,
-    endedAt: null,
-    expiryCause: null,
-    scanEventId: null,
-  };
-}
-
 /**
  * Puts a party at the back of the line. With no guest, it is a paper ticket.
  * `seen` is the venue as last committed, which has the forecast.
@@ -82,7 +48,16 @@ export function issueTicket(
     partySize,
     pushTarget,
     joinedAt: draft.now,
-    ...freshTicket(),
+    token: randomCode(CODE_LENGTH.token),
+    status: 'waiting',
+    calledAt: null,
+    groupNo: null,
+    expiresAt: null,
+    atDoorAt: null,
+    lateUntil: null,
+    endedAt: null,
+    expiryCause: null,
+    scanEventId: null,
     turnAtJoining: turnAt === null ? null : Date.parse(turnAt),
     burstId,
   });

@@ -1,10 +1,10 @@
 import type { LineTicket, QueueStatus } from '@vqc/models';
 import { BOUNDS } from '@vqc/models/limits';
-import { neverFits } from '@vqc/rules';
+import { neverFits, roomAtDoors } from '@vqc/rules';
 import { iso } from '../../core/time';
 import type { VenueState } from '../../core/venue-state';
 import type { Context } from '../../domain/context';
-import { readDoorRoom } from '../../domain/forecast/past-tickets';
+import { readTurnout } from '../../domain/forecast/past-tickets';
 import { openBurstIds } from '../../domain/line/bursts';
 import { lineFigures, lineTicketView } from '../../domain/line/views';
 
@@ -31,9 +31,9 @@ function liveBursts({ venue, line }: VenueState): QueueStatus['bursts'] {
     .map((burst) => ({ ...burst, since: iso(burst.since) }));
 }
 
-export async function queueStatus(context: Context, state: VenueState): Promise<QueueStatus> {
+export async function queueStatus({ db, now }: Context, state: VenueState): Promise<QueueStatus> {
   return {
-    doorRoom: await readDoorRoom(context, state),
+    doorRoom: roomAtDoors(await readTurnout(db, state, now()), state.venue.arrivalWindowMin),
     ...lineFigures(state),
     neverFits: tooLargeParty(state),
     bursts: liveBursts(state),

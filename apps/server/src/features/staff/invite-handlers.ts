@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Invite } from '@vqc/models';
 import { CODE_LENGTH, DAY_MS } from '@vqc/models/limits';
 import type { Draft } from '../../core/draft';
@@ -7,6 +6,7 @@ import { randomCode, readCode } from '../../core/secrets';
 import { iso } from '../../core/time';
 import { venueRows } from '../../db/queries';
 import type { Db, InviteRow } from '../../db/tables';
+import { newMember } from '../../domain/access/members';
 import type { Context } from '../../domain/context';
 import { venueView } from '../../domain/venue/views';
 import type { Handlers } from '../call';
@@ -49,18 +49,8 @@ async function accept(
   }
 
   await trx.updateTable('invites').set({ usedBy: userId }).where('code', '=', code).execute();
-  const id = earlier?.id ?? randomUUID();
-  await draft.putMember({
-    id,
-    venueId,
-    userId,
-    role,
-    status: 'active',
-    roleSince: now,
-    lastSeenAt: now,
-    passKind: null,
-    expiresAt: null,
-  });
+  const member = newMember(venueId, userId, role, now);
+  await draft.putMember({ ...member, id: earlier?.id ?? member.id });
 }
 
 export function inviteHandlers(

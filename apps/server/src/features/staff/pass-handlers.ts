@@ -7,6 +7,7 @@ import { notFound, Refusal, refused } from '../../core/refusals';
 import { randomCode, readCode } from '../../core/secrets';
 import { isoOrNull } from '../../core/time';
 import type { Db, MemberRow, PassRow } from '../../db/tables';
+import { newMember } from '../../domain/access/members';
 import { revoke } from '../../domain/access/standing';
 import type { Context } from '../../domain/context';
 import { nameDoor } from '../../domain/count/doors';
@@ -54,12 +55,8 @@ async function create(
   const pass: PassRow = { id, venueId, name: cleanName(name), code, createdBy, deviceId: null };
   await draft.commit.trx.insertInto('passes').values(pass).execute();
   const { expiresAt, lastSeenAt } = await draft.putMember({
+    ...newMember(venueId, id, 'staff', draft.now),
     id,
-    venueId,
-    userId: id,
-    role: 'staff',
-    status: 'active',
-    roleSince: draft.now,
     lastSeenAt: 0,
     passKind: kind,
     expiresAt: kind === 'door' ? draft.now + hours * HOUR_MS : null,

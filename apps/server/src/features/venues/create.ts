@@ -6,21 +6,22 @@ import { v5 as derivedId } from 'uuid';
 import { planLimit, Refusal } from '../../core/refusals';
 import { randomCode } from '../../core/secrets';
 import type { Db, UserRow, VenueRow } from '../../db/tables';
+import { newMember } from '../../domain/access/members';
 import { mayHoldAnother } from '../../domain/access/plans';
 import { readUser } from '../../domain/access/users';
 import type { Context } from '../../domain/context';
-import { startSession } from '../../domain/count/sessions';
+import { NEW_COUNTER, startSession } from '../../domain/count/sessions';
 import { NEW_LINE } from '../../domain/line/settings';
 import { freeJoinCode } from '../../domain/venue/lookup';
 
 /** Stores a venue with its first session, and its creator as administrator and holder. */
-export async function insertVenue(
+async function insertVenue(
   trx: Db,
   userId: string,
   given: NewVenue,
   now: number,
-  venueId: string = randomUUID(),
-): Promise<VenueRow> {
+  venueId: string,
+): Promise<void> {
   const { maxCapacity } = given;
   const venue: VenueRow = {
     id: venueId,
@@ -37,9 +38,9 @@ export async function insertVenue(
     holderId: userId,
     createdAt: now,
     ...(await startSession(trx, venueId, now)),
-    historyVersion: 0,
-    summedTo: 0,
+    ...NEW_COUNTER,
     ...NEW_LINE,
+    summedTo: 0,
   };
   await trx.insertInto('venues').values(venue).execute();
   await trx
@@ -49,20 +50,8 @@ export async function insertVenue(
   await trx.insertInto('capacities').values({ venueId, at: now, maxCapacity }).execute();
   await trx
     .insertInto('members')
-    .values({
-      id: randomUUID(),
-      venueId,
-      userId,
-      role: 'admin',
-      status: 'active',
-      roleSince: now,
-      lastSeenAt: now,
-      passKind: null,
-      expiresAt: null,
-      version: 0,
-    })
+    .values({ ...newMember(venueId, userId, 'admin', now), version: 0 })
     .execute();
-  return venue;
 }
 
 /** Why this user may not create one more venue, if they may not. */
