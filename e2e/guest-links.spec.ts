@@ -1,5 +1,6 @@
 import { expect, expectAccessible, newGuest, newVenue, OPEN_LINE, ok } from './support';
 import {
+  BLOCK_STORAGE,
   button,
   heading,
   joinLine,
@@ -9,12 +10,6 @@ import {
   guestTest as test,
   ticketQr,
 } from './support/guests';
-
-const BLOCK_STORAGE = `
-  for (const name of ['localStorage', 'sessionStorage']) {
-    Object.defineProperty(window, name, { get() { throw new DOMException('Denied', 'SecurityError'); } });
-  }
-`;
 
 async function linkedTicket(server, venue) {
   const { api, ticket } = await newGuest(server, venue);

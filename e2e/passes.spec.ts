@@ -14,6 +14,7 @@ import {
 } from './support';
 import { button, heading } from './support/by-name';
 import { counterOn, expectLive } from './support/counter';
+import { BLOCK_STORAGE } from './support/guests';
 
 /** Makes a pass on the Staff screen, and reads its link from the QR as a phone would. */
 async function makePass(page, kind, name) {
@@ -143,4 +144,20 @@ test('a display that has lost the server invites nobody in, and recovers by itse
   await expect(page.getByText(/^Not live since \d\d:\d\d/)).toBeVisible();
   await server.start();
   await expect(page.getByRole('status')).toHaveText('Come in');
+});
+
+test('a display that cannot store its pass says so, and leaves the pass for another', async ({
+  server,
+  device,
+}) => {
+  const { owner, venue } = await newVenue(server);
+  const { link } = await ok(owner.api.createPass(venue, { kind: 'display', name: 'Lobby' }));
+  const path = new URL(link).pathname;
+  const { page, context } = await device();
+  await context.addInitScript(BLOCK_STORAGE);
+  await page.goto(path);
+  await expect(page.getByRole('heading')).toHaveText('This browser cannot keep the pass');
+
+  const other = await device({ path });
+  await expect(other.page.getByRole('status')).toHaveText('Come in');
 });

@@ -74,3 +74,10 @@ export async function pickLanguage(page: Page, name: string): Promise<void> {
   await button(page, /^Language/).click();
   await button(page, name).click();
 }
+
+/** An init script: the browser of someone who has blocked site data. */
+export const BLOCK_STORAGE = `
+  for (const name of ['localStorage', 'sessionStorage']) {
+    Object.defineProperty(window, name, { get() { throw new DOMException('Denied', 'SecurityError'); } });
+  }
+`;

@@ -6,6 +6,7 @@ import { createTicketStore, type TicketStore } from '@vqc/stores/guest/ticket';
 import { createBrowserAlerts } from '@vqc/ui/browser-alerts';
 import { words } from './language';
 import { onReturn } from './on-return';
+import { browserStorage } from './storage';
 
 /**
  * The address carries the ticket, for a window that stores nothing or is about to be closed. The
@@ -25,14 +26,7 @@ function keepLinkInAddress(store: TicketStore): void {
 
 /** Connects this page's line to the browser, for as long as the page lives. */
 export function openLine(typedCode: string, line?: LineFigures | null): TicketStore {
-  const guest = createGuest({
-    baseUrl: () => location.origin,
-    // Merely naming localStorage throws where site data is blocked, so it is named only on use.
-    storage: {
-      getItem: (key) => localStorage.getItem(key),
-      setItem: (key, value) => localStorage.setItem(key, value),
-    },
-  });
+  const guest = createGuest({ baseUrl: () => location.origin, storage: browserStorage });
   const joinCode = cleanCode(typedCode);
   const store = createTicketStore({
     guest,

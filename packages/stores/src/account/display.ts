@@ -19,8 +19,8 @@ export interface DisplayState {
   live: boolean | null;
   /** When the server was last heard, on its own clock. */
   heardAt: number;
-  /** Why this screen shows no count, and never will. */
-  refusal: 'removed' | ApiError | null;
+  /** Why this screen shows no count, and never will. `no-storage` leaves the code unused. */
+  refusal: 'removed' | 'no-storage' | ApiError | null;
 }
 
 export interface DisplayStore extends StoreApi<DisplayState> {
@@ -97,11 +97,15 @@ export function createDisplayStore(
     else if (event.status === 'revoked') refuse('removed');
   }
 
+  /** Saved before the code is sent: only this device may ask again if the reply is lost. */
+  async function saveDeviceId(): Promise<void> {
+    await pass.load();
+    if (!pass.getState().deviceId) pass.setState({ deviceId: uuid() });
+  }
+
   async function pair(): Promise<ApiError | null> {
-    if (pass.getState().token) return null;
-    // Saved first: only this device may ask again if the reply is lost.
-    const deviceId = pass.getState().deviceId || uuid();
-    pass.setState({ deviceId });
+    const { deviceId, token } = pass.getState();
+    if (token) return null;
     const [error, taken] = await api.acceptPass({ code, deviceId, kind: 'display' });
     if (!error) pass.setState({ token: taken.token, venueId: taken.venueId });
     return error;
@@ -121,7 +125,7 @@ export function createDisplayStore(
   return {
     ...store,
     start() {
-      pass.load().then(connect);
+      saveDeviceId().then(connect, () => refuse('no-storage'));
       return stop;
     },
     wake: () => stream?.wake(),

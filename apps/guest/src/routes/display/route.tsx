@@ -33,7 +33,13 @@ export function DisplayRoute({ code }: DisplayRouteProps): JSX.Element {
       {refusal === 'removed' && (
         <Masthead advice="Make a new display pass on the Staff screen." title="Access removed" />
       )}
-      {refusal && refusal !== 'removed' && (
+      {refusal === 'no-storage' && (
+        <Masthead
+          advice="Let this site store data in the browser's settings, then reload. The pass is still unused."
+          title="This browser cannot keep the pass"
+        />
+      )}
+      {refusal && typeof refusal === 'object' && (
         <Masthead advice={refusal.message} title="This pass cannot be used" />
       )}
       {!refusal && live === false && (

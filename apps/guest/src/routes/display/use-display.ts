@@ -1,10 +1,11 @@
 import { createDisplayStore, type DisplayState } from '@vqc/stores/account/display';
 import { useEffect, useState } from 'preact/hooks';
 import { onReturn } from '@/lib/on-return';
+import { browserStorage } from '@/lib/storage';
 
 export function useDisplay(code: string): DisplayState {
   const [store] = useState(() =>
-    createDisplayStore(code, { baseUrl: () => location.origin }, localStorage),
+    createDisplayStore(code, { baseUrl: () => location.origin }, browserStorage),
   );
   const [state, setState] = useState(store.getState);
   useEffect(() => {
