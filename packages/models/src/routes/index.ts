@@ -6,6 +6,8 @@ import type { Route } from './route';
 import { staffRoutes } from './staff';
 import { venueRoutes } from './venues';
 
+export type { counterRoutes } from './counter';
+export type { historyRoutes } from './history';
 export type { lineRoutes } from './line';
 export * from './route';
 

@@ -1,4 +1,5 @@
 import type { LateReply, PressResult } from '@vqc/models';
+import type { counterRoutes } from '@vqc/models/routes';
 import { v7 as newId } from 'uuid';
 import type { Command, Draft } from '../../core/draft';
 import { refused } from '../../core/refusals';
@@ -27,16 +28,6 @@ import {
   readPress,
 } from './presses';
 
-type CounterCall =
-  | 'press'
-  | 'pressBatch'
-  | 'recount'
-  | 'settleExits'
-  | 'reset'
-  | 'answerNewNight'
-  | 'listDoors'
-  | 'changeDoor';
-
 function hasPassEnded(draft: Draft, { userId }: Delivery): boolean {
   return passEndedAt(draft.state, userId, draft.now) !== null;
 }
@@ -48,7 +39,7 @@ function withoutCount(results: PressResult[]): LateReply {
   };
 }
 
-export function counterHandlers(context: Context): Handlers<CounterCall> {
+export function counterHandlers(context: Context): Handlers<keyof typeof counterRoutes> {
   const { db, now, clockWatch } = context;
 
   function arriving(): Arrival {

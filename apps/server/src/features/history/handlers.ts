@@ -1,3 +1,4 @@
+import type { historyRoutes } from '@vqc/models/routes';
 import { cleanName } from '@vqc/rules';
 import { giveWay } from '../../core/pages';
 import { planLimit } from '../../core/refusals';
@@ -19,21 +20,7 @@ import { summarize } from './summary';
 import { dateOldSessions } from './upkeep';
 import { readWeekPattern } from './week-pattern';
 
-type HistoryCall =
-  | 'listSessions'
-  | 'getSessionSummary'
-  | 'getSessionReport'
-  | 'changeSession'
-  | 'strikeRecount'
-  | 'getWeekPattern'
-  | 'listEvents'
-  | 'getAnalytics'
-  | 'exportEvents'
-  | 'exportSessions'
-  | 'exportNights'
-  | 'exportAllNights';
-
-export function historyHandlers(context: Context): Handlers<HistoryCall> {
+export function historyHandlers(context: Context): Handlers<keyof typeof historyRoutes> {
   const { db, mirror } = context;
 
   async function scopeOf({ state, sender }: { state: VenueState; sender: Sender }): Promise<Scope> {
