@@ -27,7 +27,7 @@ export class GuestFeed {
   /** By the guest's id, or by the ticket's for those who came through its link. */
   private readonly phones = new PhoneBook<string>();
   /** By their ticket's `seq`, so that a walk along the line need not touch the tickets. */
-  private readonly places = new PhoneBook<number | undefined>();
+  private readonly places = new PhoneBook<number>();
   private readonly urgent = new Set<GuestPhone>();
   /** The `seq` that the walk along the line goes on from, or null between walks. */
   private cursor: number | null = null;
@@ -47,11 +47,11 @@ export class GuestFeed {
   add(socket: WebSocket, holderId: string, ticket: TicketRow | undefined): () => void {
     const phone = new GuestPhone(socket, this.state, ticket);
     this.phones.enter(holderId, phone);
-    this.places.enter(ticket?.seq, phone);
+    if (ticket) this.places.enter(ticket.seq, phone);
     phone.tellAfresh();
     return () => {
       this.phones.strike(holderId, phone);
-      this.places.strike(phone.ticket?.seq, phone);
+      if (phone.ticket) this.places.strike(phone.ticket.seq, phone);
     };
   }
 
@@ -60,7 +60,7 @@ export class GuestFeed {
     for (const ticket of tickets) {
       for (const phone of this.phonesOf(ticket)) {
         if (phone.ticket && phone.ticket.seq > ticket.seq) continue;
-        this.places.strike(phone.ticket?.seq, phone);
+        if (phone.ticket) this.places.strike(phone.ticket.seq, phone);
         this.places.enter(ticket.seq, phone);
         phone.ticket = ticket;
         this.urgent.add(phone);
@@ -115,13 +115,17 @@ export class GuestFeed {
     const [now, elapsed] = [this.context.now(), performance.now()];
     let position = line.aheadOf(this.cursor ?? 0);
     const seqs = line.seqs(position, position + SLICE);
+    const outbox: [GuestPhone, Buffer][] = [];
     for (const seq of seqs) {
       position += 1;
       for (const phone of this.places.get(seq) ?? NOBODY) {
-        if (phone.tellPlace(position, now, elapsed)) continue;
-        this.retry ??= setTimeout(() => this.tellPlaces(), RETRY_MS).unref();
+        const news = phone.newsAt(position, now, elapsed);
+        if (news === 'later') this.retry ??= setTimeout(() => this.tellPlaces(), RETRY_MS).unref();
+        else if (news !== 'none') outbox.push([phone, news]);
       }
     }
+    // Each write pushes our code and data out of the processor's caches, so the writes come last.
+    for (const [phone, news] of outbox) phone.tell(news);
     const last = seqs[SLICE - 1];
     this.cursor = last ? last + 1 : null;
   }

@@ -5,7 +5,7 @@ import type { WebSocket } from 'ws';
 import type { VenueState } from '../../core/venue-state';
 import type { TicketRow } from '../../db/tables';
 import { type Place, placeView, ticketView } from '../../domain/line/views';
-import { send } from './send';
+import { send, sendBytes } from './send';
 
 /** This many moves in a row are told at once. The allowance then comes back one move at a time. */
 const MOVES_AT_ONCE = 12;
@@ -40,20 +40,20 @@ export class GuestPhone {
       ticket,
     );
     this.otherFields = JSON.stringify(others).slice(1, -1);
-    this.tell({ position, estimatedWaitMin, turnAt, lookAgainAt });
+    this.tell(this.messageOf({ position, estimatedWaitMin, turnAt, lookAgainAt }));
   }
 
   /**
-   * False if there is news that has to wait. `now` is the server's clock, and `elapsed` one that is
-   * never set.
+   * The message that the caller must now `tell`, unless there is no news or it has to wait. `now` is
+   * the server's clock, and `elapsed` one that is never set.
    */
-  tellPlace(position: number, now: number, elapsed: number): boolean {
+  newsAt(position: number, now: number, elapsed: number): Buffer | 'none' | 'later' {
     const { told, state } = this;
-    if (told.position === null) return true;
+    if (told.position === null) return 'none';
     const place = placeView(state, position);
     const isSamePlace =
       told.position === position && told.estimatedWaitMin === place.estimatedWaitMin;
-    if (isSamePlace && steadyTimes(told, place, now) === told) return true;
+    if (isSamePlace && steadyTimes(told, place, now) === told) return 'none';
 
     const msPerMove = position > NEAR_PLACES ? MS_PER_MOVE.far : MS_PER_MOVE.near;
     const allowance = Math.min(
@@ -61,19 +61,22 @@ export class GuestPhone {
       this.allowance + (elapsed - this.movedAt) / msPerMove,
     );
     // A phone that has not taken its last message gets only the newest one, later.
-    if (allowance < 1 || this.socket.bufferedAmount > 0) return false;
+    if (allowance < 1 || this.socket.bufferedAmount > 0) return 'later';
     this.allowance = allowance - 1;
     this.movedAt = elapsed;
-    this.tell(place);
-    return true;
+    return this.messageOf(place);
   }
 
-  private tell(place: Place): void {
+  tell(message: Buffer): void {
+    sendBytes(this.socket, message, 'guest');
+  }
+
+  private messageOf(place: Place): Buffer {
     const { position, estimatedWaitMin, turnAt, lookAgainAt } = Object.assign(this.told, place);
     const version = `"version":${this.state.venue.lineVersion}`;
     const figures = `"position":${position},"estimatedWaitMin":${estimatedWaitMin}`;
     const times = `"turnAt":${quoted(turnAt)},"lookAgainAt":${quoted(lookAgainAt)}`;
     const ticket = `{${version},${figures},${times},${this.otherFields}}`;
-    send(this.socket, `{"type":"ticket",${version},"ticket":${ticket}}`, 'guest');
+    return Buffer.from(`{"type":"ticket",${version},"ticket":${ticket}}`);
   }
 }

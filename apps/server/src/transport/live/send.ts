@@ -5,10 +5,16 @@ import type { Refusal } from '../../core/refusals';
 /** A device this far behind is better served by connecting again and getting the current state. */
 const MAX_BUFFERED_BYTES = { staff: 1024 * 1024, guest: 8 * 1024 };
 
-export function send(socket: WebSocket, message: string, to: 'staff' | 'guest'): void {
+type Listener = keyof typeof MAX_BUFFERED_BYTES;
+
+export function sendBytes(socket: WebSocket, message: Buffer, to: Listener): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES[to]) socket.terminate();
+  if (socket.readyState === socket.OPEN) socket.send(message, { binary: false });
+}
+
+export function send(socket: WebSocket, message: string, to: Listener): void {
   // For a string, Node would allocate memory at each write. A small buffer comes from its pool.
-  if (socket.readyState === socket.OPEN) socket.send(Buffer.from(message), { binary: false });
+  sendBytes(socket, Buffer.from(message), to);
 }
 
 export function refuse(
