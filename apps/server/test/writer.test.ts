@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, expect, test } from 'vitest';
+import { connect } from 'node:net';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { once } from '../src/core/once';
 import { refused } from '../src/core/refusals';
 import { startTestServer } from './harness';
@@ -74,4 +75,22 @@ test('a line of several pages comes back whole after a restart, with the first c
   );
   const numbers = (await mirror.read(line.venue.id)).line.slice(0).map(({ number }) => number);
   expect(numbers).toEqual(Array.from({ length: 1100 }, (_, index) => index + 1).toSpliced(700, 1));
+});
+
+test('commits that never pause do not hold a crowd to one connection each', async () => {
+  const { venue } = await newVenue(server);
+  const { app, context } = server.running;
+  // However slow this machine is, the writer's patience does not run out.
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
+  let accepted = 0;
+  app.server.on('connection', () => accepted++);
+  const crowd = Array.from({ length: 100 }, () => connect(app.server.address().port, '127.0.0.1'));
+  onTestFinished(() => {
+    clock.mockRestore();
+    for (const wire of crowd) wire.destroy();
+  });
+
+  let commits = 0;
+  for (; accepted < crowd.length; commits++) await context.writer.run(venue.id, () => {});
+  expect(commits).toBeLessThan(20);
 });

@@ -35,6 +35,7 @@ export function assemble(
   const writer = new Writer(database, mirror, {
     now,
     steps: commitSteps(clockWatch),
+    gather: () => traffic.connections.letIn(),
     onCommit: (changes, commands, seconds) => {
       if (changes.length > 0) database.announce({ changed: changes.map(({ venue }) => venue.id) });
       for (const change of changes) mirror.accept(change).catch(warn);

@@ -18,6 +18,8 @@ export interface CommitSteps {
 export interface WriterHooks {
   now: () => number;
   steps: CommitSteps[];
+  /** Before a commit: lets the requests that have already arrived join in. */
+  gather: () => Promise<void>;
   onCommit: (changes: Change[], commands: number, seconds: number) => void;
 }
 
@@ -120,8 +122,7 @@ export class Writer {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      // Lets the requests that have already arrived join in.
-      await setImmediate();
+      await this.hooks.gather();
       // If some did, more have come while they were read, and one sync to disk serves them all.
       if (this.waiting.length > 1) await setImmediate();
       // A database that works elsewhere starts on the next commit while the last is answered here.

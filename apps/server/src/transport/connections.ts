@@ -1,11 +1,14 @@
 import type { Server } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type { Log } from '../domain/context';
 
 /** For the database, the log and the files being served. */
 const SPARE_FILES = 96;
 /** Never given to guests' sockets: staff and short requests use them. */
 const KEPT_FREE = { least: 256, share: 0.1 };
+/** The longest that a commit waits for a crowd's connections to be accepted. */
+const LET_IN_FOR_MS = 20;
 
 /** Node has raised it as far as it may by now. Windows has no such limit. */
 function openFileLimit(): number {
@@ -29,6 +32,7 @@ export class Connections {
   private readonly expendable = new Set<Duplex>();
   private readonly kept = new Set<Duplex>();
   private hasWarned = false;
+  private acceptedAtPause = 0;
   /** How many there have been. */
   accepted = 0;
 
@@ -50,6 +54,19 @@ export class Connections {
   /** No more may be left idle or waiting. */
   get areScarce(): boolean {
     return this.expendable.size + this.kept.size > this.mostGuests;
+  }
+
+  /**
+   * Waits a turn of the event loop, and more while each brings a connection. Node accepts only one
+   * a turn, so with a sync to a slow disk in every turn, a door behind a crowd would wait seconds.
+   */
+  async letIn(): Promise<void> {
+    const until = performance.now() + LET_IN_FOR_MS;
+    await setImmediate();
+    while (this.acceptedAtPause !== this.accepted && performance.now() < until) {
+      this.acceptedAtPause = this.accepted;
+      await setImmediate();
+    }
   }
 
   keep(wire: Duplex): void {
