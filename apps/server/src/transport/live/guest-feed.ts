@@ -6,7 +6,7 @@ import { ticketVenueView } from '../../domain/line/views';
 import { GuestPhone } from './guest-phone';
 
 /** How much of the line is visited before presses get their turn. */
-const SLICE = 250;
+const SLICE = 64;
 const RETRY_MS = 500;
 const NOBODY: readonly GuestPhone[] = [];
 
