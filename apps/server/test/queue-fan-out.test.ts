@@ -34,10 +34,10 @@ function recordSends() {
     ticker = setImmediate(tick);
   });
   onTestFinished(() => clearImmediate(ticker));
-  const { send } = sending;
-  vi.spyOn(sending, 'send').mockImplementation((socket, message, to) => {
-    sent.push({ ticket: JSON.parse(message).ticket, turn, socket });
-    send(socket, message, to);
+  const { sendBytes } = sending;
+  vi.spyOn(sending, 'sendBytes').mockImplementation((socket, message, to) => {
+    sent.push({ ticket: JSON.parse(String(message)).ticket, turn, socket });
+    sendBytes(socket, message, to);
   });
   return sent;
 }
