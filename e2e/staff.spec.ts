@@ -170,6 +170,8 @@ test.describe('on the stand-in', () => {
     await expect(page.getByText('No earlier purchase was found')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Upgrade to Pro').click();
+    // The toast lies over Back, and must let a tap through.
+    await expect(page.getByText('This venue is on Pro')).toHaveCSS('pointer-events', 'none');
     await expect(page.getByText('Full history', { exact: true })).toBeVisible();
     const restored = page.waitForResponse('**/billing/verify');
     await button(page, 'Restore purchases').click();

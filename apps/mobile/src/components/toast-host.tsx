@@ -9,7 +9,8 @@ import type { Hue } from './tone';
 function drawAs(tone: Hue): (toast: ToastConfigParams<unknown>) => ReactNode {
   return ({ isVisible, text1 = '' }) =>
     isVisible && (
-      <View className="w-full max-w-[560px] px-4">
+      // In a browser, the library's own container would turn touches back on for this.
+      <View pointerEvents="none" className="w-full max-w-[560px] px-4">
         <Banner tone={tone} message={text1} />
       </View>
     );
